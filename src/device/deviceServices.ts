@@ -1,0 +1,32 @@
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { GradientView } from './gradientView';
+import type { Haptics } from './haptics';
+import type { ImagePicker } from './imagePicker';
+import type { KeepAwake } from './keepAwake';
+import type { Locale } from './locale';
+import type { Location } from './location';
+import type { NetworkStatus } from './networkStatus';
+import type { Permissions } from './permissions';
+import type { RandomSource } from './randomSource';
+import type { SecureStorage } from './secureStorage';
+import type { Share } from './share';
+
+/** Everything that the app needs from the phone. The entry point passes the implementations to `App`. */
+export interface DeviceServices {
+  /** The API's origin, without a trailing slash. */
+  apiBaseUrl: string;
+  clipboard: Clipboard;
+  clock: Clock;
+  GradientView: GradientView;
+  haptics: Haptics;
+  imagePicker: ImagePicker;
+  keepAwake: KeepAwake;
+  locale: Locale;
+  location: Location;
+  networkStatus: NetworkStatus;
+  permissions: Permissions;
+  randomSource: RandomSource;
+  secureStorage: SecureStorage;
+  share: Share;
+}

@@ -1,0 +1,4 @@
+export interface RandomSource {
+  /** Returns a version 4 UUID. */
+  createUuid(): string;
+}
