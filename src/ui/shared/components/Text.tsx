@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { TEXT_VARIANTS, type ColorName, type TextVariant } from '../theme';
+
+export interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** A computed colour, such as the readable colour on a kit. It overrides `color`. */
+  tint?: string;
+  align?: 'left' | 'center' | 'right';
+}
+
+const MAX_FONT_SCALE = 1.6;
+
+export function Text({ variant = 'body', color = 'text', tint, align, style, ...textProps }: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      {...textProps}
+      style={[TEXT_VARIANTS[variant], { color: tint ?? colors[color], textAlign: align, flexShrink: 1 }, style]}
+    />
+  );
+}

@@ -1,0 +1,1 @@
+export const weeklyGameErrors = {} as const;

@@ -1,0 +1,1 @@
+export const liveConsole = {} as const;

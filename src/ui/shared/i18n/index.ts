@@ -1,0 +1,5 @@
+export * from './dateFormat';
+export * from './errorMessages';
+export * from './i18n';
+export * from './nameFormat';
+export * from './numberFormat';

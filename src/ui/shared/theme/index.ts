@@ -1,0 +1,5 @@
+export * from './colorMath';
+export * from './kits';
+export * from './palette';
+export * from './themes';
+export * from './typography';
