@@ -1,0 +1,56 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { v4 as createUuid } from 'uuid';
+import type { DeviceServices } from '../../src/device/deviceServices';
+import { createFakeDevice, type FakeDevice } from './fakeDevice';
+import { FakeGradientView } from './FakeGradientView';
+import { createFakeNetworkStatus, type FakeNetworkStatus } from './fakeNetworkStatus';
+
+export interface FakeDeviceServices extends DeviceServices {
+  device: FakeDevice;
+  networkStatus: FakeNetworkStatus;
+}
+
+export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices {
+  const device = createFakeDevice();
+  return {
+    apiBaseUrl,
+    clipboard: { setText: text => void (device.clipboardText = text) },
+    clock: { now: () => Date.now() + device.clockOffsetMs },
+    device,
+    GradientView: FakeGradientView,
+    haptics: { trigger: effect => void device.hapticEffects.push(effect) },
+    imagePicker: {
+      pickImage: () => Promise.resolve(device.pickedImage),
+      createFormDataPart: async image => (await fetch(image.uri)).blob(),
+    },
+    keepAwake: {
+      acquire() {
+        device.keepAwakeHolderCount += 1;
+        return () => void (device.keepAwakeHolderCount -= 1);
+      },
+    },
+    locale: { getLanguageTag: () => 'en-GB', getCountryCode: () => 'GB' },
+    location: {
+      getCoarsePosition: () =>
+        device.coordinates ? Promise.resolve(device.coordinates) : Promise.reject(new Error('coordinates is null')),
+    },
+    networkStatus: createFakeNetworkStatus(),
+    permissions: {
+      check: name => Promise.resolve(device.permissions[name]),
+      request(name) {
+        if (device.permissions[name] === 'requestable') {
+          device.permissions[name] = device.permissionAnswer;
+        }
+        return Promise.resolve(device.permissions[name]);
+      },
+      openSettings: () => Promise.resolve(void (device.settingsOpenCount += 1)),
+    },
+    randomSource: { createUuid: () => createUuid() },
+    secureStorage: {
+      getItem: key => AsyncStorage.getItem(`secure:${key}`),
+      setItem: (key, value) => AsyncStorage.setItem(`secure:${key}`, value),
+      removeItem: key => AsyncStorage.removeItem(`secure:${key}`),
+    },
+    share: { open: content => Promise.resolve(void device.sharedContent.push(content)) },
+  };
+}

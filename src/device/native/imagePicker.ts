@@ -1,0 +1,28 @@
+import { launchImageLibrary } from 'react-native-image-picker';
+import type { ImagePicker } from '../imagePicker';
+
+const MAX_SIDE_PIXELS = 768;
+
+export const imagePicker: ImagePicker = {
+  async pickImage() {
+    const { assets, errorCode, errorMessage } = await launchImageLibrary({
+      mediaType: 'photo',
+      maxWidth: MAX_SIDE_PIXELS,
+      maxHeight: MAX_SIDE_PIXELS,
+      quality: 0.8,
+      includeBase64: true,
+      // Converts HEIC, which the server cannot decode, to JPEG.
+      assetRepresentationMode: 'compatible',
+    });
+    if (errorCode !== undefined) {
+      throw new Error(`launchImageLibrary failed with errorCode ${errorCode}: ${errorMessage}`);
+    }
+    const asset = assets?.[0];
+    if (asset?.base64 === undefined) {
+      return null;
+    }
+    const mimeType = asset.type ?? 'image/jpeg';
+    return { uri: `data:${mimeType};base64,${asset.base64}`, mimeType, fileName: asset.fileName ?? 'image.jpg' };
+  },
+  createFormDataPart: image => Promise.resolve({ uri: image.uri, type: image.mimeType, name: image.fileName }),
+};

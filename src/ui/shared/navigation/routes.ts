@@ -1,0 +1,61 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { ComponentType } from 'react';
+
+export type TabParamList = {
+  Home: undefined;
+  Matches: undefined;
+  Rankings: undefined;
+  Circle: undefined;
+  Profile: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+
+  SignIn: undefined;
+  VerifyCode: { email: string };
+  CreateProfile: undefined;
+
+  MatchForm: { matchId?: string; homeTeamId?: string } | undefined;
+  MatchDetail: { matchId: string };
+  Lineup: { matchId: string; side?: 'home' | 'away' };
+  LiveConsole: { matchId: string };
+  FullTime: { matchId: string };
+  EnterResult: { matchId: string };
+  GoLive: { matchId: string };
+
+  PlayerProfile: { userId: string };
+  EditProfile: undefined;
+
+  PlayerSearch: undefined;
+  ConnectionRequests: undefined;
+  ChatList: undefined;
+  ChatThread: { userId: string };
+  Notifications: undefined;
+
+  Teams: undefined;
+  TeamDetail: { teamId: string };
+  TeamForm: { teamId?: string } | undefined;
+  TeamRoster: { teamId: string };
+  TeamInvite: { token: string };
+
+  Tournaments: undefined;
+  TournamentDetail: { tournamentId: string };
+  TournamentForm: { tournamentId?: string } | undefined;
+
+  Settings: undefined;
+  BlockedUsers: undefined;
+};
+
+export type TabName = keyof TabParamList;
+export type StackScreenName = Exclude<keyof StackParamList, 'Tabs'>;
+
+export interface ScreenRegistration {
+  /** Metro inlines the screen's import into this function, so the module is evaluated on first navigation. */
+  getComponent: () => ComponentType;
+  options?: NativeStackNavigationOptions;
+}
+
+/** The screens that one feature contributes to the navigator, by route name. */
+export type FeatureScreens = Partial<Record<TabName | StackScreenName, ScreenRegistration>>;
