@@ -1,0 +1,42 @@
+import {
+  configureStore,
+  type Middleware,
+  type Reducer,
+  type Store,
+  type ThunkAction,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import { persistReducer } from 'redux-persist';
+import type { DeviceServices } from '../../device/deviceServices';
+import { baseApi } from '../api/baseApi';
+import { createQueryCachePersistConfig } from '../api/queryCachePersistence';
+import { isAccountChange } from './persistence';
+import { createRootReducer } from './rootReducer';
+
+export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
+export type AppDispatch = ThunkDispatch<RootState, DeviceServices, UnknownAction>;
+export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+export type AppThunk<Result = void> = ThunkAction<Result, RootState, DeviceServices, UnknownAction>;
+
+const resetCacheOnAccountChange: Middleware = storeApi => next => action => {
+  const result = next(action);
+  if (isAccountChange(action)) {
+    storeApi.dispatch(baseApi.util.resetApiState());
+  }
+  return result;
+};
+
+export function createAppStore(deviceServices: DeviceServices): AppStore {
+  const reducer = persistReducer(createQueryCachePersistConfig<RootState>(), createRootReducer());
+  return configureStore({
+    reducer: reducer as unknown as Reducer<RootState>,
+    // The development checks traverse the whole query cache on every action, and redux-persist's actions fail them.
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: deviceServices },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware, resetCacheOnAccountChange),
+  });
+}
