@@ -4,10 +4,12 @@ import type { DeviceServices } from '../../src/device/deviceServices';
 import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { FakeGradientView } from './FakeGradientView';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './fakeNetworkStatus';
+import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
 
 export interface FakeDeviceServices extends DeviceServices {
   device: FakeDevice;
   networkStatus: FakeNetworkStatus;
+  notifications: FakeNotifications;
 }
 
 export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices {
@@ -17,6 +19,7 @@ export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices
     clipboard: { setText: text => void (device.clipboardText = text) },
     clock: { now: () => Date.now() + device.clockOffsetMs },
     device,
+    errorReporter: { captureError: error => void device.reportedErrors.push(error) },
     GradientView: FakeGradientView,
     haptics: { trigger: effect => void device.hapticEffects.push(effect) },
     imagePicker: {
@@ -35,6 +38,7 @@ export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices
         device.coordinates ? Promise.resolve(device.coordinates) : Promise.reject(new Error('coordinates is null')),
     },
     networkStatus: createFakeNetworkStatus(),
+    notifications: createFakeNotifications(),
     permissions: {
       check: name => Promise.resolve(device.permissions[name]),
       request(name) {

@@ -19,6 +19,7 @@ export interface FakeDevice {
   clipboardText: string | null;
   hapticEffects: HapticEffect[];
   keepAwakeHolderCount: number;
+  reportedErrors: unknown[];
   settingsOpenCount: number;
   sharedContent: ShareContent[];
 }
@@ -38,6 +39,7 @@ export function createFakeDevice(): FakeDevice {
     clipboardText: null,
     hapticEffects: [],
     keepAwakeHolderCount: 0,
+    reportedErrors: [],
     settingsOpenCount: 0,
     sharedContent: [],
   };

@@ -1,5 +1,6 @@
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
+import type { ErrorReporter } from './errorReporting';
 import type { GradientView } from './gradientView';
 import type { Haptics } from './haptics';
 import type { ImagePicker } from './imagePicker';
@@ -7,6 +8,7 @@ import type { KeepAwake } from './keepAwake';
 import type { Locale } from './locale';
 import type { Location } from './location';
 import type { NetworkStatus } from './networkStatus';
+import type { LocalNotifications } from './notifications';
 import type { Permissions } from './permissions';
 import type { RandomSource } from './randomSource';
 import type { SecureStorage } from './secureStorage';
@@ -18,6 +20,7 @@ export interface DeviceServices {
   apiBaseUrl: string;
   clipboard: Clipboard;
   clock: Clock;
+  errorReporter: ErrorReporter;
   GradientView: GradientView;
   haptics: Haptics;
   imagePicker: ImagePicker;
@@ -25,6 +28,7 @@ export interface DeviceServices {
   locale: Locale;
   location: Location;
   networkStatus: NetworkStatus;
+  notifications: LocalNotifications;
   permissions: Permissions;
   randomSource: RandomSource;
   secureStorage: SecureStorage;

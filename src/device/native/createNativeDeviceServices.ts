@@ -2,16 +2,19 @@
 import 'react-native-get-random-values';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
+import Config from 'react-native-config';
 import { getCountry, getLocales } from 'react-native-localize';
 import Share from 'react-native-share';
 import { v4 as createUuid } from 'uuid';
 import type { DeviceServices } from '../deviceServices';
 import { readApiBaseUrl } from './apiBaseUrl';
+import { createSentryErrorReporter } from './errorReporting';
 import { haptics } from './haptics';
 import { imagePicker } from './imagePicker';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
 import { NativeGradientView } from './NativeGradientView';
+import { createNotifeeNotifications } from './notifications';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 
@@ -20,6 +23,7 @@ export function createNativeDeviceServices(): DeviceServices {
     apiBaseUrl: readApiBaseUrl(),
     clipboard: { setText: text => Clipboard.setString(text) },
     clock: { now: () => Date.now() },
+    errorReporter: createSentryErrorReporter(Config.SENTRY_DSN),
     GradientView: NativeGradientView,
     haptics,
     imagePicker,
@@ -30,6 +34,7 @@ export function createNativeDeviceServices(): DeviceServices {
       subscribe: listener =>
         NetInfo.addEventListener(state => listener(state.isConnected !== false && state.isInternetReachable !== false)),
     },
+    notifications: createNotifeeNotifications(),
     permissions,
     randomSource: { createUuid: () => createUuid() },
     secureStorage,

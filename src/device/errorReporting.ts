@@ -1,0 +1,3 @@
+export interface ErrorReporter {
+  captureError(error: unknown): void;
+}
