@@ -1,0 +1,3 @@
+import type { FeatureScreens } from '../../shared/navigation';
+
+export const profileScreens: FeatureScreens = {};
