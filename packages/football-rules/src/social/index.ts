@@ -1,0 +1,4 @@
+export * from './listingDispute';
+export * from './message';
+export * from './notification';
+export * from './report';
