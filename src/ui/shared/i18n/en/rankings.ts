@@ -1,1 +1,41 @@
-export const rankings = {} as const;
+export const rankings = {
+  title: 'Rankings',
+  scope: { global: 'Global', country: 'Country', city: 'City', friends: 'Friends' },
+  scopeLabel: 'Ranking',
+  worldwide: 'Worldwide',
+  yourCircle: 'Your circle',
+  summary_one: '{{scopeName}} · {{formattedCount}} player',
+  summary_other: '{{scopeName}} · {{formattedCount}} players',
+  rowLabel: '{{rank}}, {{name}}, rating {{rating}}',
+  ownRow: {
+    label: 'Your rank: {{rank}}, rating {{rating}}. Show it in the list',
+    leading: 'You · Top of the table',
+    level: 'You · Level with {{rank}}',
+    behind_one: 'You · {{count}} point behind {{rank}}',
+    behind_other: 'You · {{count}} points behind {{rank}}',
+  },
+  backToTop: 'Back to top',
+  alone: {
+    title: 'No one to chase yet',
+    friends: 'Connect with the people you play with to see who comes out on top.',
+    other: 'You’re the first player here. Find others and play them to fill this table.',
+    action: 'Find players',
+  },
+  formula: {
+    title: 'How ratings work',
+    introduction: 'Everyone starts on {{rating}}. Each rated match moves your rating as soon as it finishes.',
+    result: 'Win or lose against an equal side',
+    resultDetail: 'More for beating a stronger side, less for a weaker one',
+    goal: 'Each goal',
+    assist: 'Each assist',
+    cleanSheet: 'Clean sheet',
+    cleanSheetDetail: 'In goal or in defence',
+    cap: 'The most one match can move you',
+    mathsTitle: 'The maths',
+    maths:
+      'Result points are {{factor}} × (result − expected), rounded. A win counts 1, a draw ½ and a loss 0. Expected is 1 ÷ (1 + 10^(gap ÷ 400)), where the gap is their average rating minus your side’s.',
+    rulesTitle: 'Good to know',
+    rules:
+      'A match is rated when each side has at least {{count}} Rondo players. When ratings are level, whoever got there first ranks higher.',
+  },
+} as const;
