@@ -1,0 +1,5 @@
+export * from './fillWithGuests';
+export * from './formations';
+export * from './participants';
+export * from './types';
+export * from './validateLineup';

@@ -1,0 +1,11 @@
+export * from './applyMatchCommand';
+export * from './clock';
+export * from './commands';
+export * from './eligibility';
+export { findNewestActiveEvent, findPeriodEvent } from './eventOrder';
+export * from './limits';
+export { canReopenMatch, findEndEvent } from './periodCommands';
+export * from './playerStatistics';
+export * from './score';
+export * from './timeline';
+export * from './types';

@@ -1,0 +1,65 @@
+import { getOpposingSide, listParticipants, SIDES, validateLineup, type Lineups, type Side } from '../lineup';
+import { acceptCommand, rejectCommand } from './commandResult';
+import type { CommandOfKind, CommandResult, MatchError } from './commands';
+import { findPeriodEvent } from './eventOrder';
+import { appendPeriodEvent } from './periodCommands';
+import { replayEvents } from './replay';
+import type { MatchState } from './types';
+
+function validateLineups(lineups: Lineups, { format }: MatchState, sides: readonly Side[]): MatchError | null {
+  for (const side of sides) {
+    const lineup = lineups[side];
+    const error = lineup && validateLineup(lineup, format, lineups[getOpposingSide(side)]);
+    if (error) {
+      return { ...error, side };
+    }
+  }
+  return null;
+}
+
+function listRegisteredPlayerKeys(lineups: Lineups): string[] {
+  return listParticipants(lineups).flatMap(({ side, userId }) => (userId === null ? [] : [`${side}:${userId}`]));
+}
+
+function wasReopened({ events }: MatchState): boolean {
+  const kickOff = findPeriodEvent(events, 'kick_off');
+  return (
+    kickOff !== undefined &&
+    events.some(
+      event => event.type === 'period' && event.periodAction === 'full_time' && event.logIndex > kickOff.logIndex,
+    )
+  );
+}
+
+/** The first final whistle fixes who is rated. A reopened match accepts late arrivals, but no removals. */
+function changesRatedPlayers(state: MatchState, lineups: Lineups): boolean {
+  const previousKeys = listRegisteredPlayerKeys(state.lineups);
+  const keys = listRegisteredPlayerKeys(lineups);
+  const removesPlayer = previousKeys.some(key => !keys.includes(key));
+  if (state.status === 'finished') {
+    return removesPlayer || keys.length !== previousKeys.length;
+  }
+  return removesPlayer && wasReopened(state);
+}
+
+export function changeLineup(state: MatchState, { side, lineup }: CommandOfKind<'changeLineup'>): CommandResult {
+  const lineups = { ...state.lineups, [side]: lineup };
+  const error = validateLineups(lineups, state, [side]);
+  if (error) {
+    return rejectCommand(error);
+  }
+  if (changesRatedPlayers(state, lineups)) {
+    return rejectCommand({ code: 'REGISTERED_PLAYERS_LOCKED' });
+  }
+  const { failure } = replayEvents(lineups, state.events);
+  return failure
+    ? rejectCommand({ code: 'PLAYER_HAS_EVENTS', eventId: failure.eventId })
+    : acceptCommand({ ...state, lineups });
+}
+
+export function kickOff(state: MatchState, command: CommandOfKind<'kickOff'>): CommandResult {
+  const error = validateLineups(command.lineups, state, SIDES);
+  return error
+    ? rejectCommand(error)
+    : acceptCommand(appendPeriodEvent({ ...state, lineups: command.lineups }, 'kick_off', command));
+}

@@ -1,0 +1,2 @@
+export * from './matchRatings';
+export * from './ratingFormula';
