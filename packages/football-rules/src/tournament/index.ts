@@ -1,0 +1,11 @@
+export * from './bracket';
+export * from './draw';
+export * from './entrantNames';
+export * from './groups';
+export * from './limits';
+export { getFixtureScore, hasFixtureStarted } from './outcome';
+export * from './resolve';
+export * from './schedule';
+export * from './standings';
+export * from './tables';
+export * from './types';

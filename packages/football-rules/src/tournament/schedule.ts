@@ -1,0 +1,95 @@
+import { isNextFixture } from './bracket';
+import type { FixtureDraft } from './types';
+
+const MILLISECONDS_PER_MINUTE = 60_000;
+
+export interface ScheduleSettings {
+  startsAt: Date;
+  pitchCount: number;
+  slotMinutes: number;
+}
+
+export interface FixtureBooking {
+  scheduledAt: Date;
+  /** From 1. */
+  pitch: number;
+}
+
+function listEntrantIds(fixture: FixtureDraft): (string | null)[] {
+  return [fixture.homeEntrantId, fixture.awayEntrantId];
+}
+
+/** Picks up to `pitchCount` of `candidates` with no entrant twice, preferring entrants absent from `previousSlot`. */
+function fillSlot<Item extends FixtureDraft>(candidates: Item[], previousSlot: Item[], pitchCount: number): Item[] {
+  const previousIds = new Set(previousSlot.flatMap(listEntrantIds));
+  const bookedIds = new Set<string | null>();
+  const slot: Item[] = [];
+  for (const allowedRepeatCount of [0, 1, 2]) {
+    for (const fixture of candidates) {
+      const { homeEntrantId, awayEntrantId } = fixture;
+      const repeatCount = Number(previousIds.has(homeEntrantId)) + Number(previousIds.has(awayEntrantId));
+      if (repeatCount === allowedRepeatCount && !bookedIds.has(homeEntrantId) && !bookedIds.has(awayEntrantId)) {
+        bookedIds.add(homeEntrantId).add(awayEntrantId);
+        if (slot.push(fixture) === pitchCount) {
+          return slot;
+        }
+      }
+    }
+  }
+  return slot;
+}
+
+function fillRoundRobinSlots<Item extends FixtureDraft>(fixtures: Item[], pitchCount: number): Item[][] {
+  const slots: Item[][] = [];
+  let candidates: Item[] = [];
+  let nextIndex = 0;
+  while (candidates.length > 0 || nextIndex < fixtures.length) {
+    // Looking only one round ahead keeps the rounds in order, and the search short.
+    const lastRound = ((candidates[0] ?? fixtures[nextIndex])?.round ?? 0) + 1;
+    for (let next = fixtures[nextIndex]; next && next.round <= lastRound; next = fixtures[(nextIndex += 1)]) {
+      candidates.push(next);
+    }
+    const slot = fillSlot(candidates, slots.at(-1) ?? [], pitchCount);
+    slots.push(slot);
+    candidates = candidates.filter(fixture => !slot.includes(fixture));
+  }
+  return slots;
+}
+
+/** A fixture is ready once the fixtures that lead to it have earlier slots; rested sides go first. */
+function fillKnockoutSlots<Item extends FixtureDraft>(fixtures: Item[], pitchCount: number): Item[][] {
+  const slots: Item[][] = [];
+  let remaining = fixtures.filter(fixture => fixture.outcome !== 'bye');
+  while (remaining.length > 0) {
+    const countFeeders = (among: Item[], fixture: Item): number =>
+      among.filter(feeder => isNextFixture(feeder, fixture)).length;
+    const previousSlot = slots.at(-1) ?? [];
+    const slot = remaining
+      .filter(fixture => countFeeders(remaining, fixture) === 0)
+      .sort((first, second) => countFeeders(previousSlot, first) - countFeeders(previousSlot, second))
+      .slice(0, pitchCount);
+    slots.push(slot);
+    remaining = remaining.filter(fixture => !slot.includes(fixture));
+  }
+  return slots;
+}
+
+export function addMinutes(time: Date, minutes: number): Date {
+  return new Date(time.getTime() + minutes * MILLISECONDS_PER_MINUTE);
+}
+
+/** Books a time and a pitch for every fixture except byes. The knockout stage starts after the last group fixture. */
+export function scheduleFixtures<Item extends FixtureDraft>(
+  fixtures: Item[],
+  { startsAt, pitchCount, slotMinutes }: ScheduleSettings,
+): Map<Item, FixtureBooking> {
+  const roundRobin = fixtures.filter(fixture => fixture.stage === 'round_robin');
+  const bracket = fixtures.filter(fixture => fixture.stage === 'knockout');
+  const slots = [...fillRoundRobinSlots(roundRobin, pitchCount), ...fillKnockoutSlots(bracket, pitchCount)];
+  const bookings = new Map<Item, FixtureBooking>();
+  slots.forEach((slot, slotIndex) => {
+    const scheduledAt = addMinutes(startsAt, slotIndex * slotMinutes);
+    slot.forEach((fixture, pitchIndex) => bookings.set(fixture, { scheduledAt, pitch: pitchIndex + 1 }));
+  });
+  return bookings;
+}
