@@ -1,0 +1,2 @@
+export * from './initialLineup';
+export * from './team';
