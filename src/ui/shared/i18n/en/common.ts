@@ -13,6 +13,7 @@ export const common = {
   search: 'Search',
   seeAll: 'See all',
   share: 'Share',
+  showMore: 'Show more',
   clearSearch: 'Clear search',
   loading: 'Loading',
   optional: 'Optional',
@@ -55,5 +56,5 @@ export const common = {
   outcome: { win: 'Win', draw: 'Draw', loss: 'Loss' },
   outcomeLetter: { win: 'W', draw: 'D', loss: 'L' },
   formLabel: 'Form: {{outcomes}}',
-  trend: { up: 'Up {{points}}', down: 'Down {{points}}', unchanged: 'No change' },
+  trend: { up: 'Up {{points}}', down: 'Down {{points}}' },
 } as const;

@@ -1,0 +1,108 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import { SPACING } from '../theme';
+import { Button } from './Button';
+import { GroupedRow } from './Card';
+import { Column } from './Layout';
+import { FreshnessBanner, QueryFallback, useIsStale, type QueryResult } from './QueryState';
+import { ListSkeleton } from './Skeleton';
+import { useRefreshControl } from './useRefreshControl';
+
+/** The result of an infinite query. The result of a plain query is a list with one page. */
+export interface PagedQueryResult extends QueryResult<unknown> {
+  hasNextPage?: boolean;
+  isFetching?: boolean;
+  fetchNextPage?: () => unknown;
+}
+
+/** Concatenates the items of an infinite query's pages. */
+export function usePagedItems<Item>(query: { currentData?: { pages: readonly { items: readonly Item[] }[] } }): Item[] {
+  const pages = query.currentData?.pages;
+  return useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
+}
+
+interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
+  query: PagedQueryResult;
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Shown when the query succeeded with no items. */
+  empty: ReactNode;
+  skeleton?: ReactNode;
+  /** Scrolls with the list, and is shown in every state. */
+  header?: ReactNode;
+  /** Draws the rows as one card with dividers. */
+  grouped?: boolean;
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  header: { paddingBottom: SPACING.md },
+});
+
+// The default keeps the first visible row in view, which would hide rows that are inserted at the top.
+const SCROLL_ANCHORING = { disabled: true };
+
+function NextPageFooter({ query }: { query: PagedQueryResult }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <Column paddingY="lg">
+      {query.isFetching ? (
+        <ActivityIndicator aria-label={t('loading')} color={colors.primary} />
+      ) : (
+        <Button variant="text" compact label={t('showMore')} onPress={() => void query.fetchNextPage?.()} />
+      )}
+    </Column>
+  );
+}
+
+/** A virtualised list with every query state, pull to refresh, and the next page on scroll. */
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { query, items, getKey, renderItem, empty, skeleton = <ListSkeleton />, header, grouped, ...listProps } = props;
+  const refreshControl = useRefreshControl(query.refetch);
+  const isStale = useIsStale(query);
+  const loadNextPage = (): void => {
+    if (query.hasNextPage && !query.isFetching && query.error === undefined) {
+      query.fetchNextPage?.();
+    }
+  };
+  return (
+    <FlashList
+      {...listProps}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item, index }) =>
+        grouped ? (
+          <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
+            {renderItem(item, index)}
+          </GroupedRow>
+        ) : (
+          renderItem(item, index)
+        )
+      }
+      ListHeaderComponent={
+        isStale || header ? (
+          <Column gap="md" style={styles.header}>
+            <FreshnessBanner query={query} />
+            {header}
+          </Column>
+        ) : null
+      }
+      ListEmptyComponent={
+        <>{query.currentData === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty}</>
+      }
+      ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      refreshControl={refreshControl}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      contentContainerStyle={styles.content}
+    />
+  );
+}

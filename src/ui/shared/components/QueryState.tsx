@@ -1,0 +1,77 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../../data/store/hooks';
+import { formatTimeAgo, isNetworkError } from '../i18n';
+import { Banner } from './Banner';
+import { ErrorState } from './EmptyState';
+import { Column } from './Layout';
+import { useCurrentTime } from './useCurrentTime';
+
+/** The fields of an RTK Query result that decide which state to show. */
+export interface QueryResult<Data> {
+  currentData?: Data;
+  error?: unknown;
+  fulfilledTimeStamp?: number;
+  refetch: () => unknown;
+}
+
+function OfflineBanner({ updatedAt }: { updatedAt: number | undefined }): ReactElement {
+  const { t } = useTranslation();
+  const now = useCurrentTime();
+  const message =
+    updatedAt === undefined
+      ? t('state.offlineCached')
+      : t('state.offlineCachedAt', { age: formatTimeAgo(updatedAt, now) });
+  return <Banner tone="warning" icon="cloud-off-outline" message={message} />;
+}
+
+/** Whether the cached data of `query` may be out of date. */
+export function useIsStale(query: QueryResult<unknown>): boolean {
+  const isOnline = useIsOnline();
+  return query.currentData !== undefined && (!isOnline || query.error !== undefined);
+}
+
+/** Labels cached data while the phone is offline or a refresh has failed. */
+export function FreshnessBanner({ query }: { query: QueryResult<unknown> }): ReactElement | null {
+  const { t } = useTranslation();
+  if (!useIsStale(query)) {
+    return null;
+  }
+  if (query.error === undefined || isNetworkError(query.error)) {
+    return <OfflineBanner updatedAt={query.fulfilledTimeStamp} />;
+  }
+  const retryAction = { label: t('retry'), onPress: () => void query.refetch() };
+  return <Banner tone="warning" message={t('state.refreshFailed')} actions={[retryAction]} />;
+}
+
+/** The skeleton or the error of a query that has no data. */
+export function QueryFallback({ query, skeleton }: { query: QueryResult<unknown>; skeleton: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  if (query.error !== undefined) {
+    return <ErrorState error={query.error} onRetry={query.refetch} />;
+  }
+  return (
+    <Column role="progressbar" aria-label={t('loading')} accessible gap="lg">
+      {skeleton}
+    </Column>
+  );
+}
+
+interface QueryStateProps<Data> {
+  query: QueryResult<Data>;
+  skeleton: ReactNode;
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows a skeleton, an error with retry, the offline state, or the data under its freshness label. */
+export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactElement {
+  if (query.currentData === undefined) {
+    return <QueryFallback query={query} skeleton={skeleton} />;
+  }
+  return (
+    <>
+      <FreshnessBanner query={query} />
+      {children(query.currentData)}
+    </>
+  );
+}

@@ -1,0 +1,143 @@
+import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from 'styled-components/native';
+import { RADIUS, SPACING } from '../theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+import { TextInputComponentContext, type TextInputProps } from './TextInput';
+
+export interface SheetProps {
+  visible: boolean;
+  /** Called for the close button, the backdrop, a downward swipe and Android Back. It must clear `visible`. */
+  onClose: () => void;
+  title: string;
+  titleLeading?: ReactNode;
+  titleTrailing?: ReactNode;
+  footer?: ReactNode;
+  /** Fills the screen in place of fitting the content, for content that changes height such as search results. */
+  fullHeight?: boolean;
+  children?: ReactNode;
+}
+
+export const SHEET_ANIMATION_MS = 220;
+
+const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+const FULL_HEIGHT_SNAP_POINTS = ['100%'];
+const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
+
+function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  useEffect(() => {
+    if (!isEnabled) {
+      return undefined;
+    }
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      onBack();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isEnabled, onBack]);
+}
+
+export function SheetPanel(props: SheetProps): ReactElement {
+  const { visible, onClose, title, titleLeading, titleTrailing, footer, fullHeight = false, children } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const sheetRef = useRef<BottomSheet>(null);
+  const animatedIndex = useSharedValue(-1);
+  const scrimOpacity = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.value + 1) }));
+  useHardwareBack(visible, onClose);
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    if (!visible) {
+      sheetRef.current?.forceClose();
+    }
+  }, [visible]);
+
+  const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
+  const footerView = footer ? (
+    <Column gap="sm" paddingX="lg" style={[{ paddingTop: SPACING.md }, bottomPadding]}>
+      {footer}
+    </Column>
+  ) : (
+    <View style={bottomPadding} />
+  );
+  const titleView = (
+    <Row gap="sm" style={{ paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.sm }}>
+      {titleLeading}
+      <Text role="heading" variant="heading" style={{ flex: 1 }}>
+        {title}
+      </Text>
+      {titleTrailing}
+      <IconButton icon="close" color="textSecondary" label={t('close')} onPress={onClose} />
+    </Row>
+  );
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal
+      aria-hidden={!visible}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, { pointerEvents: visible ? 'auto' : 'none' }]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimOpacity]}>
+        {/* The close button is the accessible equivalent of the backdrop. */}
+        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+      </Animated.View>
+      <BottomSheet
+        ref={sheetRef}
+        accessible={false}
+        accessibilityRole="none"
+        accessibilityLabel={null}
+        animatedIndex={animatedIndex}
+        animationConfigs={ANIMATION_CONFIG}
+        snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+        enableDynamicSizing={!fullHeight}
+        enablePanDownToClose
+        enableContentPanningGesture={false}
+        keyboardBehavior={fullHeight ? 'extend' : 'interactive'}
+        keyboardBlurBehavior="restore"
+        topInset={insets.top + SPACING.xl}
+        onClose={visible ? onClose : undefined}
+        backgroundComponent={SheetBackground}
+        handleComponent={SheetHandle}
+        style={{ marginLeft: insets.left, marginRight: insets.right }}
+      >
+        <TextInputComponentContext value={SheetTextInput}>
+          {fullHeight && titleView}
+          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+            {!fullHeight && titleView}
+            <Column gap="md" paddingX="lg">
+              {children}
+            </Column>
+            {!fullHeight && footerView}
+          </BottomSheetScrollView>
+          {fullHeight && footerView}
+        </TextInputComponentContext>
+      </BottomSheet>
+    </View>
+  );
+}
+
+function SheetBackground(): ReactElement {
+  const { colors } = useTheme();
+  const shape = { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet };
+  return <View style={[StyleSheet.absoluteFill, shape, { backgroundColor: colors.surface }]} />;
+}
+
+function SheetHandle(): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <Column align="center" paddingY="sm">
+      <View style={{ width: 40, height: 5, borderRadius: RADIUS.pill, backgroundColor: colors.borderStrong }} />
+    </Column>
+  );
+}

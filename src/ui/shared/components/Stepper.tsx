@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { Text } from './Text';
+
+interface StepperProps {
+  label: string;
+  value: number;
+  min: number;
+  max: number;
+  onChange: (value: number) => void;
+  step?: number;
+  description?: string;
+  /** Shows only the buttons and the value. `label` still names the buttons. */
+  hideLabel?: boolean;
+}
+
+export function Stepper(props: StepperProps): ReactElement {
+  const { label, value, min, max, onChange, step = 1, description, hideLabel } = props;
+  const { t } = useTranslation();
+  return (
+    <Row gap="xs">
+      {!hideLabel && (
+        <Column flex gap="xxs">
+          <Text variant="bodyStrong">{label}</Text>
+          {description ? (
+            <Text variant="caption" color="textSecondary">
+              {description}
+            </Text>
+          ) : null}
+        </Column>
+      )}
+      <IconButton
+        icon="minus"
+        variant="outlined"
+        label={t('decrease', { label })}
+        disabled={value <= min}
+        onPress={() => onChange(Math.max(min, value - step))}
+      />
+      <Text variant="numberMedium" align="center" aria-live="polite" style={{ minWidth: 40 }}>
+        {value}
+      </Text>
+      <IconButton
+        icon="plus"
+        variant="outlined"
+        label={t('increase', { label })}
+        disabled={value >= max}
+        onPress={() => onChange(Math.min(max, value + step))}
+      />
+    </Row>
+  );
+}

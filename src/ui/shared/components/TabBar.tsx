@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import styled from 'styled-components/native';
+import { Pressable } from './Pressable';
+import type { SelectionProps } from './selection';
+import { Text } from './Text';
+
+const Bar = styled.View`
+  flex-direction: row;
+  padding: 0 ${({ theme }) => theme.spacing.sm}px;
+  border-bottom-width: 1px;
+  border-bottom-color: ${({ theme }) => theme.colors.border};
+`;
+
+const Underline = styled.View`
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  left: 0;
+  height: 3px;
+  border-top-left-radius: 3px;
+  border-top-right-radius: 3px;
+  background-color: ${({ theme }) => theme.colors.primary};
+`;
+
+/** Underlined tabs within a screen. */
+export function TabBar<Value>({ label, options, value, onChange }: SelectionProps<Value>): ReactElement {
+  return (
+    <Bar role="tablist" aria-label={label}>
+      {options.map(option => {
+        const isSelected = option.value === value;
+        return (
+          <Pressable
+            key={String(option.value)}
+            role="tab"
+            label={option.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(option.value)}
+            style={{ flex: 1, minHeight: 46 }}
+          >
+            <Text
+              variant="label"
+              color={isSelected ? 'text' : 'textSecondary'}
+              align="center"
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
+              {option.label}
+            </Text>
+            {isSelected && <Underline />}
+          </Pressable>
+        );
+      })}
+    </Bar>
+  );
+}

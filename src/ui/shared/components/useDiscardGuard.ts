@@ -1,0 +1,33 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useConfirm } from './ConfirmProvider';
+
+/** Asks before leaving a screen with unsaved changes. Call the returned function after saving, before navigating. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const isLeavingAllowed = useRef(false);
+
+  const confirmDiscard = (): Promise<boolean> =>
+    confirm({
+      title: t('discardChanges.title'),
+      message: t('discardChanges.message'),
+      confirmLabel: t('discardChanges.confirm'),
+      cancelLabel: t('discardChanges.cancel'),
+      destructive: true,
+    });
+
+  usePreventRemove(hasUnsavedChanges, ({ data }) => {
+    if (isLeavingAllowed.current) {
+      navigation.dispatch(data.action);
+      return;
+    }
+    void confirmDiscard().then(isConfirmed => isConfirmed && navigation.dispatch(data.action));
+  });
+
+  return useCallback(() => {
+    isLeavingAllowed.current = true;
+  }, []);
+}
