@@ -1,4 +1,4 @@
-const CONTROL_CHARACTERS = /\p{Cc}/gu;
+const CONTROL_CHARACTERS_AND_LONE_SURROGATES = /[\p{Cc}\p{Cs}]/gu;
 const COMBINING_ACCENTS = /[\u0300-\u036f]/g;
 
 // Latin letters that Unicode does not decompose into a base letter and an accent.
@@ -16,7 +16,7 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
 
 /** Normalizes single-line input: composed characters, no control characters, single inner spaces. */
 export function normalizeSingleLineText(text: string): string {
-  return text.normalize('NFC').replace(CONTROL_CHARACTERS, ' ').replace(/\s+/g, ' ').trim();
+  return text.normalize('NFC').replace(CONTROL_CHARACTERS_AND_LONE_SURROGATES, ' ').replace(/\s+/g, ' ').trim();
 }
 
 /** Returns the form of `text` that searches compare: lower case, without accents or punctuation. */

@@ -1,0 +1,19 @@
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '../clock';
+import type { Config } from '../config';
+import type { ApiApp } from './apiApp';
+import { TooManyRequestsError } from './errors';
+
+/** Limits requests per player, or per IP address when signed out. A route overrides it with `config.rateLimit`. */
+export async function registerRateLimit(app: ApiApp, config: Config): Promise<void> {
+  await app.register(rateLimit, {
+    max: config.REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    // Players at one ground often share an IP address.
+    keyGenerator: request => request.session?.userId ?? request.ip,
+    errorResponseBuilder: (_request, limit) =>
+      new TooManyRequestsError('RATE_LIMITED', `The limit of ${limit.max} requests is exceeded`, {
+        retryAfterSeconds: Math.ceil(limit.ttl / 1000),
+      }),
+  });
+}

@@ -1,0 +1,17 @@
+import { systemClock } from './clock';
+import { parseConfig, type Environment } from './config';
+import type { AppContext } from './context';
+import { createDatabase, createPool } from './database/database';
+import type { Gateways } from './gateways/gateways';
+import { createSmtpMailer } from './gateways/mailer';
+import { createLogger } from './logger';
+
+export function createProductionContext(environment: Environment): AppContext {
+  const config = parseConfig(environment);
+  const logger = createLogger(config.LOG_LEVEL);
+  const database = createDatabase(createPool(config, logger));
+  const gateways: Gateways = {
+    mailer: createSmtpMailer(config),
+  };
+  return { config, database, gateways, clock: systemClock, logger };
+}

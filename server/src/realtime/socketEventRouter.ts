@@ -1,0 +1,68 @@
+import type { Socket } from 'socket.io';
+import type { z } from 'zod';
+import { MINUTE_MS } from '../clock';
+import { toErrorResponse } from '../http/errorResponse';
+import { createValidationError, NotFoundError, TooManyRequestsError } from '../http/errors';
+import type { Logger } from '../logger';
+import type { SocketAck } from './socketTypes';
+
+type EventHandler<ClientSocket, Payload> = (socket: ClientSocket, payload: Payload) => unknown;
+
+const MAX_EVENT_COUNT_PER_MINUTE = 300;
+
+/** Validates, rate-limits and acknowledges client events. One listener serves all events of a socket. */
+export class SocketEventRouter<ClientSocket extends Socket> {
+  private readonly handlers = new Map<string, EventHandler<ClientSocket, unknown>>();
+
+  constructor(private readonly logger: Logger) {}
+
+  /** The handler's return value becomes the acknowledgement's `data`, and what it throws becomes its `error`. */
+  addHandler<Payload>(event: string, schema: z.ZodType<Payload>, handler: EventHandler<ClientSocket, Payload>): void {
+    this.handlers.set(event, (socket, payload) => {
+      const result = schema.safeParse(payload);
+      if (!result.success) {
+        throw createValidationError(
+          result.error.issues.map(({ path, message }) => ({ path: path.join('.'), message })),
+        );
+      }
+      return handler(socket, result.data);
+    });
+  }
+
+  getEventNames(): string[] {
+    return [...this.handlers.keys()];
+  }
+
+  attachSocket(socket: ClientSocket): void {
+    let windowStartMs = Date.now();
+    let eventCount = 0;
+
+    socket.onAny((event: string, ...args: unknown[]) => {
+      if (Date.now() - windowStartMs >= MINUTE_MS) {
+        windowStartMs = Date.now();
+        eventCount = 0;
+      }
+      eventCount += 1;
+      const sendAck = typeof args.at(-1) === 'function' ? (args.pop() as (ack: SocketAck) => void) : undefined;
+      void this.handleEvent(socket, event, args[0], eventCount).then(sendAck);
+    });
+  }
+
+  private async handleEvent(socket: ClientSocket, event: string, payload: unknown, count: number): Promise<SocketAck> {
+    try {
+      if (count > MAX_EVENT_COUNT_PER_MINUTE) {
+        throw new TooManyRequestsError(
+          'RATE_LIMITED',
+          `A socket can send ${MAX_EVENT_COUNT_PER_MINUTE} events a minute`,
+        );
+      }
+      const handler = this.handlers.get(event);
+      if (!handler) {
+        throw new NotFoundError('NOT_FOUND', 'No handler exists for this event name');
+      }
+      return { ok: true, data: (await handler(socket, payload)) ?? null };
+    } catch (error) {
+      return { ok: false, error: toErrorResponse(error, this.logger).body };
+    }
+  }
+}

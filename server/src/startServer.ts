@@ -1,0 +1,27 @@
+import type { AppContext } from './context';
+import type { ApiApp } from './http/apiApp';
+import { startWorker } from './jobs/worker';
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests and jobs in progress, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+export async function startServer(app: ApiApp, context: AppContext): Promise<RunningServer> {
+  const worker = await startWorker(context);
+  const url = await app.listen({ host: context.config.HOST, port: context.config.PORT });
+  return {
+    url,
+    async stop() {
+      await Promise.all([app.close(), worker.stop()]);
+      await context.database.destroy();
+    },
+  };
+}
+
+export function stopOnTerminationSignal(server: RunningServer): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void server.stop().then(() => process.exit(0)));
+  }
+}
