@@ -1,6 +1,6 @@
 import type { Participant, Side } from '../lineup';
 import { getInsertionIndex } from './eventOrder';
-import { replayEvents, type PlayerState } from './replay';
+import { listInvolvedIds, replayEvents, type PlayerState } from './replay';
 import type { EventDetails, MatchState } from './types';
 
 /** `scorer` also covers the assist and the penalty taker. */
@@ -51,17 +51,7 @@ export function listEligiblePlayers(
 
 /** Returns the substitutes of `side` who have no active event, and so can be removed as absentees. */
 export function listUnusedSubstitutes(state: MatchState, side: Side): Participant[] {
-  const involvedIds = new Set(
-    state.events.flatMap(event => {
-      if (event.undone || event.type === 'period') {
-        return [];
-      }
-      if (event.type === 'sub') {
-        return [event.offId, event.onId];
-      }
-      return event.type === 'goal' ? [event.playerId, event.assistId] : [event.playerId];
-    }),
-  );
+  const involvedIds = new Set(state.events.flatMap(listInvolvedIds));
   return (state.lineups[side]?.participants ?? []).filter(
     participant => !participant.starter && !involvedIds.has(participant.participantId),
   );

@@ -1,10 +1,18 @@
-import { getOpposingSide, listParticipants, SIDES, validateLineup, type Lineups, type Side } from '../lineup';
+import {
+  findParticipant,
+  getOpposingSide,
+  listParticipants,
+  SIDES,
+  validateLineup,
+  type Lineups,
+  type Side,
+} from '../lineup';
 import { acceptCommand, rejectCommand } from './commandResult';
 import type { CommandOfKind, CommandResult, MatchError } from './commands';
 import { findPeriodEvent } from './eventOrder';
 import { appendPeriodEvent } from './periodCommands';
-import { replayEvents } from './replay';
-import type { MatchState } from './types';
+import { listInvolvedIds, replayEvents } from './replay';
+import type { MatchEvent, MatchState } from './types';
 
 function validateLineups(lineups: Lineups, { format }: MatchState, sides: readonly Side[]): MatchError | null {
   for (const side of sides) {
@@ -42,6 +50,14 @@ function changesRatedPlayers(state: MatchState, lineups: Lineups): boolean {
   return removesPlayer && wasReopened(state);
 }
 
+/** Finds an event of a registered player whose entry `lineups` gives to a guest or to another user. */
+function findReassignedEvent(state: MatchState, lineups: Lineups): MatchEvent | undefined {
+  const reassignedIds = listParticipants(state.lineups)
+    .filter(({ participantId, userId }) => userId && findParticipant(lineups, participantId)?.userId !== userId)
+    .map(participant => participant.participantId);
+  return state.events.find(event => listInvolvedIds(event).some(id => reassignedIds.includes(id)));
+}
+
 export function changeLineup(state: MatchState, { side, lineup }: CommandOfKind<'changeLineup'>): CommandResult {
   const lineups = { ...state.lineups, [side]: lineup };
   const error = validateLineups(lineups, state, [side]);
@@ -51,10 +67,8 @@ export function changeLineup(state: MatchState, { side, lineup }: CommandOfKind<
   if (changesRatedPlayers(state, lineups)) {
     return rejectCommand({ code: 'REGISTERED_PLAYERS_LOCKED' });
   }
-  const { failure } = replayEvents(lineups, state.events);
-  return failure
-    ? rejectCommand({ code: 'PLAYER_HAS_EVENTS', eventId: failure.eventId })
-    : acceptCommand({ ...state, lineups });
+  const eventId = findReassignedEvent(state, lineups)?.id ?? replayEvents(lineups, state.events).failure?.eventId;
+  return eventId ? rejectCommand({ code: 'PLAYER_HAS_EVENTS', eventId }) : acceptCommand({ ...state, lineups });
 }
 
 export function kickOff(state: MatchState, command: CommandOfKind<'kickOff'>): CommandResult {

@@ -22,6 +22,15 @@ export interface Replay {
 
 type Requirement = 'listed' | 'notSentOff' | 'onPitch' | 'offPitch';
 
+/** Returns the ids of the participants in `event`, and none when it is undone. */
+export function listInvolvedIds(event: MatchEvent): string[] {
+  if (event.undone || event.type === 'period') {
+    return [];
+  }
+  const ids = event.type === 'sub' ? [event.offId, event.onId] : [event.playerId];
+  return [...ids, event.type === 'goal' ? event.assistId : null].filter(id => id !== null);
+}
+
 function validatePlayer(
   { players }: Replay,
   side: Side,
