@@ -3,5 +3,6 @@ import { accountModule } from './account/routes';
 import { authModule } from './auth/routes';
 import { citiesModule } from './cities/routes';
 import { healthModule } from './health/routes';
+import { mediaModule } from './media/routes';
 
-export const API_MODULES: ApiModule[] = [accountModule, authModule, citiesModule, healthModule];
+export const API_MODULES: ApiModule[] = [accountModule, authModule, citiesModule, healthModule, mediaModule];

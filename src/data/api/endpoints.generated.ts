@@ -1,5 +1,5 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Account"] as const;
+export const addTagTypes = ["Account", "Media"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -87,6 +87,21 @@ const injectedRtkApi = api
         query: () => ({ url: `/health/ready` }),
         providesTags: [],
       }),
+      uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
+        query: () => ({ url: `/media`, method: "POST" }),
+        invalidatesTags: ["Media"],
+      }),
+      setProfilePhoto: build.mutation<
+        SetProfilePhotoApiResponse,
+        SetProfilePhotoApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/photo`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Account"],
+      }),
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: () => ({ url: `/socket.io/` }),
         providesTags: [],
@@ -154,6 +169,16 @@ export type GetLivenessApiResponse = /** status 200 Default Response */ Health;
 export type GetLivenessApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Default Response */ Health;
 export type GetReadinessApiArg = void;
+export type UploadMediaApiResponse =
+  /** status 200 Default Response */ UploadedMedia;
+export type UploadMediaApiArg = void;
+export type SetProfilePhotoApiResponse =
+  /** status 200 Default Response */ Account;
+export type SetProfilePhotoApiArg = {
+  body: {
+    photoUrl: string | null;
+  };
+};
 export type OpenSocketApiResponse =
   /** status 200 Default Response */ ServerEvents;
 export type OpenSocketApiArg = void;
@@ -207,6 +232,10 @@ export type City = {
 export type Health = {
   status: "ok";
 };
+export type UploadedMedia = {
+  /** Relative to the API's origin */
+  url: string;
+};
 export type ServerEvents = {};
 export const {
   useGetAccountQuery,
@@ -225,6 +254,8 @@ export const {
   useLazyGetLivenessQuery,
   useGetReadinessQuery,
   useLazyGetReadinessQuery,
+  useUploadMediaMutation,
+  useSetProfilePhotoMutation,
   useOpenSocketQuery,
   useLazyOpenSocketQuery,
 } = injectedRtkApi;

@@ -1,0 +1,18 @@
+import type { AppContext } from '../../context';
+import { updateUser } from '../account/repository';
+import type { Account } from '../account/schemas';
+import { getAccount } from '../account/service';
+import { encodeImage } from './imageEncoding';
+import { assertMediaOwner, insertMedia } from './repository';
+
+export async function storeImage(context: AppContext, ownerId: string, input: Buffer): Promise<string> {
+  return insertMedia(context.database, { ownerId, content: await encodeImage(input), createdAt: context.clock.now() });
+}
+
+export async function setProfilePhoto(context: AppContext, userId: string, photoUrl: string | null): Promise<Account> {
+  if (photoUrl !== null) {
+    await assertMediaOwner(context.database, photoUrl, userId);
+  }
+  await updateUser(context.database, userId, { photoUrl });
+  return getAccount(context, userId);
+}
