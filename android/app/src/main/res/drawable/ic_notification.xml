@@ -1,15 +1,29 @@
 <?xml version="1.0" encoding="utf-8"?>
-<!-- A ball inside a ring of four players. Android uses only the alpha channel of a notification icon. -->
+<!-- The mark of assets/icon/icon.svg. Android uses only the alpha channel of a notification icon. -->
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="24dp"
     android:height="24dp"
-    android:viewportWidth="24"
-    android:viewportHeight="24">
-    <path
-        android:pathData="M12,4a8,8 0,1 0,0 16a8,8 0,1 0,0 -16z"
-        android:strokeColor="#FFFFFFFF"
-        android:strokeWidth="1.5" />
-    <path
-        android:fillColor="#FFFFFFFF"
-        android:pathData="M12,9a3,3 0,1 0,0 6a3,3 0,1 0,0 -6zM12,1.8a2.2,2.2 0,1 0,0 4.4a2.2,2.2 0,1 0,0 -4.4zM12,17.8a2.2,2.2 0,1 0,0 4.4a2.2,2.2 0,1 0,0 -4.4zM4,9.8a2.2,2.2 0,1 0,0 4.4a2.2,2.2 0,1 0,0 -4.4zM20,9.8a2.2,2.2 0,1 0,0 4.4a2.2,2.2 0,1 0,0 -4.4z" />
+    android:viewportWidth="64"
+    android:viewportHeight="64">
+    <group
+        android:translateX="-22"
+        android:translateY="-20">
+        <path
+            android:pathData="M63.38 31.91 A24 24 0 0 1 72.11 38.25 M77.91 56.09 A24 24 0 0 1 74.57 66.36 M59.4 77.38 A24 24 0 0 1 48.6 77.38 M33.43 66.36 A24 24 0 0 1 30.09 56.09 M35.89 38.25 A24 24 0 0 1 44.62 31.91"
+            android:strokeColor="#FFFFFFFF"
+            android:strokeLineCap="round"
+            android:strokeWidth="3" />
+        <path
+            android:fillColor="#FFFFFFFF"
+            android:pathData="M71.43 46.58 a5.4 5.4 0 1 0 10.8 0 a5.4 5.4 0 1 0 -10.8 0Z M62.71 73.42 a5.4 5.4 0 1 0 10.8 0 a5.4 5.4 0 1 0 -10.8 0Z M34.49 73.42 a5.4 5.4 0 1 0 10.8 0 a5.4 5.4 0 1 0 -10.8 0Z M25.77 46.58 a5.4 5.4 0 1 0 10.8 0 a5.4 5.4 0 1 0 -10.8 0Z" />
+        <path
+            android:fillColor="#FFFFFFFF"
+            android:pathData="M48.6 30.0 a5.4 5.4 0 1 0 10.8 0 a5.4 5.4 0 1 0 -10.8 0Z" />
+        <path
+            android:fillColor="#FFFFFFFF"
+            android:pathData="M54.0 44.5 L63.04 51.06 L59.58 61.69 L48.42 61.69 L44.96 51.06Z"
+            android:strokeColor="#FFFFFFFF"
+            android:strokeLineJoin="round"
+            android:strokeWidth="2" />
+    </group>
 </vector>
