@@ -1,5 +1,5 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -7,21 +7,15 @@ import { SPACING } from '../theme';
 import { Button } from './Button';
 import { GroupedRow } from './Card';
 import { Column } from './Layout';
-import { FreshnessBanner, QueryFallback, useIsStale, type QueryResult } from './QueryState';
+import { FreshnessBanner, getQueryData, QueryFallback, useIsStale, type QueryResult } from './QueryState';
 import { ListSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
-/** The result of an infinite query. The result of a plain query is a list with one page. */
+/** The result of a cursor list. The result of a plain query is a list with one page. */
 export interface PagedQueryResult extends QueryResult<unknown> {
   hasNextPage?: boolean;
   isFetching?: boolean;
   fetchNextPage?: () => unknown;
-}
-
-/** Concatenates the items of an infinite query's pages. */
-export function usePagedItems<Item>(query: { currentData?: { pages: readonly { items: readonly Item[] }[] } }): Item[] {
-  const pages = query.currentData?.pages;
-  return useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]);
 }
 
 interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
@@ -93,7 +87,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         ) : null
       }
       ListEmptyComponent={
-        <>{query.currentData === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty}</>
+        <>{getQueryData(query) === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty}</>
       }
       ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
       onEndReached={loadNextPage}

@@ -7,12 +7,18 @@ import { ErrorState } from './EmptyState';
 import { Column } from './Layout';
 import { useCurrentTime } from './useCurrentTime';
 
-/** The fields of an RTK Query result that decide which state to show. */
+/** The fields of a query result or a cursor list that decide which state to show. */
 export interface QueryResult<Data> {
+  data?: Data;
   currentData?: Data;
   error?: unknown;
   fulfilledTimeStamp?: number;
   refetch: () => unknown;
+}
+
+/** RTK Query's `data` can belong to earlier arguments, so `currentData` takes precedence where the result has it. */
+export function getQueryData<Data>(query: QueryResult<Data>): Data | undefined {
+  return 'currentData' in query ? query.currentData : query.data;
 }
 
 function OfflineBanner({ updatedAt }: { updatedAt: number | undefined }): ReactElement {
@@ -28,7 +34,7 @@ function OfflineBanner({ updatedAt }: { updatedAt: number | undefined }): ReactE
 /** Whether the cached data of `query` may be out of date. */
 export function useIsStale(query: QueryResult<unknown>): boolean {
   const isOnline = useIsOnline();
-  return query.currentData !== undefined && (!isOnline || query.error !== undefined);
+  return getQueryData(query) !== undefined && (!isOnline || query.error !== undefined);
 }
 
 /** Labels cached data while the phone is offline or a refresh has failed. */
@@ -65,13 +71,14 @@ interface QueryStateProps<Data> {
 
 /** Shows a skeleton, an error with retry, the offline state, or the data under its freshness label. */
 export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactElement {
-  if (query.currentData === undefined) {
+  const data = getQueryData(query);
+  if (data === undefined) {
     return <QueryFallback query={query} skeleton={skeleton} />;
   }
   return (
     <>
       <FreshnessBanner query={query} />
-      {children(query.currentData)}
+      {children(data)}
     </>
   );
 }

@@ -1,0 +1,101 @@
+import { isInProgress } from '@rondo/football-rules/match';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CardList, Column, Pressable, Row, Skeleton, TeamBadge, Text } from '../components';
+import { formatDate, formatDayMonth, formatSignedNumber, formatTime } from '../i18n';
+import { useAppNavigation } from '../navigation';
+import { RADIUS } from '../theme';
+import { MatchClock } from './MatchClock';
+import { formatMatchLabel, formatScore } from './matchText';
+import type { MatchOverview, MatchSides } from './types';
+
+const BADGE_SIZE = 28;
+
+/** Two teams on either side of `children`. */
+export function MatchRowLayout({ home, away, children }: MatchSides & { children: ReactNode }): ReactElement {
+  return (
+    <Row gap="xs" paddingX="sm" paddingY="sm" style={{ minHeight: 66 }}>
+      <Text variant="label" align="right" numberOfLines={2} style={{ flex: 1, fontSize: 13, lineHeight: 17 }}>
+        {home.name}
+      </Text>
+      <TeamBadge team={home} size={BADGE_SIZE} />
+      <Column align="center" style={{ minWidth: 70 }}>
+        {children}
+      </Column>
+      <TeamBadge team={away} size={BADGE_SIZE} />
+      <Text variant="label" numberOfLines={2} style={{ flex: 1, fontSize: 13, lineHeight: 17 }}>
+        {away.name}
+      </Text>
+    </Row>
+  );
+}
+
+interface MatchRowProps {
+  match: MatchOverview;
+  /** Shows the date of a finished match in place of "FT". */
+  showDate?: boolean;
+}
+
+function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
+  const { t } = useTranslation('match');
+  const { status, scheduledAt, shootout, ratingChange } = match;
+  if (isInProgress(status)) {
+    return <MatchClock match={match} compact />;
+  }
+  const getCaption = (): string => {
+    if (status !== 'finished') {
+      return status === 'scheduled' ? formatDate(scheduledAt) : t('status.abandoned');
+    }
+    if (shootout) {
+      return t('shootoutShort', { score: formatScore(shootout) });
+    }
+    return showDate ? formatDayMonth(scheduledAt) : t('fullTimeShort');
+  };
+  return (
+    <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+      {getCaption()}
+      {ratingChange ? ' · ' : null}
+      {ratingChange ? (
+        <Text variant="captionStrong" color={ratingChange > 0 ? 'primary' : 'danger'} maxFontSizeMultiplier={1.2}>
+          {formatSignedNumber(ratingChange)}
+        </Text>
+      ) : null}
+    </Text>
+  );
+}
+
+/** A row for a `CardList` or a grouped `PagedList`. It opens the match. */
+export const MatchRow = memo(function MatchRow({ match, showDate }: MatchRowProps): ReactElement {
+  const navigation = useAppNavigation();
+  const { score } = match;
+  return (
+    <Pressable
+      role="button"
+      label={formatMatchLabel(match)}
+      onPress={() => navigation.push('MatchDetail', { matchId: match.id })}
+    >
+      <MatchRowLayout home={match.home} away={match.away}>
+        <Text variant="number" maxFontSizeMultiplier={1.2}>
+          {match.status === 'scheduled' ? formatTime(match.scheduledAt) : `${score.home} – ${score.away}`}
+        </Text>
+        <RowCaption match={match} showDate={showDate} />
+      </MatchRowLayout>
+    </Pressable>
+  );
+});
+
+export function MatchListSkeleton({ rowCount = 4 }: { rowCount?: number }): ReactElement {
+  return (
+    <CardList>
+      {Array.from({ length: rowCount }, (_, index) => (
+        <Row key={index} gap="md" justify="center" style={{ height: 66 }}>
+          <Skeleton width="20%" height={12} />
+          <Skeleton width={BADGE_SIZE} height={BADGE_SIZE} radius={RADIUS.pill} />
+          <Skeleton width={44} height={22} />
+          <Skeleton width={BADGE_SIZE} height={BADGE_SIZE} radius={RADIUS.pill} />
+          <Skeleton width="20%" height={12} />
+        </Row>
+      ))}
+    </CardList>
+  );
+}

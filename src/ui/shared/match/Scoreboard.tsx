@@ -1,0 +1,84 @@
+import type { Side } from '@rondo/football-rules/lineup';
+import { isInProgress } from '@rondo/football-rules/match';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Pressable, Row, TeamBadge, Text, type TeamIdentity } from '../components';
+import { formatDate, formatTime } from '../i18n';
+import { AnimatedScore } from './AnimatedScore';
+import { MatchClock } from './MatchClock';
+import { formatScore, formatScoreLabel } from './matchText';
+import type { MatchOverview } from './types';
+
+interface TeamColumnProps {
+  team: TeamIdentity;
+  badgeSize: number;
+  onPress: (() => void) | undefined;
+}
+
+function TeamColumn({ team, badgeSize, onPress }: TeamColumnProps): ReactElement {
+  const content = (
+    <Column align="center" gap="xs">
+      <TeamBadge team={team} size={badgeSize} />
+      <Text variant="label" align="center" numberOfLines={2}>
+        {team.name}
+      </Text>
+    </Column>
+  );
+  return (
+    <Column flex>
+      {onPress ? (
+        <Pressable role="link" label={team.name} onPress={onPress}>
+          {content}
+        </Pressable>
+      ) : (
+        content
+      )}
+    </Column>
+  );
+}
+
+function MatchStatusLine({ match }: { match: MatchOverview }): ReactElement {
+  const { t } = useTranslation('match');
+  if (isInProgress(match.status)) {
+    return <MatchClock match={match} />;
+  }
+  const endedText = match.shootout
+    ? t('shootout', { score: formatScore(match.shootout) })
+    : t(`status.${match.status}`);
+  return (
+    <Text variant="captionStrong" color="textSecondary" align="center">
+      {match.status === 'scheduled' ? formatDate(match.scheduledAt) : endedText}
+    </Text>
+  );
+}
+
+interface ScoreboardProps {
+  match: MatchOverview;
+  /** Replaces the line below the score, for example with a `MatchStopwatch`. */
+  status?: ReactNode;
+  badgeSize?: number;
+  /** Handlers for the sides whose badge opens a team. */
+  onTeamPress?: Partial<Record<Side, () => void>>;
+}
+
+/** Both teams around the score, or around the kick-off time before the match starts. */
+export function Scoreboard({ match, status, badgeSize = 60, onTeamPress }: ScoreboardProps): ReactElement {
+  return (
+    <Row align="flex-start" gap="xs">
+      <TeamColumn team={match.home} badgeSize={badgeSize} onPress={onTeamPress?.home} />
+      <Column align="center" gap="xxs">
+        <Column justify="center" style={{ minHeight: badgeSize }}>
+          {match.status === 'scheduled' ? (
+            <Text variant="numberLarge" maxFontSizeMultiplier={1.1}>
+              {formatTime(match.scheduledAt)}
+            </Text>
+          ) : (
+            <AnimatedScore key={match.id} score={match.score} label={formatScoreLabel(match)} />
+          )}
+        </Column>
+        {status ?? <MatchStatusLine match={match} />}
+      </Column>
+      <TeamColumn team={match.away} badgeSize={badgeSize} onPress={onTeamPress?.away} />
+    </Row>
+  );
+}
