@@ -22,7 +22,13 @@ export function createSmtpMailer(config: Config): Mailer {
   });
   return {
     async send(mail) {
-      await transport.sendMail({ ...mail, from: { name: 'Rondo', address: config.MAIL_FROM } });
+      try {
+        await transport.sendMail({ ...mail, from: { name: 'Rondo', address: config.MAIL_FROM } });
+      } catch (error) {
+        // The original message can quote the recipient's address, and a job's error is logged and stored.
+        const { code, responseCode } = error as { code?: string; responseCode?: number };
+        throw new Error(`SMTP delivery failed: code ${code}, responseCode ${responseCode ?? 'none'}`);
+      }
     },
   };
 }
