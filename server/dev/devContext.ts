@@ -5,6 +5,7 @@ import type { Gateways } from '../src/gateways/gateways';
 import { createLogger, type Logger } from '../src/logger';
 import { FakeClock } from './fakeClock';
 import { FakeMailer } from './gateways/fakeMailer';
+import { FakePushGateway } from './gateways/fakePushGateway';
 
 export interface DevContext extends AppContext {
   clock: FakeClock;
@@ -36,6 +37,7 @@ export function createDevContext(options: DevContextOptions): DevContext {
   const clock = new FakeClock();
   const gateways: Gateways = {
     mailer: new FakeMailer(),
+    push: new FakePushGateway(),
     ...options.gateways,
   };
   return { config, database, gateways, clock, logger };

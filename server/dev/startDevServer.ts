@@ -3,6 +3,7 @@ import { createApiApp } from '../src/app';
 import { parseConfig } from '../src/config';
 import { migrateDatabase } from '../src/database/migrateDatabase';
 import { createSmtpMailer } from '../src/gateways/mailer';
+import { createSocketPushGateway } from '../src/gateways/pushGateway';
 import { startServer, type RunningServer } from '../src/startServer';
 import { createDatabaseIfMissing } from './databases';
 import { createDevContext, DEV_ENVIRONMENT } from './devContext';
@@ -30,6 +31,7 @@ export async function startDevServer(options: DevServerOptions): Promise<Running
     SMTP_URL: inbox.smtpUrl,
   };
   const context = createDevContext({ environment, gateways: { mailer: createSmtpMailer(parseConfig(environment)) } });
+  context.gateways.push = createSocketPushGateway(context.database, context.clock);
 
   await migrateDatabase(options.databaseUrl, context.logger);
   if (options.shouldSeed) {

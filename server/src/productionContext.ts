@@ -4,6 +4,7 @@ import type { AppContext } from './context';
 import { createDatabase, createPool } from './database/database';
 import type { Gateways } from './gateways/gateways';
 import { createSmtpMailer } from './gateways/mailer';
+import { createSocketPushGateway } from './gateways/pushGateway';
 import { createLogger } from './logger';
 
 export function createProductionContext(environment: Environment): AppContext {
@@ -12,6 +13,7 @@ export function createProductionContext(environment: Environment): AppContext {
   const database = createDatabase(createPool(config, logger));
   const gateways: Gateways = {
     mailer: createSmtpMailer(config),
+    push: createSocketPushGateway(database, systemClock),
   };
   return { config, database, gateways, clock: systemClock, logger };
 }

@@ -1,6 +1,8 @@
 import type { Mailer } from './mailer';
+import type { PushGateway } from './pushGateway';
 
 /** The services that an entry point chooses: real ones in src/main.ts, fakes in dev/gateways. */
 export interface Gateways {
   mailer: Mailer;
+  push: PushGateway;
 }

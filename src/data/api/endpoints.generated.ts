@@ -1,5 +1,5 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Account", "Media"] as const;
+export const addTagTypes = ["Account", "Circle", "Media"] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -55,6 +55,24 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
       }),
+      searchPlayers: build.query<SearchPlayersApiResponse, SearchPlayersApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/players`,
+            params: {
+              cursor: queryArg.cursor,
+              limit: queryArg.limit,
+              query: queryArg.query,
+              city: queryArg.city,
+              cityId: queryArg.cityId,
+              country: queryArg.country,
+              position: queryArg.position,
+              lookingForGame: queryArg.lookingForGame,
+            },
+          }),
+          providesTags: ["Circle"],
+        },
+      ),
       listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>(
         {
           query: () => ({ url: `/countries` }),
@@ -150,6 +168,20 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = /** status 204 No content */ null | null;
 export type SignOutApiArg = void;
+export type SearchPlayersApiResponse =
+  /** status 200 Default Response */ CirclePlayerPage;
+export type SearchPlayersApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** The start of any words of the name */
+  query?: string;
+  city?: string;
+  cityId?: number;
+  /** The country of `city`; the viewer’s by default */
+  country?: string;
+  position?: PlayerPositionInput;
+  lookingForGame?: "true";
+};
 export type ListCountriesApiResponse =
   /** status 200 Default Response */ Country[];
 export type ListCountriesApiArg = void;
@@ -217,6 +249,27 @@ export type SignInResult = {
   /** Null until the profile is created with POST /me */
   account: Account | null;
 };
+export type Relationship =
+  | "self"
+  | "none"
+  | "request_sent"
+  | "request_received"
+  | "connected"
+  | "blocked";
+export type CirclePlayer = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: PlayerPosition;
+  city: string;
+  rating: number;
+  lookingForGame: boolean;
+  relationship: Relationship;
+};
+export type CirclePlayerPage = {
+  items: CirclePlayer[];
+  nextCursor: string | null;
+};
 export type Country = {
   code: string;
   name: string;
@@ -245,6 +298,8 @@ export const {
   useRequestSignInCodeMutation,
   useSignInMutation,
   useSignOutMutation,
+  useSearchPlayersQuery,
+  useLazySearchPlayersQuery,
   useListCountriesQuery,
   useLazyListCountriesQuery,
   useSearchCitiesQuery,

@@ -1,0 +1,3 @@
+import type { ApiModule } from '../../apiModule';
+
+export const chatsModule: ApiModule = {};

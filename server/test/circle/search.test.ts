@@ -1,0 +1,65 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+import { setUpTestServer } from '../support/testServer';
+
+const server = setUpTestServer();
+let viewer;
+
+async function searchNames(parameters) {
+  const { body } = await viewer.get(`/players?${new URLSearchParams(parameters)}`);
+  return body.items.map(player => player.displayName);
+}
+
+beforeAll(async () => {
+  viewer = await server.createPlayer({ displayName: 'Rafa Silva' });
+  await server.createPlayer({ displayName: 'Zoë Müller', country: 'DE', city: 'Munich', position: 'GK' });
+  await server.createPlayer({ displayName: 'Liam O’Brien' });
+  await server.createPlayer({ displayName: 'Иван Петров', city: 'Leeds' });
+  const availablePlayer = await server.createPlayer({ displayName: 'Eli Stone' });
+  await availablePlayer.patch('/me', { lookingForGame: true });
+});
+
+describe('player search', () => {
+  it.each([
+    ['zoe', 'Zoë Müller'],
+    ['  MULL ', 'Zoë Müller'],
+    ['muller z', 'Zoë Müller'],
+    ["o'brien", 'Liam O’Brien'],
+    ['петр', 'Иван Петров'],
+  ])('finds "%s" as %s', async (query, expectedName) => {
+    expect(await searchNames({ query })).toEqual([expectedName]);
+  });
+
+  it.each(["x' | !y", 'x\\:*', '<->', '⚽', 'x\0'])('treats %j as plain text', async query => {
+    expect(await searchNames({ query })).toEqual([]);
+  });
+
+  it('filters by any spelling of a city', async () => {
+    expect(await searchNames({ country: 'DE', city: 'münchen' })).toEqual(['Zoë Müller']);
+  });
+
+  it('filters by position', async () => {
+    expect(await searchNames({ position: 'GK' })).toEqual(['Zoë Müller']);
+  });
+
+  it('filters by looking for a game', async () => {
+    expect(await searchNames({ lookingForGame: 'true' })).toEqual(['Eli Stone']);
+  });
+
+  it('pages through the viewer’s city and then everyone else', async () => {
+    const names = [];
+    let cursor = '';
+    do {
+      const { body } = await viewer.get(`/players?limit=1${cursor && `&cursor=${cursor}`}`);
+      names.push(...body.items.map(player => player.displayName));
+      cursor = body.nextCursor;
+    } while (cursor);
+
+    expect(names).toEqual(['Eli Stone', 'Liam O’Brien', 'Zoë Müller', 'Иван Петров']);
+  });
+
+  it('returns no email address or birth year', async () => {
+    const { body } = await viewer.get('/players?query=eli');
+
+    expect(JSON.stringify(body)).not.toMatch(/email|birthYear/);
+  });
+});
