@@ -1,1 +1,13 @@
-export const home = {} as const;
+export const home = {
+  title: 'Home',
+  createMatch: 'Create match',
+  findPlayers: 'Find players',
+  liveNow: 'Live now',
+  comingUp: 'Coming up',
+  results: 'Results',
+  resumeRecording: 'Continue recording',
+  empty: {
+    title: 'No matches yet',
+    message: 'Record your next game, or find the people you play with.',
+  },
+} as const;

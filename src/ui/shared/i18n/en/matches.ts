@@ -1,1 +1,15 @@
-export const matches = {} as const;
+export const matches = {
+  title: 'Matches',
+  createMatch: 'Create match',
+  tournaments: 'Tournaments',
+  filter: 'Show',
+  filters: { history: 'Results', upcoming: 'Upcoming', live: 'All live' },
+  days: 'Day',
+  chooseDate: 'Choose a date',
+  empty: {
+    history: { title: 'No results yet', message: 'Every match you play or record is kept here.' },
+    upcoming: { title: 'Nothing planned', message: 'Create your next match and set the line-ups in advance.' },
+    live: { title: 'Nobody is playing right now', message: 'Every live match on Rondo shows here as it happens.' },
+    day: { title: 'No matches on this day', message: 'You have nothing on {{date}}.' },
+  },
+} as const;

@@ -1,5 +1,6 @@
 import { authErrors } from './auth';
 import { commonErrors } from './common';
+import { lineupErrors } from './lineup';
 import { matchErrors } from './match';
 import { previewErrors } from './preview';
 import { rankingsErrors } from './rankings';
@@ -13,6 +14,7 @@ import { weeklyGameErrors } from './weeklyGame';
 export const errors = {
   ...authErrors,
   ...commonErrors,
+  ...lineupErrors,
   ...matchErrors,
   ...previewErrors,
   ...rankingsErrors,

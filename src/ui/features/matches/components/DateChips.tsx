@@ -1,0 +1,78 @@
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import styled from 'styled-components/native';
+import { Pressable, Row, Text } from '../../../shared/components';
+import { formatDate, formatDateKey, formatWeekday, getStartOfDay } from '../../../shared/i18n';
+import { SPACING } from '../../../shared/theme';
+
+interface DateChipsProps {
+  /** The day in the middle of the row. */
+  centerDay: Date;
+  today: Date;
+  selectedDay: Date | null;
+  onSelect: (day: Date) => void;
+}
+
+const DAYS_EACH_WAY = 7;
+const CHIP_WIDTH = 50;
+
+const DayChip = styled(Pressable)<{ $selected: boolean }>`
+  align-items: center;
+  width: ${CHIP_WIDTH}px;
+  padding: 6px 0;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  border-width: 1px;
+  border-color: ${({ theme, $selected }) => ($selected ? theme.colors.primary : theme.colors.border)};
+  background-color: ${({ theme, $selected }) => ($selected ? theme.colors.primary : theme.colors.surface)};
+`;
+
+export function DateChips({ centerDay, today, selectedDay, onSelect }: DateChipsProps): ReactElement {
+  const { t } = useTranslation(['matches', 'common']);
+  const { width } = useWindowDimensions();
+  const scrollViewRef = useRef<ScrollView>(null);
+  const days = Array.from({ length: 2 * DAYS_EACH_WAY + 1 }, (_, index) =>
+    getStartOfDay(centerDay, index - DAYS_EACH_WAY),
+  );
+  return (
+    <ScrollView
+      key={formatDateKey(centerDay)}
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onContentSizeChange={contentWidth =>
+        scrollViewRef.current?.scrollTo({ x: (contentWidth - width) / 2, animated: false })
+      }
+      style={{ flexGrow: 0, marginHorizontal: -SPACING.lg }}
+    >
+      <Row role="radiogroup" aria-label={t('days')} paddingX="lg" style={{ gap: 6 }}>
+        {days.map(day => {
+          const isSelected = day.getTime() === selectedDay?.getTime();
+          const isToday = day.getTime() === today.getTime();
+          const captionColor = isToday ? 'primary' : 'textSecondary';
+          return (
+            <DayChip
+              key={day.getTime()}
+              role="radio"
+              label={isToday ? t('common:date.today') : formatDate(day)}
+              aria-checked={isSelected}
+              onPress={() => onSelect(day)}
+              $selected={isSelected}
+            >
+              <Text
+                variant="captionStrong"
+                color={isSelected ? 'onPrimary' : captionColor}
+                maxFontSizeMultiplier={1.15}
+              >
+                {isToday ? t('common:date.today') : formatWeekday(day)}
+              </Text>
+              <Text variant="number" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.15}>
+                {day.getDate()}
+              </Text>
+            </DayChip>
+          );
+        })}
+      </Row>
+    </ScrollView>
+  );
+}
