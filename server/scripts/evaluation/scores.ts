@@ -1,4 +1,4 @@
-import { computeMean } from '../../src/prediction/model';
+import { computeMean } from '../../src/arithmetic';
 import type { OutcomeProbabilities } from '../../src/prediction/predictOutcome';
 
 const OUTCOMES = ['homeWin', 'draw', 'awayWin'] as const;

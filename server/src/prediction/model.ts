@@ -1,4 +1,5 @@
 import type { MatchFormat } from '@rondo/football-rules/lineup';
+import { computeMean } from '../arithmetic';
 import {
   NEWCOMER,
   PRIOR_GOAL_LEVEL,
@@ -62,10 +63,6 @@ export function createModel(): Model {
     squaredGapSum: 0,
     matchCount: 0,
   };
-}
-
-export function computeMean(values: readonly number[]): number {
-  return values.length === 0 ? 0 : values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 export function getGoalLevel(model: Model, format: MatchFormat): Estimate {

@@ -1,5 +1,6 @@
 import { INITIAL_RATING } from '@rondo/football-rules/rating';
-import { computeMean, forecastMatch } from './model';
+import { computeMean } from '../arithmetic';
+import { forecastMatch } from './model';
 import type { Model, Pairing } from './model';
 import { MINIMUM_PROBABILITY, RATING, UNCERTAINTY_SHRINKAGE } from './parameters';
 

@@ -6,6 +6,9 @@ export const TEAM_COLOUR_PATTERN = /^#[0-9a-fA-F]{6}$/;
 export const MAX_ROSTER_SIZE = 60;
 export const MAX_OWNED_TEAM_COUNT = 64;
 export const TEAM_INVITE_VALIDITY_DAYS = 14;
+export const TEAM_FORM_MATCH_COUNT = 5;
+/** Top scorers count this many of a team's latest matches. */
+export const TOP_SCORER_MATCH_COUNT = 100;
 
 export const TEAM_ROLES = ['captain', 'player'] as const;
 export type TeamRole = (typeof TEAM_ROLES)[number];

@@ -6,6 +6,7 @@ import { enqueueNotification } from '../notifications/enqueue';
 import { findBlockedUserIds } from '../safety/blocks';
 import * as memberRepository from './memberRepository';
 import type { MemberRow } from './memberRepository';
+import { getPersonKey } from './personKey';
 import { assertCaptain, lockRoster, runAsCaptain, type Roster } from './rosterAccess';
 import type { MemberChanges, NewMember } from './schemas';
 import { updateTeam } from './teamRepository';
@@ -29,6 +30,14 @@ function assertShirtNumberFree(otherMembers: MemberRow[], shirtNumber: number | 
   }
 }
 
+// Line-ups identify a guest by name, so two guests with one name would share their goals.
+function assertGuestNameFree(otherMembers: MemberRow[], guestName: string | null): void {
+  const personKey = getPersonKey({ userId: null, guestName });
+  if (otherMembers.some(member => getPersonKey(member) === personKey)) {
+    throw new ConflictError('GUEST_NAME_TAKEN', 'guestName is the name of another guest in this team');
+  }
+}
+
 function assertNotOwner({ team }: Roster, member: MemberRow): void {
   if (member.userId !== null && member.userId === team.ownerId) {
     throw new ForbiddenError('TEAM_OWNER_PROTECTED', `Member ${member.id} owns team ${team.id}`);
@@ -49,6 +58,7 @@ export async function appendMember(
   }
   assertShirtNumberFree(members, member.shirtNumber);
   if ('guestName' in member) {
+    assertGuestNameFree(members, member.guestName);
     await memberRepository.insertMember(transaction, { position: 'MID', ...member, teamId: team.id });
     return;
   }
@@ -91,10 +101,9 @@ export function changeMember(
     if (guestName !== null && member.userId !== null) {
       throw new BadRequestError('VALIDATION_FAILED', `guestName cannot be set: member ${memberId} is not a guest`);
     }
-    assertShirtNumberFree(
-      roster.members.filter(other => other !== member),
-      shirtNumber,
-    );
+    const otherMembers = roster.members.filter(other => other !== member);
+    assertShirtNumberFree(otherMembers, shirtNumber);
+    assertGuestNameFree(otherMembers, guestName);
     await memberRepository.updateMember(transaction, memberId, { position, shirtNumber, role, guestName });
   });
 }

@@ -5,6 +5,7 @@ import type { ApiApp } from '../../http/apiApp';
 import { idParamsSchema } from '../../http/schemas';
 import { registerInviteRoutes, registerMemberRoutes } from './rosterRoutes';
 import * as schemas from './schemas';
+import { getTeamStatistics } from './statisticsService';
 import { createTeam, getTeam, listOwnTeams, searchTeams, setTeamBadge, updateTeam } from './teamService';
 
 const tags = ['Teams'];
@@ -45,6 +46,12 @@ function registerRoutes(app: ApiApp, context: AppContext): void {
       await setTeamBadge(context, request.userId, request.params.id, request.body.badgeUrl);
       return getTeam(context, request.userId, request.params.id);
     },
+  );
+
+  app.get(
+    '/teams/:id/statistics',
+    { schema: { operationId: 'getTeamStatistics', tags: [...tags, 'Matches'], params, response: { 200: schemas.teamStatisticsSchema } } },
+    request => getTeamStatistics(context, request.params.id),
   );
 
   registerMemberRoutes(app, context);

@@ -56,6 +56,21 @@ export const teamSchema = teamSummarySchema
   })
   .meta({ id: 'Team' });
 
+export const formSchema = z.array(z.enum(['win', 'draw', 'loss'])).describe('The latest outcomes, oldest first');
+
+export const teamStatisticsSchema = z
+  .object({
+    matchCount: z.int(),
+    winCount: z.int(),
+    drawCount: z.int(),
+    lossCount: z.int(),
+    goalsFor: z.int(),
+    goalsAgainst: z.int(),
+    form: formSchema,
+    topScorers: z.array(z.object({ memberId: idSchema, goals: z.int(), assists: z.int(), matchCount: z.int() })),
+  })
+  .meta({ id: 'TeamStatistics' });
+
 export const ownTeamPageSchema = createPageSchema(
   'OwnTeamPage',
   teamSummarySchema.extend({ viewerRole: roleSchema, memberCount: z.int() }).meta({ id: 'OwnTeam' }),
@@ -89,6 +104,7 @@ export const inviteSchema = z
 export type TeamInput = z.infer<typeof teamInputSchema>;
 export type Team = z.infer<typeof teamSchema>;
 export type TeamMember = z.infer<typeof memberSchema>;
+export type TeamStatistics = z.infer<typeof teamStatisticsSchema>;
 export type OwnTeamPage = z.infer<typeof ownTeamPageSchema>;
 export type TeamSearch = z.infer<typeof teamSearchSchema>;
 export type NewMember = z.infer<typeof newMemberSchema>;

@@ -1,0 +1,85 @@
+import type { PlayerMatchRecord } from '@rondo/football-rules/badge';
+import type { Lineups, MatchFormat } from '@rondo/football-rules/lineup';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+
+export interface PlayerResult extends PlayerMatchRecord {
+  assists: number;
+  opponentTeamId: string | null;
+}
+
+export interface PlayerProfile {
+  rating: number;
+  /** Every finished match, newest first. */
+  history: PlayerResult[];
+}
+
+/** The columns of a match that describe who plays whom, and in what conditions. */
+export interface PairingRow {
+  startsAt: Date;
+  format: MatchFormat;
+  halfMinutes: number;
+  homeTeamId: string | null;
+  awayTeamId: string | null;
+  tournamentFixtureId: string | null;
+  lineups: Lineups;
+}
+
+export interface FinishedMatchRow extends PairingRow {
+  homeScore: number;
+  awayScore: number;
+}
+
+export const PAIRING_COLUMNS = [
+  'matches.startsAt',
+  'halfMinutes',
+  'homeTeamId',
+  'awayTeamId',
+  'tournamentFixtureId',
+  sql<MatchFormat>`format`.as('format'),
+  sql<Lineups>`lineups`.as('lineups'),
+] as const;
+
+const MATCH_COUNT_PER_SUBJECT = 60;
+const MAX_MATCH_COUNT = 1000;
+
+export async function findPlayerProfiles(database: Database, userIds: string[]): Promise<Map<string, PlayerProfile>> {
+  const [users, results] = await Promise.all([
+    database.selectFrom('users').select(['id', 'rating']).where(sql<boolean>`id = ANY(${userIds})`).execute(),
+    database
+      .selectFrom('matchResults')
+      .innerJoin('matches', 'matches.id', 'matchResults.matchId')
+      .select(['userId', 'matchId', 'outcome', 'goals', 'assists', 'cleanSheet', 'ratingChange'])
+      .select(sql<string | null>`CASE side WHEN 'home' THEN away_team_id ELSE home_team_id END`.as('opponentTeamId'))
+      .where(sql<boolean>`user_id = ANY(${userIds})`)
+      .orderBy('playedAt', 'desc')
+      .orderBy('matchId', 'desc')
+      .execute(),
+  ]);
+  const profiles = new Map(users.map(({ id, rating }): [string, PlayerProfile] => [id, { rating, history: [] }]));
+  results.forEach(result => profiles.get(result.userId)?.history.push(result));
+  return profiles;
+}
+
+/** Returns the latest finished matches of each of the players and teams in `subjectIds`, oldest first. */
+export async function listRecentMatches(database: Database, subjectIds: string[]): Promise<FinishedMatchRow[]> {
+  const matches = await database
+    .selectFrom('matches')
+    .select([...PAIRING_COLUMNS, 'homeScore', 'awayScore'])
+    .where(
+      sql<boolean>`id IN (
+        SELECT listing.match_id
+        FROM unnest(${subjectIds}::uuid[]) AS subject (id), LATERAL (
+          SELECT match_id FROM match_listings
+          WHERE subject_id = subject.id AND phase = 'ended'
+          ORDER BY starts_at DESC LIMIT ${MATCH_COUNT_PER_SUBJECT}
+        ) AS listing
+      )`,
+    )
+    .where('status', '=', 'finished')
+    .orderBy('startsAt', 'desc')
+    .orderBy('id', 'desc')
+    .limit(MAX_MATCH_COUNT)
+    .execute();
+  return matches.reverse();
+}

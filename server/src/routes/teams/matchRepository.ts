@@ -1,0 +1,68 @@
+import type { Lineup, Lineups, Side } from '@rondo/football-rules/lineup';
+import type { MatchEvent } from '@rondo/football-rules/match';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+
+/** A finished match from one team's point of view. */
+export interface TeamResult {
+  matchId: string;
+  side: Side;
+  opponentTeamId: string | null;
+  goalsFor: number;
+  goalsAgainst: number;
+}
+
+export interface DetailedTeamResult extends TeamResult {
+  lineups: Lineups;
+  events: MatchEvent[];
+}
+
+function selectBySide<Value>(homeValue: string, awayValue: string) {
+  return sql<Value>`CASE WHEN home_team_id = subject_id THEN ${sql.raw(homeValue)} ELSE ${sql.raw(awayValue)} END`;
+}
+
+function selectTeamMatches(database: Database, teamId: string) {
+  return database
+    .selectFrom('matchListings as listing')
+    .innerJoin('matches', 'matches.id', 'listing.matchId')
+    .where('subjectId', '=', teamId)
+    .orderBy('listing.startsAt', 'desc')
+    .orderBy('listing.matchId', 'desc');
+}
+
+function selectTeamResults(database: Database, teamId: string) {
+  return selectTeamMatches(database, teamId)
+    .select([
+      'matchId',
+      selectBySide<Side>("'home'", "'away'").as('side'),
+      selectBySide<string | null>('away_team_id', 'home_team_id').as('opponentTeamId'),
+      selectBySide<number>('home_score', 'away_score').as('goalsFor'),
+      selectBySide<number>('away_score', 'home_score').as('goalsAgainst'),
+    ])
+    .where('phase', '=', 'ended')
+    .where('status', '=', 'finished');
+}
+
+/** Returns all of the team's finished matches, newest first. */
+export function listTeamResults(database: Database, teamId: string): Promise<TeamResult[]> {
+  return selectTeamResults(database, teamId).execute();
+}
+
+export function listDetailedTeamResults(database: Database, teamId: string, limit: number): Promise<DetailedTeamResult[]> {
+  return selectTeamResults(database, teamId)
+    .select([sql<Lineups>`lineups`.as('lineups'), sql<MatchEvent[]>`events`.as('events')])
+    .limit(limit)
+    .execute();
+}
+
+/** Returns the line-up of the team's most recent match that has one and has kicked off. */
+export async function findLastPlayedLineup(database: Database, teamId: string): Promise<Lineup | undefined> {
+  const lineup = selectBySide<Lineup>("lineups -> 'home'", "lineups -> 'away'");
+  const row = await selectTeamMatches(database, teamId)
+    .select(lineup.as('lineup'))
+    .where('phase', '!=', 'upcoming')
+    .where(sql<boolean>`json_typeof(${lineup}) = 'object'`)
+    .limit(1)
+    .executeTakeFirst();
+  return row?.lineup;
+}
