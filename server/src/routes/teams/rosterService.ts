@@ -76,9 +76,10 @@ export async function appendMember(
 
 export function addMember(context: AppContext, userId: string, teamId: string, member: NewMember): Promise<void> {
   return runAsCaptain(context.database, teamId, userId, async (transaction, roster) => {
-    await appendMember(transaction, roster, userId, { ...member, joinedAt: context.clock.now() });
+    const now = context.clock.now();
+    await appendMember(transaction, roster, userId, { ...member, joinedAt: now });
     if ('userId' in member) {
-      await enqueueNotification(transaction, [member.userId], { kind: 'team_added', actorId: userId, teamId });
+      await enqueueNotification(transaction, [member.userId], { kind: 'added_to_team', actorId: userId, teamId }, now);
     }
   });
 }
