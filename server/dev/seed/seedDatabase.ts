@@ -2,6 +2,7 @@ import { DAY_MS } from '../../src/clock';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { DevContext } from '../devContext';
 import { seedSquads } from './players';
+import { seedTeams } from './teams';
 
 const LEAGUE_AGE_MS = 150 * DAY_MS;
 
@@ -12,7 +13,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
     return;
   }
   context.clock.advance(-LEAGUE_AGE_MS);
-  await seedSquads(context);
+  await seedTeams(context, await seedSquads(context));
 
   context.clock.reset();
   await runDueJobs(context);

@@ -8,6 +8,7 @@ import { healthModule } from './health/routes';
 import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { safetyModule } from './safety/routes';
+import { teamsModule } from './teams/routes';
 
 export const API_MODULES: ApiModule[] = [
   accountModule,
@@ -19,4 +20,5 @@ export const API_MODULES: ApiModule[] = [
   mediaModule,
   notificationsModule,
   safetyModule,
+  teamsModule,
 ];

@@ -69,7 +69,9 @@ describe('editing a team', () => {
   it('refuses a badge that the captain did not upload', async () => {
     const { path, owner } = await createTeam(server);
 
-    expect((await owner.put(`${path}/badge`, { badgeUrl: `/media/${randomUUID()}` })).body.code).toBe('MEDIA_NOT_FOUND');
+    expect((await owner.put(`${path}/badge`, { badgeUrl: `/media/${randomUUID()}` })).body.code).toBe(
+      'MEDIA_NOT_FOUND',
+    );
   });
 });
 

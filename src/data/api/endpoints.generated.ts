@@ -1,5 +1,12 @@
 import { baseApi as api } from "./baseApi";
-export const addTagTypes = ["Account", "Circle", "Media"] as const;
+export const addTagTypes = [
+  "Account",
+  "Circle",
+  "Media",
+  "Teams",
+  "Matches",
+  "TeamInvites",
+] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
     addTagTypes,
@@ -120,6 +127,138 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account"],
       }),
+      listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
+        query: (queryArg) => ({
+          url: `/teams`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Teams"],
+      }),
+      createTeam: build.mutation<CreateTeamApiResponse, CreateTeamApiArg>({
+        query: (queryArg) => ({
+          url: `/teams`,
+          method: "POST",
+          body: queryArg.teamIdentityFieldsInput,
+        }),
+        invalidatesTags: ["Teams"],
+      }),
+      searchTeams: build.query<SearchTeamsApiResponse, SearchTeamsApiArg>({
+        query: (queryArg) => ({
+          url: `/teams/search`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            query: queryArg.query,
+          },
+        }),
+        providesTags: ["Teams"],
+      }),
+      getTeam: build.query<GetTeamApiResponse, GetTeamApiArg>({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Teams"],
+      }),
+      updateTeam: build.mutation<UpdateTeamApiResponse, UpdateTeamApiArg>({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.teamIdentityFieldsInput,
+        }),
+        invalidatesTags: ["Teams"],
+      }),
+      setTeamBadge: build.mutation<SetTeamBadgeApiResponse, SetTeamBadgeApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/teams/${encodeURIComponent(String(queryArg.id))}/badge`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Teams"],
+        },
+      ),
+      getTeamStatistics: build.query<
+        GetTeamStatisticsApiResponse,
+        GetTeamStatisticsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/statistics`,
+        }),
+        providesTags: ["Teams", "Matches"],
+      }),
+      addTeamMember: build.mutation<
+        AddTeamMemberApiResponse,
+        AddTeamMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/members`,
+          method: "POST",
+          body: queryArg.newTeamMemberInput,
+        }),
+        invalidatesTags: ["Teams"],
+      }),
+      updateTeamMember: build.mutation<
+        UpdateTeamMemberApiResponse,
+        UpdateTeamMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "PATCH",
+          body: queryArg.teamMemberChangesInput,
+        }),
+        invalidatesTags: ["Teams"],
+      }),
+      removeTeamMember: build.mutation<
+        RemoveTeamMemberApiResponse,
+        RemoveTeamMemberApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.memberId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Teams"],
+      }),
+      createTeamInvite: build.mutation<
+        CreateTeamInviteApiResponse,
+        CreateTeamInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/invites`,
+          method: "POST",
+        }),
+        invalidatesTags: ["TeamInvites"],
+      }),
+      revokeTeamInvites: build.mutation<
+        RevokeTeamInvitesApiResponse,
+        RevokeTeamInvitesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/invites`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["TeamInvites"],
+      }),
+      getTeamInvite: build.query<GetTeamInviteApiResponse, GetTeamInviteApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/team-invites/${encodeURIComponent(String(queryArg.token))}`,
+          }),
+          providesTags: ["TeamInvites"],
+        },
+      ),
+      acceptTeamInvite: build.mutation<
+        AcceptTeamInviteApiResponse,
+        AcceptTeamInviteApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/team-invites/${encodeURIComponent(String(queryArg.token))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Teams"],
+      }),
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: () => ({ url: `/socket.io/` }),
         providesTags: [],
@@ -211,6 +350,82 @@ export type SetProfilePhotoApiArg = {
     photoUrl: string | null;
   };
 };
+export type ListTeamsApiResponse =
+  /** status 200 Default Response */ OwnTeamPage;
+export type ListTeamsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type CreateTeamApiResponse = /** status 200 Default Response */ Team;
+export type CreateTeamApiArg = {
+  teamIdentityFieldsInput: TeamIdentityFieldsInput;
+};
+export type SearchTeamsApiResponse =
+  /** status 200 Default Response */ TeamSearchPage;
+export type SearchTeamsApiArg = {
+  cursor?: string;
+  limit?: number;
+  query: string;
+};
+export type GetTeamApiResponse = /** status 200 Default Response */ Team;
+export type GetTeamApiArg = {
+  id: string;
+};
+export type UpdateTeamApiResponse = /** status 200 Default Response */ Team;
+export type UpdateTeamApiArg = {
+  id: string;
+  teamIdentityFieldsInput: TeamIdentityFieldsInput;
+};
+export type SetTeamBadgeApiResponse = /** status 200 Default Response */ Team;
+export type SetTeamBadgeApiArg = {
+  id: string;
+  body: {
+    badgeUrl: string | null;
+  };
+};
+export type GetTeamStatisticsApiResponse =
+  /** status 200 Default Response */ TeamStatistics;
+export type GetTeamStatisticsApiArg = {
+  id: string;
+};
+export type AddTeamMemberApiResponse = /** status 200 Default Response */ Team;
+export type AddTeamMemberApiArg = {
+  id: string;
+  newTeamMemberInput: NewTeamMemberInput;
+};
+export type UpdateTeamMemberApiResponse =
+  /** status 200 Default Response */ Team;
+export type UpdateTeamMemberApiArg = {
+  id: string;
+  memberId: string;
+  teamMemberChangesInput: TeamMemberChangesInput;
+};
+export type RemoveTeamMemberApiResponse =
+  /** status 200 Default Response */ Team;
+export type RemoveTeamMemberApiArg = {
+  id: string;
+  memberId: string;
+};
+export type CreateTeamInviteApiResponse =
+  /** status 200 Default Response */ TeamInviteLink;
+export type CreateTeamInviteApiArg = {
+  id: string;
+};
+export type RevokeTeamInvitesApiResponse =
+  /** status 204 No content */ null | null;
+export type RevokeTeamInvitesApiArg = {
+  id: string;
+};
+export type GetTeamInviteApiResponse =
+  /** status 200 Default Response */ TeamInvite;
+export type GetTeamInviteApiArg = {
+  token: string;
+};
+export type AcceptTeamInviteApiResponse =
+  /** status 200 Default Response */ Team;
+export type AcceptTeamInviteApiArg = {
+  token: string;
+};
 export type OpenSocketApiResponse =
   /** status 200 Default Response */ ServerEvents;
 export type OpenSocketApiArg = void;
@@ -289,6 +504,116 @@ export type UploadedMedia = {
   /** Relative to the API's origin */
   url: string;
 };
+export type TeamRole = "captain" | "player";
+export type OwnTeam = {
+  id: string;
+  name: string;
+  shortName: string;
+  colours: string[];
+  badgeUrl: string | null;
+  city: string;
+  viewerRole: TeamRole;
+  memberCount: number;
+};
+export type OwnTeamPage = {
+  items: OwnTeam[];
+  nextCursor: string | null;
+};
+export type TeamMember = {
+  id: string;
+  userId: string | null;
+  guestName: string | null;
+  /** The player's or guest's name; outside the team, only a guest's first name */
+  name: string;
+  photoUrl: string | null;
+  rating: number | null;
+  position: PlayerPosition;
+  shirtNumber: number | null;
+  role: TeamRole;
+};
+export type Team = {
+  id: string;
+  name: string;
+  shortName: string;
+  colours: string[];
+  badgeUrl: string | null;
+  city: string;
+  country: string;
+  cityId: number | null;
+  /** Null for a read-only team, which has no registered member */
+  ownerId: string | null;
+  viewerRole: TeamRole | null;
+  members: TeamMember[];
+  lastLineup: {
+    formation: string;
+    entries: {
+      memberId: string;
+      slot: number | null;
+    }[];
+  } | null;
+};
+export type TeamIdentityFieldsInput = {
+  name: string;
+  shortName: string;
+  colours: string[];
+  location: CityChoiceInput;
+};
+export type TeamSummary = {
+  id: string;
+  name: string;
+  shortName: string;
+  colours: string[];
+  badgeUrl: string | null;
+  city: string;
+};
+export type TeamSearchPage = {
+  items: TeamSummary[];
+  nextCursor: string | null;
+};
+export type TeamStatistics = {
+  matchCount: number;
+  winCount: number;
+  drawCount: number;
+  lossCount: number;
+  goalsFor: number;
+  goalsAgainst: number;
+  /** The latest outcomes, oldest first */
+  form: ("win" | "draw" | "loss")[];
+  topScorers: {
+    memberId: string;
+    goals: number;
+    assists: number;
+    matchCount: number;
+  }[];
+};
+export type NewTeamMemberInput =
+  | {
+      position?: PlayerPositionInput;
+      shirtNumber?: number | null;
+      userId: string;
+    }
+  | {
+      position?: PlayerPositionInput;
+      shirtNumber?: number | null;
+      guestName: string;
+    };
+export type TeamRoleInput = "captain" | "player";
+export type TeamMemberChangesInput = {
+  position?: PlayerPositionInput;
+  shirtNumber?: number | null;
+  role?: TeamRoleInput;
+  guestName?: string;
+};
+export type TeamInviteLink = {
+  url: string;
+  expiresAt: string;
+};
+export type TeamInvite = {
+  team: TeamSummary;
+  inviterName: string;
+  memberCount: number;
+  isMember: boolean;
+};
 export type ServerEvents = {};
 export const {
   useGetAccountQuery,
@@ -311,6 +636,25 @@ export const {
   useLazyGetReadinessQuery,
   useUploadMediaMutation,
   useSetProfilePhotoMutation,
+  useListTeamsQuery,
+  useLazyListTeamsQuery,
+  useCreateTeamMutation,
+  useSearchTeamsQuery,
+  useLazySearchTeamsQuery,
+  useGetTeamQuery,
+  useLazyGetTeamQuery,
+  useUpdateTeamMutation,
+  useSetTeamBadgeMutation,
+  useGetTeamStatisticsQuery,
+  useLazyGetTeamStatisticsQuery,
+  useAddTeamMemberMutation,
+  useUpdateTeamMemberMutation,
+  useRemoveTeamMemberMutation,
+  useCreateTeamInviteMutation,
+  useRevokeTeamInvitesMutation,
+  useGetTeamInviteQuery,
+  useLazyGetTeamInviteQuery,
+  useAcceptTeamInviteMutation,
   useOpenSocketQuery,
   useLazyOpenSocketQuery,
 } = injectedRtkApi;

@@ -1,2 +1,3 @@
+export * from './guestName';
 export * from './initialLineup';
 export * from './team';

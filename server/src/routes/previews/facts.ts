@@ -29,7 +29,11 @@ function listMeetingFacts({ home, away }: Histories): PreviewFact[] {
   if (!lastMeeting) {
     return [{ kind: 'firstMeeting' }];
   }
-  const lastMeetingFact: PreviewFact = { kind: 'lastMeeting', home: lastMeeting.goalsFor, away: lastMeeting.goalsAgainst };
+  const lastMeetingFact: PreviewFact = {
+    kind: 'lastMeeting',
+    home: lastMeeting.goalsFor,
+    away: lastMeeting.goalsAgainst,
+  };
   const recordFact: PreviewFact = {
     kind: 'headToHead',
     homeWinCount: countOutcomes(meetings, 'win'),
@@ -42,7 +46,9 @@ function listMeetingFacts({ home, away }: Histories): PreviewFact[] {
 /** Returns the first trend that holds for the team, from the most to the least remarkable. */
 function listTrendFacts(side: Side, results: TeamResult[]): PreviewFact[] {
   const recent = results.slice(0, TEAM_FORM_MATCH_COUNT);
-  const recentAtHome = results.filter(result => side === 'home' && result.side === 'home').slice(0, TEAM_FORM_MATCH_COUNT);
+  const recentAtHome = results
+    .filter(result => side === 'home' && result.side === 'home')
+    .slice(0, TEAM_FORM_MATCH_COUNT);
   const getStreak = (...outcomes: string[]) => {
     const count = countStreak(results, result => outcomes.includes(getResultOutcome(result)));
     return { count, matchCount: count };
@@ -55,16 +61,26 @@ function listTrendFacts(side: Side, results: TeamResult[]): PreviewFact[] {
     { kind: 'homeWins', count: countOutcomes(recentAtHome, 'win'), matchCount: recentAtHome.length, minCount: 4 },
     { kind: 'lossStreak', ...getStreak('loss'), minCount: 3 },
     { kind: 'cleanSheets', count: cleanSheetCount, matchCount: recent.length, minCount: 2 },
-    { kind: 'goalsScored', count: computeSum(recent, result => result.goalsFor), matchCount: recent.length, minCount: 0 },
+    {
+      kind: 'goalsScored',
+      count: computeSum(recent, result => result.goalsFor),
+      matchCount: recent.length,
+      minCount: 0,
+    },
   ] as const;
-  const trend = trends.find(({ count, matchCount, minCount }) => count >= minCount && matchCount >= MIN_TREND_MATCH_COUNT);
+  const trend = trends.find(
+    ({ count, matchCount, minCount }) => count >= minCount && matchCount >= MIN_TREND_MATCH_COUNT,
+  );
   return trend ? [{ kind: trend.kind, side, count: trend.count, matchCount: trend.matchCount }] : [];
 }
 
 function listRatingFacts({ home, away }: Histories): PreviewFact[] {
   const hasPlayed = ({ profiles }: SideHistory): boolean => profiles.some(profile => profile.history.length > 0);
-  const getAverage = ({ profiles }: SideHistory): number => Math.round(computeMean(profiles.map(({ rating }) => rating)));
-  return hasPlayed(home) && hasPlayed(away) ? [{ kind: 'averageRating', home: getAverage(home), away: getAverage(away) }] : [];
+  const getAverage = ({ profiles }: SideHistory): number =>
+    Math.round(computeMean(profiles.map(({ rating }) => rating)));
+  return hasPlayed(home) && hasPlayed(away)
+    ? [{ kind: 'averageRating', home: getAverage(home), away: getAverage(away) }]
+    : [];
 }
 
 function hasLittleHistory({ results, profiles }: SideHistory): boolean {

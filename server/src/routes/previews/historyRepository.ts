@@ -45,7 +45,11 @@ const MAX_MATCH_COUNT = 1000;
 
 export async function findPlayerProfiles(database: Database, userIds: string[]): Promise<Map<string, PlayerProfile>> {
   const [users, results] = await Promise.all([
-    database.selectFrom('users').select(['id', 'rating']).where(sql<boolean>`id = ANY(${userIds})`).execute(),
+    database
+      .selectFrom('users')
+      .select(['id', 'rating'])
+      .where(sql<boolean>`id = ANY(${userIds})`)
+      .execute(),
     database
       .selectFrom('matchResults')
       .innerJoin('matches', 'matches.id', 'matchResults.matchId')

@@ -40,7 +40,12 @@ function listFormReasons({ history }: PlayerProfile, opponentTeamId: string | nu
     { kind: 'scoringStreak', ...getStreak(result => result.goals > 0), minCount: 3, scorePerCount: 1.3 },
     { kind: 'cleanSheetStreak', ...getStreak(result => result.cleanSheet), minCount: 2, scorePerCount: 1.8 },
     { kind: 'winStreak', ...getStreak(result => result.outcome === 'win'), minCount: 3, scorePerCount: 0.6 },
-    { kind: 'headToHeadGoals', ...getTotal(meetings.slice(0, 3), result => result.goals), minCount: 2, scorePerCount: 1.3 },
+    {
+      kind: 'headToHeadGoals',
+      ...getTotal(meetings.slice(0, 3), result => result.goals),
+      minCount: 2,
+      scorePerCount: 1.3,
+    },
     { kind: 'ratingGain', ...ratingGain, minCount: 25, scorePerCount: 0.035 },
   ];
   return rules

@@ -41,5 +41,8 @@ export function selectSpotlights(input: PreviewInput, profiles: Profiles): Store
       }
     }
   }
-  return selected.map(({ reason: { kind, count, matchCount }, ...player }) => ({ ...player, reason: { kind, count, matchCount } }));
+  return selected.map(({ reason: { kind, count, matchCount }, ...player }) => ({
+    ...player,
+    reason: { kind, count, matchCount },
+  }));
 }

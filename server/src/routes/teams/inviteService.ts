@@ -25,7 +25,12 @@ export async function createInvite(context: AppContext, userId: string, teamId: 
   const expiresAt = addMilliseconds(now, TEAM_INVITE_VALIDITY_DAYS * DAY_MS);
   await runAsCaptain(context.database, teamId, userId, async transaction => {
     await inviteRepository.deleteExpiredInvites(transaction, teamId, now);
-    await inviteRepository.insertInvite(transaction, { tokenHash: hashToken(token), teamId, inviterId: userId, expiresAt });
+    await inviteRepository.insertInvite(transaction, {
+      tokenHash: hashToken(token),
+      teamId,
+      inviterId: userId,
+      expiresAt,
+    });
   });
   return { url: new URL(`/join/${token}`, context.config.PUBLIC_URL).href, expiresAt: expiresAt.toISOString() };
 }

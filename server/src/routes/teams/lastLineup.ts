@@ -4,7 +4,11 @@ import { getPersonKey } from './personKey';
 import type { Team, TeamMember } from './schemas';
 
 /** Returns the team's last line-up, reduced to the current `members`. */
-export async function findLastLineup(database: Database, teamId: string, members: TeamMember[]): Promise<Team['lastLineup']> {
+export async function findLastLineup(
+  database: Database,
+  teamId: string,
+  members: TeamMember[],
+): Promise<Team['lastLineup']> {
   const lineup = await findLastPlayedLineup(database, teamId);
   if (!lineup) {
     return null;

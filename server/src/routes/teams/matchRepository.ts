@@ -48,7 +48,11 @@ export function listTeamResults(database: Database, teamId: string): Promise<Tea
   return selectTeamResults(database, teamId).execute();
 }
 
-export function listDetailedTeamResults(database: Database, teamId: string, limit: number): Promise<DetailedTeamResult[]> {
+export function listDetailedTeamResults(
+  database: Database,
+  teamId: string,
+  limit: number,
+): Promise<DetailedTeamResult[]> {
   return selectTeamResults(database, teamId)
     .select([sql<Lineups>`lineups`.as('lineups'), sql<MatchEvent[]>`events`.as('events')])
     .limit(limit)

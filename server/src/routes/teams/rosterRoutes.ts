@@ -12,7 +12,15 @@ const teamResponse = { 200: schemas.teamSchema };
 export function registerMemberRoutes(app: ApiApp, context: AppContext): void {
   app.post(
     '/teams/:id/members',
-    { schema: { operationId: 'addTeamMember', tags, params: idParamsSchema, body: schemas.newMemberSchema, response: teamResponse } },
+    {
+      schema: {
+        operationId: 'addTeamMember',
+        tags,
+        params: idParamsSchema,
+        body: schemas.newMemberSchema,
+        response: teamResponse,
+      },
+    },
     async ({ userId, params, body }) => {
       await addMember(context, userId, params.id, body);
       return getTeam(context, userId, params.id);
@@ -21,7 +29,15 @@ export function registerMemberRoutes(app: ApiApp, context: AppContext): void {
 
   app.patch(
     '/teams/:id/members/:memberId',
-    { schema: { operationId: 'updateTeamMember', tags, params: schemas.memberParamsSchema, body: schemas.memberChangesSchema, response: teamResponse } },
+    {
+      schema: {
+        operationId: 'updateTeamMember',
+        tags,
+        params: schemas.memberParamsSchema,
+        body: schemas.memberChangesSchema,
+        response: teamResponse,
+      },
+    },
     async ({ userId, params, body }) => {
       await changeMember(context, userId, { teamId: params.id, memberId: params.memberId }, body);
       return getTeam(context, userId, params.id);
@@ -44,13 +60,27 @@ export function registerInviteRoutes(app: ApiApp, context: AppContext): void {
 
   app.post(
     '/teams/:id/invites',
-    { schema: { operationId: 'createTeamInvite', tags: inviteTags, params: idParamsSchema, response: { 200: schemas.inviteLinkSchema } } },
+    {
+      schema: {
+        operationId: 'createTeamInvite',
+        tags: inviteTags,
+        params: idParamsSchema,
+        response: { 200: schemas.inviteLinkSchema },
+      },
+    },
     request => createInvite(context, request.userId, request.params.id),
   );
 
   app.delete(
     '/teams/:id/invites',
-    { schema: { operationId: 'revokeTeamInvites', tags: inviteTags, params: idParamsSchema, response: { 204: noContentSchema } } },
+    {
+      schema: {
+        operationId: 'revokeTeamInvites',
+        tags: inviteTags,
+        params: idParamsSchema,
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       await revokeInvites(context, request.userId, request.params.id);
       return reply.code(204).send(null);
@@ -66,7 +96,8 @@ export function registerInviteRoutes(app: ApiApp, context: AppContext): void {
   app.post(
     '/team-invites/:token/accept',
     { schema: { operationId: 'acceptTeamInvite', tags, params, response: teamResponse } },
-    async request => getTeam(context, request.userId, await acceptInvite(context, request.userId, request.params.token)),
+    async request =>
+      getTeam(context, request.userId, await acceptInvite(context, request.userId, request.params.token)),
   );
 
   // Chat apps make only web addresses tappable, so a shared link is one, and it redirects to the app.

@@ -132,7 +132,11 @@ async function leaveTeam(transaction: Database, { team, members }: Roster, userI
 }
 
 /** Members can remove themselves, and captains can remove anyone but the owner. */
-export function removeMember(context: AppContext, userId: string, { teamId, memberId }: MemberReference): Promise<void> {
+export function removeMember(
+  context: AppContext,
+  userId: string,
+  { teamId, memberId }: MemberReference,
+): Promise<void> {
   return context.database.transaction().execute(async transaction => {
     const roster = await lockRoster(transaction, teamId);
     const member = requireMember(roster, memberId);

@@ -15,18 +15,34 @@ const response = { 200: schemas.teamSchema };
 function registerRoutes(app: ApiApp, context: AppContext): void {
   app.get(
     '/teams',
-    { schema: { operationId: 'listTeams', tags, querystring: pageQuerySchema, response: { 200: schemas.ownTeamPageSchema } } },
+    {
+      schema: {
+        operationId: 'listTeams',
+        tags,
+        querystring: pageQuerySchema,
+        response: { 200: schemas.ownTeamPageSchema },
+      },
+    },
     request => listOwnTeams(context, request.userId, request.query),
   );
 
   app.get(
     '/teams/search',
-    { schema: { operationId: 'searchTeams', tags, querystring: schemas.teamSearchSchema, response: { 200: schemas.teamSearchPageSchema } } },
+    {
+      schema: {
+        operationId: 'searchTeams',
+        tags,
+        querystring: schemas.teamSearchSchema,
+        response: { 200: schemas.teamSearchPageSchema },
+      },
+    },
     request => searchTeams(context, request.query),
   );
 
-  app.post('/teams', { schema: { operationId: 'createTeam', tags, body: schemas.teamInputSchema, response } }, request =>
-    createTeam(context, request.userId, request.body),
+  app.post(
+    '/teams',
+    { schema: { operationId: 'createTeam', tags, body: schemas.teamInputSchema, response } },
+    request => createTeam(context, request.userId, request.body),
   );
 
   app.get('/teams/:id', { schema: { operationId: 'getTeam', tags, params, response } }, request =>
@@ -50,7 +66,14 @@ function registerRoutes(app: ApiApp, context: AppContext): void {
 
   app.get(
     '/teams/:id/statistics',
-    { schema: { operationId: 'getTeamStatistics', tags: [...tags, 'Matches'], params, response: { 200: schemas.teamStatisticsSchema } } },
+    {
+      schema: {
+        operationId: 'getTeamStatistics',
+        tags: [...tags, 'Matches'],
+        params,
+        response: { 200: schemas.teamStatisticsSchema },
+      },
+    },
     request => getTeamStatistics(context, request.params.id),
   );
 

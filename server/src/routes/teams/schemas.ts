@@ -22,7 +22,7 @@ export const teamInputSchema = z
     colours: z.array(z.string().regex(TEAM_COLOUR_PATTERN).toUpperCase()).length(2),
     location: cityChoiceSchema,
   })
-  .meta({ id: 'TeamInput' });
+  .meta({ id: 'TeamIdentityFields' });
 
 export const teamBadgeSchema = z.object({ badgeUrl: z.string().max(200).nullable() });
 
@@ -96,7 +96,9 @@ export const memberChangesSchema = memberDetailsSchema
   .meta({ id: 'TeamMemberChanges' });
 
 export const inviteParamsSchema = z.object({ token: z.string().regex(/^[\w-]{1,100}$/) });
-export const inviteLinkSchema = z.object({ url: z.string(), expiresAt: timestampSchema }).meta({ id: 'TeamInviteLink' });
+export const inviteLinkSchema = z
+  .object({ url: z.string(), expiresAt: timestampSchema })
+  .meta({ id: 'TeamInviteLink' });
 export const inviteSchema = z
   .object({ team: teamSummarySchema, inviterName: z.string(), memberCount: z.int(), isMember: z.boolean() })
   .meta({ id: 'TeamInvite' });

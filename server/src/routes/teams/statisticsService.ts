@@ -30,7 +30,9 @@ function listTopScorers(results: DetailedTeamResult[], members: TeamMember[]): T
     members.map(member => [getPersonKey(member), { memberId: member.id, goals: 0, assists: 0, matchCount: 0 }]),
   );
   for (const result of results) {
-    const personKeys = new Map(listParticipants(result.lineups).map(entry => [entry.participantId, getPersonKey(entry)]));
+    const personKeys = new Map(
+      listParticipants(result.lineups).map(entry => [entry.participantId, getPersonKey(entry)]),
+    );
     for (const player of computePlayerStatistics(result)) {
       const total = totals.get(personKeys.get(player.participantId) ?? null);
       if (total && player.side === result.side && player.appeared) {
@@ -42,7 +44,10 @@ function listTopScorers(results: DetailedTeamResult[], members: TeamMember[]): T
   }
   return [...totals.values()]
     .filter(total => total.goals > 0)
-    .sort((first, second) => second.goals - first.goals || second.assists - first.assists || first.matchCount - second.matchCount)
+    .sort(
+      (first, second) =>
+        second.goals - first.goals || second.assists - first.assists || first.matchCount - second.matchCount,
+    )
     .slice(0, TOP_SCORER_COUNT);
 }
 

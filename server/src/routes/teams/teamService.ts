@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '@rondo/football-rules/input';
-import { MAX_OWNED_TEAM_COUNT } from '@rondo/football-rules/team';
+import { getFirstName, MAX_OWNED_TEAM_COUNT } from '@rondo/football-rules/team';
 import { z } from 'zod';
 import type { AppContext } from '../../context';
 import { buildPage, decodeCursor, type Page, type PageQuery } from '../../database/pagination';
@@ -81,7 +81,12 @@ export async function updateTeam(context: AppContext, userId: string, teamId: st
   return getTeam(context, userId, teamId);
 }
 
-export function setTeamBadge(context: AppContext, userId: string, teamId: string, badgeUrl: string | null): Promise<void> {
+export function setTeamBadge(
+  context: AppContext,
+  userId: string,
+  teamId: string,
+  badgeUrl: string | null,
+): Promise<void> {
   return runAsCaptain(context.database, teamId, userId, async transaction => {
     if (badgeUrl !== null) {
       await assertMediaOwner(transaction, badgeUrl, userId);
