@@ -7,5 +7,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('socket.io-client', () => jest.requireActual('./fakeSocket'));
 
 beforeEach(() => AsyncStorage.clear());

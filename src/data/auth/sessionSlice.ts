@@ -1,27 +1,27 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-interface SessionState {
-  /** False until secure storage has been read. */
-  isRestored: boolean;
+export interface Credentials {
   token: string | null;
+  /** Identifies this phone as a match's recording device. */
+  deviceId: string;
 }
 
-const initialState: SessionState = { isRestored: false, token: null };
+const initialState: Credentials = { token: null, deviceId: '' };
 
-/** Not persisted with the other slices: the token is kept in secure storage only. */
+/** Not persisted with the other slices: the credentials are kept in secure storage only. */
 export const sessionSlice = createSlice({
   name: 'session',
   initialState,
   reducers: {
-    sessionRestored: (_state, action: PayloadAction<string | null>) => ({ isRestored: true, token: action.payload }),
-    sessionStarted: (_state, action: PayloadAction<string>) => ({ isRestored: true, token: action.payload }),
-    sessionEnded: () => ({ isRestored: true, token: null }),
+    credentialsLoaded: (_state, action: PayloadAction<Credentials>) => action.payload,
+    sessionStarted: (state, action: PayloadAction<string>) => ({ ...state, token: action.payload }),
+    sessionEnded: state => ({ ...state, token: null }),
   },
   selectors: {
     selectToken: state => state.token,
-    selectIsSessionRestored: state => state.isRestored,
+    selectDeviceId: state => state.deviceId,
   },
 });
 
-export const { sessionRestored, sessionStarted, sessionEnded } = sessionSlice.actions;
-export const { selectToken, selectIsSessionRestored } = sessionSlice.selectors;
+export const { credentialsLoaded, sessionStarted, sessionEnded } = sessionSlice.actions;
+export const { selectToken, selectDeviceId } = sessionSlice.selectors;

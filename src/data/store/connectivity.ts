@@ -19,11 +19,10 @@ export const connectivitySlice = createSlice({
 
 const { networkStatusChanged, appStateChanged } = connectivitySlice.actions;
 
-/** Mirrors the network and app state in the store. Calls `onResume` on reconnection and on return to the foreground. */
+/** Mirrors the network and app state in the store, which refetches on reconnection and on return to the foreground. */
 export function watchConnectivity(
   dispatch: ThunkDispatch<unknown, never, UnknownAction>,
   networkStatus: NetworkStatus,
-  onResume: () => void,
 ): () => void {
   return setupListeners(dispatch, (_dispatch, { onFocus, onFocusLost, onOnline, onOffline }) => {
     let wasOnline = true;
@@ -34,17 +33,11 @@ export function watchConnectivity(
       wasOnline = isOnline;
       dispatch(networkStatusChanged(isOnline));
       dispatch(isOnline ? onOnline() : onOffline());
-      if (isOnline) {
-        onResume();
-      }
     });
     const appStateSubscription = AppState.addEventListener('change', appState => {
       const isForeground = appState === 'active';
       dispatch(appStateChanged(isForeground));
       dispatch(isForeground ? onFocus() : onFocusLost());
-      if (isForeground) {
-        onResume();
-      }
     });
     return () => {
       unsubscribeFromNetwork();

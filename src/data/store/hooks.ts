@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import type { Clock } from '../../device/clock';
 import { useDeviceServices } from '../../device/useDeviceServices';
@@ -23,4 +23,21 @@ export function useServerClock(): Clock {
   const { clock } = useDeviceServices();
   const store = useAppStore();
   return useMemo(() => ({ now: () => clock.now() + selectClockOffsetMs(store.getState()) }), [clock, store]);
+}
+
+/** Calls `callback` when the phone regains its connection, and when the app returns to the foreground. */
+export function useOnResume(callback: () => void): void {
+  const store = useAppStore();
+  const handleResume = useEffectEvent(callback);
+  useEffect(() => {
+    let previous = store.getState().connectivity;
+    return store.subscribe(() => {
+      const current = store.getState().connectivity;
+      const hasResumed = (current.isOnline && !previous.isOnline) || (current.isForeground && !previous.isForeground);
+      previous = current;
+      if (hasResumed) {
+        handleResume();
+      }
+    });
+  }, [store]);
 }

@@ -1,8 +1,10 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
+import { accountSlice } from '../auth/accountSlice';
 import { sessionSlice } from '../auth/sessionSlice';
 import { connectivitySlice } from './connectivity';
-import { persistDeviceSlice } from './persistence';
+import { pendingLinkSlice } from './pendingLinkSlice';
+import { persistAccountSlice, persistDeviceSlice } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { serverClockSlice } from './serverClockSlice';
 
@@ -10,8 +12,10 @@ import { serverClockSlice } from './serverClockSlice';
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from the result.
 export function createRootReducer() {
   return combineReducers({
+    account: persistAccountSlice(accountSlice),
     api: baseApi.reducer,
     connectivity: connectivitySlice.reducer,
+    pendingLink: persistDeviceSlice(pendingLinkSlice),
     preferences: persistDeviceSlice(preferencesSlice),
     serverClock: persistDeviceSlice(serverClockSlice),
     session: sessionSlice.reducer,

@@ -11,6 +11,7 @@ import { persistReducer } from 'redux-persist';
 import type { DeviceServices } from '../../device/deviceServices';
 import { baseApi } from '../api/baseApi';
 import { createQueryCachePersistConfig } from '../api/queryCachePersistence';
+import { createTokenRemover } from '../auth/credentials';
 import { isAccountChange } from './persistence';
 import { createRootReducer } from './rootReducer';
 
@@ -37,6 +38,6 @@ export function createAppStore(deviceServices: DeviceServices): AppStore {
         thunk: { extraArgument: deviceServices },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, resetCacheOnAccountChange),
+      }).concat(baseApi.middleware, resetCacheOnAccountChange, createTokenRemover(deviceServices)),
   });
 }

@@ -1,3 +1,4 @@
+import { app } from './app';
 import { auth } from './auth';
 import { chat } from './chat';
 import { circle } from './circle';
@@ -25,6 +26,7 @@ import { tournaments } from './tournaments';
 import { weeklyGame } from './weeklyGame';
 
 export const englishResources = {
+  app,
   auth,
   chat,
   circle,

@@ -1,0 +1,4 @@
+import { TextInput } from 'react-native';
+
+// The bottom sheet calls this React Native API, which react-native-web has only under its former name.
+Object.assign(TextInput.State, { currentlyFocusedInput: () => TextInput.State.currentlyFocusedField() });

@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import testConfig from './playwright.config';
+
+export default defineConfig(testConfig, {
+  testMatch: '*.scenes.ts',
+  globalSetup: './support/setUpScreenshots.ts',
+  outputDir: '../build/screenshot-results',
+});

@@ -1,0 +1,5 @@
+import { startServers } from './startServers';
+
+export default function setUpScreenshots() {
+  return startServers([]);
+}

@@ -1,0 +1,29 @@
+import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
+import { useDeviceServices } from '../../device/useDeviceServices';
+import { baseApi } from '../api/baseApi';
+import { sessionEnded } from '../auth/sessionSlice';
+import { useAppDispatch, useOnResume } from '../store/hooks';
+import { RealtimeContext } from './hooks';
+import { RealtimeClient } from './RealtimeClient';
+
+export function RealtimeProvider({ token, children }: PropsWithChildren<{ token: string }>): ReactElement {
+  const { apiBaseUrl } = useDeviceServices();
+  const dispatch = useAppDispatch();
+  const client = useMemo(
+    () =>
+      new RealtimeClient({
+        url: apiBaseUrl,
+        token,
+        onUnauthenticated: () => dispatch(sessionEnded()),
+        // Refetches the queries in use. Invalidating tags would also evict the others, which offline use needs.
+        onResync: () => dispatch(baseApi.internalActions.onOnline()),
+      }),
+    [apiBaseUrl, token, dispatch],
+  );
+  useEffect(() => {
+    client.connect();
+    return () => client.disconnect();
+  }, [client]);
+  useOnResume(() => client.connect());
+  return <RealtimeContext value={client}>{children}</RealtimeContext>;
+}

@@ -1,0 +1,46 @@
+import { act, screen } from '@testing-library/react-native';
+import { advanceTime, buildErrorResponse, renderApp } from '../../../dev/testing/render';
+import { TOKEN_KEY } from '../../data/auth/credentials';
+
+jest.setTimeout(60_000);
+
+it('opens the sign-in screen on a fresh install', async () => {
+  await renderApp({ account: null });
+
+  expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+it('opens the tabs for a returning user before any response arrives', async () => {
+  await renderApp({ api: { 'GET /me': () => new Promise(() => {}) } });
+
+  expect(screen.getByLabelText('Rankings')).toBeOnTheScreen();
+});
+
+it('signs out and forgets the token when the server refuses it', async () => {
+  const { services } = await renderApp({ api: { 'GET /me': buildErrorResponse(401, 'UNAUTHENTICATED') } });
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+  expect(await services.secureStorage.getItem(TOKEN_KEY)).toBeNull();
+});
+
+it('refetches what is on screen when the server asks for a resync', async () => {
+  const { api, socket } = await renderApp();
+  api.requests.length = 0;
+
+  act(() => socket.receive('resync'));
+  await advanceTime(20);
+
+  expect(api.requests.map(request => request.route)).toContain('GET /me');
+});
+
+it('offers a restart and reports the error when secure storage fails', async () => {
+  const error = new Error('Keychain is unavailable');
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+
+  const { services } = await renderApp({
+    setUpServices: ({ secureStorage }) => (secureStorage.getItem = () => Promise.reject(error)),
+  });
+
+  expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
+  expect(services.device.reportedErrors).toEqual([error]);
+});

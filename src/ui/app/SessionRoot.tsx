@@ -1,0 +1,27 @@
+import { NavigationContainer } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { selectSessionStatus } from '../../data/auth/sessionStatus';
+import { useAppSelector } from '../../data/store/hooks';
+import { FeedbackProvider } from '../shared/components';
+import { RootNavigator } from './navigation/RootNavigator';
+import { useIncomingLinks } from './navigation/useDeepLinks';
+import { useNavigationTheme } from './navigation/useNavigationTheme';
+import { AccountProviders } from './providers/AccountProviders';
+import { SignedInEffects } from './SignedInEffects';
+
+/** Each session status has its own navigation tree, so no screen or sheet outlives its session. */
+export function SessionRoot(): ReactElement {
+  const status = useAppSelector(selectSessionStatus);
+  const navigationTheme = useNavigationTheme();
+  useIncomingLinks();
+
+  const navigation = (
+    <NavigationContainer key={status} theme={navigationTheme}>
+      <FeedbackProvider>
+        <RootNavigator status={status} />
+        {status === 'signedIn' && <SignedInEffects />}
+      </FeedbackProvider>
+    </NavigationContainer>
+  );
+  return status === 'signedIn' ? <AccountProviders>{navigation}</AccountProviders> : navigation;
+}

@@ -1,0 +1,7 @@
+import { useGetAccountQuery } from '../../data/api/endpoints.generated';
+
+/** Runs the hooks that must stay active on every screen while a user is signed in. */
+export function SignedInEffects(): null {
+  useGetAccountQuery();
+  return null;
+}

@@ -1,0 +1,20 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { selectAccount } from '../../../data/auth/accountSlice';
+import { selectToken } from '../../../data/auth/sessionSlice';
+import { CurrentUserContext } from '../../../data/auth/useCurrentUser';
+import { RealtimeProvider } from '../../../data/realtime/RealtimeProvider';
+import { useAppSelector } from '../../../data/store/hooks';
+
+/** Provides what exists only while a user is signed in. */
+export function AccountProviders({ children }: PropsWithChildren): ReactElement | null {
+  const account = useAppSelector(selectAccount);
+  const token = useAppSelector(selectToken);
+  if (account === null || token === null) {
+    return null;
+  }
+  return (
+    <CurrentUserContext value={account}>
+      <RealtimeProvider token={token}>{children}</RealtimeProvider>
+    </CurrentUserContext>
+  );
+}

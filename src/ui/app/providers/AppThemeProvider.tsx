@@ -1,0 +1,18 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { StatusBar, useColorScheme } from 'react-native';
+import { ThemeProvider } from 'styled-components/native';
+import { useAppSelector } from '../../../data/store/hooks';
+import { selectThemePreference } from '../../../data/store/preferencesSlice';
+import { darkTheme, lightTheme } from '../../shared/theme';
+
+export function AppThemeProvider({ children }: PropsWithChildren): ReactElement {
+  const preference = useAppSelector(selectThemePreference);
+  const systemScheme = useColorScheme();
+  const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  return (
+    <ThemeProvider theme={isDark ? darkTheme : lightTheme}>
+      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      {children}
+    </ThemeProvider>
+  );
+}

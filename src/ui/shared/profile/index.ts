@@ -1,0 +1,4 @@
+export * from './CityPicker';
+export * from './CountryPicker';
+export * from './ProfileFields';
+export * from './profileForm';
