@@ -1,3 +1,4 @@
+export * from './connection';
 export * from './listingDispute';
 export * from './message';
 export * from './notification';
