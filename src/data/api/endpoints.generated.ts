@@ -1,8 +1,11 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account",
+  "Chats",
+  "Thread",
   "Circle",
   "Media",
+  "Reports",
   "Teams",
   "Matches",
   "TeamInvites",
@@ -62,6 +65,26 @@ const injectedRtkApi = api
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
       }),
+      listChats: build.query<ListChatsApiResponse, ListChatsApiArg>({
+        query: (queryArg) => ({
+          url: `/chats`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Chats"],
+      }),
+      getThread: build.query<GetThreadApiResponse, GetThreadApiArg>({
+        query: (queryArg) => ({
+          url: `/chats/with/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Thread"],
+      }),
       searchPlayers: build.query<SearchPlayersApiResponse, SearchPlayersApiArg>(
         {
           query: (queryArg) => ({
@@ -80,6 +103,70 @@ const injectedRtkApi = api
           providesTags: ["Circle"],
         },
       ),
+      listCircle: build.query<ListCircleApiResponse, ListCircleApiArg>({
+        query: (queryArg) => ({
+          url: `/circle`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            group: queryArg.group,
+          },
+        }),
+        providesTags: ["Circle"],
+      }),
+      listRivals: build.query<ListRivalsApiResponse, ListRivalsApiArg>({
+        query: () => ({ url: `/circle/rivals` }),
+        providesTags: ["Circle"],
+      }),
+      getCirclePlayer: build.query<
+        GetCirclePlayerApiResponse,
+        GetCirclePlayerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/circle/players/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Circle"],
+      }),
+      removeConnection: build.mutation<
+        RemoveConnectionApiResponse,
+        RemoveConnectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/circle/players/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Circle"],
+      }),
+      requestConnection: build.mutation<
+        RequestConnectionApiResponse,
+        RequestConnectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/circle/players/${encodeURIComponent(String(queryArg.id))}/request`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Circle"],
+      }),
+      acceptConnection: build.mutation<
+        AcceptConnectionApiResponse,
+        AcceptConnectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/circle/players/${encodeURIComponent(String(queryArg.id))}/accept`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Circle"],
+      }),
+      declineConnection: build.mutation<
+        DeclineConnectionApiResponse,
+        DeclineConnectionApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/circle/players/${encodeURIComponent(String(queryArg.id))}/decline`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Circle"],
+      }),
       listCountries: build.query<ListCountriesApiResponse, ListCountriesApiArg>(
         {
           query: () => ({ url: `/countries` }),
@@ -127,6 +214,33 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account"],
       }),
+      blockPlayer: build.mutation<BlockPlayerApiResponse, BlockPlayerApiArg>({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Circle", "Chats", "Thread"],
+      }),
+      unblockPlayer: build.mutation<
+        UnblockPlayerApiResponse,
+        UnblockPlayerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Circle", "Chats", "Thread"],
+      }),
+      createReport: build.mutation<CreateReportApiResponse, CreateReportApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/reports`,
+            method: "POST",
+            body: queryArg.reportInput,
+          }),
+          invalidatesTags: ["Reports"],
+        },
+      ),
       listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
         query: (queryArg) => ({
           url: `/teams`,
@@ -307,6 +421,18 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = /** status 204 No content */ null | null;
 export type SignOutApiArg = void;
+export type ListChatsApiResponse = /** status 200 Default Response */ ChatPage;
+export type ListChatsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type GetThreadApiResponse =
+  /** status 200 Default Response */ ThreadPage;
+export type GetThreadApiArg = {
+  cursor?: string;
+  limit?: number;
+  id: string;
+};
 export type SearchPlayersApiResponse =
   /** status 200 Default Response */ CirclePlayerPage;
 export type SearchPlayersApiArg = {
@@ -320,6 +446,48 @@ export type SearchPlayersApiArg = {
   country?: string;
   position?: PlayerPositionInput;
   lookingForGame?: "true";
+};
+export type ListCircleApiResponse =
+  /** status 200 Default Response */ CirclePlayerPage;
+export type ListCircleApiArg = {
+  cursor?: string;
+  limit?: number;
+  group:
+    | "connections"
+    | "requests_received"
+    | "requests_sent"
+    | "teammates"
+    | "nearby"
+    | "blocked";
+};
+export type ListRivalsApiResponse = /** status 200 Default Response */ {
+  items: Rival[];
+};
+export type ListRivalsApiArg = void;
+export type GetCirclePlayerApiResponse =
+  /** status 200 Default Response */ CirclePlayer;
+export type GetCirclePlayerApiArg = {
+  id: string;
+};
+export type RemoveConnectionApiResponse =
+  /** status 200 Default Response */ CirclePlayer;
+export type RemoveConnectionApiArg = {
+  id: string;
+};
+export type RequestConnectionApiResponse =
+  /** status 200 Default Response */ CirclePlayer;
+export type RequestConnectionApiArg = {
+  id: string;
+};
+export type AcceptConnectionApiResponse =
+  /** status 200 Default Response */ CirclePlayer;
+export type AcceptConnectionApiArg = {
+  id: string;
+};
+export type DeclineConnectionApiResponse =
+  /** status 200 Default Response */ CirclePlayer;
+export type DeclineConnectionApiArg = {
+  id: string;
 };
 export type ListCountriesApiResponse =
   /** status 200 Default Response */ Country[];
@@ -349,6 +517,20 @@ export type SetProfilePhotoApiArg = {
   body: {
     photoUrl: string | null;
   };
+};
+export type BlockPlayerApiResponse =
+  /** status 200 Default Response */ CirclePlayer;
+export type BlockPlayerApiArg = {
+  id: string;
+};
+export type UnblockPlayerApiResponse =
+  /** status 200 Default Response */ CirclePlayer;
+export type UnblockPlayerApiArg = {
+  id: string;
+};
+export type CreateReportApiResponse = /** status 204 No content */ null | null;
+export type CreateReportApiArg = {
+  reportInput: ReportInput;
 };
 export type ListTeamsApiResponse =
   /** status 200 Default Response */ OwnTeamPage;
@@ -481,9 +663,47 @@ export type CirclePlayer = {
   lookingForGame: boolean;
   relationship: Relationship;
 };
+export type Message = {
+  id: string;
+  chatId: string;
+  senderId: string;
+  /** Orders the messages of a chat */
+  sequence: number;
+  text: string;
+  sentAt: string;
+  readAt: string | null;
+};
+export type Chat = {
+  id: string;
+  otherUserId: string;
+  /** Absent once the account is deleted */
+  player?: CirclePlayer;
+  lastMessage: Message;
+  unreadCount: number;
+};
+export type ChatPage = {
+  items: Chat[];
+  nextCursor: string | null;
+};
+export type ThreadPage = {
+  /** Null until the first message */
+  chatId: string | null;
+  /** Absent once the account is deleted */
+  player?: CirclePlayer;
+  canSend: boolean;
+  /** Newest first */
+  items: Message[];
+  nextCursor: string | null;
+};
 export type CirclePlayerPage = {
   items: CirclePlayer[];
   nextCursor: string | null;
+};
+export type Rival = {
+  player: CirclePlayer;
+  winCount: number;
+  drawCount: number;
+  lossCount: number;
 };
 export type Country = {
   code: string;
@@ -503,6 +723,18 @@ export type Health = {
 export type UploadedMedia = {
   /** Relative to the API's origin */
   url: string;
+};
+export type ReportInput = {
+  targetType: "user" | "message" | "team" | "match";
+  targetId: string;
+  reason:
+    | "abuse"
+    | "inappropriate"
+    | "spam"
+    | "impersonation"
+    | "false_result"
+    | "other";
+  details?: string;
 };
 export type TeamRole = "captain" | "player";
 export type OwnTeam = {
@@ -614,7 +846,17 @@ export type TeamInvite = {
   memberCount: number;
   isMember: boolean;
 };
-export type ServerEvents = {};
+export type ServerEvents = {
+  "chat:message": Message;
+  "chat:read": {
+    chatId: string;
+    throughSequence: number;
+    readerId: string;
+    readAt: string;
+  };
+  "chats:changed": null | null;
+  "circle:changed": null | null;
+};
 export const {
   useGetAccountQuery,
   useLazyGetAccountQuery,
@@ -623,8 +865,22 @@ export const {
   useRequestSignInCodeMutation,
   useSignInMutation,
   useSignOutMutation,
+  useListChatsQuery,
+  useLazyListChatsQuery,
+  useGetThreadQuery,
+  useLazyGetThreadQuery,
   useSearchPlayersQuery,
   useLazySearchPlayersQuery,
+  useListCircleQuery,
+  useLazyListCircleQuery,
+  useListRivalsQuery,
+  useLazyListRivalsQuery,
+  useGetCirclePlayerQuery,
+  useLazyGetCirclePlayerQuery,
+  useRemoveConnectionMutation,
+  useRequestConnectionMutation,
+  useAcceptConnectionMutation,
+  useDeclineConnectionMutation,
   useListCountriesQuery,
   useLazyListCountriesQuery,
   useSearchCitiesQuery,
@@ -636,6 +892,9 @@ export const {
   useLazyGetReadinessQuery,
   useUploadMediaMutation,
   useSetProfilePhotoMutation,
+  useBlockPlayerMutation,
+  useUnblockPlayerMutation,
+  useCreateReportMutation,
   useListTeamsQuery,
   useLazyListTeamsQuery,
   useCreateTeamMutation,
