@@ -6,7 +6,7 @@ export interface PickedImage {
 }
 
 export interface ImagePicker {
-  /** Opens the photo library and returns an image of at most 768 pixels a side, or null when the user cancels. */
+  /** Opens the photo library and returns an image of at most 512 pixels a side, or null when the user cancels. */
   pickImage(): Promise<PickedImage | null>;
   /** Returns the value that this platform's `FormData.append` takes for the image. */
   createFormDataPart(image: PickedImage): Promise<Blob | FormDataFilePart>;

@@ -2,6 +2,7 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../auth/accountSlice';
 import { sessionSlice } from '../auth/sessionSlice';
+import { imageQueueSlice } from '../media/imageQueueSlice';
 import { connectivitySlice } from './connectivity';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { persistAccountSlice, persistDeviceSlice } from './persistence';
@@ -15,6 +16,7 @@ export function createRootReducer() {
     account: persistAccountSlice(accountSlice),
     api: baseApi.reducer,
     connectivity: connectivitySlice.reducer,
+    imageQueue: persistAccountSlice(imageQueueSlice),
     pendingLink: persistDeviceSlice(pendingLinkSlice),
     preferences: persistDeviceSlice(preferencesSlice),
     serverClock: persistDeviceSlice(serverClockSlice),

@@ -1,7 +1,8 @@
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { ImagePicker } from '../imagePicker';
 
-const MAX_SIDE_PIXELS = 768;
+// The size that the server stores. It also keeps a queued PNG below the 2 MB that Android's storage can read.
+const MAX_SIDE_PIXELS = 512;
 
 export const imagePicker: ImagePicker = {
   async pickImage() {

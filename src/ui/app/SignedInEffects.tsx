@@ -1,7 +1,9 @@
 import { useGetAccountQuery } from '../../data/api/endpoints.generated';
+import { useImageQueueSender } from '../../data/media/useImageQueueSender';
 
 /** Runs the hooks that must stay active on every screen while a user is signed in. */
 export function SignedInEffects(): null {
   useGetAccountQuery();
+  useImageQueueSender();
   return null;
 }

@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from 'styled-components/native';
@@ -18,7 +18,11 @@ export interface PagedQueryResult extends QueryResult<unknown> {
   fetchNextPage?: () => unknown;
 }
 
-interface PagedListProps<Item> extends Pick<FlashListProps<Item>, 'getItemType' | 'extraData'> {
+interface PagedListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'getItemType' | 'extraData' | 'initialScrollIndex' | 'onStartReached'
+> {
+  ref?: Ref<FlashListRef<Item>>;
   query: PagedQueryResult;
   items: readonly Item[];
   getKey: (item: Item) => string;
@@ -37,7 +41,8 @@ const styles = StyleSheet.create({
   header: { paddingBottom: SPACING.md },
 });
 
-// The default keeps the first visible row in view, which would hide rows that are inserted at the top.
+// The default keeps the first visible row in view, which would hide rows that are inserted at the top. Only a list
+// that loads earlier pages wants that.
 const SCROLL_ANCHORING = { disabled: true };
 
 function NextPageFooter({ query }: { query: PagedQueryResult }): ReactElement {
@@ -93,7 +98,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      maintainVisibleContentPosition={props.onStartReached ? undefined : SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}

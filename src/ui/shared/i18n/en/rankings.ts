@@ -14,6 +14,8 @@ export const rankings = {
     behind_one: 'You · {{count}} point behind {{rank}}',
     behind_other: 'You · {{count}} points behind {{rank}}',
   },
+  rankLabel: '{{scope}} rank: {{rank}}',
+  breakdown: { result: 'Result', goal: 'Goals', assist: 'Assists', cleanSheet: 'Clean sheet', cap: 'Over the limit' },
   backToTop: 'Back to top',
   alone: {
     title: 'No one to chase yet',
@@ -36,6 +38,6 @@ export const rankings = {
       'Result points are {{factor}} × (result − expected), rounded. A win counts 1, a draw ½ and a loss 0. Expected is 1 ÷ (1 + 10^(gap ÷ 400)), where the gap is their average rating minus your side’s.',
     rulesTitle: 'Good to know',
     rules:
-      'A match is rated when each side has at least {{count}} Rondo players. When ratings are level, whoever got there first ranks higher.',
+      'A match is rated when each side has at least {{minimum}} Rondo players. When ratings are level, whoever got there first ranks higher.',
   },
 } as const;

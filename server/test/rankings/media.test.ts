@@ -2,8 +2,8 @@ import { IMAGE_MAX_BYTES } from '@rondo/football-rules/media';
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { createImage, uploadImage } from './support/media';
-import { setUpTestServer } from './support/testServer';
+import { createImage, uploadImage } from '../support/media';
+import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 

@@ -1,0 +1,2 @@
+export * from './ImageField';
+export * from './ImageUploadStatus';
