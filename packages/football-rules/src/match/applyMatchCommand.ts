@@ -1,3 +1,4 @@
+import { hasEnded } from './clock';
 import { acceptCommand, rejectCommand } from './commandResult';
 import type { CommandResult, MatchAction, MatchCommand, MatchError } from './commands';
 import { editEvent, recordEvent, undoEvent } from './eventCommands';
@@ -99,11 +100,9 @@ function enforceInvariants(state: MatchState): CommandResult {
 
 function exceedsEventLimit(previousState: MatchState, state: MatchState): boolean {
   const eventCount = state.events.length;
-  // The event that ends the match is exempt, so that a match at the limit can still finish.
-  const endsMatch = eventCount === previousState.events.length + 1 && state.status !== previousState.status;
-  const isEnded = state.status === 'finished' || state.status === 'abandoned';
-  const maxEventCount = endsMatch && isEnded ? MAX_EVENT_COUNT + 1 : MAX_EVENT_COUNT;
-  return eventCount > previousState.events.length && eventCount > maxEventCount;
+  // One more event is allowed when it ends the match, so that a match at the limit can still finish.
+  const endsMatch = hasEnded(state.status) && !hasEnded(previousState.status);
+  return eventCount > previousState.events.length && eventCount > MAX_EVENT_COUNT + (endsMatch ? 1 : 0);
 }
 
 /**

@@ -5,6 +5,10 @@ export function isInProgress(status: MatchStatus): boolean {
   return status === 'live' || status === 'halftime';
 }
 
+export function hasEnded(status: MatchStatus): boolean {
+  return status === 'finished' || status === 'abandoned';
+}
+
 /** Returns the whole seconds of the current period that have elapsed at `now` (epoch milliseconds). */
 export function getElapsedSec({ startedAt, elapsedSec }: ClockState, now: number): number {
   const runningSec = startedAt === null ? 0 : Math.max(0, Math.floor((now - startedAt) / 1000));

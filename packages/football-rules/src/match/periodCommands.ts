@@ -43,7 +43,7 @@ export function appendPeriodEvent(state: MatchState, periodAction: PeriodAction,
   return { ...state, status: STATUS_AFTER[periodAction], clockState, events: [...state.events, event] };
 }
 
-function deriveStatus(events: readonly MatchEvent[]): MatchStatus {
+export function deriveStatus(events: readonly MatchEvent[]): MatchStatus {
   return events.reduce<MatchStatus>(
     (status, event) => (event.type === 'period' && !event.undone ? STATUS_AFTER[event.periodAction] : status),
     'scheduled',

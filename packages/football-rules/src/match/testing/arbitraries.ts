@@ -49,13 +49,11 @@ const occurredAt = fc.option(fc.record({ minute: fc.integer({ min: 1, max: 90 })
   freq: 2,
 });
 
-const recordEvent = fc
-  .tuple(detailsFactory, occurredAt)
-  .map(([createDetails, minute]): ActionFactory => state => ({
-    kind: 'recordEvent',
-    details: createDetails(state),
-    occurredAt: minute,
-  }));
+const recordEvent = fc.tuple(detailsFactory, occurredAt).map(([createDetails, minute]): ActionFactory => state => ({
+  kind: 'recordEvent',
+  details: createDetails(state),
+  occurredAt: minute,
+}));
 
 const editEvent = fc
   .tuple(detailsFactory, occurredAt, fc.nat())

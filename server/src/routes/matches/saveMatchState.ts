@@ -1,0 +1,49 @@
+import { findEndEvent, findPeriodEvent, hasEnded, type MatchState } from '@rondo/football-rules/match';
+import type { Database } from '../../database/database';
+import { toStateColumns, type MatchRecord } from './matchRecord';
+import { updateMatch, updatePlayState, type MatchChanges } from './repository';
+import { recomputeMatchResults } from './results/recomputeMatchResults';
+
+export interface StateChange {
+  state: MatchState;
+  /** The user who made the change, who is not notified of it. */
+  actorId: string | null;
+  now: Date;
+  /** Other columns to write in the same statement. */
+  changes?: MatchChanges;
+}
+
+function getKickOffTime(match: MatchRecord, state: MatchState, now: Date): Date | null {
+  if (state.status === 'scheduled') {
+    return null;
+  }
+  const kickOff = findPeriodEvent(state.events, 'kick_off');
+  if (match.kickedOffAt && kickOff?.id === findPeriodEvent(match.events, 'kick_off')?.id) {
+    return match.kickedOffAt;
+  }
+  const enteredAtMs = findEndEvent(state.events)?.createdAt ?? now.getTime();
+  return new Date(Math.min(kickOff?.createdAt ?? Math.min(match.scheduledAt.getTime(), enteredAtMs), now.getTime()));
+}
+
+/** Stores a new state of a locked match, and updates everything that derives from it. */
+export async function saveMatchState(
+  transaction: Database,
+  previousMatch: MatchRecord,
+  { state, now, changes }: StateChange,
+): Promise<MatchRecord> {
+  const hasLineupChanged =
+    state.lineups !== previousMatch.lineups && JSON.stringify(state.lineups) !== JSON.stringify(previousMatch.lineups);
+  const writeChanges = hasLineupChanged ? updateMatch : updatePlayState;
+  const match = await writeChanges(transaction, previousMatch, {
+    ...toStateColumns(state),
+    kickedOffAt: getKickOffTime(previousMatch, state, now),
+    endedAt: hasEnded(state.status) ? (previousMatch.endedAt ?? now) : null,
+    ...changes,
+  });
+
+  const hasReturnedToScheduled = match.status === 'scheduled' && previousMatch.status !== 'scheduled';
+  if (match.status === 'finished' || previousMatch.status === 'finished' || hasReturnedToScheduled) {
+    await recomputeMatchResults(transaction, match);
+  }
+  return match;
+}
