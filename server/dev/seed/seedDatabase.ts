@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../src/clock';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { DevContext } from '../devContext';
+import { seedMatches } from './matches';
 import { seedSquads } from './players';
 import { seedTeams } from './teams';
 
@@ -13,7 +14,8 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
     return;
   }
   context.clock.advance(-LEAGUE_AGE_MS);
-  await seedTeams(context, await seedSquads(context));
+  const teams = await seedTeams(context, await seedSquads(context));
+  await seedMatches(context, teams);
 
   context.clock.reset();
   await runDueJobs(context);

@@ -5,6 +5,7 @@ import { circleModule } from './circle/routes';
 import { chatsModule } from './chats/routes';
 import { citiesModule } from './cities/routes';
 import { healthModule } from './health/routes';
+import { matchesModule } from './matches/routes';
 import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { safetyModule } from './safety/routes';
@@ -17,6 +18,7 @@ export const API_MODULES: ApiModule[] = [
   circleModule,
   citiesModule,
   healthModule,
+  matchesModule,
   mediaModule,
   notificationsModule,
   safetyModule,

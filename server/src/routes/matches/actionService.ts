@@ -53,7 +53,7 @@ export async function voidMatch(transaction: Database, matchId: string, now: Dat
     elapsedSec: getElapsedSec(match.clockState, now.getTime()),
   };
   const state = { ...match, status: 'abandoned', clockState } as const;
-  return saveMatchState(transaction, match, { state, actorId: null, now, changes: { voided: true } });
+  return saveMatchState(transaction, match, { state, now, changes: { voided: true } });
 }
 
 /** Turns the user's entry into an anonymous guest, and recomputes the results without the user. */

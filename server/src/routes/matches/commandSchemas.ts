@@ -54,7 +54,7 @@ const matchCommandSchema = z
     envelopeSchema.extend({
       kind: z.literal('changeLineup'),
       side: sideSchema,
-      lineup: z.union([lineupSchema, z.null()]),
+      lineup: lineupSchema.nullable(),
     }),
     envelopeSchema.extend({ kind: z.literal('recordShootout'), shootout: enteredScoreSchema.nullable() }),
     envelopeSchema.extend({

@@ -1,5 +1,5 @@
 import { mapParticipants, type Lineups } from '@rondo/football-rules/lineup';
-import type { TeamRole } from '@rondo/football-rules/team';
+import { getFirstName, type TeamRole } from '@rondo/football-rules/team';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import { createMatchNotFoundError } from './errors';
@@ -22,7 +22,7 @@ const selectPlayers = sql<MatchPlayer[]>`(
 export function shortenGuestNames(lineups: Lineups): Lineups {
   return mapParticipants(lineups, participant => ({
     ...participant,
-    guestName: participant.guestName?.split(' ')[0] ?? null,
+    guestName: participant.guestName && getFirstName(participant.guestName),
   }));
 }
 

@@ -4,6 +4,7 @@ import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ConflictError, ForbiddenError } from '../../http/errors';
 import { publishRoomEvent } from '../../realtime/topics';
+import { enqueueNotification } from '../notifications/enqueue';
 import { createRuleError } from './errors';
 import type { MatchRecord } from './matchRecord';
 import { findPermissions, isRecordingDevice, type Requester } from './permissions';
@@ -81,6 +82,12 @@ export function handOverMatch(context: AppContext, matchId: string, device: Devi
     }
     const boundMatch = { ...match, recorderDeviceId: device.deviceId };
     await changeRecorder(transaction, boundMatch, { userId: recorderId, now, isReclaimable: true });
+    await enqueueNotification(
+      transaction,
+      [recorderId],
+      { kind: 'recorder_assigned', matchId, actorId: device.userId },
+      now,
+    );
   });
 }
 

@@ -75,7 +75,7 @@ function registerSchedulingRoutes(app: ApiApp, context: AppContext): void {
     async ({ userId, body }) => {
       await context.database
         .transaction()
-        .execute(transaction => createMatch(transaction, { ...body, creatorId: userId }));
+        .execute(transaction => createMatch(transaction, { ...body, creatorId: userId }, context.clock.now()));
       return getMatch(context, body.id, { userId, deviceId: body.deviceId });
     },
   );

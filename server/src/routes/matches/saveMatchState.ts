@@ -1,13 +1,15 @@
 import { findEndEvent, findPeriodEvent, hasEnded, type MatchState } from '@rondo/football-rules/match';
 import type { Database } from '../../database/database';
+import { enqueueScorePush } from '../notifications/enqueue';
 import { toStateColumns, type MatchRecord } from './matchRecord';
+import { notifyPlayers } from './notifications';
 import { updateMatch, updatePlayState, type MatchChanges } from './repository';
 import { recomputeMatchResults } from './results/recomputeMatchResults';
 
 export interface StateChange {
   state: MatchState;
   /** The user who made the change, who is not notified of it. */
-  actorId: string | null;
+  actorId?: string;
   now: Date;
   /** Other columns to write in the same statement. */
   changes?: MatchChanges;
@@ -29,7 +31,7 @@ function getKickOffTime(match: MatchRecord, state: MatchState, now: Date): Date 
 export async function saveMatchState(
   transaction: Database,
   previousMatch: MatchRecord,
-  { state, now, changes }: StateChange,
+  { state, actorId, now, changes }: StateChange,
 ): Promise<MatchRecord> {
   const hasLineupChanged =
     state.lineups !== previousMatch.lineups && JSON.stringify(state.lineups) !== JSON.stringify(previousMatch.lineups);
@@ -45,5 +47,7 @@ export async function saveMatchState(
   if (match.status === 'finished' || previousMatch.status === 'finished' || hasReturnedToScheduled) {
     await recomputeMatchResults(transaction, match);
   }
+  await notifyPlayers(transaction, previousMatch, match, { actorId, now });
+  await enqueueScorePush(transaction, match.id);
   return match;
 }

@@ -92,7 +92,7 @@ const sideInputSchema = z.object({
 });
 
 // PostgreSQL has no year 0, which ISO 8601 allows.
-const matchTimeSchema = timestampSchema.regex(/^2\d{3}-/, 'The year must be between 2000 and 2999');
+const matchTimeSchema = timestampSchema.refine(time => time.startsWith('2'), 'The year must be between 2000 and 2999');
 
 export const matchDetailsSchema = z
   .object({

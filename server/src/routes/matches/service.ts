@@ -4,7 +4,8 @@ import type { Database } from '../../database/database';
 import { ConflictError, ForbiddenError } from '../../http/errors';
 import { findTeamSummaries } from '../teams/summaries';
 import { createRuleError } from './errors';
-import { toStateColumns, type MatchRecord, type MatchRow } from './matchRecord';
+import { listTeamIds, toStateColumns, type MatchRecord, type MatchRow } from './matchRecord';
+import { notifyChosenTeams } from './notifications';
 import { deleteMatch, findMatch, insertMatch, lockMatch, updateMatch } from './repository';
 import type { MatchDetails } from './schemas';
 
@@ -42,7 +43,7 @@ async function toDetailColumns(database: Database, details: MatchDetails): Promi
 }
 
 /** Idempotent: the creator can repeat the call with the same id. */
-export async function createMatch(transaction: Database, newMatch: NewMatch): Promise<MatchRecord> {
+export async function createMatch(transaction: Database, newMatch: NewMatch, now: Date): Promise<MatchRecord> {
   const { id, creatorId, fixture } = newMatch;
   const requiresWinner = fixture?.requiresWinner ?? false;
   const match = await insertMatch(transaction, {
@@ -57,6 +58,8 @@ export async function createMatch(transaction: Database, newMatch: NewMatch): Pr
     ...toStateColumns(createMatchState({ ...newMatch, requiresWinner })),
   });
   if (match) {
+    // A tournament notifies its entrants once, rather than for every fixture.
+    await notifyChosenTeams(transaction, id, fixture ? [] : listTeamIds(match), { actorId: creatorId, now });
     return match;
   }
 
@@ -83,7 +86,7 @@ async function lockEditableMatch(transaction: Database, matchId: string, userId:
 
 /** A change of format clears the line-ups, whose starter counts no longer fit. */
 export function editMatch(
-  { database }: AppContext,
+  { database, clock }: AppContext,
   matchId: string,
   userId: string,
   details: MatchDetails,
@@ -91,10 +94,12 @@ export function editMatch(
   return database.transaction().execute(async transaction => {
     const match = await lockEditableMatch(transaction, matchId, userId);
     const lineups = details.format === match.format ? match.lineups : { home: null, away: null };
-    await updateMatch(transaction, match, {
+    const editedMatch = await updateMatch(transaction, match, {
       ...(await toDetailColumns(transaction, details)),
       ...toStateColumns({ ...match, lineups }),
     });
+    const addedTeamIds = listTeamIds(editedMatch).filter(teamId => !listTeamIds(match).includes(teamId));
+    await notifyChosenTeams(transaction, matchId, addedTeamIds, { actorId: userId, now: clock.now() });
   });
 }
 

@@ -53,8 +53,8 @@ export const lineupSchema = z
   .meta({ id: 'Lineup' });
 
 export const lineupsSchema = z.object({
-  home: z.union([lineupSchema, z.null()]),
-  away: z.union([lineupSchema, z.null()]),
+  home: lineupSchema.nullable(),
+  away: lineupSchema.nullable(),
 });
 
 const playerIdSchema = localIdSchema.nullable();

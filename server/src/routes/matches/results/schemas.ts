@@ -1,4 +1,3 @@
-import { BADGE_KINDS } from '@rondo/football-rules/badge';
 import { z } from 'zod';
 import { idSchema } from '../../../http/schemas';
 import { sideSchema } from '../stateSchemas';
@@ -23,21 +22,14 @@ const playerResultSchema = z
     cleanSheet: z.boolean(),
     ratingBefore: z.int(),
     ratingAfter: z.int(),
-    breakdown: z.union([ratingBreakdownSchema, z.null()]).describe('Null when the match is unrated'),
+    breakdown: ratingBreakdownSchema.nullable().describe('Null when the match is unrated'),
   })
   .meta({ id: 'MatchPlayerResult' });
 
 export const fullTimeSummarySchema = z
   .object({
     players: z.array(playerResultSchema).describe('Highest rating change first. Empty unless the match is finished.'),
-    viewer: z
-      .object({
-        ...playerResultSchema.shape,
-        rankBefore: z.int().nullable().describe('Global rank; null when the match is unrated'),
-        rankAfter: z.int().nullable(),
-        newBadges: z.array(z.enum(BADGE_KINDS)),
-      })
-      .nullable(),
+    viewer: playerResultSchema.nullable(),
   })
   .meta({ id: 'FullTimeSummary' });
 

@@ -25,6 +25,6 @@ export async function getFullTimeSummary(
     players: results
       .toSorted((a, b) => (b.ratingChange ?? 0) - (a.ratingChange ?? 0) || a.userId.localeCompare(b.userId))
       .map(toPlayerResult),
-    viewer: ownResult ? { ...toPlayerResult(ownResult), rankBefore: null, rankAfter: null, newBadges: [] } : null,
+    viewer: ownResult ? toPlayerResult(ownResult) : null,
   };
 }
