@@ -4,10 +4,11 @@ export const addTagTypes = [
   "Chats",
   "Thread",
   "Circle",
+  "Matches",
+  "Heartbeat",
   "Media",
   "Reports",
   "Teams",
-  "Matches",
   "TeamInvites",
 ] as const;
 const injectedRtkApi = api
@@ -199,6 +200,135 @@ const injectedRtkApi = api
         query: () => ({ url: `/health/ready` }),
         providesTags: [],
       }),
+      listMatches: build.query<ListMatchesApiResponse, ListMatchesApiArg>({
+        query: (queryArg) => ({
+          url: `/matches`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+            teamId: queryArg.teamId,
+            phase: queryArg.phase,
+            from: queryArg["from"],
+            to: queryArg.to,
+            order: queryArg.order,
+          },
+        }),
+        providesTags: ["Matches"],
+      }),
+      createMatch: build.mutation<CreateMatchApiResponse, CreateMatchApiArg>({
+        query: (queryArg) => ({
+          url: `/matches`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Matches"],
+      }),
+      getHomeFeed: build.query<GetHomeFeedApiResponse, GetHomeFeedApiArg>({
+        query: () => ({ url: `/matches/home` }),
+        providesTags: ["Matches"],
+      }),
+      getMatch: build.query<GetMatchApiResponse, GetMatchApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}`,
+          params: {
+            deviceId: queryArg.deviceId,
+          },
+        }),
+        providesTags: ["Matches"],
+      }),
+      editMatch: build.mutation<EditMatchApiResponse, EditMatchApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.body,
+          params: {
+            deviceId: queryArg.deviceId,
+          },
+        }),
+        invalidatesTags: ["Matches"],
+      }),
+      cancelMatch: build.mutation<CancelMatchApiResponse, CancelMatchApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Matches"],
+      }),
+      getFullTimeSummary: build.query<
+        GetFullTimeSummaryApiResponse,
+        GetFullTimeSummaryApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/summary`,
+        }),
+        providesTags: ["Matches"],
+      }),
+      saveLineup: build.mutation<SaveLineupApiResponse, SaveLineupApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/lineups/${encodeURIComponent(String(queryArg.side))}`,
+          method: "PUT",
+          body: queryArg.lineupInput,
+          params: {
+            deviceId: queryArg.deviceId,
+          },
+        }),
+        invalidatesTags: ["Matches"],
+      }),
+      submitMatchCommands: build.mutation<
+        SubmitMatchCommandsApiResponse,
+        SubmitMatchCommandsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/commands`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Matches"],
+      }),
+      sendMatchHeartbeat: build.mutation<
+        SendMatchHeartbeatApiResponse,
+        SendMatchHeartbeatApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/heartbeat`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Heartbeat"],
+      }),
+      handOverMatch: build.mutation<
+        HandOverMatchApiResponse,
+        HandOverMatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/hand-over`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Matches"],
+      }),
+      takeOverMatch: build.mutation<
+        TakeOverMatchApiResponse,
+        TakeOverMatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/take-over`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Matches"],
+      }),
+      reclaimMatch: build.mutation<ReclaimMatchApiResponse, ReclaimMatchApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/matches/${encodeURIComponent(String(queryArg.id))}/reclaim`,
+            method: "POST",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Matches"],
+        },
+      ),
       uploadMedia: build.mutation<UploadMediaApiResponse, UploadMediaApiArg>({
         query: () => ({ url: `/media`, method: "POST" }),
         invalidatesTags: ["Media"],
@@ -508,6 +638,130 @@ export type GetLivenessApiResponse = /** status 200 Default Response */ Health;
 export type GetLivenessApiArg = void;
 export type GetReadinessApiResponse = /** status 200 Default Response */ Health;
 export type GetReadinessApiArg = void;
+export type ListMatchesApiResponse =
+  /** status 200 Default Response */ MatchPage;
+export type ListMatchesApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** `circle` adds the viewer's connections and teams. `allLive` is everyone's live matches. */
+  scope?: "mine" | "circle" | "allLive";
+  /** Lists this team's matches instead of a scope */
+  teamId?: string;
+  phase?: "upcoming" | "live" | "ended";
+  /** Inclusive */
+  from?: string;
+  /** Exclusive */
+  to?: string;
+  /** By kick-off time */
+  order?: "asc" | "desc";
+};
+export type CreateMatchApiResponse = /** status 200 Default Response */ Match;
+export type CreateMatchApiArg = {
+  body: {
+    format: 3 | 5 | 7 | 11;
+    halfMinutes: number;
+    scheduledAt: string;
+    venue?: string | null;
+    home: {
+      teamId?: string | null;
+      name: string;
+      colours?: string[] | null;
+    };
+    away: {
+      teamId?: string | null;
+      name: string;
+      colours?: string[] | null;
+    };
+    id: string;
+    deviceId: string;
+  };
+};
+export type GetHomeFeedApiResponse =
+  /** status 200 Default Response */ HomeFeed;
+export type GetHomeFeedApiArg = void;
+export type GetMatchApiResponse = /** status 200 Default Response */ Match;
+export type GetMatchApiArg = {
+  deviceId?: string;
+  id: string;
+};
+export type EditMatchApiResponse = /** status 200 Default Response */ Match;
+export type EditMatchApiArg = {
+  deviceId?: string;
+  id: string;
+  body: {
+    format: 3 | 5 | 7 | 11;
+    halfMinutes: number;
+    scheduledAt: string;
+    venue?: string | null;
+    home: {
+      teamId?: string | null;
+      name: string;
+      colours?: string[] | null;
+    };
+    away: {
+      teamId?: string | null;
+      name: string;
+      colours?: string[] | null;
+    };
+  };
+};
+export type CancelMatchApiResponse = /** status 204 No content */ null | null;
+export type CancelMatchApiArg = {
+  id: string;
+};
+export type GetFullTimeSummaryApiResponse =
+  /** status 200 Default Response */ FullTimeSummary;
+export type GetFullTimeSummaryApiArg = {
+  id: string;
+};
+export type SaveLineupApiResponse = /** status 200 Default Response */ Match;
+export type SaveLineupApiArg = {
+  deviceId?: string;
+  id: string;
+  side: "home" | "away";
+  lineupInput: LineupInput;
+};
+export type SubmitMatchCommandsApiResponse =
+  /** status 200 Default Response */ CommandBatchResult;
+export type SubmitMatchCommandsApiArg = {
+  id: string;
+  body: {
+    deviceId: string;
+    recorderEpoch: number;
+    commands: MatchCommandInput[];
+  };
+};
+export type SendMatchHeartbeatApiResponse =
+  /** status 204 No content */ null | null;
+export type SendMatchHeartbeatApiArg = {
+  id: string;
+  body: {
+    deviceId: string;
+  };
+};
+export type HandOverMatchApiResponse = /** status 200 Default Response */ Match;
+export type HandOverMatchApiArg = {
+  id: string;
+  body: {
+    deviceId: string;
+    /** The new recorder: a listed player */
+    userId: string;
+  };
+};
+export type TakeOverMatchApiResponse = /** status 200 Default Response */ Match;
+export type TakeOverMatchApiArg = {
+  id: string;
+  body: {
+    deviceId: string;
+  };
+};
+export type ReclaimMatchApiResponse = /** status 200 Default Response */ Match;
+export type ReclaimMatchApiArg = {
+  id: string;
+  body: {
+    deviceId: string;
+  };
+};
 export type UploadMediaApiResponse =
   /** status 200 Default Response */ UploadedMedia;
 export type UploadMediaApiArg = void;
@@ -720,6 +974,395 @@ export type City = {
 export type Health = {
   status: "ok";
 };
+export type MatchSide = {
+  teamId: string | null;
+  name: string;
+  shortName: string;
+  colours: string[] | null;
+  badgeUrl: string | null;
+};
+export type ClockState = {
+  period: 1 | 2;
+  /** Epoch milliseconds; null while the clock is stopped */
+  startedAt: number | null;
+  elapsedSec: number;
+  addedMinutes: number;
+};
+export type MatchSummary = {
+  id: string;
+  matchVersion: number;
+  format: 3 | 5 | 7 | 11;
+  halfMinutes: number;
+  status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
+  scheduledAt: string;
+  home: MatchSide;
+  away: MatchSide;
+  score: {
+    home: number;
+    away: number;
+  };
+  shootout: {
+    home: number;
+    away: number;
+  } | null;
+  clockState: ClockState;
+  /** Before the final whistle: whether the current line-ups would be rated */
+  rated: boolean;
+  viewerCount: number;
+  /** Epoch milliseconds */
+  lastHeartbeatAt: number | null;
+  fixture: {
+    id: string;
+    tournamentId: string;
+    tournamentName: string;
+  } | null;
+  /** The viewer's rating change */
+  ratingChange: number | null;
+};
+export type MatchPage = {
+  items: MatchSummary[];
+  nextCursor: string | null;
+};
+export type Lineup = {
+  formation: string;
+  participants: {
+    participantId: string;
+    userId: string | null;
+    guestName: string | null;
+    shirtNumber: number | null;
+    starter: boolean;
+    slot: number | null;
+  }[];
+};
+export type MatchEvent =
+  | {
+      type: "goal";
+      side: "home" | "away";
+      playerId: string | null;
+      assistId: string | null;
+      tags: ("header" | "long_range" | "free_kick" | "penalty" | "own_goal")[];
+      golazo: boolean;
+      id: string;
+      logIndex: number;
+      /** Epoch milliseconds */
+      createdAt: number;
+      minute: number | null;
+      addedMinute: number;
+      undone: boolean;
+    }
+  | {
+      type: "penalty";
+      side: "home" | "away";
+      playerId: string | null;
+      penaltyResult: "scored" | "missed" | "saved";
+      id: string;
+      logIndex: number;
+      /** Epoch milliseconds */
+      createdAt: number;
+      minute: number | null;
+      addedMinute: number;
+      undone: boolean;
+    }
+  | {
+      type: "card";
+      side: "home" | "away";
+      playerId: string | null;
+      cardColour: "yellow" | "red";
+      id: string;
+      logIndex: number;
+      /** Epoch milliseconds */
+      createdAt: number;
+      minute: number | null;
+      addedMinute: number;
+      undone: boolean;
+    }
+  | {
+      type: "sub";
+      side: "home" | "away";
+      offId: string | null;
+      onId: string | null;
+      id: string;
+      logIndex: number;
+      /** Epoch milliseconds */
+      createdAt: number;
+      minute: number | null;
+      addedMinute: number;
+      undone: boolean;
+    }
+  | {
+      type: "period";
+      periodAction:
+        "kick_off" | "half_time" | "second_half" | "full_time" | "abandoned";
+      clockBefore: ClockState;
+      id: string;
+      logIndex: number;
+      /** Epoch milliseconds */
+      createdAt: number;
+      minute: number | null;
+      addedMinute: number;
+      undone: boolean;
+    };
+export type MatchPlayer = {
+  userId: string;
+  /** Null for a deleted account */
+  displayName: string | null;
+  photoUrl: string | null;
+};
+export type MatchPermissions = {
+  isRecorder: boolean;
+  /** The server accepts commands from the device that made the request */
+  isRecordingDevice: boolean;
+  /** Edit or cancel the scheduled match */
+  canEdit: boolean;
+  editableLineupSides: ("home" | "away")[];
+  canTakeOver: boolean;
+  canReclaim: boolean;
+  /** Correct the ended match, after taking it over when this is not its device */
+  canCorrect: boolean;
+  canSeePrivateDetails: boolean;
+};
+export type Match = {
+  id: string;
+  matchVersion: number;
+  format: 3 | 5 | 7 | 11;
+  halfMinutes: number;
+  status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
+  scheduledAt: string;
+  home: MatchSide;
+  away: MatchSide;
+  score: {
+    home: number;
+    away: number;
+  };
+  shootout: {
+    home: number;
+    away: number;
+  } | null;
+  clockState: ClockState;
+  /** Before the final whistle: whether the current line-ups would be rated */
+  rated: boolean;
+  viewerCount: number;
+  /** Epoch milliseconds */
+  lastHeartbeatAt: number | null;
+  fixture: {
+    id: string;
+    tournamentId: string;
+    tournamentName: string;
+  } | null;
+  /** The viewer's rating change */
+  ratingChange: number | null;
+  detailsVersion: number;
+  requiresWinner: boolean;
+  venue: string | null;
+  lineups: {
+    home: Lineup | null;
+    away: Lineup | null;
+  };
+  events: MatchEvent[];
+  players: MatchPlayer[];
+  recorder: {
+    userId: string;
+    displayName: string | null;
+    recorderEpoch: number;
+    lastClientSeq: number;
+  };
+  permissions: MatchPermissions;
+};
+export type HomeFeed = {
+  live: MatchSummary[];
+  upcoming: MatchSummary[];
+  results: MatchSummary[];
+};
+export type RatingBreakdown = {
+  resultPoints: number;
+  goalPoints: number;
+  assistPoints: number;
+  cleanSheetPoints: number;
+  capPoints: number;
+  change: number;
+};
+export type MatchPlayerResult = {
+  userId: string;
+  side: "home" | "away";
+  goals: number;
+  assists: number;
+  cleanSheet: boolean;
+  ratingBefore: number;
+  ratingAfter: number;
+  /** Null when the match is unrated */
+  breakdown: RatingBreakdown | null;
+};
+export type FullTimeSummary = {
+  /** Highest rating change first. Empty unless the match is finished. */
+  players: MatchPlayerResult[];
+  viewer: MatchPlayerResult | null;
+};
+export type LineupInput = {
+  formation: string;
+  participants: {
+    participantId: string;
+    userId: string | null;
+    guestName: string | null;
+    shirtNumber: number | null;
+    starter: boolean;
+    slot: number | null;
+  }[];
+};
+export type CommandBatchResult = {
+  /** The first command that was not stored. Earlier ones are stored. */
+  rejection: {
+    commandId: string;
+    error: ErrorBody;
+  } | null;
+  match: Match;
+};
+export type EventDetailsInput =
+  | {
+      type: "goal";
+      side: "home" | "away";
+      playerId: string | null;
+      assistId: string | null;
+      tags: ("header" | "long_range" | "free_kick" | "penalty" | "own_goal")[];
+      golazo: boolean;
+    }
+  | {
+      type: "penalty";
+      side: "home" | "away";
+      playerId: string | null;
+      penaltyResult: "scored" | "missed" | "saved";
+    }
+  | {
+      type: "card";
+      side: "home" | "away";
+      playerId: string | null;
+      cardColour: "yellow" | "red";
+    }
+  | {
+      type: "sub";
+      side: "home" | "away";
+      offId: string | null;
+      onId: string | null;
+    };
+export type MatchCommandInput =
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind:
+        | "endFirstHalf"
+        | "startSecondHalf"
+        | "finish"
+        | "abandon"
+        | "pauseClock"
+        | "resumeClock"
+        | "noop";
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "kickOff";
+      lineups: {
+        home: LineupInput | null;
+        away: LineupInput | null;
+      };
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "setAddedTime";
+      addedMinutes: number;
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "recordEvent";
+      details: EventDetailsInput;
+      occurredAt?: {
+        minute: number;
+        addedMinute: number;
+      };
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "editEvent";
+      targetEventId: string;
+      details: EventDetailsInput;
+      occurredAt?: {
+        minute: number;
+        addedMinute: number;
+      };
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "undoEvent";
+      targetEventId: string;
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "changeLineup";
+      side: "home" | "away";
+      lineup: LineupInput | null;
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "recordShootout";
+      shootout: {
+        home: number;
+        away: number;
+      } | null;
+    }
+  | {
+      id: string;
+      clientSeq: number;
+      /** Epoch milliseconds */
+      clientTimestamp: number;
+      period: 1 | 2;
+      elapsedSec: number;
+      kind: "enterResult";
+      score: {
+        home: number;
+        away: number;
+      };
+      shootout: {
+        home: number;
+        away: number;
+      } | null;
+    };
 export type UploadedMedia = {
   /** Relative to the API's origin */
   url: string;
@@ -846,6 +1489,29 @@ export type TeamInvite = {
   memberCount: number;
   isMember: boolean;
 };
+export type MatchUpdate = {
+  id: string;
+  matchVersion: number;
+  /** The version that `events` applies to */
+  previousVersion: number;
+  /** A value that differs from the stored match requires a refetch */
+  detailsVersion: number;
+  status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
+  score: {
+    home: number;
+    away: number;
+  };
+  shootout: {
+    home: number;
+    away: number;
+  } | null;
+  clockState: ClockState;
+  firstEventIndex: number;
+  /** Replaces the events from `firstEventIndex` onwards */
+  events: MatchEvent[];
+  lastClientSeq: number;
+  lastHeartbeatAt: number | null;
+};
 export type ServerEvents = {
   "chat:message": Message;
   "chat:read": {
@@ -856,6 +1522,18 @@ export type ServerEvents = {
   };
   "chats:changed": null | null;
   "circle:changed": null | null;
+  "match:updated": MatchUpdate;
+  "match:cancelled": {
+    id: string;
+  };
+  "match:heartbeat": {
+    id: string;
+    lastHeartbeatAt: number;
+  };
+  "match:viewerCount": {
+    id: string;
+    viewerCount: number;
+  };
 };
 export const {
   useGetAccountQuery,
@@ -890,6 +1568,23 @@ export const {
   useLazyGetLivenessQuery,
   useGetReadinessQuery,
   useLazyGetReadinessQuery,
+  useListMatchesQuery,
+  useLazyListMatchesQuery,
+  useCreateMatchMutation,
+  useGetHomeFeedQuery,
+  useLazyGetHomeFeedQuery,
+  useGetMatchQuery,
+  useLazyGetMatchQuery,
+  useEditMatchMutation,
+  useCancelMatchMutation,
+  useGetFullTimeSummaryQuery,
+  useLazyGetFullTimeSummaryQuery,
+  useSaveLineupMutation,
+  useSubmitMatchCommandsMutation,
+  useSendMatchHeartbeatMutation,
+  useHandOverMatchMutation,
+  useTakeOverMatchMutation,
+  useReclaimMatchMutation,
   useUploadMediaMutation,
   useSetProfilePhotoMutation,
   useBlockPlayerMutation,
