@@ -3,6 +3,7 @@ import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../auth/accountSlice';
 import { sessionSlice } from '../auth/sessionSlice';
 import { imageQueueSlice } from '../media/imageQueueSlice';
+import { recentPlayersSlice } from '../knownPlayers/recentPlayersSlice';
 import { connectivitySlice } from './connectivity';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { persistAccountSlice, persistDeviceSlice } from './persistence';
@@ -19,6 +20,7 @@ export function createRootReducer() {
     imageQueue: persistAccountSlice(imageQueueSlice),
     pendingLink: persistDeviceSlice(pendingLinkSlice),
     preferences: persistDeviceSlice(preferencesSlice),
+    recentPlayers: persistAccountSlice(recentPlayersSlice),
     serverClock: persistDeviceSlice(serverClockSlice),
     session: sessionSlice.reducer,
   });
