@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorho
 import { useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '../theme';
@@ -49,16 +49,17 @@ export function SheetPanel(props: SheetProps): ReactElement {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
-  const animatedIndex = useSharedValue(-1);
-  const scrimOpacity = useAnimatedStyle(() => ({ opacity: Math.min(1, animatedIndex.value + 1) }));
+  const scrimOpacity = useSharedValue(0);
+  const scrimStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.value }));
   useHardwareBack(visible, onClose);
 
   useEffect(() => {
     Keyboard.dismiss();
+    scrimOpacity.set(withTiming(visible ? 1 : 0, ANIMATION_CONFIG));
     if (!visible) {
       sheetRef.current?.forceClose();
     }
-  }, [visible]);
+  }, [visible, scrimOpacity]);
 
   const bottomPadding = { paddingBottom: insets.bottom + SPACING.lg };
   const footerView = footer ? (
@@ -88,7 +89,7 @@ export function SheetPanel(props: SheetProps): ReactElement {
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, { pointerEvents: visible ? 'auto' : 'none' }]}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimOpacity]}>
+      <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}>
         {/* The close button is the accessible equivalent of the backdrop. */}
         <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
       </Animated.View>
@@ -97,7 +98,6 @@ export function SheetPanel(props: SheetProps): ReactElement {
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={null}
-        animatedIndex={animatedIndex}
         animationConfigs={ANIMATION_CONFIG}
         snapPoints={fullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
         enableDynamicSizing={!fullHeight}

@@ -11,7 +11,7 @@ export interface KitOwner {
 export function selectBySeed<Option>(options: readonly [Option, ...Option[]], seed: string): Option {
   let hash = 0;
   for (let index = 0; index < seed.length; index += 1) {
-    hash = (hash * 31 + seed.charCodeAt(index)) % 1_000_003;
+    hash = (hash * 33 + seed.charCodeAt(index)) % 1_000_003;
   }
   return options[hash % options.length] ?? options[0];
 }
