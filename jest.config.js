@@ -17,6 +17,8 @@ const UNTRANSPILED_PACKAGES = [
 const SHARED_OPTIONS = { modulePathIgnorePatterns: ['<rootDir>/server', '<rootDir>/build'] };
 
 module.exports = {
+  // The first render of a run transpiles React Native, which takes up to a minute with a cold cache.
+  testTimeout: 120_000,
   projects: [
     {
       ...SHARED_OPTIONS,

@@ -12,7 +12,8 @@ function createWorkletsPlugin(): Plugin {
     name: 'worklets',
     enforce: 'pre',
     async transform(source, filename) {
-      if (filename.includes('/node_modules/') || !WORKLET_IMPORT.test(source)) {
+      const isExcluded = filename.includes('/node_modules/') && !filename.includes('/@gorhom/bottom-sheet/');
+      if (isExcluded || !WORKLET_IMPORT.test(source)) {
         return null;
       }
       const result = await transformAsync(source, {
@@ -34,7 +35,7 @@ export default defineConfig(({ command }) => ({
   define: { __DEV__: String(command === 'serve'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
   oxc: { jsx: { runtime: 'automatic' } },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES } },
+  optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()], resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES } },
   build: {
     minify: false,
     emptyOutDir: true,
