@@ -1,6 +1,6 @@
 import { useEffect, useMemo, type PropsWithChildren, type ReactElement } from 'react';
 import { useDeviceServices } from '../../device/useDeviceServices';
-import { baseApi } from '../api/baseApi';
+import { refetchActiveQueries } from '../api/refetchActiveQueries';
 import { sessionEnded } from '../auth/sessionSlice';
 import { useAppDispatch, useOnResume } from '../store/hooks';
 import { RealtimeContext } from './hooks';
@@ -15,8 +15,7 @@ export function RealtimeProvider({ token, children }: PropsWithChildren<{ token:
         url: apiBaseUrl,
         token,
         onUnauthenticated: () => dispatch(sessionEnded()),
-        // Refetches the queries in use. Invalidating tags would also evict the others, which offline use needs.
-        onResync: () => dispatch(baseApi.internalActions.onOnline()),
+        onResync: () => void dispatch(refetchActiveQueries()),
       }),
     [apiBaseUrl, token, dispatch],
   );

@@ -4,6 +4,7 @@ import { accountSlice } from '../auth/accountSlice';
 import { sessionSlice } from '../auth/sessionSlice';
 import { imageQueueSlice } from '../media/imageQueueSlice';
 import { recentPlayersSlice } from '../knownPlayers/recentPlayersSlice';
+import { matchCacheSlice } from '../matches/matchCacheSlice';
 import { connectivitySlice } from './connectivity';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { persistAccountSlice, persistDeviceSlice } from './persistence';
@@ -18,6 +19,7 @@ export function createRootReducer() {
     api: baseApi.reducer,
     connectivity: connectivitySlice.reducer,
     imageQueue: persistAccountSlice(imageQueueSlice),
+    matchCache: persistAccountSlice(matchCacheSlice, { throttle: 1000 }),
     pendingLink: persistDeviceSlice(pendingLinkSlice),
     preferences: persistDeviceSlice(preferencesSlice),
     recentPlayers: persistAccountSlice(recentPlayersSlice),

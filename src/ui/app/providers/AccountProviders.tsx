@@ -2,6 +2,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { selectAccount } from '../../../data/auth/accountSlice';
 import { selectToken } from '../../../data/auth/sessionSlice';
 import { CurrentUserContext } from '../../../data/auth/useCurrentUser';
+import { OutboxProvider } from '../../../data/outbox/OutboxProvider';
 import { RealtimeProvider } from '../../../data/realtime/RealtimeProvider';
 import { useAppSelector } from '../../../data/store/hooks';
 
@@ -14,7 +15,9 @@ export function AccountProviders({ children }: PropsWithChildren): ReactElement 
   }
   return (
     <CurrentUserContext value={account}>
-      <RealtimeProvider token={token}>{children}</RealtimeProvider>
+      <RealtimeProvider token={token}>
+        <OutboxProvider accountId={account.id}>{children}</OutboxProvider>
+      </RealtimeProvider>
     </CurrentUserContext>
   );
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../data/auth/sessionActions';
+import { useOutbox } from '../../../data/outbox/hooks';
 import { useAppDispatch } from '../../../data/store/hooks';
 import { useConfirm } from '../components';
 
@@ -7,10 +8,11 @@ import { useConfirm } from '../components';
 export function useSignOut(beforeSignOut?: () => Promise<unknown>): () => Promise<void> {
   const { t } = useTranslation('auth');
   const dispatch = useAppDispatch();
+  const outbox = useOutbox();
   const confirm = useConfirm();
 
   return async () => {
-    const count: number = 0;
+    const count = Object.values(outbox.getQueues()).reduce((sum, queue) => sum + queue.entries.length, 0);
     const text =
       count > 0
         ? { title: t('signOut.unsentTitle'), message: t('signOut.unsentMessage', { count }) }
