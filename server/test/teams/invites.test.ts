@@ -7,7 +7,7 @@ const server = setUpTestServer();
 
 async function createInvite(captain, teamPath) {
   const { pathname } = new URL((await captain.post(`${teamPath}/invites`)).body.url);
-  return { linkPath: pathname, invitePath: pathname.replace('/join/', '/team-invites/') };
+  return { linkPath: pathname, invitePath: pathname.replace('/invites/', '/team-invites/') };
 }
 
 async function acceptAsNewPlayer(invitePath) {

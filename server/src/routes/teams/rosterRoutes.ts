@@ -101,7 +101,7 @@ export function registerInviteRoutes(app: ApiApp, context: AppContext): void {
   );
 
   // Chat apps make only web addresses tappable, so a shared link is one, and it redirects to the app.
-  app.get('/join/:token', { config: { access: 'public' }, schema: { hide: true, params } }, (request, reply) =>
-    reply.redirect(`rondo://join/${request.params.token}`),
+  app.get('/invites/:token', { config: { access: 'public' }, schema: { hide: true, params } }, (request, reply) =>
+    reply.redirect(`rondo://invites/${request.params.token}`),
   );
 }

@@ -21,8 +21,7 @@ export const teamInputSchema = z
     shortName: z.string().overwrite(normalizeShortName).min(TEAM_SHORT_NAME_LENGTH.min).max(TEAM_SHORT_NAME_LENGTH.max),
     colours: z.array(z.string().regex(TEAM_COLOUR_PATTERN).toUpperCase()).length(2),
     location: cityChoiceSchema,
-  })
-  .meta({ id: 'TeamIdentityFields' });
+  });
 
 export const teamBadgeSchema = z.object({ badgeUrl: z.string().max(200).nullable() });
 
@@ -88,12 +87,10 @@ export const newMemberSchema = z
   .union([
     memberDetailsSchema.extend({ userId: idSchema }).strict(),
     memberDetailsSchema.extend({ guestName: guestNameSchema }).strict(),
-  ])
-  .meta({ id: 'NewTeamMember' });
+  ]);
 
 export const memberChangesSchema = memberDetailsSchema
-  .extend({ role: roleSchema.optional(), guestName: guestNameSchema.optional() })
-  .meta({ id: 'TeamMemberChanges' });
+  .extend({ role: roleSchema.optional(), guestName: guestNameSchema.optional() });
 
 export const inviteParamsSchema = z.object({ token: z.string().regex(/^[\w-]{1,100}$/) });
 export const inviteLinkSchema = z

@@ -1,0 +1,2 @@
+export * from './TeamPickerSheet';
+export * from './TeamRow';
