@@ -15,13 +15,12 @@ import { teamSummarySchema } from './summaries';
 const roleSchema = z.enum(TEAM_ROLES).meta({ id: 'TeamRole' });
 const shirtNumberSchema = z.int().min(SHIRT_NUMBER_RANGE.min).max(SHIRT_NUMBER_RANGE.max).nullable();
 
-export const teamInputSchema = z
-  .object({
-    name: createTextSchema(TEAM_NAME_LENGTH),
-    shortName: z.string().overwrite(normalizeShortName).min(TEAM_SHORT_NAME_LENGTH.min).max(TEAM_SHORT_NAME_LENGTH.max),
-    colours: z.array(z.string().regex(TEAM_COLOUR_PATTERN).toUpperCase()).length(2),
-    location: cityChoiceSchema,
-  });
+export const teamInputSchema = z.object({
+  name: createTextSchema(TEAM_NAME_LENGTH),
+  shortName: z.string().overwrite(normalizeShortName).min(TEAM_SHORT_NAME_LENGTH.min).max(TEAM_SHORT_NAME_LENGTH.max),
+  colours: z.array(z.string().regex(TEAM_COLOUR_PATTERN).toUpperCase()).length(2),
+  location: cityChoiceSchema,
+});
 
 export const teamBadgeSchema = z.object({ badgeUrl: z.string().max(200).nullable() });
 
@@ -83,14 +82,15 @@ export const memberParamsSchema = z.object({ id: idSchema, memberId: idSchema })
 const memberDetailsSchema = z.object({ position: positionSchema, shirtNumber: shirtNumberSchema }).partial();
 const guestNameSchema = createTextSchema(GUEST_NAME_LENGTH);
 
-export const newMemberSchema = z
-  .union([
-    memberDetailsSchema.extend({ userId: idSchema }).strict(),
-    memberDetailsSchema.extend({ guestName: guestNameSchema }).strict(),
-  ]);
+export const newMemberSchema = z.union([
+  memberDetailsSchema.extend({ userId: idSchema }).strict(),
+  memberDetailsSchema.extend({ guestName: guestNameSchema }).strict(),
+]);
 
-export const memberChangesSchema = memberDetailsSchema
-  .extend({ role: roleSchema.optional(), guestName: guestNameSchema.optional() });
+export const memberChangesSchema = memberDetailsSchema.extend({
+  role: roleSchema.optional(),
+  guestName: guestNameSchema.optional(),
+});
 
 export const inviteParamsSchema = z.object({ token: z.string().regex(/^[\w-]{1,100}$/) });
 export const inviteLinkSchema = z

@@ -5,7 +5,18 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TeamSummary } from '../../../data/api/endpoints.generated';
 import { ownTeamList, teamSearchList } from '../../../data/teams/teamLists';
-import { Banner, Button, CardList, ListRow, ListSkeleton, SearchField, Section, Sheet, Text, useDebouncedValue } from '../components';
+import {
+  Banner,
+  Button,
+  CardList,
+  ListRow,
+  ListSkeleton,
+  SearchField,
+  Section,
+  Sheet,
+  Text,
+  useDebouncedValue,
+} from '../components';
 import { getErrorMessage } from '../i18n';
 import { TeamRow } from './TeamRow';
 
@@ -55,7 +66,8 @@ function TeamPicker({ excludedTeamIds = [], onSelect, onSelectName }: TeamPicker
 
   // Own teams are filtered here, so that they can be chosen without signal.
   const ownTeams = ownList.items.filter(
-    team => !excludedTeamIds.includes(team.id) && normalizeSearchText(team.name).includes(normalizeSearchText(typedName)),
+    team =>
+      !excludedTeamIds.includes(team.id) && normalizeSearchText(team.name).includes(normalizeSearchText(typedName)),
   );
   const otherTeams = searchList.items.filter(
     team => typedName !== '' && !excludedTeamIds.includes(team.id) && !ownTeams.some(({ id }) => id === team.id),
