@@ -6,6 +6,7 @@ import { createLogger, type Logger } from '../src/logger';
 import { FakeClock } from './fakeClock';
 import { FakeMailer } from './gateways/fakeMailer';
 import { FakePushGateway } from './gateways/fakePushGateway';
+import { FakeStreamGateway } from './gateways/fakeStreamGateway';
 
 export interface DevContext extends AppContext {
   clock: FakeClock;
@@ -38,6 +39,7 @@ export function createDevContext(options: DevContextOptions): DevContext {
   const gateways: Gateways = {
     mailer: new FakeMailer(),
     push: new FakePushGateway(),
+    stream: new FakeStreamGateway(config.PUBLIC_URL),
     ...options.gateways,
   };
   return { config, database, gateways, clock, logger };

@@ -5,6 +5,7 @@ import { createDatabase, createPool } from './database/database';
 import type { Gateways } from './gateways/gateways';
 import { createSmtpMailer } from './gateways/mailer';
 import { createSocketPushGateway } from './gateways/pushGateway';
+import { createYouTubeGateway } from './gateways/youtube/youtubeGateway';
 import { createLogger } from './logger';
 
 export function createProductionContext(environment: Environment): AppContext {
@@ -14,6 +15,7 @@ export function createProductionContext(environment: Environment): AppContext {
   const gateways: Gateways = {
     mailer: createSmtpMailer(config),
     push: createSocketPushGateway(database, systemClock),
+    stream: createYouTubeGateway(config),
   };
   return { config, database, gateways, clock: systemClock, logger };
 }

@@ -3,6 +3,7 @@ import { runDueJobs } from '../../src/jobs/worker';
 import type { DevContext } from '../devContext';
 import { seedMatches } from './matches';
 import { seedSquads } from './players';
+import { seedStream } from './stream';
 import { seedTeams } from './teams';
 
 const LEAGUE_AGE_MS = 150 * DAY_MS;
@@ -18,5 +19,6 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   await seedMatches(context, teams);
 
   context.clock.reset();
+  await seedStream(context);
   await runDueJobs(context);
 }

@@ -385,7 +385,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/teams`,
           method: "POST",
-          body: queryArg.teamIdentityFieldsInput,
+          body: queryArg.body,
         }),
         invalidatesTags: ["Teams"],
       }),
@@ -410,7 +410,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/teams/${encodeURIComponent(String(queryArg.id))}`,
           method: "PUT",
-          body: queryArg.teamIdentityFieldsInput,
+          body: queryArg.body,
         }),
         invalidatesTags: ["Teams"],
       }),
@@ -440,7 +440,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/teams/${encodeURIComponent(String(queryArg.id))}/members`,
           method: "POST",
-          body: queryArg.newTeamMemberInput,
+          body: queryArg.body,
         }),
         invalidatesTags: ["Teams"],
       }),
@@ -451,7 +451,7 @@ const injectedRtkApi = api
         query: (queryArg) => ({
           url: `/teams/${encodeURIComponent(String(queryArg.id))}/members/${encodeURIComponent(String(queryArg.memberId))}`,
           method: "PATCH",
-          body: queryArg.teamMemberChangesInput,
+          body: queryArg.body,
         }),
         invalidatesTags: ["Teams"],
       }),
@@ -794,7 +794,12 @@ export type ListTeamsApiArg = {
 };
 export type CreateTeamApiResponse = /** status 200 Default Response */ Team;
 export type CreateTeamApiArg = {
-  teamIdentityFieldsInput: TeamIdentityFieldsInput;
+  body: {
+    name: string;
+    shortName: string;
+    colours: string[];
+    location: CityChoiceInput;
+  };
 };
 export type SearchTeamsApiResponse =
   /** status 200 Default Response */ TeamSearchPage;
@@ -810,7 +815,12 @@ export type GetTeamApiArg = {
 export type UpdateTeamApiResponse = /** status 200 Default Response */ Team;
 export type UpdateTeamApiArg = {
   id: string;
-  teamIdentityFieldsInput: TeamIdentityFieldsInput;
+  body: {
+    name: string;
+    shortName: string;
+    colours: string[];
+    location: CityChoiceInput;
+  };
 };
 export type SetTeamBadgeApiResponse = /** status 200 Default Response */ Team;
 export type SetTeamBadgeApiArg = {
@@ -827,14 +837,29 @@ export type GetTeamStatisticsApiArg = {
 export type AddTeamMemberApiResponse = /** status 200 Default Response */ Team;
 export type AddTeamMemberApiArg = {
   id: string;
-  newTeamMemberInput: NewTeamMemberInput;
+  body:
+    | {
+        position?: PlayerPositionInput;
+        shirtNumber?: number | null;
+        userId: string;
+      }
+    | {
+        position?: PlayerPositionInput;
+        shirtNumber?: number | null;
+        guestName: string;
+      };
 };
 export type UpdateTeamMemberApiResponse =
   /** status 200 Default Response */ Team;
 export type UpdateTeamMemberApiArg = {
   id: string;
   memberId: string;
-  teamMemberChangesInput: TeamMemberChangesInput;
+  body: {
+    position?: PlayerPositionInput;
+    shirtNumber?: number | null;
+    role?: TeamRoleInput;
+    guestName?: string;
+  };
 };
 export type RemoveTeamMemberApiResponse =
   /** status 200 Default Response */ Team;
@@ -988,6 +1013,12 @@ export type ClockState = {
   elapsedSec: number;
   addedMinutes: number;
 };
+export type StreamSession = {
+  id: string;
+  broadcasterId: string;
+  status: "ready" | "live" | "ended" | "failed";
+  watchUrl: string | null;
+};
 export type MatchSummary = {
   id: string;
   matchVersion: number;
@@ -1016,6 +1047,8 @@ export type MatchSummary = {
     tournamentId: string;
     tournamentName: string;
   } | null;
+  /** The match's latest stream */
+  stream: StreamSession | null;
   /** The viewer's rating change */
   ratingChange: number | null;
 };
@@ -1119,6 +1152,7 @@ export type MatchPermissions = {
   canReclaim: boolean;
   /** Correct the ended match, after taking it over when this is not its device */
   canCorrect: boolean;
+  canStream: boolean;
   canSeePrivateDetails: boolean;
 };
 export type Match = {
@@ -1149,6 +1183,8 @@ export type Match = {
     tournamentId: string;
     tournamentName: string;
   } | null;
+  /** The match's latest stream */
+  stream: StreamSession | null;
   /** The viewer's rating change */
   ratingChange: number | null;
   detailsVersion: number;
@@ -1427,12 +1463,6 @@ export type Team = {
     }[];
   } | null;
 };
-export type TeamIdentityFieldsInput = {
-  name: string;
-  shortName: string;
-  colours: string[];
-  location: CityChoiceInput;
-};
 export type TeamSummary = {
   id: string;
   name: string;
@@ -1461,24 +1491,7 @@ export type TeamStatistics = {
     matchCount: number;
   }[];
 };
-export type NewTeamMemberInput =
-  | {
-      position?: PlayerPositionInput;
-      shirtNumber?: number | null;
-      userId: string;
-    }
-  | {
-      position?: PlayerPositionInput;
-      shirtNumber?: number | null;
-      guestName: string;
-    };
 export type TeamRoleInput = "captain" | "player";
-export type TeamMemberChangesInput = {
-  position?: PlayerPositionInput;
-  shirtNumber?: number | null;
-  role?: TeamRoleInput;
-  guestName?: string;
-};
 export type TeamInviteLink = {
   url: string;
   expiresAt: string;

@@ -53,6 +53,7 @@ export function createMatchDraft(id: string, details: MatchDetails, recorder: Ac
     viewerCount: 0,
     lastHeartbeatAt: null,
     fixture: null,
+    stream: null,
     ratingChange: null,
     players: [],
     recorder: { userId: recorder.id, displayName: recorder.displayName, recorderEpoch: 1, lastClientSeq: 0 },
@@ -64,6 +65,7 @@ export function createMatchDraft(id: string, details: MatchDetails, recorder: Ac
       canTakeOver: false,
       canReclaim: false,
       canCorrect: false,
+      canStream: true,
       canSeePrivateDetails: true,
     },
   };

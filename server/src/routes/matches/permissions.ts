@@ -55,6 +55,7 @@ export function getPermissions(
   const canCorrect = isEnded && isCorrectionAllowed(match, userId, now);
   const captainedSides = SIDES.filter(side => teamRoles.get(match[`${side}TeamId`] ?? '') === 'captain');
   const canCaptainTakeOver = captainedSides.length > 0 && isRecorderOutOfContact(match, now);
+  const isListed = listUserIds(match.lineups).includes(userId);
 
   return {
     isRecorder,
@@ -64,12 +65,8 @@ export function getPermissions(
     canTakeOver: !isRecording && (isEnded ? canCorrect : isRecorder || isOrganiser || canCaptainTakeOver),
     canReclaim: match.previousRecorderId === userId && match.previousDeviceId === deviceId,
     canCorrect,
-    canSeePrivateDetails:
-      isRecorder ||
-      isOrganiser ||
-      match.creatorId === userId ||
-      teamRoles.size > 0 ||
-      listUserIds(match.lineups).includes(userId),
+    canStream: !isEnded && (isRecorder || isListed || captainedSides.length > 0),
+    canSeePrivateDetails: isRecorder || isOrganiser || match.creatorId === userId || teamRoles.size > 0 || isListed,
   };
 }
 

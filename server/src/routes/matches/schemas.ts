@@ -3,6 +3,7 @@ import { TEAM_COLOUR_PATTERN } from '@rondo/football-rules/team';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination';
 import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas';
+import { streamSchema } from '../streams/schemas';
 import {
   clockStateSchema,
   createIntegerSchema,
@@ -40,6 +41,7 @@ const summaryFields = {
   viewerCount: z.int(),
   lastHeartbeatAt: z.number().nullable().describe('Epoch milliseconds'),
   fixture: z.object({ id: idSchema, tournamentId: idSchema, tournamentName: z.string() }).nullable(),
+  stream: streamSchema.nullable().describe("The match's latest stream"),
   ratingChange: z.int().nullable().describe("The viewer's rating change"),
 };
 
@@ -62,6 +64,7 @@ const permissionsSchema = z
     canTakeOver: z.boolean(),
     canReclaim: z.boolean(),
     canCorrect: z.boolean().describe('Correct the ended match, after taking it over when this is not its device'),
+    canStream: z.boolean(),
     canSeePrivateDetails: z.boolean(),
   })
   .meta({ id: 'MatchPermissions' });

@@ -26,7 +26,7 @@ const SUMMARY_COLUMNS = [
 ] as const;
 
 /** The values of a summary that come from other tables. */
-export interface JoinedValues extends Pick<MatchSummary, 'fixture' | 'ratingChange'> {
+export interface JoinedValues extends Pick<MatchSummary, 'fixture' | 'ratingChange' | 'stream'> {
   home: MatchSummary[Side] | null;
   away: MatchSummary[Side] | null;
   viewerCount: number | null;
@@ -48,6 +48,10 @@ export function selectJoinedValues(userId: string | null): RawBuilder<JoinedValu
     'home', ${selectTeam('home')},
     'away', ${selectTeam('away')},
     'viewerCount', (SELECT viewer_count FROM match_viewer_counts WHERE match_id = matches.id),
+    'stream', (
+      SELECT json_build_object('id', id, 'broadcasterId', broadcaster_id, 'status', status, 'watchUrl', watch_url)
+      FROM stream_sessions WHERE match_id = matches.id ORDER BY created_at DESC LIMIT 1
+    ),
     'ratingChange', (SELECT rating_change FROM match_results WHERE match_id = matches.id AND user_id = ${userId}),
     'fixture', NULL
   )`;
