@@ -1,19 +1,23 @@
 import type { ApiModule } from '../apiModule';
 import { accountModule } from './account/routes';
 import { authModule } from './auth/routes';
-import { circleModule } from './circle/routes';
+import { badgesModule } from './badges/routes';
 import { chatsModule } from './chats/routes';
+import { circleModule } from './circle/routes';
 import { citiesModule } from './cities/routes';
 import { healthModule } from './health/routes';
 import { matchesModule } from './matches/routes';
 import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
+import { playersModule } from './players/routes';
+import { rankingsModule } from './rankings/routes';
 import { safetyModule } from './safety/routes';
 import { teamsModule } from './teams/routes';
 
 export const API_MODULES: ApiModule[] = [
   accountModule,
   authModule,
+  badgesModule,
   chatsModule,
   circleModule,
   citiesModule,
@@ -21,6 +25,8 @@ export const API_MODULES: ApiModule[] = [
   matchesModule,
   mediaModule,
   notificationsModule,
+  playersModule,
+  rankingsModule,
   safetyModule,
   teamsModule,
 ];

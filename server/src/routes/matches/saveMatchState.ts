@@ -45,7 +45,7 @@ export async function saveMatchState(
 
   const hasReturnedToScheduled = match.status === 'scheduled' && previousMatch.status !== 'scheduled';
   if (match.status === 'finished' || previousMatch.status === 'finished' || hasReturnedToScheduled) {
-    await recomputeMatchResults(transaction, match);
+    await recomputeMatchResults(transaction, match, now);
   }
   await notifyPlayers(transaction, previousMatch, match, { actorId, now });
   await enqueueScorePush(transaction, match.id);

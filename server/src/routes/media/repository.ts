@@ -1,4 +1,4 @@
-import type { Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Media } from '../../database/tables.generated';
 import { BadRequestError } from '../../http/errors';
@@ -27,4 +27,19 @@ export async function assertMediaOwner(database: Database, url: string, userId: 
   if (media?.ownerId !== userId) {
     throw new BadRequestError('MEDIA_NOT_FOUND', 'url is not the URL of an image that this user uploaded');
   }
+}
+
+// A team keeps its badge when the uploader leaves.
+const IS_UNUSED = sql<boolean>`(
+  NOT EXISTS (SELECT FROM users WHERE users.id = media.owner_id AND photo_url = ${MEDIA_URL_PREFIX} || media.id)
+  AND NOT EXISTS (SELECT FROM teams WHERE badge_url = ${MEDIA_URL_PREFIX} || media.id)
+)`;
+
+/** Deletes the uploads of `ownerId` that are neither their profile photo nor a team's badge. */
+export async function deleteUnusedMediaOfUser(database: Database, ownerId: string): Promise<void> {
+  await database.deleteFrom('media').where('ownerId', '=', ownerId).where(IS_UNUSED).execute();
+}
+
+export async function deleteUnusedMediaBefore(database: Database, createdBefore: Date): Promise<void> {
+  await database.deleteFrom('media').where('createdAt', '<', createdBefore).where(IS_UNUSED).execute();
 }

@@ -8,7 +8,7 @@ import { idParamsSchema } from '../../http/schemas';
 import { accountSchema } from '../account/schemas';
 import { STORED_IMAGE_TYPE } from './imageEncoding';
 import { findMediaContent } from './repository';
-import { setProfilePhoto, storeImage } from './service';
+import { deleteUnusedMedia, setProfilePhoto, storeImage } from './service';
 import { readUploadedFile } from './uploadedFile';
 
 const UPLOADS_PER_HOUR = 60;
@@ -69,4 +69,7 @@ async function registerRoutes(app: ApiApp, context: AppContext): Promise<void> {
   );
 }
 
-export const mediaModule: ApiModule = { registerRoutes };
+export const mediaModule: ApiModule = {
+  registerRoutes,
+  jobHandlers: [{ name: 'delete_unused_media', schedule: '20 3 * * *', run: deleteUnusedMedia }],
+};

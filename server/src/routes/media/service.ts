@@ -1,9 +1,10 @@
+import { DAY_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import { updateUser } from '../account/repository';
 import type { Account } from '../account/schemas';
 import { getAccount } from '../account/service';
 import { encodeImage } from './imageEncoding';
-import { assertMediaOwner, insertMedia } from './repository';
+import { assertMediaOwner, deleteUnusedMediaBefore, insertMedia } from './repository';
 
 export async function storeImage(context: AppContext, ownerId: string, input: Buffer): Promise<string> {
   return insertMedia(context.database, { ownerId, content: await encodeImage(input), createdAt: context.clock.now() });
@@ -15,4 +16,9 @@ export async function setProfilePhoto(context: AppContext, userId: string, photo
   }
   await updateUser(context.database, userId, { photoUrl });
   return getAccount(context, userId);
+}
+
+/** Deletes replaced and abandoned images. A new upload has a day in which to be assigned. */
+export function deleteUnusedMedia({ database, clock }: AppContext): Promise<void> {
+  return deleteUnusedMediaBefore(database, new Date(clock.now().getTime() - DAY_MS));
 }

@@ -3,6 +3,8 @@ import { computePlayerResults, type PlayerResult } from '@rondo/football-rules/r
 import type { Insertable } from 'kysely';
 import type { Database } from '../../../database/database';
 import type { MatchResults } from '../../../database/tables.generated';
+import { updateBadges } from '../../badges/service';
+import { publishRankingChange } from '../../rankings/changes';
 import type { MatchRecord } from '../matchRecord';
 import { resolveAttainment } from './attainment';
 import * as repository from './repository';
@@ -83,7 +85,7 @@ async function replaceContribution(
  * Derives the players' statistics and rating changes from a locked match, and applies the difference from what the
  * match contributed before. A match that is not finished contributes nothing. Idempotent, and the only writer of ratings.
  */
-export async function recomputeMatchResults(transaction: Database, match: MatchRecord): Promise<void> {
+export async function recomputeMatchResults(transaction: Database, match: MatchRecord, now: Date): Promise<void> {
   const previousResults = await repository.listResults(transaction, match.id);
   const listedIds = match.status === 'finished' ? listUserIds(match.lineups) : [];
   const userIds = [...new Set([...listedIds, ...previousResults.map(result => result.userId)])];
@@ -92,6 +94,8 @@ export async function recomputeMatchResults(transaction: Database, match: MatchR
     const users = await repository.lockUserRatings(transaction, userIds);
     await repository.insertMissingBaselines(transaction, match.id, listedIds);
     await replaceContribution(transaction, match, users, previousResults);
+    await updateBadges(transaction, match.id, userIds, now);
+    await publishRankingChange(transaction);
   }
   if (match.status === 'scheduled') {
     await repository.deleteBaselines(transaction, match.id);
