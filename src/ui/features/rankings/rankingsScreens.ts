@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { RankingsScreen } from './screens/RankingsScreen';
 
-export const rankingsScreens: FeatureScreens = {};
+export const rankingsScreens: FeatureScreens = {
+  Rankings: { getComponent: () => RankingsScreen },
+};

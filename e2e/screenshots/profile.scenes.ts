@@ -1,0 +1,75 @@
+import { createPlayer } from '../support/api';
+import { SAMPLE_IMAGE } from '../support/sampleImage';
+import { defineScene, expect } from '../support/scenes';
+
+const PLAYER_PATH = /^\/players\//;
+
+async function openSeededProfile({ phone, page }, tabName: string) {
+  const { id } = await createPlayer({ email: 'dami.okafor@rondo.example' });
+  await phone.open(`/players/${id}`);
+  await page.getByRole('tab', { name: tabName }).last().click();
+}
+
+defineScene('profile-matches', { main: true }, async context => {
+  await openSeededProfile(context, 'Matches');
+  await context.page
+    .getByRole('button', { name: /Show breakdown/ })
+    .first()
+    .click();
+});
+
+defineScene('profile-insights', { main: true }, async context => {
+  const { page, capture } = context;
+  await openSeededProfile(context, 'Insights');
+  await expect(page.getByRole('slider')).toBeVisible();
+  await capture('top');
+  await page.getByRole('slider').click();
+  await page.getByText('Golazos').scrollIntoViewIfNeeded();
+});
+
+defineScene('profile-badges', { main: true }, async context => {
+  await openSeededProfile(context, 'Badges');
+  await context.page.getByText('Elite Rating').scrollIntoViewIfNeeded();
+});
+
+defineScene('profile-own', { main: true }, async ({ phone, page }) => {
+  await phone.open('/profile');
+  await expect(page.getByText('New badge')).toBeVisible();
+});
+
+defineScene(
+  'profile-empty-long-name',
+  { main: true, player: { displayName: 'Maximiliano Alexandros Featherstonehaugh', city: 'Newcastle upon Tyne' } },
+  async ({ phone, page, player }) => {
+    await player.patch('/me', { lookingForGame: true });
+    await phone.open('/profile');
+    await expect(page.getByText('No results yet')).toBeVisible();
+  },
+);
+
+defineScene('profile-offline', {}, async ({ phone, page, capture }) => {
+  await phone.stallRequests(PLAYER_PATH);
+  await phone.open('/profile');
+  await expect(page.getByRole('button', { name: 'Edit profile' })).toBeVisible();
+  await capture('loading');
+
+  await phone.failRequests(PLAYER_PATH);
+  await phone.open('/profile');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await capture('error');
+
+  await phone.restoreRequests();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('button', { name: /Show breakdown/ }).first()).toBeVisible();
+  await phone.setOnline(false);
+});
+
+defineScene('edit-profile', { main: true, device: { pickedImage: SAMPLE_IMAGE } }, async ({ phone, page, capture }) => {
+  await phone.open('/profile');
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await capture('unchanged');
+  await phone.setOnline(false);
+  await page.getByRole('button', { name: 'Add picture' }).click();
+  await page.getByLabel('Name', { exact: true }).fill('');
+  await page.getByRole('button', { name: 'Save' }).click();
+});

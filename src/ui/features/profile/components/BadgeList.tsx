@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Badge } from '../../../../data/api/endpoints.generated';
+import {
+  BadgeArtwork,
+  computeBadgeProgress,
+  formatBadgeAchievement,
+  formatBadgeName,
+  formatBadgeProgress,
+} from '../../../shared/badges';
+import { CardList, Column, ProgressBar, Row, Tag, Text } from '../../../shared/components';
+import { formatDayMonth } from '../../../shared/i18n';
+
+function BadgeRow({ badge }: { badge: Badge }): ReactElement {
+  const { t } = useTranslation('profile');
+  const { kind, active, earnedAt } = badge;
+  const achievement = formatBadgeAchievement(kind);
+  const activeText = earnedAt ? t('badges.earned', { achievement, date: formatDayMonth(earnedAt) }) : achievement;
+  return (
+    <Row accessible gap="md" padding="md">
+      <BadgeArtwork kind={kind} size={60} locked={!active} />
+      <Column flex gap="xs">
+        <Row gap="sm" justify="space-between">
+          <Text variant="bodyStrong">{formatBadgeName(kind)}</Text>
+          {!active && earnedAt !== null && <Tag label={t('badges.lost')} />}
+        </Row>
+        <Text variant="caption" color="textSecondary">
+          {active ? activeText : formatBadgeProgress(badge)}
+        </Text>
+        {!active && <ProgressBar progress={computeBadgeProgress(badge)} label={formatBadgeName(kind)} />}
+      </Column>
+    </Row>
+  );
+}
+
+/** Active badges come first. */
+export function BadgeList({ badges }: { badges: Badge[] }): ReactElement {
+  const sortedBadges = [...badges.filter(badge => badge.active), ...badges.filter(badge => !badge.active)];
+  return (
+    <CardList>
+      {sortedBadges.map(badge => (
+        <BadgeRow key={badge.kind} badge={badge} />
+      ))}
+    </CardList>
+  );
+}

@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import type { PlayerProfile } from '../../../../data/api/endpoints.generated';
+import { PROFILE_PHOTO_TARGET } from '../../../../data/media/imageQueueSlice';
+import { useImageUrl } from '../../../../data/media/useImageUrl';
+import { BadgeArtwork, formatBadgeName } from '../../../shared/badges';
+import { Avatar, Column, FormStrip, Icon, Pressable, RatingTrend, Row, Tag, Text } from '../../../shared/components';
+import { ImageUploadStatus } from '../../../shared/media';
+import { useAppNavigation } from '../../../shared/navigation';
+import { RankTiles } from '../../../shared/rating';
+import { applyAlpha } from '../../../shared/theme';
+
+export const HERO_AVATAR_SIZE = 72;
+
+const AvatarRing = styled.View`
+  padding: 3px;
+  border-radius: ${({ theme }) => theme.radius.pill}px;
+  background-color: ${({ theme }) => applyAlpha(theme.colors.white, theme.isDark ? 0.16 : 0.8)};
+`;
+
+const InlineButton = styled(Pressable)`
+  flex-direction: row;
+  flex-shrink: 1;
+  align-items: center;
+  gap: ${({ theme }) => theme.spacing.xs}px;
+`;
+
+function TeamLink({ team }: { team: NonNullable<PlayerProfile['team']> }): ReactElement {
+  const navigation = useAppNavigation();
+  return (
+    <InlineButton
+      role="button"
+      label={team.name}
+      onPress={() => navigation.navigate('TeamDetail', { teamId: team.id })}
+    >
+      <Icon name="shield-half-full" size={18} color="onPrimarySoft" />
+      <Text variant="label" numberOfLines={1}>
+        {team.name}
+      </Text>
+      <Icon name="chevron-right" size={18} color="textSecondary" />
+    </InlineButton>
+  );
+}
+
+interface ProfileHeroProps {
+  player: PlayerProfile;
+  isOwn: boolean;
+  onBadgesPress: () => void;
+}
+
+export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps): ReactElement {
+  const { t } = useTranslation(['profile', 'common']);
+  const photoUrl = useImageUrl(isOwn ? PROFILE_PHOTO_TARGET : null, player.photoUrl);
+  const activeKinds = player.badges.filter(badge => badge.active).map(badge => badge.kind);
+  const badgesLabel = t('badges.activeLabel', { names: activeKinds.map(formatBadgeName).join(', ') });
+  return (
+    <Column gap="sm">
+      <Row gap="md">
+        <AvatarRing>
+          <Avatar name={player.displayName} photoUrl={photoUrl} size={HERO_AVATAR_SIZE} />
+        </AvatarRing>
+        <Column flex align="flex-start" gap="xs">
+          <Text role="heading" variant="heading" numberOfLines={2}>
+            {player.displayName}
+          </Text>
+          <Text variant="caption" numberOfLines={2}>
+            {t(`common:position.${player.position}`)} · {player.city}
+          </Text>
+          <FormStrip outcomes={player.form} />
+        </Column>
+        <Column align="flex-end">
+          <Column role="img" aria-label={t('ratingLabel', { rating: player.rating })} accessible>
+            <Text variant="numberLarge" maxFontSizeMultiplier={1.1}>
+              {player.rating}
+            </Text>
+          </Column>
+          <RatingTrend change={player.trend} />
+        </Column>
+      </Row>
+      <Row gap="sm" justify="space-between">
+        {player.team && <TeamLink team={player.team} />}
+        {activeKinds.length > 0 && (
+          <InlineButton role="button" label={badgesLabel} onPress={onBadgesPress} style={{ flexShrink: 0 }}>
+            {activeKinds.map(kind => (
+              <BadgeArtwork key={kind} kind={kind} size={28} />
+            ))}
+          </InlineButton>
+        )}
+      </Row>
+      <RankTiles ranks={player.ranks} />
+      {player.lookingForGame && (
+        <Row justify="center">
+          <Tag tone="success" icon="hand-wave" label={t('lookingForGame')} />
+        </Row>
+      )}
+      {isOwn && <ImageUploadStatus target={PROFILE_PHOTO_TARGET} />}
+    </Column>
+  );
+}

@@ -1,0 +1,82 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ViewStyle } from 'react-native';
+import { useTheme } from 'styled-components/native';
+import type { PlayerProfile } from '../../../../data/api/endpoints.generated';
+import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
+import { useDeviceServices } from '../../../../device/useDeviceServices';
+import { Column, PagedList, Screen, TabBar } from '../../../shared/components';
+import { MatchListSkeleton } from '../../../shared/match';
+import { SPACING } from '../../../shared/theme';
+import { PROFILE_TABS, useProfile } from '../hooks/useProfile';
+import { BadgeList } from './BadgeList';
+import { Insights } from './Insights';
+import { NewBadges } from './NewBadges';
+import { NoMatchesState } from './NoMatchesState';
+import { PlayerMatchRow } from './PlayerMatchRow';
+import { ProfileHero } from './ProfileHero';
+import { InsightsSkeleton, ProfileSkeleton } from './ProfileSkeletons';
+
+const BACKDROP_STYLE: ViewStyle = { position: 'absolute', top: 0, right: 0, left: 0, height: 340 };
+
+interface ProfileViewProps {
+  userId: string;
+  header: ReactNode;
+  /** Buttons between the ranks and the tabs. */
+  actions?: ReactNode;
+}
+
+export function ProfileView({ userId, header, actions }: ProfileViewProps): ReactElement {
+  const { t } = useTranslation('profile');
+  const { colors } = useTheme();
+  const { GradientView } = useDeviceServices();
+  const isOwn = useCurrentUser().id === userId;
+  const { player, tab, setTab, query, matches, insights } = useProfile(userId);
+  const tabOptions = PROFILE_TABS.map(value => ({ value, label: t(`tabs.${value}`) }));
+  const tabSkeleton = tab === 'insights' ? <InsightsSkeleton /> : <MatchListSkeleton />;
+
+  // Only Matches has rows. The other tabs render in the list's empty slot, so that the hero keeps its scroll position.
+  function renderTabContent({ badges, displayName }: PlayerProfile): ReactElement {
+    if (tab === 'badges') {
+      return <BadgeList badges={badges} />;
+    }
+    return insights && insights.matchCount > 0 ? (
+      <Insights insights={insights} />
+    ) : (
+      <NoMatchesState displayName={displayName} isOwn={isOwn} />
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <>
+          <GradientView colors={[colors.hero, colors.background]} style={BACKDROP_STYLE} />
+          {header}
+        </>
+      }
+    >
+      <PagedList
+        grouped
+        query={query}
+        items={matches}
+        getKey={playerMatch => playerMatch.match.id}
+        renderItem={playerMatch => <PlayerMatchRow playerMatch={playerMatch} />}
+        header={
+          player && (
+            <>
+              <ProfileHero player={player} isOwn={isOwn} onBadgesPress={() => setTab('badges')} />
+              {actions}
+              <NewBadges player={player} />
+              <Column style={{ marginHorizontal: -SPACING.lg }}>
+                <TabBar label={t('title')} options={tabOptions} value={tab} onChange={setTab} />
+              </Column>
+            </>
+          )
+        }
+        empty={player && renderTabContent(player)}
+        skeleton={player ? tabSkeleton : <ProfileSkeleton />}
+      />
+    </Screen>
+  );
+}

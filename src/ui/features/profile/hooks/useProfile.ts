@@ -1,0 +1,50 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useCallback, useState } from 'react';
+import {
+  useGetPlayerInsightsQuery,
+  useGetPlayerQuery,
+  type PlayerInsights,
+  type PlayerMatch,
+  type PlayerProfile,
+} from '../../../../data/api/endpoints.generated';
+import { playerMatchList } from '../../../../data/players/playerQueries';
+import type { PagedQueryResult } from '../../../shared/components';
+
+export const PROFILE_TABS = ['matches', 'insights', 'badges'] as const;
+export type ProfileTab = (typeof PROFILE_TABS)[number];
+
+interface ProfileModel {
+  player: PlayerProfile | undefined;
+  tab: ProfileTab;
+  setTab: (tab: ProfileTab) => void;
+  /** The query whose state the screen shows. Its `refetch` covers the player and the open tab. */
+  query: PagedQueryResult;
+  /** Empty unless the Matches tab is open. */
+  matches: PlayerMatch[];
+  insights: PlayerInsights | undefined;
+}
+
+export function useProfile(userId: string): ProfileModel {
+  const [tab, setTab] = useState<ProfileTab>('matches');
+  const playerQuery = useGetPlayerQuery({ id: userId });
+  const matchesQuery = playerMatchList.useList(tab === 'matches' ? { id: userId } : skipToken);
+  const insightsQuery = useGetPlayerInsightsQuery(tab === 'insights' ? { id: userId } : skipToken);
+  const tabQuery = { matches: matchesQuery, insights: insightsQuery, badges: playerQuery }[tab];
+  const player = playerQuery.currentData;
+
+  const refetchPlayer = playerQuery.refetch;
+  const refetchTab = tabQuery.refetch;
+  const refetch = useCallback(() => Promise.all([refetchPlayer(), refetchTab()]), [refetchPlayer, refetchTab]);
+  // The Profile tab stays mounted while matches finish elsewhere.
+  useFocusEffect(useCallback(() => void refetch(), [refetch]));
+
+  return {
+    player,
+    tab,
+    setTab,
+    query: { ...(player ? tabQuery : playerQuery), refetch },
+    matches: player ? matchesQuery.items : [],
+    insights: insightsQuery.currentData,
+  };
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
+import { IconButton, TabHeader } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+import { ProfileView } from '../components/ProfileView';
+
+export function OwnProfileScreen(): ReactElement {
+  const { t } = useTranslation('profile');
+  const navigation = useAppNavigation();
+  const { id } = useCurrentUser();
+  const headerActions = (
+    <>
+      <IconButton
+        variant="outlined"
+        icon="pencil-outline"
+        label={t('editProfile')}
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+    </>
+  );
+  return <ProfileView userId={id} header={<TabHeader title={t('title')} actions={headerActions} />} />;
+}

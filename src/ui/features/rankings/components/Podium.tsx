@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import styled, { useTheme } from 'styled-components/native';
+import type { RankingEntry } from '../../../../data/api/endpoints.generated';
+import { Avatar, Column, Icon, Pressable, RatingTrend, Row, Text } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+import { formatEntryLabel } from './RankingRow';
+
+/** From left to right. */
+export const PODIUM_STEPS = [
+  { rank: 2, medal: 'silver', ratingColor: 'silver', avatarSize: 60 },
+  { rank: 1, medal: 'gold', ratingColor: 'golazo', avatarSize: 76 },
+  { rank: 3, medal: 'bronze', ratingColor: 'bronze', avatarSize: 60 },
+] as const;
+
+const Ring = styled.View<{ $color: string }>`
+  padding: 3px;
+  border-radius: ${({ theme }) => theme.radius.pill}px;
+  border-width: 2px;
+  border-color: ${({ $color }) => $color};
+`;
+
+const Medal = styled.View<{ $color: string }>`
+  align-items: center;
+  justify-content: center;
+  width: 24px;
+  height: 24px;
+  margin: -13px 0 3px;
+  border-radius: 12px;
+  background-color: ${({ $color }) => $color};
+`;
+
+function PodiumStep({ entry, step }: { entry: RankingEntry; step: (typeof PODIUM_STEPS)[number] }): ReactElement {
+  const navigation = useAppNavigation();
+  const medalColor = useTheme().medal[step.medal];
+  return (
+    <Pressable
+      role="button"
+      label={formatEntryLabel(entry)}
+      onPress={() => navigation.navigate('PlayerProfile', { userId: entry.userId })}
+      style={{ flex: 1, alignItems: 'center' }}
+    >
+      {step.rank === 1 && <Icon name="crown" size={24} tint={medalColor} />}
+      <Ring $color={medalColor}>
+        <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={step.avatarSize} />
+      </Ring>
+      <Medal $color={medalColor}>
+        <Text variant="numberSmall" color="black" allowFontScaling={false}>
+          {step.rank}
+        </Text>
+      </Medal>
+      <Text variant="label" numberOfLines={1} style={{ maxWidth: '100%' }}>
+        {entry.displayName}
+      </Text>
+      <Row gap="xs">
+        <Text variant="number" color={step.ratingColor}>
+          {entry.rating}
+        </Text>
+        <RatingTrend change={entry.trend} />
+      </Row>
+    </Pressable>
+  );
+}
+
+/** `entries` holds up to three players, best first. */
+export function Podium({ entries }: { entries: RankingEntry[] }): ReactElement {
+  return (
+    <Row align="flex-end" gap="sm">
+      {PODIUM_STEPS.map(step => {
+        const entry = entries[step.rank - 1];
+        return entry ? <PodiumStep key={step.rank} entry={entry} step={step} /> : <Column key={step.rank} flex />;
+      })}
+    </Row>
+  );
+}

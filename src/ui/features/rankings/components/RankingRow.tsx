@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'styled-components/native';
+import type { RankingEntry } from '../../../../data/api/endpoints.generated';
+import { Avatar, Column, Pressable, RatingTrend, Row, Text } from '../../../shared/components';
+import { formatNumber, formatOrdinal, i18n } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation';
+
+export function formatEntryLabel({ rank, displayName, rating }: RankingEntry): string {
+  return i18n.t('rankings:rowLabel', { rank: formatOrdinal(rank), name: displayName, rating });
+}
+
+export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; subtitle: string }): ReactElement {
+  return (
+    <Row gap="sm" paddingX="md" paddingY="sm" style={{ minHeight: 58 }}>
+      <Text variant="numberSmall" color="textSecondary" align="center" style={{ minWidth: 24, flexShrink: 0 }}>
+        {formatNumber(entry.rank)}
+      </Text>
+      <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={38} />
+      <Column flex paddingX="xxs">
+        <Text variant="bodyStrong" numberOfLines={1}>
+          {entry.displayName}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {subtitle}
+        </Text>
+      </Column>
+      <RatingTrend change={entry.trend} />
+      <Text variant="number" align="right" style={{ minWidth: 40, flexShrink: 0 }}>
+        {entry.rating}
+      </Text>
+    </Row>
+  );
+}
+
+interface RankingRowProps {
+  entry: RankingEntry;
+  isOwn: boolean;
+}
+
+export const RankingRow = memo(function RankingRow({ entry, isOwn }: RankingRowProps): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const navigation = useAppNavigation();
+  const subtitle = entry.teamName ? `${entry.position} · ${entry.teamName}` : t(`position.${entry.position}`);
+  return (
+    <Pressable
+      role="button"
+      label={formatEntryLabel(entry)}
+      onPress={() => navigation.navigate('PlayerProfile', { userId: entry.userId })}
+      style={isOwn && { backgroundColor: colors.primarySoft }}
+    >
+      <RankingRowContent entry={entry} subtitle={subtitle} />
+    </Pressable>
+  );
+});

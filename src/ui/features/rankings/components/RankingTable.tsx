@@ -1,0 +1,93 @@
+import type { RankingScope } from '@rondo/football-rules/ranking';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
+import type { RankingEntry } from '../../../../data/api/endpoints.generated';
+import { Button, Column, EmptyState, PagedList } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+import { useRanking } from '../hooks/useRanking';
+import { OwnRankingRow } from './OwnRankingRow';
+import { Podium } from './Podium';
+import { RankingRow } from './RankingRow';
+import { RankingSkeleton } from './RankingSkeleton';
+import { RankingSummary } from './RankingSummary';
+
+const ROW_COUNT_ABOVE_OWN_ROW = 3;
+
+const FloatingArea = styled.View`
+  position: absolute;
+  top: ${({ theme }) => theme.spacing.sm}px;
+  align-self: center;
+`;
+
+function NoRivalsState({ scope }: { scope: RankingScope }): ReactElement {
+  const { t } = useTranslation('rankings');
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      illustration="account-group-outline"
+      title={t('alone.title')}
+      message={t(scope === 'friends' ? 'alone.friends' : 'alone.other')}
+      action={{ label: t('alone.action'), icon: 'magnify', onPress: () => navigation.navigate('PlayerSearch') }}
+    />
+  );
+}
+
+export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
+  const { t } = useTranslation('rankings');
+  const list = useRef<FlashListRef<RankingEntry>>(null);
+  const [anchorRank, setAnchorRank] = useState<number | null>(null);
+  const { query, summary, podiumEntries, rowEntries, loadPreviousPage } = useRanking({ scope, anchorRank });
+  const isOwnEntry = (entry: RankingEntry): boolean => entry.userId === summary?.ownEntry.userId;
+  const ownRowIndex = rowEntries.findIndex(isOwnEntry);
+  const isAnchored = anchorRank !== null;
+  const isAlone = summary?.playerCount === 1;
+
+  function jumpToOwnEntry(ownEntry: RankingEntry): void {
+    if (podiumEntries.some(isOwnEntry)) {
+      list.current?.scrollToTop({ animated: true });
+    } else if (ownRowIndex >= 0) {
+      void list.current?.scrollToIndex({ index: ownRowIndex, viewPosition: 0.5, animated: true });
+    } else {
+      setAnchorRank(ownEntry.rank);
+    }
+  }
+
+  return (
+    <>
+      <Column flex>
+        <PagedList
+          // initialScrollIndex applies on mount only, so an anchored list remounts when its rows arrive.
+          key={isAnchored && rowEntries.length > 0 ? anchorRank : 'top'}
+          ref={list}
+          grouped
+          query={query}
+          items={rowEntries}
+          getKey={entry => entry.userId}
+          renderItem={entry => <RankingRow entry={entry} isOwn={isOwnEntry(entry)} />}
+          header={
+            summary && podiumEntries.length > 0 ? (
+              <>
+                <RankingSummary scope={scope} summary={summary} />
+                {!isAlone && <Podium entries={podiumEntries} />}
+              </>
+            ) : null
+          }
+          empty={isAlone ? <NoRivalsState scope={scope} /> : null}
+          skeleton={<RankingSkeleton hasPodium={!isAnchored} />}
+          initialScrollIndex={
+            isAnchored && ownRowIndex > ROW_COUNT_ABOVE_OWN_ROW ? ownRowIndex - ROW_COUNT_ABOVE_OWN_ROW : undefined
+          }
+          onStartReached={isAnchored ? loadPreviousPage : undefined}
+        />
+        {isAnchored && (
+          <FloatingArea>
+            <Button compact icon="arrow-up" label={t('backToTop')} onPress={() => setAnchorRank(null)} />
+          </FloatingArea>
+        )}
+      </Column>
+      {summary && <OwnRankingRow summary={summary} onPress={() => jumpToOwnEntry(summary.ownEntry)} />}
+    </>
+  );
+}

@@ -1,0 +1,4 @@
+export * from './BadgeArtwork';
+export * from './BadgeCelebration';
+export * from './badgeText';
+export * from './MatchProgress';

@@ -1,0 +1,2 @@
+export * from './RankTiles';
+export * from './RatingBreakdownList';
