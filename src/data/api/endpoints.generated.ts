@@ -1,12 +1,15 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account",
+  "Badges",
   "Chats",
   "Thread",
   "Circle",
   "Matches",
   "Heartbeat",
   "Media",
+  "Players",
+  "Rankings",
   "Reports",
   "Teams",
   "TeamInvites",
@@ -65,6 +68,16 @@ const injectedRtkApi = api
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
+      }),
+      markBadgeSeen: build.mutation<
+        MarkBadgeSeenApiResponse,
+        MarkBadgeSeenApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/badges/${encodeURIComponent(String(queryArg.kind))}/seen`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["Badges"],
       }),
       listChats: build.query<ListChatsApiResponse, ListChatsApiArg>({
         query: (queryArg) => ({
@@ -344,6 +357,54 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account"],
       }),
+      getPlayer: build.query<GetPlayerApiResponse, GetPlayerApiArg>({
+        query: (queryArg) => ({
+          url: `/players/${encodeURIComponent(String(queryArg.id))}`,
+        }),
+        providesTags: ["Players"],
+      }),
+      listPlayerMatches: build.query<
+        ListPlayerMatchesApiResponse,
+        ListPlayerMatchesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/players/${encodeURIComponent(String(queryArg.id))}/matches`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Players"],
+      }),
+      getPlayerInsights: build.query<
+        GetPlayerInsightsApiResponse,
+        GetPlayerInsightsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/players/${encodeURIComponent(String(queryArg.id))}/insights`,
+        }),
+        providesTags: ["Players"],
+      }),
+      getMatchProgress: build.query<
+        GetMatchProgressApiResponse,
+        GetMatchProgressApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/progress`,
+        }),
+        providesTags: ["Players"],
+      }),
+      getRanking: build.query<GetRankingApiResponse, GetRankingApiArg>({
+        query: (queryArg) => ({
+          url: `/rankings/${encodeURIComponent(String(queryArg.scope))}`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            start: queryArg.start,
+          },
+        }),
+        providesTags: ["Rankings"],
+      }),
       blockPlayer: build.mutation<BlockPlayerApiResponse, BlockPlayerApiArg>({
         query: (queryArg) => ({
           url: `/blocks/${encodeURIComponent(String(queryArg.id))}`,
@@ -551,6 +612,10 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = /** status 204 No content */ null | null;
 export type SignOutApiArg = void;
+export type MarkBadgeSeenApiResponse = /** status 204 No content */ null | null;
+export type MarkBadgeSeenApiArg = {
+  kind: BadgeKindInput;
+};
 export type ListChatsApiResponse = /** status 200 Default Response */ ChatPage;
 export type ListChatsApiArg = {
   cursor?: string;
@@ -772,6 +837,37 @@ export type SetProfilePhotoApiArg = {
     photoUrl: string | null;
   };
 };
+export type GetPlayerApiResponse =
+  /** status 200 Default Response */ PlayerProfile;
+export type GetPlayerApiArg = {
+  id: string;
+};
+export type ListPlayerMatchesApiResponse =
+  /** status 200 Default Response */ PlayerMatchPage;
+export type ListPlayerMatchesApiArg = {
+  cursor?: string;
+  limit?: number;
+  id: string;
+};
+export type GetPlayerInsightsApiResponse =
+  /** status 200 Default Response */ PlayerInsights;
+export type GetPlayerInsightsApiArg = {
+  id: string;
+};
+export type GetMatchProgressApiResponse =
+  /** status 200 Default Response */ MatchProgress;
+export type GetMatchProgressApiArg = {
+  id: string;
+};
+export type GetRankingApiResponse =
+  /** status 200 Default Response */ RankingPage;
+export type GetRankingApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Where a page without a cursor starts: at rank 1, or a few rows above the signed-in player */
+  start?: "top" | "me";
+  scope: "global" | "country" | "city" | "friends";
+};
 export type BlockPlayerApiResponse =
   /** status 200 Default Response */ CirclePlayer;
 export type BlockPlayerApiArg = {
@@ -925,6 +1021,12 @@ export type SignInResult = {
   /** Null until the profile is created with POST /me */
   account: Account | null;
 };
+export type BadgeKindInput =
+  | "goal_hunter"
+  | "clean_sheet_guardian"
+  | "streak_master"
+  | "elite_rating"
+  | "top_100";
 export type Relationship =
   | "self"
   | "none"
@@ -1403,6 +1505,117 @@ export type UploadedMedia = {
   /** Relative to the API's origin */
   url: string;
 };
+export type PlayerRanks = {
+  global: number;
+  country: number;
+  city: number;
+  friends: number;
+};
+export type BadgeKind =
+  | "goal_hunter"
+  | "clean_sheet_guardian"
+  | "streak_master"
+  | "elite_rating"
+  | "top_100";
+export type Badge = {
+  kind: BadgeKind;
+  active: boolean;
+  /** When the badge was first earned; it stays after the badge is lost */
+  earnedAt: string | null;
+  /** Recent goals, clean sheets, consecutive wins, rating or global rank */
+  currentValue: number;
+  /** True on the player's own profile until they have seen the celebration */
+  isNew: boolean;
+};
+export type PlayerProfile = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: PlayerPosition;
+  city: string;
+  lookingForGame: boolean;
+  team: {
+    id: string;
+    name: string;
+  } | null;
+  rating: number;
+  /** The latest rating change */
+  trend: number;
+  ranks: PlayerRanks;
+  /** The last five outcomes, oldest first */
+  form: ("win" | "draw" | "loss")[];
+  badges: Badge[];
+};
+export type PlayerMatch = {
+  match: MatchSummary;
+  outcome: "win" | "draw" | "loss";
+  goals: number;
+  assists: number;
+  cleanSheet: boolean;
+  /** Null for an unrated match */
+  breakdown: RatingBreakdown | null;
+};
+export type PlayerMatchPage = {
+  items: PlayerMatch[];
+  nextCursor: string | null;
+};
+export type RatingPoint = {
+  playedAt: string;
+  /** After the match */
+  rating: number;
+  change: number;
+};
+export type AssistPartner = {
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+  goalCount: number;
+};
+export type PlayerInsights = {
+  matchCount: number;
+  winCount: number;
+  drawCount: number;
+  lossCount: number;
+  goals: number;
+  assists: number;
+  cleanSheets: number;
+  golazos: number;
+  /** The last 20 rated matches, oldest first */
+  ratingHistory: RatingPoint[];
+  /** The goals in each of the last 12 matches, oldest first */
+  recentGoals: number[];
+  bestAssistPartner: AssistPartner | null;
+};
+export type MatchProgress = {
+  /** Null when the match is unrated, or a later match has changed the player's rating */
+  ranks: {
+    before: PlayerRanks;
+    after: PlayerRanks;
+  } | null;
+  earnedBadgeKinds: BadgeKind[];
+};
+export type RankingEntry = {
+  rank: number;
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: PlayerPosition;
+  teamName: string | null;
+  rating: number;
+  /** The latest rating change */
+  trend: number;
+};
+export type RankingPage = {
+  items: RankingEntry[];
+  previousCursor: string | null;
+  nextCursor: string | null;
+  /** The name of the country or city */
+  scopeName: string | null;
+  playerCount: number;
+  ownEntry: RankingEntry;
+  /** The gap to the player one rank above; null at rank 1 */
+  pointsBehind: number | null;
+};
 export type ReportInput = {
   targetType: "user" | "message" | "team" | "match";
   targetId: string;
@@ -1547,6 +1760,7 @@ export type ServerEvents = {
     id: string;
     viewerCount: number;
   };
+  "rankings:changed": {};
 };
 export const {
   useGetAccountQuery,
@@ -1556,6 +1770,7 @@ export const {
   useRequestSignInCodeMutation,
   useSignInMutation,
   useSignOutMutation,
+  useMarkBadgeSeenMutation,
   useListChatsQuery,
   useLazyListChatsQuery,
   useGetThreadQuery,
@@ -1600,6 +1815,16 @@ export const {
   useReclaimMatchMutation,
   useUploadMediaMutation,
   useSetProfilePhotoMutation,
+  useGetPlayerQuery,
+  useLazyGetPlayerQuery,
+  useListPlayerMatchesQuery,
+  useLazyListPlayerMatchesQuery,
+  useGetPlayerInsightsQuery,
+  useLazyGetPlayerInsightsQuery,
+  useGetMatchProgressQuery,
+  useLazyGetMatchProgressQuery,
+  useGetRankingQuery,
+  useLazyGetRankingQuery,
   useBlockPlayerMutation,
   useUnblockPlayerMutation,
   useCreateReportMutation,
