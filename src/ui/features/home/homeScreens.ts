@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { HomeScreen } from './screens/HomeScreen';
 
-export const homeScreens: FeatureScreens = {};
+export const homeScreens: FeatureScreens = {
+  Home: { getComponent: () => HomeScreen },
+};

@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { MatchDetailScreen } from './screens/MatchDetailScreen';
 
-export const matchDetailScreens: FeatureScreens = {};
+export const matchDetailScreens: FeatureScreens = {
+  MatchDetail: { getComponent: () => MatchDetailScreen },
+};

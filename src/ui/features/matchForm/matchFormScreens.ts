@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { MatchFormScreen } from './screens/MatchFormScreen';
 
-export const matchFormScreens: FeatureScreens = {};
+export const matchFormScreens: FeatureScreens = {
+  MatchForm: { getComponent: () => MatchFormScreen },
+};

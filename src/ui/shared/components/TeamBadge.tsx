@@ -51,7 +51,7 @@ function GeneratedBadge({ team, size }: { team: TeamIdentity; size: number }): R
               letterSpacing={1}
               fill={colors.white}
             >
-              {team.shortName ?? abbreviateTeamName(team.name)}
+              {team.shortName || abbreviateTeamName(team.name)}
             </SvgText>
           </>
         )}

@@ -10,7 +10,7 @@ export function TextField(props: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <Field label={label} hint={hint} error={error}>
-      <FieldBox $hasError={Boolean(error)} $isFocused={isFocused}>
+      <FieldBox $hasError={Boolean(error)} $isFocused={isFocused} style={trailing ? { paddingRight: 2 } : null}>
         {leading}
         <TextInput
           aria-label={label}
@@ -34,14 +34,16 @@ export function TextField(props: TextFieldProps): ReactElement {
 interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'value' | 'error'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
+  /** Returns the error text, for a form without a resolver. */
+  validate?: (text: string) => string | undefined;
 }
 
 /** A `TextField` bound to a string field of react-hook-form. The field's error message must be translated. */
 export function FormTextField<Values extends FieldValues, Output>(
   props: FormTextFieldProps<Values, Output>,
 ): ReactElement {
-  const { control, name, onChangeText, ...textFieldProps } = props;
-  const { field, fieldState } = useController({ control, name });
+  const { control, name, validate, onChangeText, ...textFieldProps } = props;
+  const { field, fieldState } = useController({ control, name, rules: validate && { validate } });
   return (
     <TextField
       {...textFieldProps}

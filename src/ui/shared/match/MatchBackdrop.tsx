@@ -22,5 +22,5 @@ export function MatchBackdrop({ match }: { match: MatchSides }): ReactElement {
   const { GradientView } = useDeviceServices();
   const { home, away } = getSideColors(match.home, match.away);
   const colors = [getBackdropColor(theme, home), theme.colors.surface, getBackdropColor(theme, away)];
-  return <GradientView colors={colors} angle={100} style={StyleSheet.absoluteFill} />;
+  return <GradientView colors={colors} angle={90} style={StyleSheet.absoluteFill} />;
 }

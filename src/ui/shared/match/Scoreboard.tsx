@@ -2,7 +2,7 @@ import type { Side } from '@rondo/football-rules/lineup';
 import { isInProgress } from '@rondo/football-rules/match';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Pressable, Row, TeamBadge, Text, type TeamIdentity } from '../components';
+import { Card, Column, Pressable, Row, Skeleton, TeamBadge, Text, type TeamIdentity } from '../components';
 import { formatDate, formatTime } from '../i18n';
 import { AnimatedScore } from './AnimatedScore';
 import { MatchClock } from './MatchClock';
@@ -80,5 +80,23 @@ export function Scoreboard({ match, status, badgeSize = 60, onTeamPress }: Score
       </Column>
       <TeamColumn team={match.away} badgeSize={badgeSize} onPress={onTeamPress?.away} />
     </Row>
+  );
+}
+
+export function ScoreboardSkeleton(): ReactElement {
+  const team = (
+    <Column align="center" gap="sm">
+      <Skeleton width={54} height={54} radius={27} />
+      <Skeleton width={76} height={12} />
+    </Column>
+  );
+  return (
+    <Card paddingY="xl">
+      <Row justify="space-between">
+        {team}
+        <Skeleton width={80} height={44} />
+        {team}
+      </Row>
+    </Card>
   );
 }

@@ -4,7 +4,7 @@ import type { ComponentType } from 'react';
 
 export type TabParamList = {
   Home: undefined;
-  Matches: undefined;
+  Matches: { filter: 'history' | 'upcoming' | 'live' } | undefined;
   Rankings: undefined;
   Circle: undefined;
   Profile: undefined;

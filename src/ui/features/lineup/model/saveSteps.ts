@@ -56,7 +56,10 @@ function takesOpposingPlayer(side: Side, lineups: Lineups, savedLineups: Lineups
  */
 export function planSaveSteps(savedLineups: Lineups, edits: LineupEdits): SaveStep[] {
   const lineups = applyEdits(savedLineups, edits);
-  const steps = SIDES.filter(side => edits[side]).map(side => ({ side, lineup: lineups[side] }));
+  const steps = SIDES.filter(side => lineups[side] !== savedLineups[side]).map(side => ({
+    side,
+    lineup: lineups[side],
+  }));
   if (!takesOpposingPlayer('home', lineups, savedLineups)) {
     return steps;
   }

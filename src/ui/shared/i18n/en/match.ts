@@ -23,6 +23,7 @@ export const match = {
   numberedGuest: 'Guest {{shirtNumber}}',
   guestSuffix: '{{name}} (guest)',
   timeline: 'Timeline',
+  missing: { title: 'This match is off', message: 'It has been cancelled, or the link is wrong.', goBack: 'Go back' },
   event: {
     goal: 'Goal',
     golazo: 'Golazo',

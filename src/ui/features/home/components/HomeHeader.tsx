@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, TabHeader } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
+
+export function HomeHeader(): ReactElement {
+  const { t } = useTranslation(['home', 'common']);
+  const navigation = useAppNavigation();
+  return (
+    <TabHeader
+      title={t('title')}
+      actions={
+        <>
+          <IconButton
+            variant="outlined"
+            icon="magnify"
+            label={t('common:search')}
+            onPress={() => navigation.navigate('PlayerSearch')}
+          />
+          <IconButton
+            variant="outlined"
+            icon="plus"
+            label={t('newMatch')}
+            onPress={() => navigation.navigate('MatchForm')}
+          />
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MatchSummary } from '../../../../data/api/endpoints.generated';
+import { useLiveMatchSummary } from '../../../../data/matches';
+import { useMatchQueue } from '../../../../data/outbox/hooks';
+import { Button } from '../../../shared/components';
+import { LiveMatchCard } from '../../../shared/match';
+import { useAppNavigation } from '../../../shared/navigation';
+
+interface HomeLiveCardProps {
+  summary: MatchSummary;
+  /** Called when the feed must be fetched again. */
+  onOutdated: () => unknown;
+}
+
+export function HomeLiveCard({ summary, onOutdated }: HomeLiveCardProps): ReactElement {
+  const { t } = useTranslation('home');
+  const navigation = useAppNavigation();
+  const match = useLiveMatchSummary(summary, onOutdated);
+  const isRecordingDevice = useMatchQueue(match.id)?.match.permissions.isRecordingDevice;
+  return (
+    <LiveMatchCard match={match}>
+      {isRecordingDevice && (
+        <Button
+          icon="whistle"
+          label={t('resumeRecording')}
+          onPress={() => navigation.navigate('LiveConsole', { matchId: match.id })}
+        />
+      )}
+    </LiveMatchCard>
+  );
+}

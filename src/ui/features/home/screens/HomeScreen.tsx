@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { useGetHomeFeedQuery } from '../../../../data/api/endpoints.generated';
+import { useHomeFeedWithLocalChanges } from '../../../../data/matches';
+import { QueryState, Screen } from '../../../shared/components';
+import { useFocusedPolling } from '../../../shared/match';
+import { HomeFeedSections } from '../components/HomeFeedSections';
+import { HomeHeader } from '../components/HomeHeader';
+import { HomeSkeleton } from '../components/HomeSkeleton';
+
+export function HomeScreen(): ReactElement {
+  const query = useGetHomeFeedQuery();
+  const feed = useHomeFeedWithLocalChanges(query.data, query.fulfilledTimeStamp);
+  useFocusedPolling(query.refetch);
+  return (
+    <Screen scroll header={<HomeHeader />} onRefresh={query.refetch}>
+      <QueryState query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
+        {loadedFeed => <HomeFeedSections feed={loadedFeed} onOutdated={query.refetch} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { fillWithGuests, getOpposingSide, listFormations, type Lineup, type Side } from '@rondo/football-rules/lineup';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Match } from '../../../../data/api/endpoints.generated';
+import { useDeviceServices } from '../../../../device/useDeviceServices';
+import { Button, ChipGroup, Column, Row, Text } from '../../../shared/components';
+import { RatedNotice } from '../../../shared/match';
+import { getSideColors } from '../../../shared/theme';
+import type { LineupDraft } from '../hooks/useLineupDraft';
+import { useSquad } from '../hooks/useSquad';
+import { toListedPlayers } from '../model/candidates';
+import { moveParticipant } from '../model/lineupEdits';
+import { LineupBoard } from './LineupBoard';
+import { ParticipantSheet } from './ParticipantSheet';
+import { PlayerPickerSheet, type PickerTarget } from './PlayerPickerSheet';
+
+interface SideEditorProps {
+  match: Match;
+  side: Side;
+  draft: LineupDraft;
+}
+
+export function SideEditor({ match, side, draft }: SideEditorProps): ReactElement {
+  const { t } = useTranslation('lineup');
+  const { randomSource } = useDeviceServices();
+  const squad = useSquad(match[side].teamId);
+  const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+
+  const lineup = draft.getLineup(side);
+  const setLineup = (newLineup: Lineup): void => draft.setLineup(side, newLineup);
+  const arePositionsLocked = match.status !== 'scheduled' && match.lineups[side] !== null;
+  const isEmpty = lineup.participants.length === 0;
+  const hasFreeSlot = lineup.participants.filter(participant => participant.slot !== null).length < match.format;
+  const applySquad = (): void =>
+    draft.setLineup(
+      side,
+      squad.proposeLineup(match.format, draft.lineups[getOpposingSide(side)]),
+      toListedPlayers(squad.candidates),
+    );
+
+  return (
+    <Column gap="md">
+      {!arePositionsLocked && (
+        <ChipGroup
+          scroll
+          label={t('formation')}
+          options={listFormations(match.format).map(formation => ({ value: formation, label: formation }))}
+          value={lineup.formation}
+          onChange={formation => setLineup({ ...lineup, formation })}
+        />
+      )}
+      <LineupBoard
+        lineup={lineup}
+        format={match.format}
+        players={draft.players}
+        kitColor={getSideColors(match.home, match.away)[side]}
+        isDraggable={!arePositionsLocked}
+        onMove={(participantId, placement) => setLineup(moveParticipant(lineup, participantId, placement))}
+        onPlayerPress={setSelectedId}
+        onAddPress={slot => setPickerTarget(slot === null ? { kind: 'add' } : { kind: 'slot', slot })}
+      />
+      {hasFreeSlot && (
+        <Row gap="sm">
+          {isEmpty && squad.candidates.length > 0 && (
+            <Button flex compact icon="account-group" label={t('useSquad')} onPress={applySquad} />
+          )}
+          <Button
+            flex
+            compact
+            variant="secondary"
+            icon="account-multiple-plus-outline"
+            label={t('fillWithGuests')}
+            onPress={() => setLineup(fillWithGuests(lineup, () => randomSource.createUuid()))}
+          />
+        </Row>
+      )}
+      <RatedNotice match={{ ...match, lineups: draft.lineups }} />
+      <Text variant="caption" color="textSecondary" align="center">
+        {t(arePositionsLocked ? 'liveHint' : 'dragHint')}
+      </Text>
+      {!isEmpty && !arePositionsLocked && (
+        <Button
+          compact
+          variant="dangerText"
+          label={t('clear')}
+          onPress={() => setLineup({ ...lineup, participants: [] })}
+        />
+      )}
+      <ParticipantSheet
+        participantId={selectedId}
+        lineup={lineup}
+        players={draft.players}
+        arePositionsLocked={arePositionsLocked}
+        onChange={setLineup}
+        onReplace={participantId => setPickerTarget({ kind: 'replace', participantId })}
+        onClose={() => setSelectedId(null)}
+      />
+      <PlayerPickerSheet
+        target={pickerTarget}
+        match={match}
+        side={side}
+        draft={draft}
+        squad={squad.candidates}
+        isBenchOnly={arePositionsLocked}
+        onClose={() => setPickerTarget(null)}
+      />
+    </Column>
+  );
+}

@@ -1,0 +1,31 @@
+import { skipToken } from '@reduxjs/toolkit/query';
+import { useSearchPlayersQuery } from '../../../../data/api/endpoints.generated';
+import { useKnownPlayers } from '../../../../data/knownPlayers/useKnownPlayers';
+import { useDebouncedValue } from '../../../shared/components';
+import { createPlayerCandidate, filterCandidates, type Candidate } from '../model/candidates';
+
+interface CandidateSearch {
+  squad: Candidate[];
+  known: Candidate[];
+  /** Results from the server that are in neither of the other lists. */
+  searchResults: Candidate[];
+  isSearching: boolean;
+  searchError: unknown;
+}
+
+/** Filters the players on the phone at once, and searches the server once typing pauses. */
+export function useCandidateSearch(query: string, squadCandidates: readonly Candidate[]): CandidateSearch {
+  const knownPlayers = useKnownPlayers();
+  const debouncedQuery = useDebouncedValue(query);
+  const search = useSearchPlayersQuery(debouncedQuery === '' ? skipToken : { query: debouncedQuery });
+  const squad = filterCandidates(squadCandidates, query);
+  const known = filterCandidates(knownPlayers.map(createPlayerCandidate), query, squad);
+  const foundPlayers = query === '' ? [] : (search.data?.items ?? []);
+  return {
+    squad,
+    known,
+    searchResults: filterCandidates(foundPlayers.map(createPlayerCandidate), query, [...squad, ...known]),
+    isSearching: query !== '' && (query !== debouncedQuery || search.isFetching),
+    searchError: query === '' ? undefined : search.error,
+  };
+}

@@ -1,0 +1,43 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Match } from '../../../../data/api/endpoints.generated';
+import type { MatchResult } from '../../../../data/matches';
+import { Column, Screen, TabBar, useRefreshControl } from '../../../shared/components';
+import { MatchBackdrop, useScoreAnnouncement } from '../../../shared/match';
+import { useMatchTabs } from '../hooks/useMatchTabs';
+import { ConnectionNotice } from './ConnectionNotice';
+import { MatchDetailHeader } from './MatchDetailHeader';
+import { MatchHero } from './MatchHero';
+
+const TAB_BAR_INDICES = [1];
+
+export function MatchDetailView({ match, query }: { match: Match; query: MatchResult }): ReactElement {
+  const { t } = useTranslation('matchDetail');
+  const refreshControl = useRefreshControl(query.refetch);
+  const tabs = useMatchTabs(match);
+  const [selectedValue, setSelectedValue] = useState<string | null>(null);
+  const selectedTab = tabs.find(tab => tab.value === selectedValue) ?? tabs[0];
+  useScoreAnnouncement(match, useIsFocused());
+
+  return (
+    <Screen header={<MatchDetailHeader match={match} />}>
+      <ScrollView
+        stickyHeaderIndices={TAB_BAR_INDICES}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+      >
+        <MatchHero match={match} />
+        <View>
+          <MatchBackdrop match={match} />
+          <TabBar label={t('tabsLabel')} options={tabs} value={selectedTab?.value} onChange={setSelectedValue} />
+        </View>
+        <Column gap="lg" padding="lg">
+          <ConnectionNotice match={match} query={query} />
+          {selectedTab?.content}
+        </Column>
+      </ScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Match } from '../../../../data/api/endpoints.generated';
+import type { Option } from '../../../shared/components';
+import { Timeline } from '../../../shared/match';
+import { DetailsTab } from '../components/DetailsTab';
+import { LineupsTab } from '../components/LineupsTab';
+
+interface MatchTab extends Option<string> {
+  content: ReactElement;
+}
+
+/** The tabs that the match has in its current state. The first is the default. */
+export function useMatchTabs(match: Match): MatchTab[] {
+  const { t } = useTranslation('matchDetail');
+  const isScheduled = match.status === 'scheduled';
+  const tabs: (MatchTab | false)[] = [
+    !isScheduled && { value: 'timeline', label: t('tabs.timeline'), content: <Timeline match={match} /> },
+    { value: 'lineups', label: t('tabs.lineups'), content: <LineupsTab match={match} /> },
+    { value: 'details', label: t('tabs.info'), content: <DetailsTab match={match} /> },
+  ];
+  return tabs.filter(tab => tab !== false);
+}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useTeamRoster } from '../../../../data/teams/useTeamRoster';
+import { useDeviceServices } from '../../../../device/useDeviceServices';
+import { EmptyState, Screen, StackHeader } from '../../../shared/components';
+import { MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
+import { useRouteParams } from '../../../shared/navigation';
+import { MatchForm } from '../components/MatchForm';
+import { createDefaultValues, createTeamSide, toFormValues } from '../model/matchFormValues';
+
+function NewMatchForm({ homeTeamId }: { homeTeamId: string | undefined }): ReactElement {
+  const { clock } = useDeviceServices();
+  // The team's own screen opens this one, so the team is in the cache on the first render.
+  const { team } = useTeamRoster(homeTeamId);
+  return (
+    <MatchForm initialValues={{ ...createDefaultValues(clock.now()), ...(team && { home: createTeamSide(team) }) }} />
+  );
+}
+
+export function MatchFormScreen(): ReactElement {
+  const { t } = useTranslation('matchForm');
+  const { matchId, homeTeamId } = useRouteParams<'MatchForm'>() ?? {};
+  if (matchId === undefined) {
+    return <NewMatchForm homeTeamId={homeTeamId} />;
+  }
+  return (
+    <MatchLoader matchId={matchId} title={t('editTitle')} skeleton={<ScoreboardSkeleton />}>
+      {match =>
+        match.permissions.canEdit ? (
+          <MatchForm match={match} initialValues={toFormValues(match)} />
+        ) : (
+          <Screen scroll header={<StackHeader title={t('editTitle')} />}>
+            <EmptyState illustration="lock-outline" title={t('notEditable.title')} message={t('notEditable.message')} />
+          </Screen>
+        )
+      }
+    </MatchLoader>
+  );
+}

@@ -1,0 +1,65 @@
+import { useCallback, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { MatchSummary } from '../../../../data/api/endpoints.generated';
+import { useMatchesWithLocalChanges } from '../../../../data/matches';
+import { matchList } from '../../../../data/matchLists/matchList';
+import { EmptyState, PagedList, useCurrentTime } from '../../../shared/components';
+import { formatDate } from '../../../shared/i18n';
+import { MatchListSkeleton, useFocusedPolling } from '../../../shared/match';
+import { useAppNavigation } from '../../../shared/navigation';
+import { getListArgs, isMatchIncluded, type MatchFilter } from '../model/matchFilter';
+import { MatchListItem } from './MatchListItem';
+
+const EMPTY_ILLUSTRATIONS = {
+  history: 'pitch',
+  upcoming: 'calendar-plus',
+  live: 'whistle',
+  day: 'calendar-blank',
+} as const;
+
+function EmptyMatchList({ filter }: { filter: MatchFilter }): ReactElement {
+  const { t } = useTranslation('matches');
+  const navigation = useAppNavigation();
+  const kind = filter instanceof Date ? 'day' : filter;
+  return (
+    <EmptyState
+      illustration={EMPTY_ILLUSTRATIONS[kind]}
+      title={t(`empty.${kind}.title`)}
+      message={
+        filter instanceof Date ? t('empty.day.message', { date: formatDate(filter) }) : t(`empty.${filter}.message`)
+      }
+      action={{ label: t('createMatch'), icon: 'plus', onPress: () => navigation.navigate('MatchForm') }}
+    />
+  );
+}
+
+export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactElement {
+  const now = useCurrentTime();
+  const args = getListArgs(filter);
+  const list = matchList.useList(args);
+  const isIncluded = useCallback((match: MatchSummary) => isMatchIncluded(filter, match), [filter]);
+  const matches = useMatchesWithLocalChanges(list.items, {
+    fetchedAt: list.fulfilledTimeStamp,
+    order: args.order,
+    isIncluded,
+  });
+  useFocusedPolling(list.refetch);
+  return (
+    <PagedList
+      query={{ ...list, data: list.data ?? matches[0] }}
+      items={matches}
+      getKey={match => match.id}
+      renderItem={(match, index) => (
+        <MatchListItem
+          match={match}
+          previousMatch={matches[index - 1]}
+          nextMatch={matches[index + 1]}
+          now={now}
+          onOutdated={list.refetch}
+        />
+      )}
+      skeleton={<MatchListSkeleton rowCount={6} />}
+      empty={<EmptyMatchList filter={filter} />}
+    />
+  );
+}
