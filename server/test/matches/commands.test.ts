@@ -1,0 +1,170 @@
+import { randomUUID } from 'node:crypto';
+import { describe, expect, it } from 'vitest';
+import { setUpTestServer } from '../support/testServer';
+import { buildGoal, buildLineup, createPlayers, scheduleMatch, startMatch, TestRecorder } from './support';
+
+const server = setUpTestServer();
+
+async function startGuestMatch() {
+  return startMatch(server, { home: await createPlayers(server, 1), away: [] });
+}
+
+describe('a batch of commands', () => {
+  it('is applied in order and increments the version once', async () => {
+    const recorder = await startGuestMatch();
+    const { matchVersion } = recorder.match;
+    await recorder.record(buildGoal('home'), buildGoal('away'), { kind: 'endFirstHalf' });
+
+    expect(recorder.match).toMatchObject({
+      matchVersion: matchVersion + 1,
+      status: 'halftime',
+      score: { home: 1, away: 1 },
+      events: [{ periodAction: 'kick_off' }, { side: 'home' }, { side: 'away' }, { periodAction: 'half_time' }],
+      recorder: { lastClientSeq: 4 },
+    });
+  });
+
+  it('is stored once when it is sent several times at once', async () => {
+    const recorder = await startGuestMatch();
+    const commands = recorder.buildCommands(buildGoal('home'));
+    const responses = await Promise.all([1, 2, 3].map(() => recorder.submit(commands)));
+
+    expect(responses.map(({ body }) => [body.rejection, body.match.score.home])).toEqual(Array(3).fill([null, 1]));
+  });
+
+  it('adds only its new commands when it overlaps a stored batch', async () => {
+    const recorder = await startGuestMatch();
+    const commands = recorder.buildCommands(buildGoal('home'), buildGoal('away'));
+    await recorder.submit(commands.slice(0, 1));
+
+    expect((await recorder.submit(commands)).body.match.score).toEqual({ home: 1, away: 1 });
+  });
+
+  it('keeps its valid prefix and names the rejected command', async () => {
+    const recorder = await startGuestMatch();
+    const commands = recorder.buildCommands(buildGoal('home'), buildGoal('home', 'unlisted'), buildGoal('away'));
+    const { body } = await recorder.submit(commands);
+
+    expect(body.rejection).toMatchObject({ commandId: commands[1].id, error: { code: 'PLAYER_NOT_LISTED' } });
+    expect(body.match.score).toEqual({ home: 1, away: 0 });
+  });
+
+  it('continues after the rejected command is replaced by a no-op', async () => {
+    const recorder = await startGuestMatch();
+    const [rejectedCommand, laterCommand] = recorder.buildCommands(buildGoal('home', 'unlisted'), buildGoal('away'));
+    await recorder.submit([rejectedCommand, laterCommand]);
+    const { body } = await recorder.submit([{ ...rejectedCommand, kind: 'noop' }, laterCommand]);
+
+    expect([body.rejection, body.match.score]).toEqual([null, { home: 0, away: 1 }]);
+  });
+
+  it('gets 409 and stores nothing when clientSeq has a gap', async () => {
+    const recorder = await startGuestMatch();
+    const [firstCommand, , thirdCommand] = recorder.buildCommands(
+      buildGoal('home'),
+      buildGoal('home'),
+      buildGoal('home'),
+    );
+    const response = await recorder.submit([firstCommand, thirdCommand]);
+
+    expect([response.status, response.body.code]).toEqual([409, 'CLIENT_SEQ_GAP']);
+    expect((await recorder.refresh()).score.home).toBe(0);
+  });
+
+  it('gets 409 when two of its commands share an id', async () => {
+    const recorder = await startGuestMatch();
+    const [firstCommand, secondCommand] = recorder.buildCommands(buildGoal('home'), buildGoal('home'));
+
+    expect((await recorder.submit([firstCommand, { ...secondCommand, id: firstCommand.id }])).status).toBe(409);
+  });
+
+  it('gets 409 from another user, and from another device of the recorder', async () => {
+    const { player, match, deviceId } = await startGuestMatch();
+    const otherUser = new TestRecorder(server, await server.createPlayer(), match, deviceId);
+    const otherDevice = new TestRecorder(server, player, match);
+
+    for (const recorder of [otherUser, otherDevice]) {
+      const response = await recorder.send(buildGoal('home'));
+      expect([response.status, response.body.code]).toEqual([409, 'NOT_RECORDER']);
+    }
+  });
+
+  it.each([
+    { kind: 'teleport' },
+    { elapsedSec: -1 },
+    { clientSeq: 2 ** 31 },
+    { clientTimestamp: 1e300 },
+    { kind: 'enterResult', score: { home: 100, away: 0 }, shootout: null },
+  ])('gets 400 for the malformed field %j', async overrides => {
+    const recorder = await startGuestMatch();
+    const [command] = recorder.buildCommands(buildGoal('home'));
+
+    expect((await recorder.submit([{ ...command, ...overrides }])).status).toBe(400);
+  });
+
+  it('is accepted days after it was recorded, with its final whistle undone and repeated', async () => {
+    const recorder = await startGuestMatch();
+    const [firstWhistle] = recorder.buildCommands({ kind: 'finish' });
+    const commands = recorder.buildCommands(
+      { kind: 'noop' },
+      { kind: 'undoEvent', targetEventId: firstWhistle.id },
+      buildGoal('home'),
+      { kind: 'finish' },
+    );
+    server.clock.advance(5 * 24 * 3_600_000);
+    const { body } = await recorder.submit([firstWhistle, ...commands.slice(1)]);
+
+    expect([body.rejection, body.match.status, body.match.score.home]).toEqual([null, 'finished', 1]);
+  });
+});
+
+describe('a user who cannot be listed', () => {
+  it('becomes an anonymous guest and keeps their goal', async () => {
+    const [player, blocker] = await createPlayers(server, 2);
+    await server.database.insertInto('blocks').values({ blockerId: blocker.id, blockedId: player.id }).execute();
+    const recorder = await scheduleMatch(server, player);
+    await recorder.record(
+      { kind: 'kickOff', lineups: { home: buildLineup([blocker]), away: null } },
+      buildGoal('home', blocker.id),
+    );
+
+    expect(recorder.match.lineups.home.participants[0]).toMatchObject({ participantId: blocker.id, userId: null });
+    expect(recorder.match.score.home).toBe(1);
+  });
+
+  it('includes an id that belongs to no user', async () => {
+    const recorder = await scheduleMatch(server, await server.createPlayer());
+    await recorder.record({ kind: 'changeLineup', side: 'away', lineup: buildLineup([{ id: randomUUID() }]) });
+
+    expect(recorder.match.lineups.away.participants[0].userId).toBeNull();
+  });
+});
+
+describe('notifications', () => {
+  async function listNotificationKinds(player) {
+    const rows = await server.database
+      .selectFrom('notifications')
+      .select('payload')
+      .where('userId', '=', player.id)
+      .execute();
+    return rows.flatMap(({ payload }) => (payload.matchId ? payload.kind : [])).sort();
+  }
+
+  it('tell listed players, but not the recorder, of selection, kick-off, result and correction', async () => {
+    const [player, teammate] = await createPlayers(server, 2);
+    const recorder = await scheduleMatch(server, player);
+    const lineup = buildLineup([player, teammate]);
+    await recorder.record({ kind: 'changeLineup', side: 'home', lineup });
+    await recorder.record({ kind: 'kickOff', lineups: { home: lineup, away: null } });
+    await recorder.record({ kind: 'finish' });
+    await recorder.record(buildGoal('home'));
+
+    expect(await listNotificationKinds(teammate)).toEqual([
+      'added_to_lineup',
+      'kick_off',
+      'result',
+      'result_corrected',
+    ]);
+    expect(await listNotificationKinds(player)).toEqual([]);
+  });
+});
