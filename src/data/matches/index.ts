@@ -1,5 +1,10 @@
+export type { ActionResult } from './actionResult';
 export { useHomeFeedWithLocalChanges, useMatchesWithLocalChanges } from './localMatches';
 export type { MatchDetails, SideDetails } from './matchDraft';
+export * from './recorderClock';
+export * from './useHeartbeat';
 export * from './useLiveMatchSummary';
 export * from './useMatch';
 export * from './useMatchActions';
+export * from './useRecorderChange';
+export * from './useRejectionActions';

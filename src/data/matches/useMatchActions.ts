@@ -8,12 +8,10 @@ import { useCurrentUser } from '../auth/useCurrentUser';
 import type { CommandOptions } from '../outbox/core';
 import { useOutbox } from '../outbox/hooks';
 import { useAppDispatch, useAppStore } from '../store/hooks';
+import { createStorageFailureHandler, SUCCESS, type ActionResult } from './actionResult';
 import { getDisplayedMatch, getServerMatch } from './displayedMatch';
 import { selectCachedMatch } from './matchCacheSlice';
 import { createMatchDraft, getEditedFields, toRequestBody, type MatchDetails } from './matchDraft';
-
-/** `error` is a rule error, an API error or a storage failure. `getErrorMessage` translates each. */
-export type ActionResult<Success = object> = ({ ok: true } & Success) | { ok: false; error: unknown };
 
 /** Each action resolves once the change is stored on the phone, without waiting for the network. */
 export interface MatchActions {
@@ -28,8 +26,6 @@ export interface MatchActions {
     options?: CommandOptions<Match>,
   ) => Promise<ActionResult<{ commandId: string }>>;
 }
-
-const SUCCESS = { ok: true } as const;
 
 function mergePlayers(knownPlayers: MatchPlayer[], players: readonly MatchPlayer[]): MatchPlayer[] {
   const newPlayers = players.filter(player => !knownPlayers.some(known => known.userId === player.userId));
@@ -47,10 +43,7 @@ export function useMatchActions(): MatchActions {
   const account = useCurrentUser();
 
   return useMemo(() => {
-    function reportStorageFailure(error: unknown): ActionResult<never> {
-      errorReporter.captureError(error);
-      return { ok: false, error: { code: 'STORAGE_FAILED' } };
-    }
+    const reportStorageFailure = createStorageFailureHandler(errorReporter);
 
     async function changeMatch<Success>(
       matchId: string,

@@ -1,1 +1,18 @@
-export const fullTime = {} as const;
+export const fullTime = {
+  title: 'Full time',
+  outcome: { win: 'You won', draw: 'You drew', loss: 'You lost' },
+  yourRating: 'Your rating',
+  ratingLabel: 'Rating {{before}} to {{after}}, {{change}}',
+  ratings: 'Rating changes',
+  goals_one: '{{count}} goal',
+  goals_other: '{{count}} goals',
+  assists_one: '{{count}} assist',
+  assists_other: '{{count}} assists',
+  cleanSheet: 'Clean sheet',
+  pendingTitle: 'The result is safe',
+  pendingMessage: 'Ratings and rankings update as soon as it is sent.',
+  rankings: 'See rankings',
+  notFinishedTitle: 'No result yet',
+  notFinishedMessage: 'The summary appears after the final whistle.',
+  viewMatch: 'View match',
+} as const;

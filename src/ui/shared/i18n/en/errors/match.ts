@@ -31,4 +31,5 @@ export const matchErrors = {
   STORAGE_FAILED: 'That wasn’t saved. Free some space on your phone and try again.',
   SUBSTITUTION_INCOMPLETE: 'Choose who goes off and who comes on.',
   TAKE_OVER_FORBIDDEN: 'You can’t take over while the recorder is in contact.',
+  UNSENT_CHANGES: 'This phone has to send what it recorded first. Try again when you have signal.',
 } as const;

@@ -1,0 +1,54 @@
+import { SIDES } from '@rondo/football-rules/lineup';
+import { GOAL_COUNT_RANGE, type Score } from '@rondo/football-rules/match';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Match } from '../../../../data/api/endpoints.generated';
+import { Card, Column, Row, Stepper, TeamBadge, Text, Toggle } from '../../components';
+
+export const EMPTY_SHOOTOUT: Score = { home: 0, away: 0 };
+
+interface ShootoutFieldsProps {
+  match: Match;
+  /** Null for a draw without a shoot-out. */
+  value: Score | null;
+  onChange: (shootout: Score | null) => void;
+}
+
+/** The shoot-out totals of a level match. They are optional unless the match requires a winner. */
+export function ShootoutFields({ match, value, onChange }: ShootoutFieldsProps): ReactElement {
+  const { t } = useTranslation('recording');
+  return (
+    <Card gap="md" padding="md">
+      {match.requiresWinner ? (
+        <Column gap="xxs">
+          <Text variant="bodyStrong">{t('shootout.title')}</Text>
+          <Text variant="caption" color="textSecondary">
+            {t('shootout.required')}
+          </Text>
+        </Column>
+      ) : (
+        <Toggle
+          label={t('shootout.title')}
+          value={value !== null}
+          onChange={isOn => onChange(isOn ? EMPTY_SHOOTOUT : null)}
+        />
+      )}
+      {value &&
+        SIDES.map(side => (
+          <Row key={side} gap="sm">
+            <TeamBadge team={match[side]} />
+            <Text variant="label" numberOfLines={2} style={{ flex: 1 }}>
+              {match[side].name}
+            </Text>
+            <Stepper
+              hideLabel
+              label={t('shootout.label', { team: match[side].name })}
+              {...GOAL_COUNT_RANGE}
+              value={value[side]}
+              onChange={count => onChange({ ...value, [side]: count })}
+            />
+          </Row>
+        ))}
+    </Card>
+  );
+}

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Match } from '../../../../data/api/endpoints.generated';
+import { useRecorderChange, useRejectionActions, type ActionResult } from '../../../../data/matches';
+import type { OutboxEntry, Rejection } from '../../../../data/outbox/core';
+import { Banner, useConfirm, useToast } from '../../components';
+import { getErrorMessage } from '../../i18n';
+import { getMatchErrorMessage } from '../eventText';
+import { describeEntry } from './describeEntry';
+
+interface RejectionBannerProps {
+  match: Match;
+  entries: OutboxEntry<Match>[];
+  rejection: Rejection;
+}
+
+/** These refuse the whole queue, so discarding one command would only reveal the next. */
+const QUEUE_ERROR_CODES = ['NOT_RECORDER', 'MATCH_NOT_FOUND'];
+
+export function RejectionBanner({ match, entries, rejection }: RejectionBannerProps): ReactElement {
+  const { t } = useTranslation('recording');
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const { retry, discard, dismiss } = useRejectionActions(match.id);
+  const { reclaim } = useRecorderChange(match.id);
+  const reason = getMatchErrorMessage(match, rejection.error);
+
+  async function runAction(
+    action: () => Promise<ActionResult>,
+    warning?: { title: string; message: string; confirmLabel: string },
+  ): Promise<void> {
+    if (warning && !(await confirm({ ...warning, destructive: true }))) {
+      return;
+    }
+    const result = await action();
+    if (!result.ok) {
+      showToast(getErrorMessage(result.error), 'error');
+    }
+  }
+
+  if (QUEUE_ERROR_CODES.includes(rejection.error.code)) {
+    const { canReclaim, isRecordingDevice } = match.permissions;
+    const canSend = rejection.error.code === 'NOT_RECORDER' && (canReclaim || isRecordingDevice);
+    const warning = {
+      title: t('sync.dismissTitle'),
+      message: t('sync.dismissMessage'),
+      confirmLabel: t('sync.dismiss'),
+    };
+    return (
+      <Banner
+        tone="error"
+        title={t('sync.unsentTitle')}
+        message={[reason, ...entries.map(entry => `• ${describeEntry(match, entry)}`)].join('\n')}
+        actions={[
+          ...(canSend ? [{ label: t('sync.reclaim'), onPress: () => void runAction(reclaim) }] : []),
+          { label: t('sync.dismiss'), onPress: () => void runAction(dismiss, warning) },
+        ]}
+      />
+    );
+  }
+
+  const rejectedEntry = entries.find(entry => entry.id === rejection.entryId);
+  const change = rejectedEntry ? describeEntry(match, rejectedEntry) : '';
+  const warning = {
+    title: t('sync.discardTitle'),
+    message: rejectedEntry?.type === 'create' ? t('sync.discardMatchMessage') : t('sync.discardMessage', { change }),
+    confirmLabel: t('sync.discard'),
+  };
+  return (
+    <Banner
+      tone="error"
+      title={t('sync.rejected', { change })}
+      message={reason}
+      actions={[
+        { label: t('sync.retry'), onPress: () => void runAction(retry) },
+        { label: t('sync.discard'), onPress: () => void runAction(discard, warning) },
+      ]}
+    />
+  );
+}
