@@ -13,6 +13,7 @@ import { playersModule } from './players/routes';
 import { rankingsModule } from './rankings/routes';
 import { safetyModule } from './safety/routes';
 import { teamsModule } from './teams/routes';
+import { tournamentsModule } from './tournaments/routes';
 
 export const API_MODULES: ApiModule[] = [
   accountModule,
@@ -29,4 +30,5 @@ export const API_MODULES: ApiModule[] = [
   rankingsModule,
   safetyModule,
   teamsModule,
+  tournamentsModule,
 ];

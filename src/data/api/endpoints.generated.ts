@@ -13,6 +13,7 @@ export const addTagTypes = [
   "Reports",
   "Teams",
   "TeamInvites",
+  "Tournaments",
 ] as const;
 const injectedRtkApi = api
   .enhanceEndpoints({
@@ -564,6 +565,240 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Teams"],
       }),
+      listTournaments: build.query<
+        ListTournamentsApiResponse,
+        ListTournamentsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+          },
+        }),
+        providesTags: ["Tournaments"],
+      }),
+      createTournament: build.mutation<
+        CreateTournamentApiResponse,
+        CreateTournamentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments"],
+      }),
+      getTournament: build.query<GetTournamentApiResponse, GetTournamentApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tournaments/${encodeURIComponent(String(queryArg.id))}`,
+          }),
+          providesTags: ["Tournaments"],
+        },
+      ),
+      updateTournament: build.mutation<
+        UpdateTournamentApiResponse,
+        UpdateTournamentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments"],
+      }),
+      renameTournament: build.mutation<
+        RenameTournamentApiResponse,
+        RenameTournamentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      deleteTournament: build.mutation<
+        DeleteTournamentApiResponse,
+        DeleteTournamentApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      getStandings: build.query<GetStandingsApiResponse, GetStandingsApiArg>({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/standings`,
+        }),
+        providesTags: ["Tournaments"],
+      }),
+      listTournamentScorers: build.query<
+        ListTournamentScorersApiResponse,
+        ListTournamentScorersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/scorers`,
+        }),
+        providesTags: ["Tournaments"],
+      }),
+      addEntrants: build.mutation<AddEntrantsApiResponse, AddEntrantsApiArg>({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/entrants`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      removeEntrant: build.mutation<
+        RemoveEntrantApiResponse,
+        RemoveEntrantApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/entrants/${encodeURIComponent(String(queryArg.entrantId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      setEntrantWithdrawal: build.mutation<
+        SetEntrantWithdrawalApiResponse,
+        SetEntrantWithdrawalApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/entrants/${encodeURIComponent(String(queryArg.entrantId))}/withdrawal`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      detachEntrant: build.mutation<
+        DetachEntrantApiResponse,
+        DetachEntrantApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/entrants/${encodeURIComponent(String(queryArg.entrantId))}/detach`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      seedEntrants: build.mutation<SeedEntrantsApiResponse, SeedEntrantsApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/seeding`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Tournaments", "Matches"],
+        },
+      ),
+      orderTie: build.mutation<OrderTieApiResponse, OrderTieApiArg>({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/tie-order`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      generateFixtures: build.mutation<
+        GenerateFixturesApiResponse,
+        GenerateFixturesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/fixtures`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      deleteFixtures: build.mutation<
+        DeleteFixturesApiResponse,
+        DeleteFixturesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/fixtures`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      listFixtures: build.query<ListFixturesApiResponse, ListFixturesApiArg>({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/fixtures`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            filter: queryArg.filter,
+            entrantId: queryArg.entrantId,
+          },
+        }),
+        providesTags: ["Tournaments"],
+      }),
+      delayFixtures: build.mutation<
+        DelayFixturesApiResponse,
+        DelayFixturesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/delay`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      getBracket: build.query<GetBracketApiResponse, GetBracketApiArg>({
+        query: (queryArg) => ({
+          url: `/tournaments/${encodeURIComponent(String(queryArg.id))}/bracket`,
+        }),
+        providesTags: ["Tournaments"],
+      }),
+      listOpenFixtures: build.query<
+        ListOpenFixturesApiResponse,
+        ListOpenFixturesApiArg
+      >({
+        query: () => ({ url: `/fixtures/open` }),
+        providesTags: ["Tournaments"],
+      }),
+      openFixture: build.mutation<OpenFixtureApiResponse, OpenFixtureApiArg>({
+        query: (queryArg) => ({
+          url: `/fixtures/${encodeURIComponent(String(queryArg.id))}/match`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      enterFixtureResult: build.mutation<
+        EnterFixtureResultApiResponse,
+        EnterFixtureResultApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fixtures/${encodeURIComponent(String(queryArg.id))}/result`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      setFixtureRuling: build.mutation<
+        SetFixtureRulingApiResponse,
+        SetFixtureRulingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fixtures/${encodeURIComponent(String(queryArg.id))}/ruling`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      setFixtureRecorder: build.mutation<
+        SetFixtureRecorderApiResponse,
+        SetFixtureRecorderApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fixtures/${encodeURIComponent(String(queryArg.id))}/recorder`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
       openSocket: build.query<OpenSocketApiResponse, OpenSocketApiArg>({
         query: () => ({ url: `/socket.io/` }),
         providesTags: [],
@@ -983,6 +1218,215 @@ export type AcceptTeamInviteApiResponse =
 export type AcceptTeamInviteApiArg = {
   token: string;
 };
+export type ListTournamentsApiResponse =
+  /** status 200 Default Response */ TournamentPage;
+export type ListTournamentsApiArg = {
+  cursor?: string;
+  limit?: number;
+  scope?: "mine" | "all";
+};
+export type CreateTournamentApiResponse =
+  /** status 200 Default Response */ Tournament;
+export type CreateTournamentApiArg = {
+  body: {
+    name: string;
+    format: "knockout" | "league" | "mixed";
+    /** Planned in a draft; generating fixtures sets it */
+    teamCount: number;
+    groupsCount?: number;
+    legs?: number;
+    pointsWin?: number;
+    pointsDraw?: number;
+    matchFormat: 3 | 5 | 7 | 11;
+    halfMinutes: number;
+    schedule?: {
+      startsAt: string;
+      pitchCount: number;
+      slotMinutes: number;
+    } | null;
+  };
+};
+export type GetTournamentApiResponse =
+  /** status 200 Default Response */ Tournament;
+export type GetTournamentApiArg = {
+  id: string;
+};
+export type UpdateTournamentApiResponse =
+  /** status 200 Default Response */ Tournament;
+export type UpdateTournamentApiArg = {
+  id: string;
+  body: {
+    name: string;
+    format: "knockout" | "league" | "mixed";
+    /** Planned in a draft; generating fixtures sets it */
+    teamCount: number;
+    groupsCount?: number;
+    legs?: number;
+    pointsWin?: number;
+    pointsDraw?: number;
+    matchFormat: 3 | 5 | 7 | 11;
+    halfMinutes: number;
+    schedule?: {
+      startsAt: string;
+      pitchCount: number;
+      slotMinutes: number;
+    } | null;
+  };
+};
+export type RenameTournamentApiResponse =
+  /** status 204 No content */ null | null;
+export type RenameTournamentApiArg = {
+  id: string;
+  body: {
+    name: string;
+  };
+};
+export type DeleteTournamentApiResponse =
+  /** status 204 No content */ null | null;
+export type DeleteTournamentApiArg = {
+  id: string;
+};
+export type GetStandingsApiResponse = /** status 200 Default Response */ {
+  tables: StandingsTable[];
+};
+export type GetStandingsApiArg = {
+  id: string;
+};
+export type ListTournamentScorersApiResponse =
+  /** status 200 Default Response */ {
+    scorers: TournamentScorer[];
+  };
+export type ListTournamentScorersApiArg = {
+  id: string;
+};
+export type AddEntrantsApiResponse = /** status 204 No content */ null | null;
+export type AddEntrantsApiArg = {
+  id: string;
+  body: {
+    entrants: (
+      | {
+          teamId: string;
+        }
+      | {
+          name: string;
+        }
+    )[];
+  };
+};
+export type RemoveEntrantApiResponse = /** status 204 No content */ null | null;
+export type RemoveEntrantApiArg = {
+  id: string;
+  entrantId: string;
+};
+export type SetEntrantWithdrawalApiResponse =
+  /** status 204 No content */ null | null;
+export type SetEntrantWithdrawalApiArg = {
+  id: string;
+  entrantId: string;
+  body: {
+    /** Null reinstates */
+    policy: ("remove_results" | "award_remaining" | null) | null;
+  };
+};
+export type DetachEntrantApiResponse = /** status 204 No content */ null | null;
+export type DetachEntrantApiArg = {
+  id: string;
+  entrantId: string;
+};
+export type SeedEntrantsApiResponse = /** status 204 No content */ null | null;
+export type SeedEntrantsApiArg = {
+  id: string;
+  body: {
+    entrantIds: string[];
+  };
+};
+export type OrderTieApiResponse = /** status 204 No content */ null | null;
+export type OrderTieApiArg = {
+  id: string;
+  body: {
+    entrantIds: string[];
+  };
+};
+export type GenerateFixturesApiResponse =
+  /** status 204 No content */ null | null;
+export type GenerateFixturesApiArg = {
+  id: string;
+};
+export type DeleteFixturesApiResponse =
+  /** status 204 No content */ null | null;
+export type DeleteFixturesApiArg = {
+  id: string;
+};
+export type ListFixturesApiResponse =
+  /** status 200 Default Response */ FixturePage;
+export type ListFixturesApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** Decided fixtures come latest first */
+  filter?: "all" | "remaining" | "decided";
+  entrantId?: string;
+  id: string;
+};
+export type DelayFixturesApiResponse = /** status 204 No content */ null | null;
+export type DelayFixturesApiArg = {
+  id: string;
+  body: {
+    minutes: number;
+  };
+};
+export type GetBracketApiResponse = /** status 200 Default Response */ {
+  fixtures: Fixture[];
+};
+export type GetBracketApiArg = {
+  id: string;
+};
+export type ListOpenFixturesApiResponse = /** status 200 Default Response */ {
+  fixtures: OpenFixture[];
+};
+export type ListOpenFixturesApiArg = void;
+export type OpenFixtureApiResponse = /** status 200 Default Response */ {
+  matchId: string;
+};
+export type OpenFixtureApiArg = {
+  id: string;
+  body: {
+    /** Ignored where the tournament's schedule has booked a pitch */
+    scheduledAt?: string;
+    venue?: string;
+  };
+};
+export type EnterFixtureResultApiResponse =
+  /** status 204 No content */ null | null;
+export type EnterFixtureResultApiArg = {
+  id: string;
+  body: {
+    score: {
+      home: number;
+      away: number;
+    };
+    shootout?: {
+      home: number;
+      away: number;
+    } | null;
+  };
+};
+export type SetFixtureRulingApiResponse =
+  /** status 204 No content */ null | null;
+export type SetFixtureRulingApiArg = {
+  id: string;
+  body: {
+    ruling: ("home_walkover" | "away_walkover" | "void" | null) | null;
+  };
+};
+export type SetFixtureRecorderApiResponse =
+  /** status 204 No content */ null | null;
+export type SetFixtureRecorderApiArg = {
+  id: string;
+  body: {
+    /** Null for the organiser */
+    userId: string | null;
+  };
+};
 export type OpenSocketApiResponse =
   /** status 200 Default Response */ ServerEvents;
 export type OpenSocketApiArg = void;
@@ -1115,6 +1559,16 @@ export type ClockState = {
   elapsedSec: number;
   addedMinutes: number;
 };
+export type MatchFixture = {
+  id: string;
+  tournamentId: string;
+  tournamentName: string;
+  stage: "round_robin" | "knockout";
+  group: string | null;
+  pitch: number | null;
+  homeEntrantId: string | null;
+  awayEntrantId: string | null;
+};
 export type StreamSession = {
   id: string;
   broadcasterId: string;
@@ -1144,11 +1598,7 @@ export type MatchSummary = {
   viewerCount: number;
   /** Epoch milliseconds */
   lastHeartbeatAt: number | null;
-  fixture: {
-    id: string;
-    tournamentId: string;
-    tournamentName: string;
-  } | null;
+  fixture: MatchFixture | null;
   /** The match's latest stream */
   stream: StreamSession | null;
   /** The viewer's rating change */
@@ -1280,11 +1730,7 @@ export type Match = {
   viewerCount: number;
   /** Epoch milliseconds */
   lastHeartbeatAt: number | null;
-  fixture: {
-    id: string;
-    tournamentId: string;
-    tournamentName: string;
-  } | null;
+  fixture: MatchFixture | null;
   /** The match's latest stream */
   stream: StreamSession | null;
   /** The viewer's rating change */
@@ -1715,6 +2161,174 @@ export type TeamInvite = {
   memberCount: number;
   isMember: boolean;
 };
+export type TournamentSummary = {
+  name: string;
+  format: "knockout" | "league" | "mixed";
+  /** Planned in a draft; generating fixtures sets it */
+  teamCount: number;
+  matchFormat: 3 | 5 | 7 | 11;
+  id: string;
+  status: "draft" | "running" | "finished";
+  isOrganiser: boolean;
+  /** Without byes */
+  fixtureCount: number;
+  decidedFixtureCount: number;
+  startsAt: string | null;
+  championName: string | null;
+};
+export type TournamentPage = {
+  items: TournamentSummary[];
+  nextCursor: string | null;
+};
+export type Entrant = {
+  id: string;
+  /** Null for a name-only team */
+  teamId: string | null;
+  name: string;
+  shortName: string | null;
+  colours: string[] | null;
+  badgeUrl: string | null;
+  group: string | null;
+  withdrawalPolicy: ("remove_results" | "award_remaining" | null) | null;
+  /** Whether the viewer, as a captain, can take their team out */
+  canDetach: boolean;
+};
+export type Tournament = {
+  name: string;
+  format: "knockout" | "league" | "mixed";
+  /** Planned in a draft; generating fixtures sets it */
+  teamCount: number;
+  groupsCount: number;
+  legs: number;
+  pointsWin: number;
+  pointsDraw: number;
+  matchFormat: 3 | 5 | 7 | 11;
+  halfMinutes: number;
+  schedule: {
+    startsAt: string;
+    pitchCount: number;
+    slotMinutes: number;
+  } | null;
+  id: string;
+  status: "draft" | "running" | "finished";
+  isOrganiser: boolean;
+  /** Without byes */
+  fixtureCount: number;
+  decidedFixtureCount: number;
+  /** Null when nobody could succeed a deleted organiser */
+  organiserId: string | null;
+  organiserName: string | null;
+  /** Whether a fixture has kicked off or has a ruling */
+  hasStarted: boolean;
+  knockoutRoundCount: number;
+  championEntrantId: string | null;
+  /** In seeding order */
+  entrants: Entrant[];
+};
+export type StandingsRow = {
+  entrantId: string;
+  position: number;
+  isTied: boolean;
+  isQualifying: boolean;
+  played: number;
+  won: number;
+  drawn: number;
+  lost: number;
+  goalsFor: number;
+  goalsAgainst: number;
+  goalDifference: number;
+  points: number;
+  form: ("win" | "draw" | "loss")[];
+  liveScore: {
+    goalsFor: number;
+    goalsAgainst: number;
+  } | null;
+};
+export type StandingsTable = {
+  group: string | null;
+  isComplete: boolean;
+  rows: StandingsRow[];
+  ties: {
+    entrantIds: string[];
+    isDecisive: boolean;
+  }[];
+};
+export type TournamentScorer = {
+  entrantId: string;
+  /** Null for a guest */
+  userId: string | null;
+  /** Null for a deleted player */
+  name: string | null;
+  photoUrl: string | null;
+  goals: number;
+  assists: number;
+};
+export type Fixture = {
+  id: string;
+  stage: "round_robin" | "knockout";
+  /** From 1 in each stage */
+  round: number;
+  /** The winners of knockout fixtures 2n and 2n + 1 meet in fixture n of the next round */
+  indexInRound: number;
+  group: string | null;
+  scheduledAt: string | null;
+  pitch: number | null;
+  homeEntrantId: string | null;
+  awayEntrantId: string | null;
+  ruling: ("home_walkover" | "away_walkover" | "void" | null) | null;
+  outcome: ("played" | "walkover" | "void" | "bye" | null) | null;
+  winnerEntrantId: string | null;
+  /** Provisional while the outcome is null */
+  score: {
+    home: number;
+    away: number;
+  } | null;
+  shootout: {
+    home: number;
+    away: number;
+  } | null;
+  /** Null until the fixture is opened, and after its match is abandoned */
+  match: {
+    id: string;
+    status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
+    clockState: ClockState;
+    halfMinutes: number;
+  } | null;
+  recorder: {
+    userId: string;
+    displayName: string | null;
+  } | null;
+  /** Whether the viewer can open the fixture as a match or enter its result */
+  canOpen: boolean;
+};
+export type FixturePage = {
+  items: Fixture[];
+  nextCursor: string | null;
+};
+export type OpenFixture = {
+  id: string;
+  scheduledAt: string | null;
+  pitch: number | null;
+  tournamentName: string;
+  home: {
+    id: string;
+    /** Null for a name-only team */
+    teamId: string | null;
+    name: string;
+    shortName: string | null;
+    colours: string[] | null;
+    badgeUrl: string | null;
+  };
+  away: {
+    id: string;
+    /** Null for a name-only team */
+    teamId: string | null;
+    name: string;
+    shortName: string | null;
+    colours: string[] | null;
+    badgeUrl: string | null;
+  };
+};
 export type MatchUpdate = {
   id: string;
   matchVersion: number;
@@ -1761,6 +2375,9 @@ export type ServerEvents = {
     viewerCount: number;
   };
   "rankings:changed": {};
+  "tournament:changed": {
+    tournamentId: string;
+  };
 };
 export const {
   useGetAccountQuery,
@@ -1847,6 +2464,37 @@ export const {
   useGetTeamInviteQuery,
   useLazyGetTeamInviteQuery,
   useAcceptTeamInviteMutation,
+  useListTournamentsQuery,
+  useLazyListTournamentsQuery,
+  useCreateTournamentMutation,
+  useGetTournamentQuery,
+  useLazyGetTournamentQuery,
+  useUpdateTournamentMutation,
+  useRenameTournamentMutation,
+  useDeleteTournamentMutation,
+  useGetStandingsQuery,
+  useLazyGetStandingsQuery,
+  useListTournamentScorersQuery,
+  useLazyListTournamentScorersQuery,
+  useAddEntrantsMutation,
+  useRemoveEntrantMutation,
+  useSetEntrantWithdrawalMutation,
+  useDetachEntrantMutation,
+  useSeedEntrantsMutation,
+  useOrderTieMutation,
+  useGenerateFixturesMutation,
+  useDeleteFixturesMutation,
+  useListFixturesQuery,
+  useLazyListFixturesQuery,
+  useDelayFixturesMutation,
+  useGetBracketQuery,
+  useLazyGetBracketQuery,
+  useListOpenFixturesQuery,
+  useLazyListOpenFixturesQuery,
+  useOpenFixtureMutation,
+  useEnterFixtureResultMutation,
+  useSetFixtureRulingMutation,
+  useSetFixtureRecorderMutation,
   useOpenSocketQuery,
   useLazyOpenSocketQuery,
 } = injectedRtkApi;

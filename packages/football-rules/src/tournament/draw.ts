@@ -1,4 +1,4 @@
-import { generateBracket, getKnockoutRoundCount, getKnockoutTeamCount } from './bracket';
+import { generateBracket, getKnockoutTeamCount } from './bracket';
 import { getSeedGroup, listGroupNames } from './groups';
 import { generateRoundRobin } from './roundRobin';
 import type { Entrant, FixtureDraft, TournamentStructure } from './types';
@@ -6,13 +6,6 @@ import type { Entrant, FixtureDraft, TournamentStructure } from './types';
 export interface TournamentDraw {
   entrants: Entrant[];
   fixtures: FixtureDraft[];
-}
-
-export interface TournamentSize {
-  /** Without byes. */
-  fixtureCount: number;
-  byeCount: number;
-  knockoutRoundCount: number;
 }
 
 /** The keys of a tournament's tables. A league has one table, whose group is null. */
@@ -56,15 +49,4 @@ export function drawTournament(structure: TournamentStructure, seededEntrantIds:
   }));
   const bracket = generateBracket(getKnockoutTeamCount(structure, entrants.length));
   return { entrants, fixtures: [...generateRoundRobinFixtures(structure, entrants), ...bracket] };
-}
-
-export function computeTournamentSize(structure: TournamentStructure, teamCount: number): TournamentSize {
-  const entrantIds = Array.from({ length: teamCount }, (_, index) => String(index));
-  const { fixtures } = drawTournament(structure, entrantIds);
-  const byeCount = fixtures.filter(fixture => fixture.outcome === 'bye').length;
-  return {
-    fixtureCount: fixtures.length - byeCount,
-    byeCount,
-    knockoutRoundCount: getKnockoutRoundCount(getKnockoutTeamCount(structure, teamCount)),
-  };
 }

@@ -11,9 +11,3 @@ export function parseEntrantNames(text: string): string[] {
     .map(line => normalizeSingleLineText(isMarkedList ? line.replace(LIST_MARKER, '') : line))
     .filter(name => name !== '');
 }
-
-/** Returns the first name that repeats an earlier one, ignoring case. */
-export function findDuplicateName(names: readonly string[]): string | null {
-  const keys = names.map(name => name.toLowerCase());
-  return names.find((name, index) => keys.indexOf(name.toLowerCase()) < index) ?? null;
-}

@@ -4,6 +4,7 @@ export * from './entrantNames';
 export * from './groups';
 export * from './limits';
 export { getFixtureScore, hasFixtureStarted } from './outcome';
+export * from './preview';
 export * from './resolve';
 export * from './schedule';
 export * from './standings';

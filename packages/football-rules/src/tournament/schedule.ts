@@ -78,7 +78,7 @@ export function addMinutes(time: Date, minutes: number): Date {
   return new Date(time.getTime() + minutes * MILLISECONDS_PER_MINUTE);
 }
 
-/** Books a time and a pitch for every fixture except byes. The knockout stage starts after the last group fixture. */
+/** Books every fixture except byes, in order of time. The knockout stage starts after the last group fixture. */
 export function scheduleFixtures<Item extends FixtureDraft>(
   fixtures: Item[],
   { startsAt, pitchCount, slotMinutes }: ScheduleSettings,

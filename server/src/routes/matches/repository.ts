@@ -4,6 +4,7 @@ import { sql, type Insertable, type Updateable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { MatchCommands, Matches } from '../../database/tables.generated';
 import { publishMessage, type Topic } from '../../realtime/topics';
+import { lockMatchTournament } from '../tournaments/repository';
 import { createMatchNotFoundError } from './errors';
 import { listTeamIds, toMatchRecord, type MatchRecord } from './matchRecord';
 import type { MatchPhase } from './schemas';
@@ -26,14 +27,17 @@ export async function findMatch(database: Database, matchId: string): Promise<Ma
   return row && toMatchRecord(row);
 }
 
-/** Every change to a match starts here. Throws 404 when the match does not exist. */
+/**
+ * Every change to a match starts here. Throws 404 when the match does not exist. A fixture's tournament is locked
+ * before its match, in the same order as the organiser's changes, so that the two cannot deadlock.
+ */
 export async function lockMatch(transaction: Database, matchId: string): Promise<MatchRecord> {
-  const row = await transaction
-    .selectFrom('matches')
-    .selectAll()
-    .where('id', '=', matchId)
-    .forNoKeyUpdate()
-    .executeTakeFirst();
+  const query = transaction.selectFrom('matches').selectAll().where('id', '=', matchId).forNoKeyUpdate();
+  let row = await query.where('tournamentFixtureId', 'is', null).executeTakeFirst();
+  if (!row) {
+    await lockMatchTournament(transaction, matchId);
+    row = await query.executeTakeFirst();
+  }
   if (!row) {
     throw createMatchNotFoundError(matchId);
   }

@@ -1,6 +1,7 @@
 import { findEndEvent, findPeriodEvent, hasEnded, type MatchState } from '@rondo/football-rules/match';
 import type { Database } from '../../database/database';
 import { enqueueScorePush } from '../notifications/enqueue';
+import { updateFixtureFromMatch } from '../tournaments/progressService';
 import { toStateColumns, type MatchRecord } from './matchRecord';
 import { notifyPlayers } from './notifications';
 import { updateMatch, updatePlayState, type MatchChanges } from './repository';
@@ -49,5 +50,6 @@ export async function saveMatchState(
   }
   await notifyPlayers(transaction, previousMatch, match, { actorId, now });
   await enqueueScorePush(transaction, match.id);
+  await updateFixtureFromMatch(transaction, previousMatch, match);
   return match;
 }

@@ -1,5 +1,6 @@
 import { HALF_MINUTES_RANGE, SIDE_NAME_LENGTH, VENUE_MAX_LENGTH } from '@rondo/football-rules/match';
 import { TEAM_COLOUR_PATTERN } from '@rondo/football-rules/team';
+import { FIXTURE_STAGES } from '@rondo/football-rules/tournament';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination';
 import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas';
@@ -25,6 +26,19 @@ const matchSideSchema = z
   })
   .meta({ id: 'MatchSide' });
 
+const matchFixtureSchema = z
+  .object({
+    id: idSchema,
+    tournamentId: idSchema,
+    tournamentName: z.string(),
+    stage: z.enum(FIXTURE_STAGES),
+    group: z.string().nullable(),
+    pitch: z.int().nullable(),
+    homeEntrantId: idSchema.nullable(),
+    awayEntrantId: idSchema.nullable(),
+  })
+  .meta({ id: 'MatchFixture' });
+
 const summaryFields = {
   id: idSchema,
   matchVersion: z.int(),
@@ -40,7 +54,7 @@ const summaryFields = {
   rated: z.boolean().describe('Before the final whistle: whether the current line-ups would be rated'),
   viewerCount: z.int(),
   lastHeartbeatAt: z.number().nullable().describe('Epoch milliseconds'),
-  fixture: z.object({ id: idSchema, tournamentId: idSchema, tournamentName: z.string() }).nullable(),
+  fixture: matchFixtureSchema.nullable(),
   stream: streamSchema.nullable().describe("The match's latest stream"),
   ratingChange: z.int().nullable().describe("The viewer's rating change"),
 };
@@ -95,7 +109,10 @@ const sideInputSchema = z.object({
 });
 
 // PostgreSQL has no year 0, which ISO 8601 allows.
-const matchTimeSchema = timestampSchema.refine(time => time.startsWith('2'), 'The year must be between 2000 and 2999');
+export const matchTimeSchema = timestampSchema.refine(
+  time => time.startsWith('2'),
+  'The year must be between 2000 and 2999',
+);
 
 export const matchDetailsSchema = z
   .object({

@@ -42,6 +42,15 @@ function selectTeam(side: Side): RawBuilder<unknown> {
   )`;
 }
 
+const selectFixture = sql`(
+  SELECT json_build_object(
+    'id', fixtures.id, 'tournamentId', tournaments.id, 'tournamentName', tournaments.name, 'stage', stage,
+    'group', group_name, 'pitch', pitch, 'homeEntrantId', home_entrant_id, 'awayEntrantId', away_entrant_id
+  )
+  FROM fixtures JOIN tournaments ON tournaments.id = fixtures.tournament_id
+  WHERE fixtures.id = matches.tournament_fixture_id
+)`;
+
 /** An expression over a row of `matches`. `ratingChange` is that of the user `userId`. */
 export function selectJoinedValues(userId: string | null): RawBuilder<JoinedValues> {
   return sql`json_build_object(
@@ -53,7 +62,7 @@ export function selectJoinedValues(userId: string | null): RawBuilder<JoinedValu
       FROM stream_sessions WHERE match_id = matches.id ORDER BY created_at DESC LIMIT 1
     ),
     'ratingChange', (SELECT rating_change FROM match_results WHERE match_id = matches.id AND user_id = ${userId}),
-    'fixture', NULL
+    'fixture', ${selectFixture}
   )`;
 }
 

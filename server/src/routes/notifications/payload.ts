@@ -26,6 +26,8 @@ export const NOTIFICATION_KINDS = {
   team_added_to_match: { category: 'selections', subjects: ['matchId', 'teamId', 'actorId'] },
   team_added_to_tournament: { category: 'selections', subjects: ['tournamentId', 'teamId', 'actorId'] },
   recorder_assigned: { category: 'selections', subjects: ['matchId', 'actorId'] },
+  fixture_assigned: { category: 'selections', subjects: ['tournamentId', 'actorId'] },
+  fixtures_delayed: { category: 'kickOffs', subjects: ['tournamentId'] },
   kick_off: { category: 'kickOffs', subjects: ['matchId'] },
   result: { category: 'results', subjects: ['matchId'] },
   result_corrected: { category: 'results', subjects: ['matchId'] },

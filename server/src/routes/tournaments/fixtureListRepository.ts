@@ -1,0 +1,98 @@
+import type { FixtureMatch } from '@rondo/football-rules/tournament';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Database } from '../../database/database';
+import type { DB } from '../../database/tables.generated';
+import { STARTED_MATCH_STATUSES, type FixtureRow } from './fixtureRepository';
+import type { FixtureListQuery, FixtureView } from './fixtureSchemas';
+import { selectFixtureMatch } from './stateRepository';
+
+export interface FixtureListRow extends FixtureRow {
+  startedMatch: FixtureMatch | null;
+  match: FixtureView['match'];
+  recorderName: string | null;
+}
+
+const OPEN_FIXTURE_LIMIT = 30;
+
+const selectMatch = sql<FixtureView['match']>`
+  CASE WHEN matches.status <> 'abandoned' THEN json_build_object(
+    'id', matches.id, 'status', matches.status, 'clockState', matches.clock_state, 'halfMinutes', matches.half_minutes
+  ) END`;
+
+function selectListRows(database: Database, tournamentId: string): SelectQueryBuilder<DB, 'fixtures', FixtureListRow> {
+  const query = database
+    .selectFrom('fixtures')
+    .leftJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
+    .leftJoin('users', 'users.id', 'fixtures.recorderId')
+    .selectAll('fixtures')
+    .select([selectFixtureMatch.as('startedMatch'), selectMatch.as('match'), 'users.displayName as recorderName'])
+    .where('tournamentId', '=', tournamentId);
+  return query as unknown as SelectQueryBuilder<DB, 'fixtures', FixtureListRow>;
+}
+
+/** Returns up to `limit + 1` fixtures after the one at `cursorSequence`, without byes. */
+export function listFixtureRows(
+  database: Database,
+  tournamentId: string,
+  { filter, entrantId, limit }: FixtureListQuery,
+  cursorSequence: number | undefined,
+): Promise<FixtureListRow[]> {
+  const isLatestFirst = filter === 'decided';
+  let query = selectListRows(database, tournamentId).where('outcome', 'is distinct from', 'bye');
+  if (filter !== 'all') {
+    query = query.where('outcome', filter === 'decided' ? 'is not' : 'is', null);
+  }
+  if (entrantId !== undefined) {
+    query = query.where(eb => eb('homeEntrantId', '=', entrantId).or('awayEntrantId', '=', entrantId));
+  }
+  if (cursorSequence !== undefined) {
+    query = query.where('sequence', isLatestFirst ? '<' : '>', cursorSequence);
+  }
+  return query
+    .orderBy('sequence', isLatestFirst ? 'desc' : 'asc')
+    .limit(limit + 1)
+    .execute();
+}
+
+export function listBracketRows(database: Database, tournamentId: string): Promise<FixtureListRow[]> {
+  return selectListRows(database, tournamentId)
+    .where('stage', '=', 'knockout')
+    .orderBy('round')
+    .orderBy('indexInRound')
+    .execute();
+}
+
+/** Returns the next playable fixtures that the user is to record, as their recorder or by default as organiser. */
+export function listOpenFixtureRows(
+  database: Database,
+  userId: string,
+): Promise<(FixtureRow & { tournamentName: string })[]> {
+  const fixtureIds = database
+    .selectFrom('fixtures')
+    .select('id')
+    .where('recorderId', '=', userId)
+    .unionAll(
+      database
+        .selectFrom('tournaments')
+        .innerJoin('fixtures', 'fixtures.tournamentId', 'tournaments.id')
+        .select('fixtures.id')
+        .where('organiserId', '=', userId)
+        .where('status', '=', 'running')
+        .where('recorderId', 'is', null),
+    );
+  return database
+    .selectFrom('fixtures')
+    .innerJoin('tournaments', 'tournaments.id', 'fixtures.tournamentId')
+    .leftJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
+    .selectAll('fixtures')
+    .select('tournaments.name as tournamentName')
+    .where('fixtures.id', 'in', fixtureIds)
+    .where('outcome', 'is', null)
+    .where('homeEntrantId', 'is not', null)
+    .where('awayEntrantId', 'is not', null)
+    .where(eb => eb('matches.id', 'is', null).or('matches.status', 'not in', STARTED_MATCH_STATUSES))
+    .orderBy('fixtures.scheduledAt')
+    .orderBy('sequence')
+    .limit(OPEN_FIXTURE_LIMIT)
+    .execute();
+}

@@ -1,0 +1,89 @@
+import type { AppContext } from '../../context';
+import type { ApiApp } from '../../http/apiApp';
+import { delayFixtures, generateFixtures, returnToDraft } from './drawService';
+import * as schemas from './fixtureSchemas';
+import { enterFixtureResult, openFixture, setFixtureRecorder, setFixtureRuling } from './fixtureService';
+import { listBracketFixtures, listFixtures, listOpenFixtures } from './fixtureViewService';
+import { CHANGE_SCHEMA, getTarget, READ_SCHEMA, replyWhenDone, TAGS } from './routeHelpers';
+import { delaySchema } from './schemas';
+
+// One request can write thousands of rows.
+const BULK_WRITE_CONFIG = { rateLimit: { max: 20 } };
+
+export function registerFixtureRoutes(app: ApiApp, context: AppContext): void {
+  const { database } = context;
+
+  app.post(
+    '/tournaments/:id/fixtures',
+    { config: BULK_WRITE_CONFIG, schema: { ...CHANGE_SCHEMA, operationId: 'generateFixtures' } },
+    (request, reply) => replyWhenDone(reply, generateFixtures(context, getTarget(request))),
+  );
+
+  app.delete(
+    '/tournaments/:id/fixtures',
+    { schema: { ...CHANGE_SCHEMA, operationId: 'deleteFixtures' } },
+    (request, reply) => replyWhenDone(reply, returnToDraft(context, getTarget(request))),
+  );
+
+  app.post(
+    '/tournaments/:id/delay',
+    { config: BULK_WRITE_CONFIG, schema: { ...CHANGE_SCHEMA, operationId: 'delayFixtures', body: delaySchema } },
+    (request, reply) => replyWhenDone(reply, delayFixtures(context, getTarget(request), request.body.minutes)),
+  );
+
+  app.get(
+    '/tournaments/:id/fixtures',
+    {
+      schema: {
+        ...READ_SCHEMA,
+        operationId: 'listFixtures',
+        querystring: schemas.fixtureListQuerySchema,
+        response: { 200: schemas.fixturePageSchema },
+      },
+    },
+    request => listFixtures(database, getTarget(request), request.query),
+  );
+
+  app.get(
+    '/tournaments/:id/bracket',
+    { schema: { ...READ_SCHEMA, operationId: 'getBracket', response: { 200: schemas.bracketSchema } } },
+    async request => ({ fixtures: await listBracketFixtures(database, getTarget(request)) }),
+  );
+
+  app.get(
+    '/fixtures/open',
+    { schema: { operationId: 'listOpenFixtures', tags: TAGS, response: { 200: schemas.openFixturesSchema } } },
+    async request => ({ fixtures: await listOpenFixtures(database, request.userId) }),
+  );
+
+  app.post(
+    '/fixtures/:id/match',
+    {
+      schema: {
+        ...CHANGE_SCHEMA,
+        operationId: 'openFixture',
+        body: schemas.fixtureMatchDetailsSchema,
+        response: { 200: schemas.fixtureMatchSchema },
+      },
+    },
+    async request => ({ matchId: await openFixture(context, getTarget(request), request.body) }),
+  );
+
+  app.put(
+    '/fixtures/:id/result',
+    { schema: { ...CHANGE_SCHEMA, operationId: 'enterFixtureResult', body: schemas.fixtureResultSchema } },
+    (request, reply) => replyWhenDone(reply, enterFixtureResult(context, getTarget(request), request.body)),
+  );
+
+  app.put(
+    '/fixtures/:id/ruling',
+    { schema: { ...CHANGE_SCHEMA, operationId: 'setFixtureRuling', body: schemas.fixtureRulingSchema } },
+    (request, reply) => replyWhenDone(reply, setFixtureRuling(context, getTarget(request), request.body.ruling)),
+  );
+
+  app.put(
+    '/fixtures/:id/recorder',
+    { schema: { ...CHANGE_SCHEMA, operationId: 'setFixtureRecorder', body: schemas.fixtureRecorderSchema } },
+    (request, reply) => replyWhenDone(reply, setFixtureRecorder(context, getTarget(request), request.body.userId)),
+  );
+}

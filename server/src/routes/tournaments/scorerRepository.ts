@@ -1,0 +1,42 @@
+import { findParticipant } from '@rondo/football-rules/lineup';
+import { computePlayerStatistics, type MatchState } from '@rondo/football-rules/match';
+import { sql } from 'kysely';
+import type { Database } from '../../database/database';
+import type { Scorer } from './schemas';
+
+const SCORER_LIMIT = 50;
+
+/** Stores who has scored or assisted in `match`. An anonymous guest is not the same person twice, so is left out. */
+export async function replaceScorers(transaction: Database, fixtureId: string, match: MatchState): Promise<void> {
+  await transaction.deleteFrom('fixtureScorers').where('fixtureId', '=', fixtureId).execute();
+  if (match.status === 'abandoned') {
+    return;
+  }
+  const rows = computePlayerStatistics(match).flatMap(({ participantId, userId, side, goals, assists }) => {
+    const guestName = userId === null ? (findParticipant(match.lineups, participantId)?.guestName ?? null) : null;
+    const isNamed = userId !== null || guestName !== null;
+    return isNamed && goals + assists > 0 ? [{ fixtureId, side, userId, guestName, goals, assists }] : [];
+  });
+  if (rows.length > 0) {
+    await transaction.insertInto('fixtureScorers').values(rows).execute();
+  }
+}
+
+/** Returns the leading scorers of live and played fixtures. A guest is identified by team and name. */
+export async function listScorerRows(database: Database, tournamentId: string): Promise<Scorer[]> {
+  const { rows } = await sql<Scorer>`
+    SELECT
+      CASE side WHEN 'home' THEN home_entrant_id ELSE away_entrant_id END AS entrant_id,
+      users.id AS user_id,
+      coalesce(min(guest_name), CASE WHEN users.deleted_at IS NULL THEN users.display_name END) AS name,
+      users.photo_url, sum(goals) AS goals, sum(assists) AS assists
+    FROM fixtures
+    JOIN fixture_scorers ON fixture_scorers.fixture_id = fixtures.id
+    LEFT JOIN users ON users.id = fixture_scorers.user_id
+    WHERE tournament_id = ${tournamentId} AND (outcome IS NULL OR outcome = 'played')
+    GROUP BY entrant_id, users.id, lower(guest_name)
+    HAVING sum(goals) > 0
+    ORDER BY goals DESC, assists DESC, name
+    LIMIT ${SCORER_LIMIT}`.execute(database);
+  return rows;
+}
