@@ -2,8 +2,11 @@ import { IMAGE_MAX_BYTES } from '@rondo/football-rules/media';
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
+import { DAY_MS } from '../../src/clock';
+import { deleteUnusedMedia } from '../../src/routes/media/service';
 import { createImage, uploadImage } from '../support/media';
 import { setUpTestServer } from '../support/testServer';
+import { createTeam } from '../teams/support';
 
 const server = setUpTestServer();
 
@@ -139,4 +142,34 @@ describe('setting the profile photo', () => {
       expect((await player.put('/me/photo', { photoUrl })).body.code).toBe('MEDIA_NOT_FOUND');
     },
   );
+});
+
+describe('the clean-up job', () => {
+  async function uploadAndCleanUp(player, assignImage, ageMs = DAY_MS + 1) {
+    const { body } = await uploadImage(server, player, await createImage().png().toBuffer());
+    await assignImage(body.url);
+    server.clock.advance(ageMs);
+    await deleteUnusedMedia(server.context);
+    return (await player.get(body.url)).status;
+  }
+
+  it('deletes an image that nothing has used for a day', async () => {
+    expect(await uploadAndCleanUp(await server.createPlayer(), () => {})).toBe(404);
+  });
+
+  it('keeps a new upload', async () => {
+    expect(await uploadAndCleanUp(await server.createPlayer(), () => {}, 0)).toBe(200);
+  });
+
+  it('keeps a profile photo', async () => {
+    const player = await server.createPlayer();
+
+    expect(await uploadAndCleanUp(player, photoUrl => player.put('/me/photo', { photoUrl }))).toBe(200);
+  });
+
+  it('keeps a team badge', async () => {
+    const { id, owner } = await createTeam(server);
+
+    expect(await uploadAndCleanUp(owner, badgeUrl => owner.put(`/teams/${id}/badge`, { badgeUrl }))).toBe(200);
+  });
 });

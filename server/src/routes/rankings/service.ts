@@ -60,7 +60,11 @@ export function getRankingPage(
     const aboveCount = Math.min(ROW_COUNT_ABOVE_VIEWER, limit - 1);
     const playersAbove = await listPlayers({ direction: 'above', position: viewer, limit: aboveCount + 1 });
     const startPosition = start === 'me' ? playersAbove.at(-aboveCount - 1) : undefined;
-    const players = await listPlayers({ direction: 'below', position: startPosition, ...cursorSlice, limit });
+    let players = await listPlayers({ direction: 'below', position: startPosition, ...cursorSlice, limit });
+    // The app refetches a list from its first cursor, above which nobody may be left.
+    if (players.length === 0 && cursorSlice?.direction === 'above') {
+      players = await listPlayers({ direction: 'below', limit });
+    }
 
     const [firstPlayer, lastPlayer, playerAbove] = [players[0], players.at(-1), playersAbove.at(-1)];
     const { ownRank, firstRank, playerCount } = await getPageRanks(snapshot, scope, viewer, firstPlayer ?? viewer);

@@ -4,7 +4,7 @@ import { RANKINGS_CHANGED_TOPIC } from './changes';
 
 const RANKINGS_ROOM = 'rankings';
 // Every event makes each open list refetch, so a burst of results is coalesced.
-export const MIN_EVENT_INTERVAL_MS = 2000;
+const MIN_EVENT_INTERVAL_MS = 2000;
 
 export const serverEventSchemas = { 'rankings:changed': z.object({}) };
 
