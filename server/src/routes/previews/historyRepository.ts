@@ -2,6 +2,7 @@ import type { PlayerMatchRecord } from '@rondo/football-rules/badge';
 import type { Lineups, MatchFormat } from '@rondo/football-rules/lineup';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import type { MatchRecord } from '../matches/matchRecord';
 
 export interface PlayerResult extends PlayerMatchRecord {
   assists: number;
@@ -14,31 +15,10 @@ export interface PlayerProfile {
   history: PlayerResult[];
 }
 
-/** The columns of a match that describe who plays whom, and in what conditions. */
-export interface PairingRow {
-  startsAt: Date;
-  format: MatchFormat;
-  halfMinutes: number;
-  homeTeamId: string | null;
-  awayTeamId: string | null;
-  tournamentFixtureId: string | null;
-  lineups: Lineups;
-}
-
-export interface FinishedMatchRow extends PairingRow {
-  homeScore: number;
-  awayScore: number;
-}
-
-export const PAIRING_COLUMNS = [
-  'matches.startsAt',
-  'halfMinutes',
-  'homeTeamId',
-  'awayTeamId',
-  'tournamentFixtureId',
-  sql<MatchFormat>`format`.as('format'),
-  sql<Lineups>`lineups`.as('lineups'),
-] as const;
+export type FinishedMatchRow = Pick<
+  MatchRecord,
+  'startsAt' | 'format' | 'halfMinutes' | 'homeTeamId' | 'awayTeamId' | 'tournamentFixtureId' | 'lineups' | 'homeScore' | 'awayScore'
+>;
 
 const MATCH_COUNT_PER_SUBJECT = 60;
 const MAX_MATCH_COUNT = 1000;
@@ -69,7 +49,8 @@ export async function findPlayerProfiles(database: Database, userIds: string[]):
 export async function listRecentMatches(database: Database, subjectIds: string[]): Promise<FinishedMatchRow[]> {
   const matches = await database
     .selectFrom('matches')
-    .select([...PAIRING_COLUMNS, 'homeScore', 'awayScore'])
+    .select(['startsAt', 'halfMinutes', 'homeTeamId', 'awayTeamId', 'tournamentFixtureId', 'homeScore', 'awayScore'])
+    .select([sql<MatchFormat>`format`.as('format'), sql<Lineups>`lineups`.as('lineups')])
     .where(
       sql<boolean>`id IN (
         SELECT listing.match_id

@@ -9,7 +9,7 @@ import {
   findPlayerProfiles,
   listRecentMatches,
   type FinishedMatchRow,
-  type PairingRow,
+ 
   type PlayerProfile,
 } from './historyRepository';
 
@@ -34,7 +34,7 @@ export interface OddsPredictor {
 }
 
 /** An ad-hoc side has no ground, and a tournament's teams share one. */
-export function hasHomeAdvantage(match: Pick<PairingRow, 'homeTeamId' | 'tournamentFixtureId'>): boolean {
+export function hasHomeAdvantage(match: Pick<FinishedMatchRow, 'homeTeamId' | 'tournamentFixtureId'>): boolean {
   return match.homeTeamId !== null && match.tournamentFixtureId === null;
 }
 

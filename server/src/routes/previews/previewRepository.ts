@@ -1,8 +1,6 @@
-import type { MatchStatus } from '@rondo/football-rules/match';
 import type { Selectable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Previews } from '../../database/tables.generated';
-import { PAIRING_COLUMNS, type PairingRow } from './historyRepository';
 import type { PreviewContent } from './schemas';
 
 export type PreviewRow = Selectable<Previews>;
@@ -18,12 +16,12 @@ export function findPreview(database: Database, matchId: string): Promise<Previe
   return database.selectFrom('previews').selectAll().where('matchId', '=', matchId).executeTakeFirst();
 }
 
-/** Stores the preview, unless the match has one that was generated after `replaceableUntil`. */
+/** Stores the preview, unless the match has one that was generated after `replaceableUntil`. Returns the stored one. */
 export async function savePreview(
   database: Database,
   { content, ...preview }: Omit<PreviewRow, 'content'> & { content: PreviewContent },
   replaceableUntil: Date,
-): Promise<void> {
+): Promise<PreviewRow> {
   const row = { ...preview, content: JSON.stringify(content) };
   await database
     .insertInto('previews')
@@ -32,6 +30,7 @@ export async function savePreview(
       conflict.column('matchId').doUpdateSet(row).where('previews.generatedAt', '<=', replaceableUntil),
     )
     .execute();
+  return database.selectFrom('previews').selectAll().where('matchId', '=', row.matchId).executeTakeFirstOrThrow();
 }
 
 /** Deleted accounts are left out. */

@@ -2,7 +2,8 @@ import type { ApiModule } from '../../apiModule';
 import type { AppContext } from '../../context';
 import { pageQuerySchema } from '../../database/pagination';
 import type { ApiApp } from '../../http/apiApp';
-import { idParamsSchema } from '../../http/schemas';
+import { idParamsSchema, idSchema, noContentSchema } from '../../http/schemas';
+import { detachTeamFromMatch } from './detachService';
 import { registerInviteRoutes, registerMemberRoutes } from './rosterRoutes';
 import * as schemas from './schemas';
 import { getTeamStatistics } from './statisticsService';
@@ -75,6 +76,15 @@ function registerRoutes(app: ApiApp, context: AppContext): void {
       },
     },
     request => getTeamStatistics(context, request.params.id),
+  );
+
+  app.delete(
+    '/teams/:id/matches/:matchId',
+    { schema: { operationId: 'detachTeamFromMatch', tags: ['Matches', 'Previews'], params: params.extend({ matchId: idSchema }), response: { 204: noContentSchema } } },
+    async (request, reply) => {
+      await detachTeamFromMatch(context, request.userId, request.params.id, request.params.matchId);
+      return reply.code(204).send(null);
+    },
   );
 
   registerMemberRoutes(app, context);

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { TeamSummary } from '../../../data/api/endpoints.generated';
+import { useImageUrl } from '../../../data/media/useImageUrl';
 import { ListRow, TeamBadge, type ListRowProps } from '../components';
 
 interface TeamRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
@@ -7,5 +8,6 @@ interface TeamRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
 }
 
 export function TeamRow({ team, subtitle = team.city, ...rowProps }: TeamRowProps): ReactElement {
-  return <ListRow {...rowProps} title={team.name} subtitle={subtitle} leading={<TeamBadge team={team} size={44} />} />;
+  const badgeUrl = useImageUrl({ kind: 'teamBadge', teamId: team.id }, team.badgeUrl);
+  return <ListRow {...rowProps} title={team.name} subtitle={subtitle} leading={<TeamBadge team={{ ...team, badgeUrl }} size={44} />} />;
 }

@@ -1,2 +1,3 @@
+export * from './ShareBar';
 export * from './TeamPickerSheet';
 export * from './TeamRow';

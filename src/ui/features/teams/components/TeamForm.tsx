@@ -1,0 +1,81 @@
+import { normalizeSingleLineText } from '@rondo/football-rules/input';
+import { normalizeShortName, suggestShortName, TEAM_SHORT_NAME_LENGTH } from '@rondo/football-rules/team';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { Team } from '../../../../data/api/endpoints.generated';
+import { Banner, Button, Column, FormTextField, Row, Screen, StackHeader, TeamBadge } from '../../../shared/components';
+import { ImageField } from '../../../shared/media';
+import { CityPicker, CountryPicker } from '../../../shared/profile';
+import { useTeamForm } from '../hooks/useTeamForm';
+import { ColourPicker } from './ColourPicker';
+
+export function TeamForm({ team }: { team?: Team }): ReactElement {
+  const { t } = useTranslation(['teams', 'common']);
+  const { form, badgeUrl, changeBadge, submit } = useTeamForm(team);
+  const { control, formState } = form;
+  const { name, shortName, firstColour, secondColour } = form.watch();
+  const location = useController({ control, name: 'location' });
+
+  // The short name follows the name until the user types one of their own.
+  const followName = (newName: string): void => {
+    if (shortName === '' || shortName === suggestShortName(name)) {
+      form.setValue('shortName', suggestShortName(newName), { shouldValidate: formState.isSubmitted });
+    }
+  };
+  const selectCountry = (country: string): void => {
+    if (country !== location.field.value.country) {
+      location.field.onChange({ country, city: '', cityId: null });
+    }
+  };
+  const badge = {
+    name: normalizeSingleLineText(name),
+    shortName: normalizeShortName(shortName),
+    colours: [firstColour, secondColour],
+    badgeUrl,
+  };
+
+  return (
+    <Screen
+      scroll
+      header={<StackHeader title={t(team ? 'editTeam' : 'form.createTitle')} />}
+      footer={
+        <>
+          {formState.errors.root?.message ? <Banner tone="error" message={formState.errors.root.message} /> : null}
+          <Button label={t(team ? 'common:save' : 'createTeam')} loading={formState.isSubmitting} onPress={submit} />
+        </>
+      }
+    >
+      <ImageField label={t('form.badge')} hasImage={badgeUrl !== null} onChange={changeBadge}>
+        <TeamBadge team={badge} size={96} />
+      </ImageField>
+      <Row gap="md" align="flex-start">
+        <Column flex>
+          <FormTextField
+            control={control}
+            name="name"
+            label={t('form.name')}
+            placeholder={t('form.namePlaceholder')}
+            autoCapitalize="words"
+            autoCorrect={false}
+            onChangeText={followName}
+          />
+        </Column>
+        <Column style={{ width: 104 }}>
+          <FormTextField
+            control={control}
+            name="shortName"
+            label={t('form.shortName')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            maxLength={TEAM_SHORT_NAME_LENGTH.max}
+          />
+        </Column>
+      </Row>
+      <ColourPicker label={t('form.firstColour')} value={firstColour} onChange={colour => form.setValue('firstColour', colour, { shouldDirty: true })} />
+      <ColourPicker label={t('form.secondColour')} value={secondColour} onChange={colour => form.setValue('secondColour', colour, { shouldDirty: true })} />
+      <CountryPicker value={location.field.value.country} onChange={selectCountry} />
+      <CityPicker label={t('form.city')} value={location.field.value} onChange={location.field.onChange} error={location.fieldState.error?.message} />
+    </Screen>
+  );
+}

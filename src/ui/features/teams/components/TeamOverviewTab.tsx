@@ -1,0 +1,112 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useGetTeamStatisticsQuery, type MatchSummary, type Team } from '../../../../data/api/endpoints.generated';
+import { Banner, Button, CardList, EmptyState, QueryState, Row, Section, Skeleton } from '../../../shared/components';
+import { MatchListSkeleton, MatchRow } from '../../../shared/match';
+import { ImageUploadStatus } from '../../../shared/media';
+import { useAppNavigation } from '../../../shared/navigation';
+import { RADIUS } from '../../../shared/theme';
+import { useTeamMatches } from '../hooks/useTeamMatches';
+import { RecordCard } from './RecordCard';
+import { TabScrollView } from './TabScrollView';
+import { TopScorers } from './TopScorers';
+
+const LATEST_RESULT_COUNT = 3;
+
+interface MatchSectionProps {
+  title: string;
+  matches: MatchSummary[];
+  onSeeAll?: () => void;
+}
+
+function MatchSection({ title, matches, onSeeAll }: MatchSectionProps): ReactElement | null {
+  const { t } = useTranslation();
+  if (matches.length === 0) {
+    return null;
+  }
+  return (
+    <Section title={title} action={onSeeAll && { label: t('seeAll'), onPress: onSeeAll }}>
+      <CardList>
+        {matches.map(match => (
+          <MatchRow key={match.id} match={match} showDate />
+        ))}
+      </CardList>
+    </Section>
+  );
+}
+
+/** The primary action is the next step: players first for a team of one, then a match. */
+function MemberActions({ team }: { team: Team }): ReactElement {
+  const { t } = useTranslation('teams');
+  const navigation = useAppNavigation();
+  const needsPlayers = team.members.length === 1;
+  return (
+    <Row gap="sm" align="stretch">
+      <Button
+        flex
+        compact
+        variant={needsPlayers ? 'secondary' : 'primary'}
+        icon="plus"
+        label={t('createMatch')}
+        onPress={() => navigation.navigate('MatchForm', { homeTeamId: team.id })}
+      />
+      {team.viewerRole === 'captain' && (
+        <Button
+          flex
+          compact
+          variant={needsPlayers ? 'primary' : 'secondary'}
+          icon="account-group-outline"
+          label={t(needsPlayers ? 'addPlayers' : 'roster.title')}
+          onPress={() => navigation.navigate('TeamRoster', { teamId: team.id })}
+        />
+      )}
+    </Row>
+  );
+}
+
+export function TeamOverviewSkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={140} radius={RADIUS.card} />
+      <MatchListSkeleton rowCount={3} />
+    </>
+  );
+}
+
+interface TeamOverviewTabProps {
+  team: Team;
+  refetchTeam: () => unknown;
+  onSelectTab: (tab: 'fixtures' | 'results') => void;
+}
+
+export function TeamOverviewTab({ team, refetchTeam, onSelectTab }: TeamOverviewTabProps): ReactElement {
+  const { t } = useTranslation('teams');
+  const statisticsQuery = useGetTeamStatisticsQuery({ id: team.id });
+  const live = useTeamMatches(team.id, 'live');
+  const fixtures = useTeamMatches(team.id, 'fixtures');
+  const results = useTeamMatches(team.id, 'results');
+  const refetchAll = (): Promise<unknown> =>
+    Promise.all([refetchTeam(), statisticsQuery.refetch(), live.refetch(), fixtures.refetch(), results.refetch()]);
+
+  return (
+    <TabScrollView onRefresh={refetchAll}>
+      <ImageUploadStatus target={{ kind: 'teamBadge', teamId: team.id }} />
+      {team.ownerId === null && <Banner message={t('detail.readOnly')} />}
+      {team.viewerRole && <MemberActions team={team} />}
+      <QueryState query={statisticsQuery} skeleton={<TeamOverviewSkeleton />}>
+        {statistics => (
+          <>
+            {statistics.matchCount > 0 && <RecordCard statistics={statistics} />}
+            <MatchSection title={t('detail.liveNow')} matches={live.items} />
+            <MatchSection title={t('detail.nextMatch')} matches={fixtures.items.slice(0, 1)} onSeeAll={() => onSelectTab('fixtures')} />
+            <MatchSection title={t('detail.latestResults')} matches={results.items.slice(0, LATEST_RESULT_COUNT)} onSeeAll={() => onSelectTab('results')} />
+            <TopScorers team={team} statistics={statistics} />
+            {statistics.matchCount === 0 && (
+              <EmptyState illustration="pitch" title={t('detail.empty.results.title')} message={t('detail.noResultsMessage')} />
+            )}
+          </>
+        )}
+      </QueryState>
+    </TabScrollView>
+  );
+}

@@ -1,0 +1,67 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Team } from '../../../../data/api/endpoints.generated';
+import { Button, EmptyState, FreshnessBanner, Screen, TabBar, type QueryResult } from '../../../shared/components';
+import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
+import { SquadList } from '../components/SquadList';
+import { TabScrollView } from '../components/TabScrollView';
+import { TeamHeader, TeamHeaderSkeleton } from '../components/TeamHeader';
+import { TeamLoader } from '../components/TeamLoader';
+import { TeamMatchesTab } from '../components/TeamMatchesTab';
+import { TeamOverviewSkeleton, TeamOverviewTab } from '../components/TeamOverviewTab';
+
+const TABS = ['overview', 'fixtures', 'results', 'squad'] as const;
+
+interface TeamPageProps {
+  team: Team;
+  query: QueryResult<Team>;
+}
+
+function SquadTab({ team, query }: TeamPageProps): ReactElement {
+  const { t } = useTranslation('teams');
+  const navigation = useAppNavigation();
+  return (
+    <TabScrollView onRefresh={query.refetch}>
+      <FreshnessBanner query={query} />
+      {team.viewerRole === 'captain' && (
+        <Button compact variant="secondary" icon="account-group-outline" label={t('manageRoster')} onPress={() => navigation.navigate('TeamRoster', { teamId: team.id })} />
+      )}
+      <SquadList team={team} />
+      {team.members.length === 0 && <EmptyState illustration="account-group-outline" title={t('detail.emptySquad')} />}
+    </TabScrollView>
+  );
+}
+
+function TeamPage({ team, query }: TeamPageProps): ReactElement {
+  const { t } = useTranslation('teams');
+  const [tab, setTab] = useState<(typeof TABS)[number]>('overview');
+  const options = TABS.map(value => ({ value, label: t(`detail.tab.${value}`) }));
+  return (
+    <Screen
+      header={
+        <TeamHeader team={team}>
+          <TabBar label={t('detail.sections')} options={options} value={tab} onChange={setTab} />
+        </TeamHeader>
+      }
+    >
+      {tab === 'overview' && <TeamOverviewTab team={team} refetchTeam={query.refetch} onSelectTab={setTab} />}
+      {(tab === 'fixtures' || tab === 'results') && <TeamMatchesTab key={tab} team={team} scope={tab} />}
+      {tab === 'squad' && <SquadTab team={team} query={query} />}
+    </Screen>
+  );
+}
+
+export function TeamDetailScreen(): ReactElement {
+  const { teamId } = useRouteParams<'TeamDetail'>();
+  const skeleton = (
+    <>
+      <TeamHeaderSkeleton />
+      <TeamOverviewSkeleton />
+    </>
+  );
+  return (
+    <TeamLoader teamId={teamId} skeleton={skeleton}>
+      {(team, query) => <TeamPage team={team} query={query} />}
+    </TeamLoader>
+  );
+}
