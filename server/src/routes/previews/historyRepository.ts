@@ -17,7 +17,15 @@ export interface PlayerProfile {
 
 export type FinishedMatchRow = Pick<
   MatchRecord,
-  'startsAt' | 'format' | 'halfMinutes' | 'homeTeamId' | 'awayTeamId' | 'tournamentFixtureId' | 'lineups' | 'homeScore' | 'awayScore'
+  | 'startsAt'
+  | 'format'
+  | 'halfMinutes'
+  | 'homeTeamId'
+  | 'awayTeamId'
+  | 'tournamentFixtureId'
+  | 'lineups'
+  | 'homeScore'
+  | 'awayScore'
 >;
 
 const MATCH_COUNT_PER_SUBJECT = 60;

@@ -5,13 +5,7 @@ import { learnResult } from '../../prediction/learnResult';
 import { createModel, type CompetitorId, type Model } from '../../prediction/model';
 import { roundToPercentages, type OutcomePercentages } from '../../prediction/percentages';
 import { predictOutcome, type PlayerRating } from '../../prediction/predictOutcome';
-import {
-  findPlayerProfiles,
-  listRecentMatches,
-  type FinishedMatchRow,
- 
-  type PlayerProfile,
-} from './historyRepository';
+import { findPlayerProfiles, listRecentMatches, type FinishedMatchRow, type PlayerProfile } from './historyRepository';
 
 export interface OddsSide {
   teamId: string | null;

@@ -40,5 +40,7 @@ export function hashPreviewInput(match: MatchRecord): string {
     match[`${side}TeamId`],
     match.lineups[side]?.participants.map(({ userId, participantId }) => userId ?? participantId).sort(),
   ]);
-  return createHash('sha256').update(JSON.stringify([match.format, match.halfMinutes, sides])).digest('base64url');
+  return createHash('sha256')
+    .update(JSON.stringify([match.format, match.halfMinutes, sides]))
+    .digest('base64url');
 }

@@ -17,7 +17,10 @@ async function resolveSpotlights(
 ): Promise<Spotlight[]> {
   const [input, users, permissions] = await Promise.all([
     loadPreviewInput(database, match),
-    listSpotlightUsers(database, spotlights.flatMap(({ userId }) => userId ?? [])),
+    listSpotlightUsers(
+      database,
+      spotlights.flatMap(({ userId }) => userId ?? []),
+    ),
     findPermissions(database, match, { userId: viewerId }, clock.now()),
   ]);
   return spotlights.flatMap(spotlight => {
@@ -41,7 +44,12 @@ async function resolveSpotlights(
 }
 
 /** Returns a stored preview as the viewer may see it, with today's names. */
-export async function toPreview(context: AppContext, match: MatchRecord, viewerId: string, row: PreviewRow): Promise<Preview> {
+export async function toPreview(
+  context: AppContext,
+  match: MatchRecord,
+  viewerId: string,
+  row: PreviewRow,
+): Promise<Preview> {
   const content = previewContentSchema.parse(row.content);
   return {
     ...content,

@@ -47,13 +47,19 @@ async function assertCanGenerate({ database, clock }: AppContext, match: MatchRe
 async function runGenerator({ gateways, logger }: AppContext, input: PreviewInput): Promise<GeneratedPreview> {
   let timeoutId: NodeJS.Timeout | undefined;
   const timeout = new Promise<never>((_resolve, reject) => {
-    timeoutId = setTimeout(() => reject(new Error(`No preview after ${GENERATION_TIMEOUT_MS} ms`)), GENERATION_TIMEOUT_MS);
+    timeoutId = setTimeout(
+      () => reject(new Error(`No preview after ${GENERATION_TIMEOUT_MS} ms`)),
+      GENERATION_TIMEOUT_MS,
+    );
   });
   try {
     return await Promise.race([gateways.previewGenerator.generatePreview(input), timeout]);
   } catch (error) {
     logger.error({ err: error, matchId: input.matchId }, 'Preview generation failed');
-    throw new ServiceUnavailableError('PREVIEW_UNAVAILABLE', `The preview of match ${input.matchId} could not be generated`);
+    throw new ServiceUnavailableError(
+      'PREVIEW_UNAVAILABLE',
+      `The preview of match ${input.matchId} could not be generated`,
+    );
   } finally {
     clearTimeout(timeoutId);
   }

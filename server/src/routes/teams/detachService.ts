@@ -6,7 +6,12 @@ import { lockMatch, updateMatch } from '../matches/repository';
 import { runAsCaptain } from './rosterAccess';
 
 /** Turns the team's side of a scheduled match into a name-only side. Repeating it changes nothing. */
-export function detachTeamFromMatch(context: AppContext, userId: string, teamId: string, matchId: string): Promise<void> {
+export function detachTeamFromMatch(
+  context: AppContext,
+  userId: string,
+  teamId: string,
+  matchId: string,
+): Promise<void> {
   return runAsCaptain(context.database, teamId, userId, async (transaction, { team }) => {
     const match = await lockMatch(transaction, matchId);
     const side = SIDES.find(candidate => match[`${candidate}TeamId`] === teamId);

@@ -80,7 +80,14 @@ function registerRoutes(app: ApiApp, context: AppContext): void {
 
   app.delete(
     '/teams/:id/matches/:matchId',
-    { schema: { operationId: 'detachTeamFromMatch', tags: ['Matches', 'Previews'], params: params.extend({ matchId: idSchema }), response: { 204: noContentSchema } } },
+    {
+      schema: {
+        operationId: 'detachTeamFromMatch',
+        tags: ['Matches', 'Previews'],
+        params: params.extend({ matchId: idSchema }),
+        response: { 204: noContentSchema },
+      },
+    },
     async (request, reply) => {
       await detachTeamFromMatch(context, request.userId, request.params.id, request.params.matchId);
       return reply.code(204).send(null);

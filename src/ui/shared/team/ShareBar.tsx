@@ -19,7 +19,9 @@ const Segment = styled.View<{ $color: string }>`
 export function ShareBar({ shares }: { shares: readonly { value: number; color: string }[] }): ReactElement {
   return (
     <Row aria-hidden style={{ gap: 3 }}>
-      {shares.map(({ value, color }, index) => value > 0 && <Segment key={index} $color={color} style={{ flex: value }} />)}
+      {shares.map(
+        ({ value, color }, index) => value > 0 && <Segment key={index} $color={color} style={{ flex: value }} />,
+      )}
     </Row>
   );
 }

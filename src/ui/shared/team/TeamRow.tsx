@@ -9,5 +9,12 @@ interface TeamRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
 
 export function TeamRow({ team, subtitle = team.city, ...rowProps }: TeamRowProps): ReactElement {
   const badgeUrl = useImageUrl({ kind: 'teamBadge', teamId: team.id }, team.badgeUrl);
-  return <ListRow {...rowProps} title={team.name} subtitle={subtitle} leading={<TeamBadge team={{ ...team, badgeUrl }} size={44} />} />;
+  return (
+    <ListRow
+      {...rowProps}
+      title={team.name}
+      subtitle={subtitle}
+      leading={<TeamBadge team={{ ...team, badgeUrl }} size={44} />}
+    />
+  );
 }

@@ -1,8 +1,23 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCreateTeamInviteMutation, useRevokeTeamInvitesMutation, type Team } from '../../../../data/api/endpoints.generated';
+import {
+  useCreateTeamInviteMutation,
+  useRevokeTeamInvitesMutation,
+  type Team,
+} from '../../../../data/api/endpoints.generated';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
-import { Banner, Button, FieldBox, Icon, Row, Sheet, Skeleton, Text, useConfirm, useToast } from '../../../shared/components';
+import {
+  Banner,
+  Button,
+  FieldBox,
+  Icon,
+  Row,
+  Sheet,
+  Skeleton,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../../shared/components';
 import { formatDayMonth, getErrorMessage } from '../../../shared/i18n';
 import { RADIUS } from '../../../shared/theme';
 
@@ -31,10 +46,13 @@ function InviteLink({ team }: { team: Team }): ReactElement {
     clipboard.setText(invite.url);
     showToast(t('invite.copied'), 'success');
   };
-  const shareLink = (): void => void share.open({ message: t('invite.shareMessage', { teamName: team.name }), url: invite.url });
+  const shareLink = (): void =>
+    void share.open({ message: t('invite.shareMessage', { teamName: team.name }), url: invite.url });
   return (
     <>
-      <Text color="textSecondary">{t('invite.explanation', { teamName: team.name, date: formatDayMonth(invite.expiresAt) })}</Text>
+      <Text color="textSecondary">
+        {t('invite.explanation', { teamName: team.name, date: formatDayMonth(invite.expiresAt) })}
+      </Text>
       <FieldBox>
         <Icon name="link-variant" size={20} color="textSecondary" />
         <Text selectable numberOfLines={1}>
@@ -63,7 +81,11 @@ export function InviteSheet({ team, visible, onClose }: InviteSheetProps): React
 
   async function confirmRevocation(): Promise<void> {
     onClose();
-    const question = { title: t('invite.revokeTitle'), message: t('invite.revokeMessage'), confirmLabel: t('invite.revokeConfirm') };
+    const question = {
+      title: t('invite.revokeTitle'),
+      message: t('invite.revokeMessage'),
+      confirmLabel: t('invite.revokeConfirm'),
+    };
     if (await confirm({ ...question, destructive: true })) {
       const { error } = await revokeInvites({ id: team.id });
       showToast(error ? getErrorMessage(error) : t('invite.revoked'), error ? 'error' : 'success');

@@ -3,7 +3,12 @@ import { PLAYER_POSITIONS } from '@rondo/football-rules/input';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useAddTeamMemberMutation, useUpdateTeamMemberMutation, type Team, type TeamMember } from '../../../../data/api/endpoints.generated';
+import {
+  useAddTeamMemberMutation,
+  useUpdateTeamMemberMutation,
+  type Team,
+  type TeamMember,
+} from '../../../../data/api/endpoints.generated';
 import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
 import { Banner, Button, Field, FormTextField, SegmentedControl, Toggle } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
@@ -32,7 +37,11 @@ export function MemberForm({ team, member, onSaved }: MemberFormProps): ReactEle
 
   async function saveMember({ isCaptain: hasCaptainRole, ...details }: MemberFormOutput): Promise<void> {
     const { data: updatedTeam, error } = await (member
-      ? updateMember({ id: team.id, memberId: member.id, body: { ...details, role: hasCaptainRole ? 'captain' : 'player' } })
+      ? updateMember({
+          id: team.id,
+          memberId: member.id,
+          body: { ...details, role: hasCaptainRole ? 'captain' : 'player' },
+        })
       : addMember({ id: team.id, body: { ...details, guestName: details.guestName ?? '' } }));
     if (updatedTeam) {
       storeTeam(updatedTeam);
@@ -45,7 +54,14 @@ export function MemberForm({ team, member, onSaved }: MemberFormProps): ReactEle
   return (
     <>
       {isGuest && (
-        <FormTextField control={control} name="guestName" label={t('roster.guestName')} hint={t('roster.guestNameHint')} autoCapitalize="words" autoCorrect={false} />
+        <FormTextField
+          control={control}
+          name="guestName"
+          label={t('roster.guestName')}
+          hint={t('roster.guestNameHint')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
       )}
       <Field label={t('roster.position')}>
         <SegmentedControl
@@ -55,7 +71,13 @@ export function MemberForm({ team, member, onSaved }: MemberFormProps): ReactEle
           onChange={position.onChange}
         />
       </Field>
-      <FormTextField control={control} name="shirtNumber" label={t('roster.shirtNumber')} placeholder={t('common:optional')} inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="shirtNumber"
+        label={t('roster.shirtNumber')}
+        placeholder={t('common:optional')}
+        inputMode="numeric"
+      />
       {!isGuest && (
         <Toggle
           label={t('captain')}
@@ -66,7 +88,11 @@ export function MemberForm({ team, member, onSaved }: MemberFormProps): ReactEle
         />
       )}
       {formState.errors.root?.message ? <Banner tone="error" message={formState.errors.root.message} /> : null}
-      <Button label={t(member ? 'common:save' : 'roster.addGuest')} loading={formState.isSubmitting} onPress={() => void handleSubmit(saveMember)()} />
+      <Button
+        label={t(member ? 'common:save' : 'roster.addGuest')}
+        loading={formState.isSubmitting}
+        onPress={() => void handleSubmit(saveMember)()}
+      />
     </>
   );
 }

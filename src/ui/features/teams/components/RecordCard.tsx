@@ -29,7 +29,9 @@ export function RecordCard({ statistics }: { statistics: TeamStatistics }): Reac
         <Text variant="caption" color="textSecondary">
           {t('detail.goals', { goalsFor, goalsAgainst })}
         </Text>
-        <Text variant="captionStrong">{t('detail.goalDifference', { difference: formatSignedNumber(goalsFor - goalsAgainst) })}</Text>
+        <Text variant="captionStrong">
+          {t('detail.goalDifference', { difference: formatSignedNumber(goalsFor - goalsAgainst) })}
+        </Text>
       </Row>
     </Card>
   );

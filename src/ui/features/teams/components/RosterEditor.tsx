@@ -28,8 +28,22 @@ export function RosterEditor({ team }: { team: Team }): ReactElement {
       <Column gap="sm">
         <Button icon="account-plus-outline" label={t('roster.addPlayer')} onPress={() => setOpenSheet('player')} />
         <Row gap="sm" align="stretch">
-          <Button flex compact variant="secondary" icon="account-outline" label={t('roster.addGuest')} onPress={() => setOpenSheet('guest')} />
-          <Button flex compact variant="secondary" icon="link-variant" label={t('invite.title')} onPress={() => setOpenSheet('invite')} />
+          <Button
+            flex
+            compact
+            variant="secondary"
+            icon="account-outline"
+            label={t('roster.addGuest')}
+            onPress={() => setOpenSheet('guest')}
+          />
+          <Button
+            flex
+            compact
+            variant="secondary"
+            icon="link-variant"
+            label={t('invite.title')}
+            onPress={() => setOpenSheet('invite')}
+          />
         </Row>
       </Column>
       {team.members.length === 1 && <Banner message={t('roster.aloneMessage')} />}
@@ -56,7 +70,12 @@ export function RosterEditor({ team }: { team: Team }): ReactElement {
       >
         {member && <MemberForm team={team} member={member} onSaved={closeSheet} />}
         {member && (isSelf || member.userId !== team.ownerId) && (
-          <Button variant="dangerText" compact label={t(isSelf ? 'leave.action' : 'roster.remove')} onPress={() => confirmRemoval(member)} />
+          <Button
+            variant="dangerText"
+            compact
+            label={t(isSelf ? 'leave.action' : 'roster.remove')}
+            onPress={() => confirmRemoval(member)}
+          />
         )}
       </Sheet>
     </>

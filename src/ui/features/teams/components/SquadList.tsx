@@ -28,13 +28,21 @@ function MemberRow({ team, member, onEdit }: SquadListProps & { member: TeamMemb
       accessibilityLabel={label.filter(Boolean).join(', ')}
       leading={
         <Row gap="sm">
-          <Text variant="number" color="textSecondary" align="center" maxFontSizeMultiplier={1.2} style={{ minWidth: 24 }}>
+          <Text
+            variant="number"
+            color="textSecondary"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={{ minWidth: 24 }}
+          >
             {shirtNumber ?? '–'}
           </Text>
           <Avatar name={name} photoUrl={member.photoUrl} />
         </Row>
       }
-      trailing={onEdit ? <Icon name="pencil-outline" size={20} color="textSecondary" /> : <Text variant="number">{rating}</Text>}
+      trailing={
+        onEdit ? <Icon name="pencil-outline" size={20} color="textSecondary" /> : <Text variant="number">{rating}</Text>
+      }
       onPress={onEdit ? () => onEdit(member) : openProfile}
     />
   );

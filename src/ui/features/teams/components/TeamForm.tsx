@@ -72,10 +72,23 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
           />
         </Column>
       </Row>
-      <ColourPicker label={t('form.firstColour')} value={firstColour} onChange={colour => form.setValue('firstColour', colour, { shouldDirty: true })} />
-      <ColourPicker label={t('form.secondColour')} value={secondColour} onChange={colour => form.setValue('secondColour', colour, { shouldDirty: true })} />
+      <ColourPicker
+        label={t('form.firstColour')}
+        value={firstColour}
+        onChange={colour => form.setValue('firstColour', colour, { shouldDirty: true })}
+      />
+      <ColourPicker
+        label={t('form.secondColour')}
+        value={secondColour}
+        onChange={colour => form.setValue('secondColour', colour, { shouldDirty: true })}
+      />
       <CountryPicker value={location.field.value.country} onChange={selectCountry} />
-      <CityPicker label={t('form.city')} value={location.field.value} onChange={location.field.onChange} error={location.fieldState.error?.message} />
+      <CityPicker
+        label={t('form.city')}
+        value={location.field.value}
+        onChange={location.field.onChange}
+        error={location.fieldState.error?.message}
+      />
     </Screen>
   );
 }

@@ -26,10 +26,23 @@ export function TeamMenu({ team }: { team: Team }): ReactElement {
         onClose={closeSheet}
         title={team.name}
         actions={[
-          isCaptain && { label: t('editTeam'), icon: 'pencil-outline', onPress: () => navigation.navigate('TeamForm', { teamId }) },
-          isCaptain && { label: t('manageRoster'), icon: 'account-group-outline', onPress: () => navigation.navigate('TeamRoster', { teamId }) },
+          isCaptain && {
+            label: t('editTeam'),
+            icon: 'pencil-outline',
+            onPress: () => navigation.navigate('TeamForm', { teamId }),
+          },
+          isCaptain && {
+            label: t('manageRoster'),
+            icon: 'account-group-outline',
+            onPress: () => navigation.navigate('TeamRoster', { teamId }),
+          },
           isCaptain && { label: t('invite.title'), icon: 'link-variant', onPress: () => setOpenSheet('invite') },
-          ownEntry && { label: t('leave.action'), icon: 'exit-run', destructive: true, onPress: () => void removeMember(ownEntry) },
+          ownEntry && {
+            label: t('leave.action'),
+            icon: 'exit-run',
+            destructive: true,
+            onPress: () => void removeMember(ownEntry),
+          },
         ]}
       />
       <InviteSheet team={team} visible={openSheet === 'invite'} onClose={closeSheet} />

@@ -98,11 +98,23 @@ export function TeamOverviewTab({ team, refetchTeam, onSelectTab }: TeamOverview
           <>
             {statistics.matchCount > 0 && <RecordCard statistics={statistics} />}
             <MatchSection title={t('detail.liveNow')} matches={live.items} />
-            <MatchSection title={t('detail.nextMatch')} matches={fixtures.items.slice(0, 1)} onSeeAll={() => onSelectTab('fixtures')} />
-            <MatchSection title={t('detail.latestResults')} matches={results.items.slice(0, LATEST_RESULT_COUNT)} onSeeAll={() => onSelectTab('results')} />
+            <MatchSection
+              title={t('detail.nextMatch')}
+              matches={fixtures.items.slice(0, 1)}
+              onSeeAll={() => onSelectTab('fixtures')}
+            />
+            <MatchSection
+              title={t('detail.latestResults')}
+              matches={results.items.slice(0, LATEST_RESULT_COUNT)}
+              onSeeAll={() => onSelectTab('results')}
+            />
             <TopScorers team={team} statistics={statistics} />
             {statistics.matchCount === 0 && (
-              <EmptyState illustration="pitch" title={t('detail.empty.results.title')} message={t('detail.noResultsMessage')} />
+              <EmptyState
+                illustration="pitch"
+                title={t('detail.empty.results.title')}
+                message={t('detail.noResultsMessage')}
+              />
             )}
           </>
         )}

@@ -28,7 +28,11 @@ export function useRemoveMember(team: Team): (member: TeamMember) => Promise<voi
     const isLeaving = member.userId === userId;
     const names = { name: member.name, teamName: team.name };
     const question = isLeaving
-      ? { title: t('leave.title', names), message: t(getLeaveMessageKey(team, userId)), confirmLabel: t('leave.action') }
+      ? {
+          title: t('leave.title', names),
+          message: t(getLeaveMessageKey(team, userId)),
+          confirmLabel: t('leave.action'),
+        }
       : { title: t('roster.removeTitle', names), message: t('roster.removeMessage'), confirmLabel: t('common:remove') };
     if (!(await confirm({ ...question, destructive: true }))) {
       return;

@@ -28,7 +28,10 @@ export function useTeamForm(team: Team | undefined): TeamFormModel {
   const storeTeam = useStoreTeam();
   const [createTeam] = useCreateTeamMutation();
   const [updateTeam] = useUpdateTeamMutation();
-  const form = useForm({ resolver: zodResolver(createTeamFormSchema()), defaultValues: getDefaultValues(team, useCurrentUser()) });
+  const form = useForm({
+    resolver: zodResolver(createTeamFormSchema()),
+    defaultValues: getDefaultValues(team, useCurrentUser()),
+  });
 
   // Undefined while the badge is unchanged, and null once it has been removed.
   const [newBadge, setNewBadge] = useState<PickedImage | null>();

@@ -27,7 +27,9 @@ function findShirtNumberProblem(shirtNumber: number, otherMembers: readonly Team
   return wearer && i18n.t('teams:roster.shirtNumberTaken', { name: wearer.name, shirtNumber });
 }
 
-export function createMemberFormSchema(otherMembers: readonly TeamMember[]): z.ZodType<MemberFormOutput, MemberFormValues> {
+export function createMemberFormSchema(
+  otherMembers: readonly TeamMember[],
+): z.ZodType<MemberFormOutput, MemberFormValues> {
   const nameMessage = i18n.t('teams:roster.guestNameLength', GUEST_NAME_LENGTH);
   return z.object({
     guestName: z

@@ -18,7 +18,11 @@ export function createTeamFormSchema(): z.ZodType<TeamFormValues, TeamFormValues
   const nameMessage = i18n.t('teams:form.nameLength', TEAM_NAME_LENGTH);
   const shortNameMessage = i18n.t('teams:form.shortNameLength', TEAM_SHORT_NAME_LENGTH);
   return z.object({
-    name: z.string().overwrite(normalizeSingleLineText).min(TEAM_NAME_LENGTH.min, nameMessage).max(TEAM_NAME_LENGTH.max, nameMessage),
+    name: z
+      .string()
+      .overwrite(normalizeSingleLineText)
+      .min(TEAM_NAME_LENGTH.min, nameMessage)
+      .max(TEAM_NAME_LENGTH.max, nameMessage),
     shortName: z
       .string()
       .overwrite(normalizeShortName)
@@ -34,5 +38,11 @@ export function createTeamFormSchema(): z.ZodType<TeamFormValues, TeamFormValues
 export function getDefaultValues(team: Team | undefined, account: Account): TeamFormValues {
   const [firstColour, secondColour] = getKit(team ?? { name: account.id });
   const { country, city, cityId } = team ?? account;
-  return { name: team?.name ?? '', shortName: team?.shortName ?? '', firstColour, secondColour, location: { country, city, cityId } };
+  return {
+    name: team?.name ?? '',
+    shortName: team?.shortName ?? '',
+    firstColour,
+    secondColour,
+    location: { country, city, cityId },
+  };
 }

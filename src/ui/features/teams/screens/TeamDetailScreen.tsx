@@ -24,7 +24,13 @@ function SquadTab({ team, query }: TeamPageProps): ReactElement {
     <TabScrollView onRefresh={query.refetch}>
       <FreshnessBanner query={query} />
       {team.viewerRole === 'captain' && (
-        <Button compact variant="secondary" icon="account-group-outline" label={t('manageRoster')} onPress={() => navigation.navigate('TeamRoster', { teamId: team.id })} />
+        <Button
+          compact
+          variant="secondary"
+          icon="account-group-outline"
+          label={t('manageRoster')}
+          onPress={() => navigation.navigate('TeamRoster', { teamId: team.id })}
+        />
       )}
       <SquadList team={team} />
       {team.members.length === 0 && <EmptyState illustration="account-group-outline" title={t('detail.emptySquad')} />}

@@ -1,8 +1,25 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAcceptTeamInviteMutation, useGetTeamInviteQuery, type TeamInvite } from '../../../../data/api/endpoints.generated';
+import {
+  useAcceptTeamInviteMutation,
+  useGetTeamInviteQuery,
+  type TeamInvite,
+} from '../../../../data/api/endpoints.generated';
 import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
-import { Banner, Button, Card, Column, EmptyState, QueryState, Screen, Skeleton, StackHeader, TeamBadge, Text, useToast } from '../../../shared/components';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  EmptyState,
+  QueryState,
+  Screen,
+  Skeleton,
+  StackHeader,
+  TeamBadge,
+  Text,
+  useToast,
+} from '../../../shared/components';
 import { getErrorCode, getErrorMessage } from '../../../shared/i18n';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
 import { RADIUS } from '../../../shared/theme';

@@ -14,7 +14,11 @@ export function TeamRosterScreen(): ReactElement {
       {(team, query) => {
         const subtitle = `${team.name} · ${t('playerCount', { count: team.members.length })}`;
         return (
-          <Screen scroll onRefresh={query.refetch} header={<StackHeader title={t('roster.title')} subtitle={subtitle} />}>
+          <Screen
+            scroll
+            onRefresh={query.refetch}
+            header={<StackHeader title={t('roster.title')} subtitle={subtitle} />}
+          >
             <FreshnessBanner query={query} />
             {team.viewerRole === 'captain' ? <RosterEditor team={team} /> : <SquadList team={team} />}
           </Screen>

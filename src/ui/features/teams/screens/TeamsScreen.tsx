@@ -2,7 +2,18 @@ import { TEAM_NAME_LENGTH } from '@rondo/football-rules/team';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ownTeamList, teamSearchList } from '../../../../data/teams/teamLists';
-import { Column, EmptyState, IconButton, ListSkeleton, PagedList, Screen, SearchField, StackHeader, Tag, useDebouncedValue } from '../../../shared/components';
+import {
+  Column,
+  EmptyState,
+  IconButton,
+  ListSkeleton,
+  PagedList,
+  Screen,
+  SearchField,
+  StackHeader,
+  Tag,
+  useDebouncedValue,
+} from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { TeamRow } from '../../../shared/team';
 
@@ -49,7 +60,9 @@ function SearchResults({ query }: { query: string }): ReactElement {
       items={list.items}
       getKey={team => team.id}
       skeleton={<ListSkeleton rowCount={3} />}
-      renderItem={team => <TeamRow chevron team={team} onPress={() => navigation.push('TeamDetail', { teamId: team.id })} />}
+      renderItem={team => (
+        <TeamRow chevron team={team} onPress={() => navigation.push('TeamDetail', { teamId: team.id })} />
+      )}
       empty={<EmptyState illustration="magnify" title={t('list.noMatchTitle')} message={t('list.noMatchMessage')} />}
     />
   );
@@ -60,7 +73,9 @@ export function TeamsScreen(): ReactElement {
   const navigation = useAppNavigation();
   const [text, setText] = useState('');
   const query = useDebouncedValue(text.trim());
-  const createButton = <IconButton icon="plus" label={t('form.createTitle')} onPress={() => navigation.navigate('TeamForm')} />;
+  const createButton = (
+    <IconButton icon="plus" label={t('form.createTitle')} onPress={() => navigation.navigate('TeamForm')} />
+  );
   return (
     <Screen header={<StackHeader title={t('list.title')} actions={createButton} />}>
       <Column paddingX="lg" paddingY="xs">
