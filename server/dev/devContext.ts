@@ -3,20 +3,23 @@ import type { AppContext } from '../src/context';
 import { createDatabase, createPool } from '../src/database/database';
 import type { Gateways } from '../src/gateways/gateways';
 import { createLogger, type Logger } from '../src/logger';
+import { createModelPreviewGenerator } from '../src/routes/previews/modelPreviewGenerator';
 import { FakeClock } from './fakeClock';
 import { FakeMailer } from './gateways/fakeMailer';
+import { FakePreviewGenerator } from './gateways/fakePreviewGenerator';
 import { FakePushGateway } from './gateways/fakePushGateway';
 import { FakeStreamGateway } from './gateways/fakeStreamGateway';
 
 export interface DevContext extends AppContext {
   clock: FakeClock;
+  gateways: Gateways & { previewGenerator: FakePreviewGenerator };
 }
 
 export interface DevContextOptions {
   /** Overrides DEV_ENVIRONMENT, and must include DATABASE_URL. */
   environment: Environment;
   /** Replaces some of the default gateways. */
-  gateways?: Partial<Gateways>;
+  gateways?: Partial<DevContext['gateways']>;
   logger?: Logger;
 }
 
@@ -36,8 +39,9 @@ export function createDevContext(options: DevContextOptions): DevContext {
   const logger = options.logger ?? createLogger(config.LOG_LEVEL);
   const database = createDatabase(createPool(config, logger));
   const clock = new FakeClock();
-  const gateways: Gateways = {
+  const gateways: DevContext['gateways'] = {
     mailer: new FakeMailer(),
+    previewGenerator: new FakePreviewGenerator(createModelPreviewGenerator(database)),
     push: new FakePushGateway(),
     stream: new FakeStreamGateway(config.PUBLIC_URL),
     ...options.gateways,

@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { STREAM_ERROR_CODES } from '../src/gateways/streamGateway';
 import type { ApiApp } from '../src/http/apiApp';
+import { idParamsSchema } from '../src/http/schemas';
 import type { DevContext } from './devContext';
+import { PREVIEW_GENERATOR_MODES } from './gateways/fakePreviewGenerator';
 import type { MailInbox } from './mailInbox';
 import { createTestLogin, testProfileSchema } from './testLogins';
 import { setYouTubeRefusal } from './youtubeAccounts';
@@ -19,6 +21,15 @@ export function registerDevRoutes(app: ApiApp, context: DevContext, inbox: MailI
     { schema: { body: z.object({ code: z.enum(STREAM_ERROR_CODES).nullable() }) } },
     async (request, reply) => {
       await setYouTubeRefusal(context, request.userId, request.body.code);
+      return reply.code(204).send();
+    },
+  );
+
+  app.put(
+    '/dev/matches/:id/preview-generator',
+    { schema: { params: idParamsSchema, body: z.object({ mode: z.enum(PREVIEW_GENERATOR_MODES) }) } },
+    (request, reply) => {
+      context.gateways.previewGenerator.setMode(request.params.id, request.body.mode);
       return reply.code(204).send();
     },
   );

@@ -7,6 +7,7 @@ import { createSmtpMailer } from './gateways/mailer';
 import { createSocketPushGateway } from './gateways/pushGateway';
 import { createYouTubeGateway } from './gateways/youtube/youtubeGateway';
 import { createLogger } from './logger';
+import { createModelPreviewGenerator } from './routes/previews/modelPreviewGenerator';
 
 export function createProductionContext(environment: Environment): AppContext {
   const config = parseConfig(environment);
@@ -14,6 +15,7 @@ export function createProductionContext(environment: Environment): AppContext {
   const database = createDatabase(createPool(config, logger));
   const gateways: Gateways = {
     mailer: createSmtpMailer(config),
+    previewGenerator: createModelPreviewGenerator(database),
     push: createSocketPushGateway(database, systemClock),
     stream: createYouTubeGateway(config),
   };
