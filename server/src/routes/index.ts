@@ -10,6 +10,7 @@ import { matchesModule } from './matches/routes';
 import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
 import { playersModule } from './players/routes';
+import { previewsModule } from './previews/routes';
 import { rankingsModule } from './rankings/routes';
 import { safetyModule } from './safety/routes';
 import { teamsModule } from './teams/routes';
@@ -27,6 +28,7 @@ export const API_MODULES: ApiModule[] = [
   mediaModule,
   notificationsModule,
   playersModule,
+  previewsModule,
   rankingsModule,
   safetyModule,
   teamsModule,

@@ -9,6 +9,7 @@ export const addTagTypes = [
   "Heartbeat",
   "Media",
   "Players",
+  "Previews",
   "Rankings",
   "Reports",
   "Teams",
@@ -395,6 +396,22 @@ const injectedRtkApi = api
         }),
         providesTags: ["Players"],
       }),
+      getPreview: build.query<GetPreviewApiResponse, GetPreviewApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/preview`,
+        }),
+        providesTags: ["Previews"],
+      }),
+      generatePreview: build.mutation<
+        GeneratePreviewApiResponse,
+        GeneratePreviewApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/preview`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Previews"],
+      }),
       getRanking: build.query<GetRankingApiResponse, GetRankingApiArg>({
         query: (queryArg) => ({
           url: `/rankings/${encodeURIComponent(String(queryArg.scope))}`,
@@ -494,6 +511,16 @@ const injectedRtkApi = api
           url: `/teams/${encodeURIComponent(String(queryArg.id))}/statistics`,
         }),
         providesTags: ["Teams", "Matches"],
+      }),
+      detachTeamFromMatch: build.mutation<
+        DetachTeamFromMatchApiResponse,
+        DetachTeamFromMatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/matches/${encodeURIComponent(String(queryArg.matchId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Matches", "Previews"],
       }),
       addTeamMember: build.mutation<
         AddTeamMemberApiResponse,
@@ -1094,6 +1121,16 @@ export type GetMatchProgressApiResponse =
 export type GetMatchProgressApiArg = {
   id: string;
 };
+export type GetPreviewApiResponse =
+  /** status 200 Default Response */ PreviewLookup;
+export type GetPreviewApiArg = {
+  id: string;
+};
+export type GeneratePreviewApiResponse =
+  /** status 200 Default Response */ Preview;
+export type GeneratePreviewApiArg = {
+  id: string;
+};
 export type GetRankingApiResponse =
   /** status 200 Default Response */ RankingPage;
 export type GetRankingApiArg = {
@@ -1164,6 +1201,12 @@ export type GetTeamStatisticsApiResponse =
   /** status 200 Default Response */ TeamStatistics;
 export type GetTeamStatisticsApiArg = {
   id: string;
+};
+export type DetachTeamFromMatchApiResponse =
+  /** status 204 No content */ null | null;
+export type DetachTeamFromMatchApiArg = {
+  id: string;
+  matchId: string;
 };
 export type AddTeamMemberApiResponse = /** status 200 Default Response */ Team;
 export type AddTeamMemberApiArg = {
@@ -2040,6 +2083,91 @@ export type MatchProgress = {
   } | null;
   earnedBadgeKinds: BadgeKind[];
 };
+export type SpotlightReason = {
+  kind:
+    | "recentGoals"
+    | "recentAssists"
+    | "recentCleanSheets"
+    | "recentWins"
+    | "scoringStreak"
+    | "cleanSheetStreak"
+    | "winStreak"
+    | "headToHeadGoals"
+    | "ratingGain"
+    | "nearGoalHunter"
+    | "nearCleanSheetGuardian"
+    | "nearStreakMaster"
+    | "nearEliteRating"
+    | "matchesPlayed"
+    | "noHistory"
+    | "guest";
+  /** The figure that the kind names: goals, clean sheets, consecutive matches, points */
+  count: number;
+  /** How many matches the figure covers */
+  matchCount: number;
+};
+export type Spotlight = {
+  side: "home" | "away";
+  /** A participant id, or a roster member id for a side without a line-up */
+  playerId: string;
+  userId: string | null;
+  reason: SpotlightReason;
+  /** Null for a deleted account and for an anonymous guest */
+  name: string | null;
+  shirtNumber: number | null;
+  photoUrl: string | null;
+  rating: number | null;
+};
+export type PreviewFact =
+  | {
+      kind: "headToHead";
+      homeWinCount: number;
+      drawCount: number;
+      awayWinCount: number;
+    }
+  | {
+      kind: "lastMeeting" | "averageRating";
+      home: number;
+      away: number;
+    }
+  | {
+      kind:
+        | "winStreak"
+        | "unbeatenStreak"
+        | "lossStreak"
+        | "homeWins"
+        | "cleanSheets"
+        | "goalsScored";
+      side: "home" | "away";
+      count: number;
+      matchCount: number;
+    }
+  | {
+      kind: "firstMeeting" | "littleHistory";
+    };
+export type Preview = {
+  homeWinPct: number;
+  drawPct: number;
+  awayWinPct: number;
+  form: {
+    /** The latest outcomes, oldest first */
+    home: ("win" | "draw" | "loss")[];
+    /** The latest outcomes, oldest first */
+    away: ("win" | "draw" | "loss")[];
+  };
+  /** The sides that had no line-up */
+  unannouncedSides: ("home" | "away")[];
+  spotlights: Spotlight[];
+  facts: PreviewFact[];
+  matchId: string;
+  generatedAt: string;
+  canRegenerateAt: string;
+  /** Whether the line-ups, teams or format have changed since generatedAt */
+  isOutdated: boolean;
+};
+export type PreviewLookup = {
+  preview: Preview | null;
+};
 export type RankingEntry = {
   rank: number;
   userId: string;
@@ -2440,6 +2568,9 @@ export const {
   useLazyGetPlayerInsightsQuery,
   useGetMatchProgressQuery,
   useLazyGetMatchProgressQuery,
+  useGetPreviewQuery,
+  useLazyGetPreviewQuery,
+  useGeneratePreviewMutation,
   useGetRankingQuery,
   useLazyGetRankingQuery,
   useBlockPlayerMutation,
@@ -2456,6 +2587,7 @@ export const {
   useSetTeamBadgeMutation,
   useGetTeamStatisticsQuery,
   useLazyGetTeamStatisticsQuery,
+  useDetachTeamFromMatchMutation,
   useAddTeamMemberMutation,
   useUpdateTeamMemberMutation,
   useRemoveTeamMemberMutation,

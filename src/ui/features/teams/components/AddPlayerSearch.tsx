@@ -1,41 +1,90 @@
+import { DISPLAY_NAME_LENGTH } from '@rondo/football-rules/input';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAddTeamMemberMutation, type Team } from '../../../../data/api/endpoints.generated';
+import {
+  useAddTeamMemberMutation,
+  useSearchPlayersQuery,
+  type CirclePlayer,
+  type Team,
+} from '../../../../data/api/endpoints.generated';
 import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
-import { SearchField, useToast } from '../../../shared/components';
+import {
+  Avatar,
+  CardList,
+  Icon,
+  ListRow,
+  ListSkeleton,
+  QueryState,
+  SearchField,
+  Tag,
+  Text,
+  useDebouncedValue,
+  useToast,
+} from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
-import { PlayerSearchResults } from '../../../shared/playerPicker/PlayerSearchResults';
 
 /** Stays open after each addition, so that a whole squad can be added in one go. */
 export function AddPlayerSearch({ team }: { team: Team }): ReactElement {
-  const { t } = useTranslation('teams');
+  const { t } = useTranslation(['teams', 'common']);
   const showToast = useToast();
   const storeTeam = useStoreTeam();
   const [addMember] = useAddTeamMemberMutation();
   const [text, setText] = useState('');
+  const query = useSearchPlayersQuery({ query: useDebouncedValue(text.trim()) });
   const [pendingUserIds, setPendingUserIds] = useState<string[]>([]);
 
-  async function addPlayer(player: { id: string; displayName: string }): Promise<void> {
-    setText('');
+  async function addPlayer(player: CirclePlayer): Promise<void> {
     setPendingUserIds(userIds => [...userIds, player.id]);
     const { data: updatedTeam, error } = await addMember({ id: team.id, body: { userId: player.id } });
     if (updatedTeam) {
       storeTeam(updatedTeam);
-      showToast(t('roster.added', { name: player.displayName }), 'success');
     } else {
-      setPendingUserIds(userIds => userIds.filter(userId => userId !== player.id));
       showToast(getErrorMessage(error), 'error');
     }
+    setPendingUserIds(userIds => userIds.filter(userId => userId !== player.id));
+  }
+
+  function renderPlayer(player: CirclePlayer): ReactElement {
+    const isInTeam = pendingUserIds.includes(player.id) || team.members.some(({ userId }) => userId === player.id);
+    return (
+      <ListRow
+        key={player.id}
+        title={player.displayName}
+        subtitle={[t(`common:position.${player.position}`), player.city, player.rating].join(' · ')}
+        leading={<Avatar name={player.displayName} photoUrl={player.photoUrl} />}
+        trailing={
+          isInTeam ? (
+            <Tag tone="success" icon="check" label={t('roster.inTeam')} />
+          ) : (
+            <Icon name="plus-circle-outline" color="primary" />
+          )
+        }
+        onPress={isInTeam ? undefined : () => void addPlayer(player)}
+      />
+    );
   }
 
   return (
     <>
-      <SearchField label={t('roster.search')} value={text} onChangeText={setText} autoCapitalize="words" />
-      <PlayerSearchResults
-        query={text}
-        excludedUserIds={[...pendingUserIds, ...team.members.flatMap(member => member.userId ?? [])]}
-        onSelect={player => void addPlayer(player)}
+      <SearchField
+        label={t('roster.search')}
+        value={text}
+        onChangeText={setText}
+        maxLength={DISPLAY_NAME_LENGTH.max}
+        autoCapitalize="words"
       />
+      <QueryState query={query} skeleton={<ListSkeleton />}>
+        {({ items: players, nextCursor }) => (
+          <>
+            {players.length > 0 && <CardList>{players.map(renderPlayer)}</CardList>}
+            {(players.length === 0 || nextCursor !== null) && (
+              <Text variant="bodySmall" color="textSecondary" align="center">
+                {t(players.length === 0 ? 'roster.noPlayerFound' : 'roster.morePlayers')}
+              </Text>
+            )}
+          </>
+        )}
+      </QueryState>
     </>
   );
 }

@@ -1,6 +1,6 @@
 import type { CursorListResult } from '../../../../data/api/cursorList';
 import type { MatchPage } from '../../../../data/api/endpoints.generated';
-import { matchList } from '../../../../data/matches/matchList';
+import { matchList } from '../../../../data/matchLists/matchList';
 
 export type TeamMatchScope = 'live' | 'fixtures' | 'results';
 

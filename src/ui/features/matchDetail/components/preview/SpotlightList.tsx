@@ -11,7 +11,12 @@ function SpotlightRow({ match, spotlight }: { match: Match; spotlight: Spotlight
   const navigation = useAppNavigation();
   const { userId, rating, shirtNumber } = spotlight;
   const team = match[spotlight.side];
-  const name = spotlight.name ?? getParticipantName({ userId, shirtNumber, guestName: null }, []);
+  const name =
+    spotlight.name ??
+    getParticipantName(
+      { participantId: spotlight.playerId, userId, shirtNumber, guestName: null, starter: true, slot: null },
+      [],
+    );
   const reason = describeSpotlight(spotlight, match);
   const label = [name, team.name, reason, rating !== null && t('spotlightRating', { rating })];
   const hasProfile = userId !== null && spotlight.name !== null;
