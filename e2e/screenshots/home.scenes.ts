@@ -1,0 +1,42 @@
+import { defineScene, expect } from '../support/scenes';
+import { LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
+
+defineScene('home', { main: true }, async ({ phone, page }) => {
+  await phone.open();
+  await expect(page.getByRole('heading', { name: 'Live now' })).toBeVisible();
+});
+
+defineScene('home-empty', { main: true, player: {} }, async ({ phone, page }) => {
+  await phone.open();
+  await expect(page.getByText('No matches yet')).toBeVisible();
+});
+
+defineScene('home-offline', {}, async ({ phone, page, capture }) => {
+  await phone.stallRequests('/matches/home');
+  await phone.open();
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('loading');
+  await phone.failRequests('/matches/home');
+  await phone.open();
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture('error');
+  await phone.restoreRequests();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('heading', { name: 'Results' })).toBeVisible();
+  await phone.setOnline(false);
+  await expect(page.getByText(/You’re offline/)).toBeVisible();
+});
+
+defineScene('home-long-names', { main: true, player: {} }, async ({ phone, page, player }) => {
+  await scheduleMatch(player, LONG_SIDE_NAMES);
+  const liveMatch = await scheduleMatch(player, LONG_SIDE_NAMES);
+  await liveMatch.sendCommands({ kind: 'kickOff', lineups: { home: null, away: null } });
+  const finishedMatch = await scheduleMatch(player, LONG_SIDE_NAMES);
+  await finishedMatch.sendCommands({
+    kind: 'enterResult',
+    score: { home: 12, away: 12 },
+    shootout: { home: 5, away: 4 },
+  });
+  await phone.open();
+  await expect(page.getByRole('heading', { name: 'Live now' })).toBeVisible();
+});

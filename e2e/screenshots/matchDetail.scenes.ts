@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { defineScene, expect } from '../support/scenes';
+import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
+
+async function openFeedMatch({ phone, page, player }, list: 'live' | 'upcoming' | 'results') {
+  const [match] = (await player.get('/matches/home'))[list];
+  await phone.open(`/matches/${match.id}`);
+  await expect(page.getByRole('tab', { name: 'Line-ups' })).toBeVisible();
+}
+
+defineScene('match-detail', { main: true }, async context => {
+  const { page, capture } = context;
+  await openFeedMatch(context, 'live');
+  await page.getByRole('tab', { name: 'Line-ups' }).click();
+  await capture('lineups');
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+});
+
+defineScene('match-detail-scheduled', { main: true }, async context => {
+  const { page, capture } = context;
+  await openFeedMatch(context, 'upcoming');
+  await page.getByRole('button', { name: 'More options' }).click();
+  await capture('menu');
+  await page.getByRole('button', { name: 'Close' }).click();
+  await page.getByRole('tab', { name: 'Details' }).click();
+});
+
+defineScene('match-detail-finished', { main: true }, context => openFeedMatch(context, 'results'));
+
+defineScene('match-detail-reconnecting', { main: true, player: {} }, async ({ phone, page, player }) => {
+  const match = await scheduleMatch(player, LONG_SIDE_NAMES);
+  const longName = 'Maximilian Featherstonehaugh-Cholmondely';
+  const home = buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', longName]);
+  const yellowCard = {
+    kind: 'recordEvent',
+    details: { type: 'card', side: 'home', playerId: 'Ben', cardColour: 'yellow' },
+  };
+  await match.sendCommands(
+    { kind: 'kickOff', lineups: { home, away: null } },
+    buildGoal('home', home.participants[4]!.participantId, { golazo: true, tags: ['free_kick'], assistId: 'Dev' }),
+    buildGoal('home', 'Cal', { tags: ['own_goal'] }),
+    yellowCard,
+    yellowCard,
+    { kind: 'recordEvent', details: { type: 'penalty', side: 'away', playerId: null, penaltyResult: 'saved' } },
+  );
+  await phone.open(match.path);
+  await expect(page.getByText('Second yellow')).toBeVisible();
+  await phone.setOnline(false);
+  await expect(page.getByText('Reconnecting')).toBeVisible();
+});
+
+defineScene('match-detail-cancelled', {}, async ({ phone, page, capture }) => {
+  const path = `/matches/${randomUUID()}`;
+  await phone.stallRequests(path);
+  await phone.open(path);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await capture('loading');
+  await phone.restoreRequests();
+  await phone.open(path);
+  await expect(page.getByText('This match is off')).toBeVisible();
+});
