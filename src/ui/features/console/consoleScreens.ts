@@ -1,3 +1,8 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { EnterResultScreen } from './screens/EnterResultScreen';
+import { LiveConsoleScreen } from './screens/LiveConsoleScreen';
 
-export const consoleScreens: FeatureScreens = {};
+export const consoleScreens: FeatureScreens = {
+  LiveConsole: { getComponent: () => LiveConsoleScreen },
+  EnterResult: { getComponent: () => EnterResultScreen },
+};

@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { FullTimeScreen } from './screens/FullTimeScreen';
 
-export const fullTimeScreens: FeatureScreens = {};
+export const fullTimeScreens: FeatureScreens = {
+  FullTime: { getComponent: () => FullTimeScreen },
+};

@@ -4,6 +4,8 @@ export const fullTime = {
   yourRating: 'Your rating',
   ratingLabel: 'Rating {{before}} to {{after}}, {{change}}',
   ratings: 'Rating changes',
+  players: 'Players',
+  viewProfile: 'View profile',
   goals_one: '{{count}} goal',
   goals_other: '{{count}} goals',
   assists_one: '{{count}} assist',

@@ -7,7 +7,7 @@ import { Button, Chip, Row, Section, Text } from '../../components';
 import { getParticipantName, RatedNotice, Scoreboard } from '../../match';
 import { SPACING } from '../../theme';
 import type { PeriodFormProps } from './formProps';
-import { EMPTY_SHOOTOUT, ShootoutFields } from './ShootoutFields';
+import { getInitialShootout, ShootoutFields } from './ShootoutFields';
 
 function removeAbsentees({ lineups }: Match, absentIds: string[]): Match['lineups'] {
   return {
@@ -31,7 +31,7 @@ function listFinishActions(match: Match, lineups: Match['lineups'], shootout: Sc
 export function FinalWhistleForm({ match, issue, onSaved }: PeriodFormProps): ReactElement {
   const { t } = useTranslation('recording');
   const [absentIds, setAbsentIds] = useState<string[]>([]);
-  const [shootout, setShootout] = useState(match.shootout ?? (match.requiresWinner ? EMPTY_SHOOTOUT : null));
+  const [shootout, setShootout] = useState(getInitialShootout(match));
   const [isSaving, setIsSaving] = useState(false);
   const isLevel = getLeadingSide(match.score) === null;
   const unusedSubstitutes = SIDES.flatMap(side => listUnusedSubstitutes(match, side));

@@ -5,7 +5,11 @@ import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { Card, Column, Row, Stepper, TeamBadge, Text, Toggle } from '../../components';
 
-export const EMPTY_SHOOTOUT: Score = { home: 0, away: 0 };
+const EMPTY_SHOOTOUT: Score = { home: 0, away: 0 };
+
+export function getInitialShootout({ shootout, requiresWinner }: Match): Score | null {
+  return shootout ?? (requiresWinner ? EMPTY_SHOOTOUT : null);
+}
 
 interface ShootoutFieldsProps {
   match: Match;

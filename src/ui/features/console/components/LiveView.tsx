@@ -1,0 +1,38 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Column, Screen, Sheet, Text } from '../../../shared/components';
+import { Timeline } from '../../../shared/match';
+import { ClockControls, SyncBanner, type Recorder } from '../../../shared/recording';
+import { ConsoleHeader } from './ConsoleHeader';
+import { EventButtons } from './EventButtons';
+import { LastEventCard } from './LastEventCard';
+import { RecorderClock } from './RecorderClock';
+import { ScoreCard } from './ScoreCard';
+
+export function LiveView({ recorder }: { recorder: Recorder }): ReactElement {
+  const { t } = useTranslation('liveConsole');
+  const [isTimelineOpen, setIsTimelineOpen] = useState(false);
+  const { match, eventEditor } = recorder;
+  const editEvent = (eventId: string): void => {
+    setIsTimelineOpen(false);
+    eventEditor.openExisting(eventId);
+  };
+  return (
+    <Screen scroll header={<ConsoleHeader recorder={recorder} />}>
+      <Column gap="sm" style={{ flexGrow: 1 }}>
+        <SyncBanner match={match} />
+        <ScoreCard match={match} status={<RecorderClock match={match} />}>
+          <ClockControls recorder={recorder} />
+        </ScoreCard>
+        <LastEventCard recorder={recorder} onPress={() => setIsTimelineOpen(true)} />
+        <EventButtons match={match} onPress={eventEditor.openNew} />
+      </Column>
+      <Sheet visible={isTimelineOpen} title={t('timeline')} onClose={() => setIsTimelineOpen(false)}>
+        <Text variant="bodySmall" color="textSecondary">
+          {t('timelineHint')}
+        </Text>
+        <Timeline match={match} onEventPress={editEvent} />
+      </Sheet>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRouteParams } from '../../../shared/navigation';
+import { RecorderGate } from '../components/RecorderGate';
+import { ResultForm } from '../components/ResultForm';
+
+export function EnterResultScreen(): ReactElement {
+  const { t } = useTranslation('liveConsole');
+  const { matchId } = useRouteParams<'EnterResult'>();
+  return (
+    <RecorderGate matchId={matchId} title={t('result.title')}>
+      {match => <ResultForm match={match} />}
+    </RecorderGate>
+  );
+}
