@@ -19,7 +19,7 @@ export function Console({ match }: { match: Match }): ReactElement {
   return (
     <>
       {match.status === 'scheduled' ? <ReadyView recorder={recorder} /> : <StartedView recorder={recorder} />}
-      <RecorderSheets recorder={recorder} onFinished={() => navigation.replace('FullTime', { matchId: match.id })} />
+      <RecorderSheets recorder={recorder} onFinished={() => navigation.popTo('FullTime', { matchId: match.id })} />
     </>
   );
 }

@@ -40,7 +40,7 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
       showToast(t('result.corrected'));
       goBack();
     } else {
-      navigation.replace('FullTime', { matchId: match.id });
+      navigation.popTo('FullTime', { matchId: match.id });
     }
   }
 
