@@ -5,6 +5,7 @@ import { useMatchActions } from '../../../../data/matches';
 import { useConfirm, useToast, type SheetAction } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 import { useAppNavigation, useGoBack } from '../../../shared/navigation';
+import { useDetachTeamActions } from './useDetachTeamActions';
 
 function useCancelMatch(matchId: string): () => Promise<void> {
   const { t } = useTranslation('matchDetail');
@@ -38,6 +39,7 @@ export function useMatchMenu(match: Match): SheetAction[] {
   const { t } = useTranslation('matchDetail');
   const navigation = useAppNavigation();
   const cancelMatch = useCancelMatch(match.id);
+  const detachActions = useDetachTeamActions(match);
   const { isRecordingDevice, canEdit, editableLineupSides, canTakeOver, canReclaim, canCorrect } = match.permissions;
   const params = { matchId: match.id };
 
@@ -75,6 +77,7 @@ export function useMatchMenu(match: Match): SheetAction[] {
       destructive: true,
       onPress: () => void cancelMatch(),
     },
+    ...detachActions,
   ];
   return actions.filter(action => action !== false);
 }
