@@ -15,7 +15,7 @@ export function waitForEvent(socket: Socket, event: string) {
 
 /** Returns an array that grows with the payload of each `event`; assert on it with `expect.poll`. */
 export function collectEvents(socket: Socket, event: string) {
-  const payloads = [];
+  const payloads: unknown[] = [];
   socket.on(event, payload => payloads.push(payload));
   return payloads;
 }
