@@ -2,10 +2,12 @@ import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { join, resolve } from 'node:path';
 import { listMatchChecks } from './verification/matches';
+import { listStandingsChecks } from './verification/standings';
 import { startVerificationApi, type Check, type VerificationApi } from './verification/verificationApi';
 
 const CHECK_LISTERS: Record<string, (fileContent: unknown) => Check[]> = {
   'matches.json': listMatchChecks,
+  'standings.json': listStandingsChecks,
 };
 
 /** Prints each failure and the file's counts, and returns the number of failures. */

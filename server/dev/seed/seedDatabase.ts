@@ -5,6 +5,7 @@ import { seedMatches } from './matches';
 import { seedSquads } from './players';
 import { seedStream } from './stream';
 import { seedTeams } from './teams';
+import { seedTournaments } from './tournaments';
 
 const LEAGUE_AGE_MS = 150 * DAY_MS;
 
@@ -17,6 +18,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   context.clock.advance(-LEAGUE_AGE_MS);
   const teams = await seedTeams(context, await seedSquads(context));
   await seedMatches(context, teams);
+  await seedTournaments(context, teams);
 
   context.clock.reset();
   await seedStream(context);

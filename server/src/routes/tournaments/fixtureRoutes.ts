@@ -7,15 +7,16 @@ import { listBracketFixtures, listFixtures, listOpenFixtures } from './fixtureVi
 import { CHANGE_SCHEMA, getTarget, READ_SCHEMA, replyWhenDone, TAGS } from './routeHelpers';
 import { delaySchema } from './schemas';
 
-// One request can write thousands of rows.
-const BULK_WRITE_CONFIG = { rateLimit: { max: 20 } };
+// One request can write thousands of rows, so it counts as this many towards a player's rate limit.
+const BULK_WRITE_COST = 30;
 
 export function registerFixtureRoutes(app: ApiApp, context: AppContext): void {
-  const { database } = context;
+  const { database, config } = context;
+  const bulkWriteConfig = { rateLimit: { max: Math.ceil(config.REQUESTS_PER_MINUTE / BULK_WRITE_COST) } };
 
   app.post(
     '/tournaments/:id/fixtures',
-    { config: BULK_WRITE_CONFIG, schema: { ...CHANGE_SCHEMA, operationId: 'generateFixtures' } },
+    { config: bulkWriteConfig, schema: { ...CHANGE_SCHEMA, operationId: 'generateFixtures' } },
     (request, reply) => replyWhenDone(reply, generateFixtures(context, getTarget(request))),
   );
 
@@ -27,7 +28,7 @@ export function registerFixtureRoutes(app: ApiApp, context: AppContext): void {
 
   app.post(
     '/tournaments/:id/delay',
-    { config: BULK_WRITE_CONFIG, schema: { ...CHANGE_SCHEMA, operationId: 'delayFixtures', body: delaySchema } },
+    { config: bulkWriteConfig, schema: { ...CHANGE_SCHEMA, operationId: 'delayFixtures', body: delaySchema } },
     (request, reply) => replyWhenDone(reply, delayFixtures(context, getTarget(request), request.body.minutes)),
   );
 

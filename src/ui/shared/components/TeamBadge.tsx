@@ -9,6 +9,8 @@ import { RemoteImage } from './RemoteImage';
 export interface TeamIdentity extends KitOwner {
   shortName?: string | null;
   badgeUrl?: string | null;
+  /** A side whose team is not known yet. It is drawn as an empty shield. */
+  isPlaceholder?: boolean;
 }
 
 const SHIELD_PATH = 'M50 3C62 8 75 11 89 12V50C89 73 74 89 50 97C26 89 11 73 11 50V12C25 11 38 8 50 3Z';
@@ -36,7 +38,7 @@ function GeneratedBadge({ team, size }: { team: TeamIdentity; size: number }): R
           <Path d={SHIELD_PATH} />
         </ClipPath>
       </Defs>
-      <G clipPath={`url(#${clipId})`}>
+      <G clipPath={`url(#${clipId})`} opacity={team.isPlaceholder ? 0 : 1}>
         <Rect width={100} height={100} fill={firstColor} />
         <Path d={selectBySeed(PATTERN_PATHS, team.name)} fill={secondColor} />
         {size >= MIN_SIZE_WITH_NAME && (

@@ -42,6 +42,7 @@ export type StackParamList = {
 
   Tournaments: undefined;
   TournamentDetail: { tournamentId: string };
+  TournamentChampion: { tournamentId: string };
   TournamentForm: { tournamentId?: string } | undefined;
 
   Settings: undefined;

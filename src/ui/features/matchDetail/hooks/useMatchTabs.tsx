@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import type { Option } from '../../../shared/components';
 import { Timeline } from '../../../shared/match';
+import { FixtureTable } from '../../../shared/tournament';
 import { DetailsTab } from '../components/DetailsTab';
 import { LineupsTab } from '../components/LineupsTab';
 
@@ -12,11 +13,16 @@ interface MatchTab extends Option<string> {
 
 /** The tabs that the match has in its current state. The first is the default. */
 export function useMatchTabs(match: Match): MatchTab[] {
-  const { t } = useTranslation('matchDetail');
+  const { t } = useTranslation(['matchDetail', 'tournaments']);
   const isScheduled = match.status === 'scheduled';
   const tabs: (MatchTab | false)[] = [
     !isScheduled && { value: 'timeline', label: t('tabs.timeline'), content: <Timeline match={match} /> },
     { value: 'lineups', label: t('tabs.lineups'), content: <LineupsTab match={match} /> },
+    match.fixture?.stage === 'round_robin' && {
+      value: 'table',
+      label: t('tournaments:tabs.table'),
+      content: <FixtureTable fixture={match.fixture} />,
+    },
     { value: 'details', label: t('tabs.info'), content: <DetailsTab match={match} /> },
   ];
   return tabs.filter(tab => tab !== false);

@@ -1,6 +1,6 @@
 import { MATCH_FORMATS, type MatchFormat } from '@rondo/football-rules/lineup';
 import { HALF_MINUTES_RANGE } from '@rondo/football-rules/match';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
@@ -16,10 +16,13 @@ import {
   Stepper,
 } from '../../../shared/components';
 import { formatMatchFormat } from '../../../shared/match';
+import { OpenFixtures } from '../../../shared/tournament';
 import { useMatchForm } from '../hooks/useMatchForm';
 import { DEFAULT_HALF_MINUTES, validateVenue, type MatchFormValues } from '../model/matchFormValues';
 import { MatchPreviewCard } from './MatchPreviewCard';
 import { SideField } from './SideField';
+
+const MATCH_KINDS = ['friendly', 'fixture'] as const;
 
 interface MatchFormProps {
   initialValues: MatchFormValues;
@@ -28,9 +31,10 @@ interface MatchFormProps {
 }
 
 export function MatchForm({ initialValues, match }: MatchFormProps): ReactElement {
-  const { t } = useTranslation('matchForm');
+  const { t } = useTranslation(['matchForm', 'tournaments']);
   const { form, submit } = useMatchForm(initialValues, match?.id);
   const { control, formState } = form;
+  const [kind, setKind] = useState<(typeof MATCH_KINDS)[number]>('friendly');
   const hasLineup = Boolean(match?.lineups.home ?? match?.lineups.away);
   const saveError = formState.errors.root?.message;
 
@@ -41,10 +45,28 @@ export function MatchForm({ initialValues, match }: MatchFormProps): ReactElemen
     form.setValue('format', format, { shouldDirty: true });
   };
 
+  const header = <StackHeader title={t(match ? 'editTitle' : 'createTitle')} />;
+  const kindControl = !match && (
+    <SegmentedControl
+      label={t('tournaments:matchKind.label')}
+      options={MATCH_KINDS.map(value => ({ value, label: t(`tournaments:matchKind.${value}`) }))}
+      value={kind}
+      onChange={setKind}
+    />
+  );
+  if (kind === 'fixture') {
+    return (
+      <Screen scroll header={header}>
+        {kindControl}
+        <OpenFixtures />
+      </Screen>
+    );
+  }
+
   return (
     <Screen
       scroll
-      header={<StackHeader title={t(match ? 'editTitle' : 'createTitle')} />}
+      header={header}
       footer={
         <>
           {saveError ? <Banner tone="error" message={saveError} /> : null}
@@ -52,6 +74,7 @@ export function MatchForm({ initialValues, match }: MatchFormProps): ReactElemen
         </>
       }
     >
+      {kindControl}
       <MatchPreviewCard control={control} />
       <Controller
         control={control}

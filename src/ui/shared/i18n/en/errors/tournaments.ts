@@ -1,1 +1,22 @@
-export const tournamentsErrors = {} as const;
+export const tournamentsErrors = {
+  TOURNAMENT_NOT_FOUND: 'This tournament has been deleted.',
+  FIXTURE_NOT_FOUND: 'This fixture is no longer in the tournament.',
+  ENTRANT_NOT_FOUND: 'This team is no longer in the tournament.',
+  NOT_ORGANISER: 'Only the organiser can change this tournament.',
+  NOT_FIXTURE_RECORDER: 'Only the organiser or the fixture’s recorder can do that.',
+  TOO_FEW_TEAMS: 'Add at least 2 teams.',
+  TOO_MANY_TEAMS: 'A tournament can have 64 teams at most.',
+  TOO_MANY_GROUPS: 'Each group needs at least 2 teams. Add teams or use fewer groups.',
+  DRAW_POINTS_NOT_BELOW_WIN: 'A win must be worth more than a draw.',
+  SLOT_SHORTER_THAN_HALF: 'Leave at least one half between kick-offs.',
+  ENTRANT_DUPLICATED: '{{name}} is already in the tournament.',
+  ENTRANT_ORDER_OUTDATED: 'The teams have changed since you opened this. Close it and try again.',
+  ENTRANT_HAS_PLAYED: 'Your team has already kicked off in this tournament, so it can’t be taken out.',
+  FIXTURES_ALREADY_GENERATED: 'The fixtures are drawn. Choose “Change teams or format” first.',
+  TOURNAMENT_NOT_RUNNING: 'This can only be done while the tournament is in progress.',
+  TOURNAMENT_STARTED: 'A match has been played, so the teams and fixtures can’t be changed.',
+  FIXTURE_NOT_PLAYABLE: 'This fixture can’t be played: it’s already decided, or its teams aren’t known yet.',
+  FIXTURE_IN_PROGRESS: 'This match is being recorded live. Open it and take over to change the score.',
+  NEXT_FIXTURE_STARTED: 'That would change who plays in {{homeName}} v {{awayName}}, which has already started.',
+  RECORDER_UNAVAILABLE: 'That player can’t be made the recorder.',
+} as const;

@@ -1,0 +1,53 @@
+import type { Page } from '@playwright/test';
+import { expect } from '@playwright/test';
+import type { Player } from './api';
+
+/** Creates a draft with name-only teams through the API, and returns its path in the API and the app. */
+export async function createDraft(organiser: Player, names: string[], settings = {}) {
+  const defaults = { name: 'Summer Sixes', format: 'league', matchFormat: 5, halfMinutes: 7 };
+  const { id } = await organiser.post('/tournaments', {
+    ...defaults,
+    teamCount: Math.max(names.length, 2),
+    ...settings,
+  });
+  const path = `/tournaments/${id}`;
+  if (names.length > 0) {
+    await organiser.post(`${path}/entrants`, { entrants: names.map(name => ({ name })) });
+  }
+  return path;
+}
+
+export async function startTournament(organiser: Player, names: string[], settings = {}) {
+  const path = await createDraft(organiser, names, settings);
+  await organiser.post(`${path}/fixtures`);
+  return path;
+}
+
+/** Returns the remaining fixtures whose teams are known, each with `home` and `away` names. */
+export async function listPlayableFixtures(organiser: Player, path: string) {
+  const { entrants } = await organiser.get(path);
+  const getName = (id: string) => entrants.find(entrant => entrant.id === id).name;
+  const { items } = await organiser.get(`${path}/fixtures?filter=remaining&limit=100`);
+  return items
+    .filter(fixture => fixture.canOpen)
+    .map(fixture => ({ ...fixture, home: getName(fixture.homeEntrantId), away: getName(fixture.awayEntrantId) }));
+}
+
+/** Enters `getScore(fixture)` for every playable fixture, through the API. */
+export async function enterResults(organiser: Player, path: string, getScore: (fixture) => [number, number]) {
+  for (const fixture of await listPlayableFixtures(organiser, path)) {
+    const [home, away] = getScore(fixture);
+    await organiser.put(`/fixtures/${fixture.id}/result`, { score: { home, away } });
+  }
+}
+
+export async function pressRepeatedly(page: Page, buttonName: string, pressCount: number) {
+  for (let index = 0; index < pressCount; index += 1) {
+    await page.getByRole('button', { name: buttonName, exact: true }).click();
+  }
+}
+
+export async function saveResult(page: Page) {
+  await page.getByRole('button', { name: 'Save result' }).click();
+  await expect(page.getByRole('button', { name: 'Save result' })).toBeHidden();
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IconButton, StackHeader } from '../../../shared/components';
+import type { TournamentViewProps } from '../overlays';
+import { formatOverview } from '../tournamentText';
+
+export function TournamentHeader({ tournament, openOverlay }: TournamentViewProps): ReactElement {
+  const { t } = useTranslation(['tournaments', 'common']);
+  return (
+    <StackHeader
+      title={tournament.name}
+      subtitle={formatOverview(tournament)}
+      actions={
+        <>
+          {tournament.status !== 'draft' && (
+            <IconButton
+              icon="shield-half-full"
+              label={t('entrants.title')}
+              onPress={() => openOverlay({ kind: 'teams' })}
+            />
+          )}
+          {tournament.isOrganiser && (
+            <IconButton icon="dots-vertical" label={t('common:more')} onPress={() => openOverlay({ kind: 'menu' })} />
+          )}
+        </>
+      }
+    />
+  );
+}

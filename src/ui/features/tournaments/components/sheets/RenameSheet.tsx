@@ -1,0 +1,42 @@
+import { TOURNAMENT_NAME_LENGTH } from '@rondo/football-rules/tournament';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRenameTournamentMutation } from '../../../../../data/api/endpoints.generated';
+import { Sheet, TextField } from '../../../../shared/components';
+import type { TournamentSheetProps } from '../../overlays';
+import { validateTournamentName } from '../../tournamentForm';
+import { SubmitButton } from '../../../../shared/tournament';
+
+function RenameForm({ tournament, onClose }: TournamentSheetProps): ReactElement {
+  const { t } = useTranslation(['tournaments', 'common']);
+  const [name, setName] = useState(tournament.name);
+  const [renameTournament] = useRenameTournamentMutation();
+  const error = validateTournamentName(name);
+  return (
+    <>
+      <TextField
+        label={t('form.name')}
+        value={name}
+        error={error}
+        onChangeText={setName}
+        autoCapitalize="words"
+        maxLength={TOURNAMENT_NAME_LENGTH.max}
+      />
+      <SubmitButton
+        label={t('common:save')}
+        disabled={error !== undefined}
+        sendRequest={() => renameTournament({ id: tournament.id, body: { name } })}
+        onSuccess={onClose}
+      />
+    </>
+  );
+}
+
+export function RenameSheet(props: TournamentSheetProps): ReactElement {
+  const { t } = useTranslation('tournaments');
+  return (
+    <Sheet visible={props.overlay?.kind === 'rename'} title={t('menu.rename')} onClose={props.onClose}>
+      <RenameForm {...props} />
+    </Sheet>
+  );
+}

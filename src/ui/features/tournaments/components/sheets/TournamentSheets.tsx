@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import type { TournamentSheetProps } from '../../overlays';
+import { DelaySheet } from './DelaySheet';
+import { EntrantSheet, TeamsSheet, WithdrawalSheet } from './EntrantSheets';
+import { FixtureSheet } from './FixtureSheet';
+import { OrderSheet } from './OrderSheet';
+import { OrganiserMenu } from './OrganiserMenu';
+import { RecorderSheet } from './RecorderSheet';
+import { RenameSheet } from './RenameSheet';
+import { ResultSheet } from './ResultSheet';
+
+/** Each sheet shows itself for its own kind of `overlay`. */
+export function TournamentSheets(props: TournamentSheetProps): ReactElement {
+  return (
+    <>
+      <OrganiserMenu {...props} />
+      <RenameSheet {...props} />
+      <DelaySheet {...props} />
+      <OrderSheet {...props} />
+      <TeamsSheet {...props} />
+      <EntrantSheet {...props} />
+      <WithdrawalSheet {...props} />
+      <FixtureSheet {...props} />
+      <ResultSheet {...props} />
+      <RecorderSheet {...props} />
+    </>
+  );
+}

@@ -1,0 +1,112 @@
+import { SIDES } from '@rondo/football-rules/lineup';
+import { isInProgress } from '@rondo/football-rules/match';
+import type { FixtureRuling } from '@rondo/football-rules/tournament';
+import { useTranslation } from 'react-i18next';
+import {
+  useOpenFixtureMutation,
+  useSetFixtureRulingMutation,
+  type Fixture,
+} from '../../../../data/api/endpoints.generated';
+import { useConfirm, type SheetAction } from '../../../shared/components';
+import { formatPlayerName } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation';
+import { getFixtureSide } from '../../../shared/tournament';
+import type { TournamentViewProps } from '../overlays';
+import { useRunAction } from './useRunAction';
+
+type OptionalActions = (SheetAction | false)[];
+
+function useRulingActions({ tournament }: TournamentViewProps): (fixture: Fixture) => OptionalActions {
+  const { t } = useTranslation('tournaments');
+  const confirm = useConfirm();
+  const runAction = useRunAction();
+  const [setRuling] = useSetFixtureRulingMutation();
+
+  const applyRuling = async ({ id, match }: Fixture, ruling: FixtureRuling | null): Promise<void> => {
+    const discardsResult = match !== null && match.status !== 'scheduled';
+    const texts = {
+      title: t('fixtures.replaceMatchTitle'),
+      message: t('fixtures.replaceMatchMessage'),
+      confirmLabel: t('fixtures.replaceMatchConfirm'),
+    };
+    if (!discardsResult || (await confirm({ ...texts, destructive: true }))) {
+      await runAction(setRuling({ id, body: { ruling } }));
+    }
+  };
+
+  return fixture => {
+    if (fixture.ruling !== null) {
+      const label = t(fixture.ruling === 'void' ? 'fixtures.undoVoid' : 'fixtures.undoWalkover');
+      return [{ label, icon: 'undo', onPress: () => void applyRuling(fixture, null) }];
+    }
+    if (fixture.homeEntrantId === null || fixture.awayEntrantId === null) {
+      return [];
+    }
+    const walkoverActions = SIDES.map((side): SheetAction => ({
+      label: t('fixtures.walkoverTo', { name: getFixtureSide(tournament, fixture, side).name }),
+      icon: 'walk',
+      onPress: () => void applyRuling(fixture, `${side}_walkover`),
+    }));
+    const voidAction: SheetAction = {
+      label: t('fixtures.void'),
+      description: t('fixtures.voidDescription'),
+      icon: 'cancel',
+      destructive: true,
+      onPress: () => void applyRuling(fixture, 'void'),
+    };
+    return [...walkoverActions, voidAction];
+  };
+}
+
+/** Returns a function that lists what the viewer can do with a fixture. */
+export function useFixtureActions(props: TournamentViewProps): (fixture: Fixture) => OptionalActions {
+  const { t } = useTranslation('tournaments');
+  const navigation = useAppNavigation();
+  const runAction = useRunAction();
+  const listRulingActions = useRulingActions(props);
+  const [openFixture] = useOpenFixtureMutation();
+  const { isOrganiser } = props.tournament;
+
+  const openMatch = async ({ id }: Fixture): Promise<void> => {
+    const request = openFixture({ id, body: {} });
+    if (await runAction(request)) {
+      navigation.push('MatchDetail', await request.unwrap());
+    }
+  };
+
+  return fixture => {
+    const { match, outcome, canOpen, recorder } = fixture;
+    const canCorrect = isOrganiser && outcome === 'played';
+    const isLive = match !== null && isInProgress(match.status);
+    return [
+      (canOpen || canCorrect) && {
+        label: t(canCorrect ? 'fixtures.correctResult' : 'fixtures.enterResult'),
+        icon: 'scoreboard-outline',
+        onPress: () => props.openOverlay({ kind: 'result', fixture }),
+      },
+      canOpen &&
+        match === null && {
+          label: t('fixtures.openMatch'),
+          description: t('fixtures.openMatchDescription'),
+          icon: 'whistle-outline',
+          onPress: () => void openMatch(fixture),
+        },
+      match !== null && {
+        label: t('fixtures.viewMatch'),
+        icon: 'soccer-field',
+        onPress: () => navigation.push('MatchDetail', { matchId: match.id }),
+      },
+      isOrganiser &&
+        outcome === null &&
+        !isLive && {
+          label: t('fixtures.assignRecorder'),
+          description: recorder
+            ? t('fixtures.recorderIs', { name: formatPlayerName(recorder.displayName) })
+            : undefined,
+          icon: 'account-edit-outline',
+          onPress: () => props.openOverlay({ kind: 'recorder', fixture }),
+        },
+      ...(isOrganiser ? listRulingActions(fixture) : []),
+    ];
+  };
+}

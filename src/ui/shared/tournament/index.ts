@@ -1,0 +1,6 @@
+export * from './FixtureTable';
+export * from './OpenFixtures';
+export * from './OptionalButton';
+export * from './StandingsCard';
+export * from './SubmitButton';
+export * from './fixtureText';
