@@ -29,13 +29,17 @@ const PLAYER_NAMES_BY_SQUAD = {
     'Gus Hale, Omar Said, Finn Carey, Leah Cohen, Andre Boateng, Wes Turner, Diego Peña, Hana Kim, Seb Moreau',
 };
 
+export function getSeedEmail(displayName: string): string {
+  return `${normalizeSearchText(displayName).replace(' ', '.')}@rondo.example`;
+}
+
 /** Creates six squads of nine Londoners. Each signs in as first.last@rondo.example. */
 export async function seedSquads(context: DevContext): Promise<SeedSquad[]> {
   const squads: SeedSquad[] = [];
   for (const [name, playerNames] of Object.entries(PLAYER_NAMES_BY_SQUAD)) {
     const players: Account[] = [];
     for (const [index, displayName] of playerNames.split(', ').entries()) {
-      const email = `${normalizeSearchText(displayName).replace(' ', '.')}@rondo.example`;
+      const email = getSeedEmail(displayName);
       const position = SQUAD_POSITIONS[index] ?? 'MID';
       const location = { country: 'GB', city: 'London' };
       players.push(await createAccount(context, email, { displayName, location, position, birthYear: 1990 + index }));

@@ -3,6 +3,7 @@ import { runDueJobs } from '../../src/jobs/worker';
 import type { DevContext } from '../devContext';
 import { seedMatches } from './matches';
 import { seedSquads } from './players';
+import { seedRankings } from './rankings';
 import { seedStream } from './stream';
 import { seedTeams } from './teams';
 import { seedTournaments } from './tournaments';
@@ -18,6 +19,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   context.clock.advance(-LEAGUE_AGE_MS);
   const teams = await seedTeams(context, await seedSquads(context));
   await seedMatches(context, teams);
+  await seedRankings(context, teams);
   await seedTournaments(context, teams);
 
   context.clock.reset();

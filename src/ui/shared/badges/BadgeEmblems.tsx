@@ -19,8 +19,9 @@ function BallInCrosshairs({ color, detailColor }: EmblemProps): ReactElement {
         d="M32 27v-4l-3.5-2M32 23l3.5-2M36.8 30.5l3.8-1.3.8-3.9M40.6 29.2l3 2.7M34.9 36l2.4 3.3 4-.4M37.3 39.3l-1.7 3.7M29.1 36l-2.4 3.3-4-.4M26.7 39.3l1.7 3.7M27.2 30.5l-3.8-1.3-.8-3.9M23.4 29.2l-3 2.7"
         fill="none"
         stroke={detailColor}
-        strokeWidth={1.3}
+        strokeWidth={1.1}
       />
+      <Circle cx={32} cy={32} r={12} fill="none" stroke={color} strokeWidth={2.2} />
     </G>
   );
 }

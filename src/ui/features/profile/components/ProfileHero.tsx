@@ -19,6 +19,13 @@ const AvatarRing = styled.View`
   background-color: ${({ theme }) => applyAlpha(theme.colors.white, theme.isDark ? 0.16 : 0.8)};
 `;
 
+// The trend's colours lack contrast on the hero gradient.
+const TrendPill = styled.View`
+  padding: 2px 8px;
+  border-radius: ${({ theme }) => theme.radius.pill}px;
+  background-color: ${({ theme }) => theme.colors.surface};
+`;
+
 const InlineButton = styled(Pressable)`
   flex-direction: row;
   flex-shrink: 1;
@@ -40,6 +47,16 @@ function TeamLink({ team }: { team: NonNullable<PlayerProfile['team']> }): React
       </Text>
       <Icon name="chevron-right" size={18} color="textSecondary" />
     </InlineButton>
+  );
+}
+
+function NoTeamLabel(): ReactElement {
+  const { t } = useTranslation('profile');
+  return (
+    <Row gap="xs" paddingY="md">
+      <Icon name="shield-outline" size={18} color="onPrimarySoft" />
+      <Text variant="label">{t('noTeam')}</Text>
+    </Row>
   );
 }
 
@@ -75,11 +92,15 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
               {player.rating}
             </Text>
           </Column>
-          <RatingTrend change={player.trend} />
+          {player.trend !== 0 && (
+            <TrendPill>
+              <RatingTrend change={player.trend} />
+            </TrendPill>
+          )}
         </Column>
       </Row>
       <Row gap="sm" justify="space-between">
-        {player.team && <TeamLink team={player.team} />}
+        {player.team ? <TeamLink team={player.team} /> : <NoTeamLabel />}
         {activeKinds.length > 0 && (
           <InlineButton role="button" label={badgesLabel} onPress={onBadgesPress} style={{ flexShrink: 0 }}>
             {activeKinds.map(kind => (
@@ -91,7 +112,7 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
       <RankTiles ranks={player.ranks} />
       {player.lookingForGame && (
         <Row justify="center">
-          <Tag tone="success" icon="hand-wave" label={t('lookingForGame')} />
+          <Tag tone="success" icon="run-fast" label={t('lookingForGame')} />
         </Row>
       )}
       {isOwn && <ImageUploadStatus target={PROFILE_PHOTO_TARGET} />}

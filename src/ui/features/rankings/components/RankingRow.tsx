@@ -1,10 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { RankingEntry } from '../../../../data/api/endpoints.generated';
 import { Avatar, Column, Pressable, RatingTrend, Row, Text } from '../../../shared/components';
 import { formatNumber, formatOrdinal, i18n } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
+
+// Digits of equal width keep the avatars of neighbouring rows aligned.
+const RANK_STYLE: TextStyle = { minWidth: 24, flexShrink: 0, fontVariant: ['tabular-nums'] };
 
 export function formatEntryLabel({ rank, displayName, rating }: RankingEntry): string {
   return i18n.t('rankings:rowLabel', { rank: formatOrdinal(rank), name: displayName, rating });
@@ -13,7 +17,7 @@ export function formatEntryLabel({ rank, displayName, rating }: RankingEntry): s
 export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; subtitle: string }): ReactElement {
   return (
     <Row gap="sm" paddingX="md" paddingY="sm" style={{ minHeight: 58 }}>
-      <Text variant="numberSmall" color="textSecondary" align="center" style={{ minWidth: 24, flexShrink: 0 }}>
+      <Text variant="numberSmall" color="textSecondary" align="center" style={RANK_STYLE}>
         {formatNumber(entry.rank)}
       </Text>
       <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={38} />

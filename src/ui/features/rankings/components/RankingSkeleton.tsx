@@ -7,7 +7,7 @@ export function RankingSkeleton({ hasPodium }: { hasPodium: boolean }): ReactEle
   return (
     <>
       {hasPodium && (
-        <Row align="flex-end" style={{ height: 194 }}>
+        <Row align="flex-end" style={{ height: 184 }}>
           {PODIUM_STEPS.map(({ rank, avatarSize }) => (
             <Column key={rank} flex align="center" gap="sm">
               <Skeleton width={avatarSize + 10} height={avatarSize + 10} radius={RADIUS.pill} />

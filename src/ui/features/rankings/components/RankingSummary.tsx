@@ -9,7 +9,7 @@ export function RankingSummary({ scope, summary }: { scope: RankingScope; summar
   const { t } = useTranslation('rankings');
   const scopeName = summary.scopeName ?? t(scope === 'friends' ? 'yourCircle' : 'worldwide');
   return (
-    <Text variant="bodySmall" color="textSecondary" align="center">
+    <Text variant="bodySmall" color="textSecondary" align="center" numberOfLines={1}>
       {t('summary', { scopeName, count: summary.playerCount, formattedCount: formatNumber(summary.playerCount) })}
     </Text>
   );

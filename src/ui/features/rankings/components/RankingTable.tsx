@@ -2,10 +2,10 @@ import type { RankingScope } from '@rondo/football-rules/ranking';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import styled from 'styled-components/native';
 import type { RankingEntry } from '../../../../data/api/endpoints.generated';
-import { Button, Column, EmptyState, PagedList } from '../../../shared/components';
+import { Button, Column, EmptyState, PagedList, Row } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { SPACING } from '../../../shared/theme';
 import { useRanking } from '../hooks/useRanking';
 import { OwnRankingRow } from './OwnRankingRow';
 import { Podium } from './Podium';
@@ -14,12 +14,6 @@ import { RankingSkeleton } from './RankingSkeleton';
 import { RankingSummary } from './RankingSummary';
 
 const ROW_COUNT_ABOVE_OWN_ROW = 3;
-
-const FloatingArea = styled.View`
-  position: absolute;
-  top: ${({ theme }) => theme.spacing.sm}px;
-  align-self: center;
-`;
 
 function NoRivalsState({ scope }: { scope: RankingScope }): ReactElement {
   const { t } = useTranslation('rankings');
@@ -56,6 +50,12 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
 
   return (
     <>
+      {summary && isAnchored && (
+        <Row justify="space-between" style={{ paddingLeft: SPACING.lg, paddingRight: SPACING.xs }}>
+          <RankingSummary scope={scope} summary={summary} />
+          <Button variant="text" compact icon="arrow-up" label={t('backToTop')} onPress={() => setAnchorRank(null)} />
+        </Row>
+      )}
       <Column flex>
         <PagedList
           // initialScrollIndex applies on mount only, so an anchored list remounts when its rows arrive.
@@ -69,7 +69,7 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
           header={
             summary && podiumEntries.length > 0 ? (
               <>
-                <RankingSummary scope={scope} summary={summary} />
+                {!isAnchored && <RankingSummary scope={scope} summary={summary} />}
                 {!isAlone && <Podium entries={podiumEntries} />}
               </>
             ) : null
@@ -81,11 +81,6 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
           }
           onStartReached={isAnchored ? loadPreviousPage : undefined}
         />
-        {isAnchored && (
-          <FloatingArea>
-            <Button compact icon="arrow-up" label={t('backToTop')} onPress={() => setAnchorRank(null)} />
-          </FloatingArea>
-        )}
       </Column>
       {summary && <OwnRankingRow summary={summary} onPress={() => jumpToOwnEntry(summary.ownEntry)} />}
     </>

@@ -2,6 +2,7 @@ export const profile = {
   title: 'Profile',
   editProfile: 'Edit profile',
   lookingForGame: 'Looking for a game',
+  noTeam: 'Free agent',
   ratingLabel: 'Rating {{rating}}',
   tabs: { matches: 'Matches', insights: 'Insights', badges: 'Badges' },
   matches: {

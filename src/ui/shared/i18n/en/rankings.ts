@@ -32,10 +32,10 @@ export const rankings = {
     assist: 'Each assist',
     cleanSheet: 'Clean sheet',
     cleanSheetDetail: 'In goal or in defence',
-    cap: 'The most one match can move you',
+    cap: 'Limit for one match',
     mathsTitle: 'The maths',
     maths:
-      'Result points are {{factor}} × (result − expected), rounded. A win counts 1, a draw ½ and a loss 0. Expected is 1 ÷ (1 + 10^(gap ÷ 400)), where the gap is their average rating minus your side’s.',
+      'Points = {{factor}} × (result − expected), rounded\nExpected = 1 ÷ (1 + 10^(gap ÷ 400))\nA win counts 1, a draw ½ and a loss 0. The gap is their average rating minus your side’s.',
     rulesTitle: 'Good to know',
     rules:
       'A match is rated when each side has at least {{minimum}} Rondo players. When ratings are level, whoever got there first ranks higher.',

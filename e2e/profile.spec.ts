@@ -1,0 +1,100 @@
+import { randomUUID } from 'node:crypto';
+import { createPlayer, expect, test } from './support/fixtures';
+import { createNeighbours, kickOffRatedMatch } from './support/ratedMatch';
+import { SAMPLE_IMAGE } from './support/sampleImage';
+import { buildGoal } from './support/scheduledMatch';
+
+/** Returns a forward who has won one match, scoring all of its `goalCount` goals. */
+async function createScorer(goalCount: number) {
+  const players = await createNeighbours(['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan']);
+  const match = await kickOffRatedMatch(players);
+  await match.sendCommands(...Array(goalCount).fill(buildGoal('home', players[2].id)), { kind: 'finish' });
+  return players[2];
+}
+
+test('a match in the history opens its rating breakdown', async ({ openPhone }) => {
+  const { page } = await openPhone({ player: await createScorer(2), path: '/profile' });
+
+  await page.getByRole('button', { name: 'Rating change +16. Show breakdown' }).click();
+
+  await expect(page.getByText('+12', { exact: true })).toBeVisible();
+  await expect(page.getByText('+4', { exact: true })).toBeVisible();
+});
+
+test('dragging across the rating graph selects earlier ratings', async ({ openPhone }) => {
+  const { page } = await openPhone({ player: await createScorer(2), path: '/profile' });
+  await page.getByRole('tab', { name: 'Insights' }).click();
+  const graph = page.getByRole('slider', { name: 'Rating graph' });
+  await graph.hover({ position: { x: 300, y: 60 } });
+  await expect(graph).toHaveAttribute('aria-valuetext', /1016$/);
+
+  await page.mouse.down();
+  await page.mouse.move(70, (await graph.boundingBox()).y + 60, { steps: 8 });
+
+  await expect(graph).toHaveAttribute('aria-valuetext', /^Before .*: 1000$/);
+});
+
+test('a new badge is celebrated until it is dismissed', async ({ openPhone }) => {
+  const player = await createScorer(10);
+  const phone = await openPhone({ player, path: '/profile' });
+  const dismissButton = phone.page.getByRole('button', { name: 'Dismiss Goal Hunter' });
+
+  await dismissButton.click();
+
+  await expect(dismissButton).toBeHidden();
+  await expect
+    .poll(async () => (await player.get(`/players/${player.id}`)).badges[0])
+    .toMatchObject({ kind: 'goal_hunter', isNew: false });
+});
+
+test('editing the city moves the player to its ranking', async ({ openPhone }) => {
+  const [, player] = await createNeighbours(['Nils', 'Sam']);
+  const city = `Village ${randomUUID().slice(0, 8)}`;
+  const { page } = await openPhone({ player, path: '/profile' });
+  await expect(page.getByRole('img', { name: 'City rank: 2nd' })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('button', { name: /^City/ }).click();
+  await page.getByLabel('Type your city').fill(city);
+  await page.getByRole('button', { name: new RegExp(city) }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('img', { name: 'City rank: 1st' })).toBeVisible();
+});
+
+test('looking for a game shows on the profile', async ({ openPhone }) => {
+  const { page } = await openPhone({ player: await createPlayer(), path: '/profile' });
+
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('switch', { name: 'Looking for a game' }).click();
+  await page.getByRole('button', { name: 'Save' }).click();
+
+  await expect(page.getByRole('switch')).toBeHidden();
+  await expect(page.getByText('Looking for a game')).toBeVisible();
+});
+
+test('a photo chosen offline shows at once, survives a restart and uploads later', async ({ openPhone }) => {
+  const player = await createPlayer();
+  const phone = await openPhone({ player, path: '/profile', device: { pickedImage: SAMPLE_IMAGE } });
+  const { page } = phone;
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await phone.setOnline(false);
+
+  await page.getByRole('button', { name: 'Add picture' }).click();
+  await expect(page.getByRole('group', { name: 'Profile photo' }).locator('img[src^="data:"]')).toBeAttached();
+  await phone.open('/profile');
+  await phone.setOnline(true);
+
+  await expect(page.locator('img[src*="/media/"]')).toBeAttached();
+  expect((await player.get('/me')).photoUrl).toMatch(/^\/media\//);
+});
+
+test('a refused picture says why', async ({ openPhone }) => {
+  const pickedImage = { ...SAMPLE_IMAGE, uri: `data:image/png;base64,${btoa('not an image')}` };
+  const { page } = await openPhone({ player: await createPlayer(), path: '/profile', device: { pickedImage } });
+
+  await page.getByRole('button', { name: 'Edit profile' }).click();
+  await page.getByRole('button', { name: 'Add picture' }).click();
+
+  await expect(page.getByRole('alert').filter({ hasText: 'Choose a JPEG, PNG or WebP picture.' })).toBeVisible();
+});

@@ -1,0 +1,66 @@
+import { expect, test } from './support/fixtures';
+import { createNeighbours, kickOffRatedMatch } from './support/ratedMatch';
+import { buildGoal } from './support/scheduledMatch';
+
+const NAMES = ['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan'];
+
+async function openCityRanking(openPhone, player) {
+  const phone = await openPhone({ player, path: '/rankings' });
+  await phone.page.getByRole('radio', { name: 'City' }).click();
+  await expect(phone.page.getByText(/^Town \w+ · /)).toBeVisible();
+  return phone;
+}
+
+test('an open ranking shows the winner rise by 12 plus bonuses when the match finishes', async ({ openPhone }) => {
+  const players = await createNeighbours(NAMES);
+  const scorer = players[2];
+  const match = await kickOffRatedMatch(players);
+  const { page } = await openCityRanking(openPhone, scorer);
+  await expect(page.getByRole('button', { name: /^Your rank: 3rd, rating 1000/ })).toBeVisible();
+
+  await match.sendCommands(buildGoal('home', scorer.id), buildGoal('home', scorer.id), { kind: 'finish' });
+
+  await expect(page.getByRole('button', { name: /^Your rank: 1st, rating 1016/ })).toBeVisible();
+  await expect(page.getByRole('button', { name: '1st, Rafa, rating 1016' })).toBeVisible();
+});
+
+test('a ranking catches up on a result that arrived while the phone was offline', async ({ openPhone }) => {
+  const players = await createNeighbours(NAMES);
+  const match = await kickOffRatedMatch(players);
+  const phone = await openCityRanking(openPhone, players[5]);
+  await phone.setOnline(false);
+
+  await match.sendCommands(buildGoal('home', null), { kind: 'finish' });
+  await phone.setOnline(true);
+
+  await expect(phone.page.getByRole('button', { name: /^Your rank: \w+, rating 988/ })).toBeVisible();
+});
+
+test('the pinned row jumps to a distant rank, from where the list scrolls both ways', async ({ openPhone }) => {
+  const players = await createNeighbours(Array.from({ length: 110 }, (_, index) => `Player ${index + 1}`));
+  const { page } = await openCityRanking(openPhone, players[69]);
+  const getRow = rank => page.getByRole('button', { name: new RegExp(`, Player ${rank}, rating`) });
+  const scrollToRow = (rank, deltaY) =>
+    expect(async () => {
+      await page.mouse.move(195, 400);
+      await page.mouse.wheel(0, deltaY);
+      await expect(getRow(rank)).toBeInViewport({ timeout: 200 });
+    }).toPass({ intervals: [50] });
+
+  await page.getByRole('button', { name: /^Your rank: 70th/ }).click();
+
+  await expect(getRow(66)).toBeAttached();
+  await expect(getRow(70)).toBeInViewport();
+  await scrollToRow(110, 1500);
+  await scrollToRow(1, -1500);
+});
+
+test("a row opens the player's profile", async ({ openPhone }) => {
+  const players = await createNeighbours(NAMES);
+  const { page } = await openCityRanking(openPhone, players[0]);
+
+  await page.getByRole('button', { name: /^5th, Ben/ }).click();
+
+  await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
+  await expect(page.getByRole('img', { name: 'City rank: 5th' })).toBeVisible();
+});
