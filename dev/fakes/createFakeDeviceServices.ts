@@ -5,11 +5,13 @@ import { createFakeDevice, type FakeDevice } from './fakeDevice';
 import { FakeGradientView } from './FakeGradientView';
 import { createFakeNetworkStatus, type FakeNetworkStatus } from './fakeNetworkStatus';
 import { createFakeNotifications, type FakeNotifications } from './fakeNotifications';
+import { createFakeStreamGateway, type FakeStreamGateway } from './fakeStreamGateway';
 
 export interface FakeDeviceServices extends DeviceServices {
   device: FakeDevice;
   networkStatus: FakeNetworkStatus;
   notifications: FakeNotifications;
+  streamGateway: FakeStreamGateway;
 }
 
 export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices {
@@ -56,5 +58,6 @@ export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices
       removeItem: key => AsyncStorage.removeItem(`secure:${key}`),
     },
     share: { open: content => Promise.resolve(void device.sharedContent.push(content)) },
+    streamGateway: createFakeStreamGateway(),
   };
 }

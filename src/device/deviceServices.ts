@@ -13,6 +13,7 @@ import type { Permissions } from './permissions';
 import type { RandomSource } from './randomSource';
 import type { SecureStorage } from './secureStorage';
 import type { Share } from './share';
+import type { StreamGateway } from './streamGateway';
 
 /** Everything that the app needs from the phone. The entry point passes the implementations to `App`. */
 export interface DeviceServices {
@@ -33,4 +34,5 @@ export interface DeviceServices {
   randomSource: RandomSource;
   secureStorage: SecureStorage;
   share: Share;
+  streamGateway: StreamGateway;
 }

@@ -13,6 +13,7 @@ import { playersModule } from './players/routes';
 import { previewsModule } from './previews/routes';
 import { rankingsModule } from './rankings/routes';
 import { safetyModule } from './safety/routes';
+import { streamsModule } from './streams/routes';
 import { teamsModule } from './teams/routes';
 import { tournamentsModule } from './tournaments/routes';
 
@@ -31,6 +32,7 @@ export const API_MODULES: ApiModule[] = [
   previewsModule,
   rankingsModule,
   safetyModule,
+  streamsModule,
   teamsModule,
   tournamentsModule,
 ];

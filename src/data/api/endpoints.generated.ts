@@ -12,6 +12,9 @@ export const addTagTypes = [
   "Previews",
   "Rankings",
   "Reports",
+  "YouTube",
+  "YouTubeAuthorization",
+  "Streams",
   "Teams",
   "TeamInvites",
   "Tournaments",
@@ -450,6 +453,72 @@ const injectedRtkApi = api
           invalidatesTags: ["Reports"],
         },
       ),
+      getYouTubeAccount: build.query<
+        GetYouTubeAccountApiResponse,
+        GetYouTubeAccountApiArg
+      >({
+        query: () => ({ url: `/me/youtube` }),
+        providesTags: ["YouTube"],
+      }),
+      connectYouTube: build.mutation<
+        ConnectYouTubeApiResponse,
+        ConnectYouTubeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/youtube`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["YouTube"],
+      }),
+      disconnectYouTube: build.mutation<
+        DisconnectYouTubeApiResponse,
+        DisconnectYouTubeApiArg
+      >({
+        query: () => ({ url: `/me/youtube`, method: "DELETE" }),
+        invalidatesTags: ["YouTube"],
+      }),
+      startYouTubeAuthorization: build.mutation<
+        StartYouTubeAuthorizationApiResponse,
+        StartYouTubeAuthorizationApiArg
+      >({
+        query: () => ({ url: `/me/youtube/authorization`, method: "POST" }),
+        invalidatesTags: ["YouTubeAuthorization"],
+      }),
+      startStream: build.mutation<StartStreamApiResponse, StartStreamApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/stream`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Streams"],
+      }),
+      resumeStream: build.mutation<ResumeStreamApiResponse, ResumeStreamApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/streams/${encodeURIComponent(String(queryArg.id))}/resume`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Streams"],
+        },
+      ),
+      sendStreamHeartbeat: build.mutation<
+        SendStreamHeartbeatApiResponse,
+        SendStreamHeartbeatApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/streams/${encodeURIComponent(String(queryArg.id))}/heartbeat`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Streams"],
+      }),
+      stopStream: build.mutation<StopStreamApiResponse, StopStreamApiArg>({
+        query: (queryArg) => ({
+          url: `/streams/${encodeURIComponent(String(queryArg.id))}/stop`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Streams"],
+      }),
       listTeams: build.query<ListTeamsApiResponse, ListTeamsApiArg>({
         query: (queryArg) => ({
           url: `/teams`,
@@ -1153,6 +1222,49 @@ export type UnblockPlayerApiArg = {
 export type CreateReportApiResponse = /** status 204 No content */ null | null;
 export type CreateReportApiArg = {
   reportInput: ReportInput;
+};
+export type GetYouTubeAccountApiResponse =
+  /** status 200 Default Response */ YouTubeAccount;
+export type GetYouTubeAccountApiArg = void;
+export type ConnectYouTubeApiResponse =
+  /** status 200 Default Response */ YouTubeAccount;
+export type ConnectYouTubeApiArg = {
+  body: {
+    state: string;
+    code: string;
+  };
+};
+export type DisconnectYouTubeApiResponse =
+  /** status 204 No content */ null | null;
+export type DisconnectYouTubeApiArg = void;
+export type StartYouTubeAuthorizationApiResponse =
+  /** status 200 Default Response */ {
+    authorizationUrl: string;
+  };
+export type StartYouTubeAuthorizationApiArg = void;
+export type StartStreamApiResponse =
+  /** status 200 Default Response */ StreamIngest;
+export type StartStreamApiArg = {
+  id: string;
+  body: {
+    title: string;
+    privacy?: "unlisted" | "public";
+  };
+};
+export type ResumeStreamApiResponse =
+  /** status 200 Default Response */ StreamIngest;
+export type ResumeStreamApiArg = {
+  id: string;
+};
+export type SendStreamHeartbeatApiResponse =
+  /** status 200 Default Response */ StreamSession;
+export type SendStreamHeartbeatApiArg = {
+  id: string;
+};
+export type StopStreamApiResponse =
+  /** status 200 Default Response */ StreamSession;
+export type StopStreamApiArg = {
+  id: string;
 };
 export type ListTeamsApiResponse =
   /** status 200 Default Response */ OwnTeamPage;
@@ -2202,6 +2314,33 @@ export type ReportInput = {
     | "other";
   details?: string;
 };
+export type YouTubeAccount = {
+  /** False when the server has no Google credentials */
+  isAvailable: boolean;
+  /** Null when no channel is connected */
+  channelTitle: string | null;
+  /** Why the channel cannot stream now */
+  problem:
+    | (
+        | "YOUTUBE_GRANT_REVOKED"
+        | "YOUTUBE_PERMISSION_MISSING"
+        | "YOUTUBE_NO_CHANNEL"
+        | "YOUTUBE_LIVE_NOT_ENABLED"
+        | "YOUTUBE_LIVE_BLOCKED"
+        | "YOUTUBE_TITLE_INVALID"
+        | "YOUTUBE_STREAM_INACTIVE"
+        | "YOUTUBE_RATE_LIMITED"
+        | "YOUTUBE_QUOTA_EXCEEDED"
+        | "YOUTUBE_UNAVAILABLE"
+        | null
+      )
+    | null;
+};
+export type StreamIngest = {
+  stream: StreamSession;
+  /** Contains the stream key */
+  ingestUrl: string;
+};
 export type TeamRole = "captain" | "player";
 export type OwnTeam = {
   id: string;
@@ -2576,6 +2715,15 @@ export const {
   useBlockPlayerMutation,
   useUnblockPlayerMutation,
   useCreateReportMutation,
+  useGetYouTubeAccountQuery,
+  useLazyGetYouTubeAccountQuery,
+  useConnectYouTubeMutation,
+  useDisconnectYouTubeMutation,
+  useStartYouTubeAuthorizationMutation,
+  useStartStreamMutation,
+  useResumeStreamMutation,
+  useSendStreamHeartbeatMutation,
+  useStopStreamMutation,
   useListTeamsQuery,
   useLazyListTeamsQuery,
   useCreateTeamMutation,

@@ -17,6 +17,7 @@ import { NativeGradientView } from './NativeGradientView';
 import { createNotifeeNotifications } from './notifications';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
+import { streamGateway } from './streaming/streamGateway';
 
 export function createNativeDeviceServices(): DeviceServices {
   return {
@@ -43,5 +44,6 @@ export function createNativeDeviceServices(): DeviceServices {
         await Share.open({ ...content, failOnCancel: false });
       },
     },
+    streamGateway,
   };
 }

@@ -1,5 +1,4 @@
-import { mapParticipants, type Lineups } from '@rondo/football-rules/lineup';
-import { getFirstName, type TeamRole } from '@rondo/football-rules/team';
+import { shortenGuestNames, type TeamRole } from '@rondo/football-rules/team';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context';
 import { createMatchNotFoundError } from './errors';
@@ -17,14 +16,6 @@ const selectPlayers = sql<MatchPlayer[]>`(
   FROM match_listings JOIN users ON users.id = match_listings.subject_id
   WHERE match_listings.match_id = matches.id
 )`;
-
-/** Reduces each guest's name to its first word, for people outside the match. */
-export function shortenGuestNames(lineups: Lineups): Lineups {
-  return mapParticipants(lineups, participant => ({
-    ...participant,
-    guestName: participant.guestName && getFirstName(participant.guestName),
-  }));
-}
 
 /** Returns the match as `requester` may see it, in one query. */
 export async function getMatch({ database, clock }: AppContext, matchId: string, requester: Requester): Promise<Match> {

@@ -6,7 +6,7 @@ import { StreamGatewayError } from '../../gateways/streamGateway';
 import { createJobHandler, defineJob, enqueueJob, type JobHandler } from '../../jobs/jobs';
 import { deleteAccount, findAccount } from './accountRepository';
 import { catchRefusal, requireGateway } from './gatewayAccess';
-import { listAbandonedSessions, listActiveSessions, updateActiveSession, type SessionRow } from './sessionRepository';
+import { closeActiveSession, listAbandonedSessions, listActiveSessions, type SessionRow } from './sessionRepository';
 import { decryptToken } from './tokenEncryption';
 
 const ABANDONMENT_TIMEOUT_MS = 10 * MINUTE_MS;
@@ -31,7 +31,7 @@ export function enqueueBroadcastEnd(
 /** Closes the session at once. A job ends its broadcast, so that a YouTube outage cannot prevent Stop. */
 export function closeSession({ database }: AppContext, session: SessionRow, status: 'ended' | 'failed'): Promise<void> {
   return database.transaction().execute(async transaction => {
-    const closedSession = await updateActiveSession(transaction, session, { status });
+    const closedSession = await closeActiveSession(transaction, session, status);
     const account = await findAccount(transaction, session.broadcasterId);
     if (closedSession?.broadcastId && account) {
       await enqueueBroadcastEnd(transaction, account.encryptedRefreshToken, closedSession.broadcastId);
@@ -43,7 +43,7 @@ export function closeSession({ database }: AppContext, session: SessionRow, stat
 export async function removeYouTubeAccount(transaction: Database, userId: string): Promise<void> {
   const broadcastIds: string[] = [];
   for (const session of await listActiveSessions(transaction, { broadcasterId: userId })) {
-    const closedSession = await updateActiveSession(transaction, session, { status: 'ended' });
+    const closedSession = await closeActiveSession(transaction, session, 'ended');
     if (closedSession?.broadcastId) broadcastIds.push(closedSession.broadcastId);
   }
   const account = await deleteAccount(transaction, userId);

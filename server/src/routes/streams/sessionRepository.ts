@@ -64,6 +64,18 @@ export async function updateActiveSession(
   return session;
 }
 
+/** A broadcast that never went live has no replay, so its watchUrl is cleared. */
+export function closeActiveSession(
+  transaction: Database,
+  session: SessionRow,
+  status: 'ended' | 'failed',
+): Promise<SessionRow | undefined> {
+  return updateActiveSession(transaction, session, {
+    status,
+    watchUrl: session.status === 'live' ? session.watchUrl : null,
+  });
+}
+
 export async function updateLastActiveAt(database: Database, id: string, lastActiveAt: Date): Promise<void> {
   await database.updateTable('streamSessions').set({ lastActiveAt }).where('id', '=', id).execute();
 }

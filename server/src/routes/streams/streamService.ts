@@ -9,6 +9,7 @@ import { closeSession, enqueueBroadcastEnd } from './cleanUp';
 import { callAsAccount, requireAccount, requireGateway, toApiError } from './gatewayAccess';
 import type { StartStreamInput, Stream, StreamIngest } from './schemas';
 import {
+  closeActiveSession,
   countBroadcastsSince,
   getSession,
   insertSession,
@@ -118,7 +119,13 @@ async function refreshStatus(context: AppContext, session: SessionRow): Promise<
 
   const status = result instanceof StreamGatewayError ? 'failed' : result;
   if (status === 'ready' || status === session.status) return session;
-  await context.database.transaction().execute(transaction => updateActiveSession(transaction, session, { status }));
+  await context.database
+    .transaction()
+    .execute(transaction =>
+      status === 'live'
+        ? updateActiveSession(transaction, session, { status })
+        : closeActiveSession(transaction, session, status),
+    );
   return getSession(context.database, session.id);
 }
 

@@ -16,6 +16,7 @@ const LINK_PATHS: Record<string, LinkTarget['name']> = {
   'matches/:matchId': 'MatchDetail',
   'matches/:matchId/lineup': 'Lineup',
   'matches/:matchId/console': 'LiveConsole',
+  'matches/:matchId/go-live': 'GoLive',
   'matches/:matchId/result': 'EnterResult',
   'matches/:matchId/full-time': 'FullTime',
   rankings: 'Rankings',

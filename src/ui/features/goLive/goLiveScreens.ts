@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { GoLiveScreen } from './screens/GoLiveScreen';
 
-export const goLiveScreens: FeatureScreens = {};
+export const goLiveScreens: FeatureScreens = {
+  GoLive: { getComponent: () => GoLiveScreen },
+};

@@ -27,12 +27,13 @@ const PATTERN_PATHS = [
 
 const MIN_SIZE_WITH_NAME = 40;
 
-function GeneratedBadge({ team, size }: { team: TeamIdentity; size: number }): ReactElement {
+/** The generated shield as SVG elements in a 100 by 100 box. `size` is its displayed size, which sets the detail. */
+export function ShieldArtwork({ team, size = 28 }: { team: TeamIdentity; size?: number }): ReactElement {
   const { colors } = useTheme();
   const clipId = useId();
   const [firstColor, secondColor] = getKit(team);
   return (
-    <Svg width={size} height={size} viewBox="0 0 100 100">
+    <>
       <Defs>
         <ClipPath id={clipId}>
           <Path d={SHIELD_PATH} />
@@ -59,7 +60,7 @@ function GeneratedBadge({ team, size }: { team: TeamIdentity; size: number }): R
         )}
       </G>
       <Path d={SHIELD_PATH} fill="none" stroke={colors.borderStrong} strokeWidth={Math.max(2.5, 100 / size)} />
-    </Svg>
+    </>
   );
 }
 
@@ -74,7 +75,9 @@ export function TeamBadge({ team, size = 28 }: { team: TeamIdentity; size?: numb
           <RemoteImage url={badgeUrl} onError={() => setFailedUrl(badgeUrl)} />
         </View>
       ) : (
-        <GeneratedBadge team={team} size={size} />
+        <Svg width={size} height={size} viewBox="0 0 100 100">
+          <ShieldArtwork team={team} size={size} />
+        </Svg>
       )}
     </View>
   );

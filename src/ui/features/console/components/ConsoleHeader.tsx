@@ -7,7 +7,7 @@ import type { Recorder } from '../../../shared/recording';
 import { HandOverList } from './HandOverList';
 
 export function ConsoleHeader({ recorder }: { recorder: Recorder }): ReactElement {
-  const { t } = useTranslation(['liveConsole', 'common']);
+  const { t } = useTranslation(['liveConsole', 'common', 'goLive']);
   const navigation = useAppNavigation();
   const confirm = useConfirm();
   const [openSheet, setOpenSheet] = useState<'menu' | 'handOver' | null>(null);
@@ -26,7 +26,18 @@ export function ConsoleHeader({ recorder }: { recorder: Recorder }): ReactElemen
     <>
       <StackHeader
         title={t('title')}
-        actions={<IconButton icon="dots-horizontal" label={t('common:more')} onPress={() => setOpenSheet('menu')} />}
+        actions={
+          <>
+            {match.permissions.canStream && (
+              <IconButton
+                icon="access-point"
+                label={t('goLive:title')}
+                onPress={() => navigation.navigate('GoLive', { matchId: match.id })}
+              />
+            )}
+            <IconButton icon="dots-horizontal" label={t('common:more')} onPress={() => setOpenSheet('menu')} />
+          </>
+        }
       />
       <ActionSheet
         visible={openSheet === 'menu'}

@@ -47,7 +47,10 @@ function EmptyHome(): ReactElement {
 
 export function HomeFeedSections({ feed, onOutdated }: { feed: HomeFeed; onOutdated: () => unknown }): ReactElement {
   const { t } = useTranslation('home');
-  const { live, upcoming, results } = feed;
+  const { results } = feed;
+  // A stream can start before kick-off.
+  const live = [...feed.live, ...feed.upcoming.filter(match => match.stream?.status === 'live')];
+  const upcoming = feed.upcoming.filter(match => !live.includes(match));
   if (live.length + upcoming.length + results.length === 0) {
     return <EmptyHome />;
   }

@@ -6,6 +6,7 @@ import { useMatchQueue } from '../../../../data/outbox/hooks';
 import { Button } from '../../../shared/components';
 import { LiveMatchCard } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
+import { WatchLiveButton } from '../../../shared/stream';
 
 interface HomeLiveCardProps {
   summary: MatchSummary;
@@ -20,13 +21,14 @@ export function HomeLiveCard({ summary, onOutdated }: HomeLiveCardProps): ReactE
   const isRecordingDevice = useMatchQueue(match.id)?.match.permissions.isRecordingDevice;
   return (
     <LiveMatchCard match={match}>
-      {isRecordingDevice && (
+      {isRecordingDevice && match.status !== 'scheduled' && (
         <Button
           icon="whistle"
           label={t('resumeRecording')}
           onPress={() => navigation.navigate('LiveConsole', { matchId: match.id })}
         />
       )}
+      <WatchLiveButton stream={match.stream} variant={isRecordingDevice ? 'secondary' : 'primary'} />
     </LiveMatchCard>
   );
 }

@@ -5,6 +5,7 @@ import type { Match } from '../../../../data/api/endpoints.generated';
 import { Column } from '../../../shared/components';
 import { LastUpdateNotice, MatchBackdrop, Scoreboard, Scorers, ViewerCount } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
+import { StreamStatus } from '../../../shared/stream';
 import { MatchActionButtons } from './MatchActionButtons';
 
 export function MatchHero({ match }: { match: Match }): ReactElement {
@@ -23,11 +24,12 @@ export function MatchHero({ match }: { match: Match }): ReactElement {
       />
       <Scorers match={match} />
       <LastUpdateNotice match={match} />
-      {isInProgress(match.status) && match.viewerCount > 0 && (
+      {isInProgress(match.status) && match.viewerCount > 0 && match.stream?.status !== 'live' && (
         <Column align="center">
           <ViewerCount count={match.viewerCount} showUnit />
         </Column>
       )}
+      <StreamStatus match={match} />
       <MatchActionButtons match={match} />
     </Column>
   );

@@ -36,7 +36,7 @@ function useCancelMatch(matchId: string): () => Promise<void> {
 
 /** The actions of the header's menu that the viewer is allowed. */
 export function useMatchMenu(match: Match): SheetAction[] {
-  const { t } = useTranslation('matchDetail');
+  const { t } = useTranslation(['matchDetail', 'goLive']);
   const navigation = useAppNavigation();
   const cancelMatch = useCancelMatch(match.id);
   const detachActions = useDetachTeamActions(match);
@@ -44,6 +44,11 @@ export function useMatchMenu(match: Match): SheetAction[] {
   const params = { matchId: match.id };
 
   const actions: (SheetAction | false)[] = [
+    match.permissions.canStream && {
+      label: t('goLive:title'),
+      icon: 'access-point',
+      onPress: () => navigation.navigate('GoLive', params),
+    },
     canEdit && {
       label: t('actions.edit'),
       icon: 'pencil-outline',

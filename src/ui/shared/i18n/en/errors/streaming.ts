@@ -1,1 +1,22 @@
-export const streamingErrors = {} as const;
+export const streamingErrors = {
+  NOT_BROADCASTER: 'Only the person filming or the recorder can do that.',
+  STREAM_ENDED: 'That stream has ended. Start a new one.',
+  STREAM_FORBIDDEN: 'Only the recorder, a captain or a listed player can stream, and only until full time.',
+  STREAM_IN_PROGRESS: 'This match is already being streamed.',
+  STREAM_LIMIT_REACHED: 'You can start {{maxCount}} streams a day. Try again tomorrow.',
+  STREAM_NOT_FOUND: 'That stream no longer exists.',
+  STREAMING_NOT_CONFIGURED: 'Go Live isn’t set up on this Rondo server.',
+  YOUTUBE_AUTHORIZATION_EXPIRED: 'That YouTube sign-in has expired. Connect again.',
+  YOUTUBE_GRANT_REVOKED: 'Rondo no longer has access to your channel. Connect YouTube again.',
+  YOUTUBE_LIVE_BLOCKED: 'YouTube has restricted live streaming on this channel. YouTube Studio says why.',
+  YOUTUBE_LIVE_NOT_ENABLED:
+    'Live streaming isn’t switched on for this channel. YouTube can take 24 hours to enable it, so ask before match day.',
+  YOUTUBE_NO_CHANNEL: 'That Google account has no YouTube channel. Create one on YouTube, then connect again.',
+  YOUTUBE_NOT_CONNECTED: 'Connect your YouTube channel first.',
+  YOUTUBE_PERMISSION_MISSING: 'Rondo wasn’t allowed to manage your broadcasts. Connect again and allow access.',
+  YOUTUBE_QUOTA_EXCEEDED: 'Rondo has reached YouTube’s limit of streams for today. Try again tomorrow.',
+  YOUTUBE_RATE_LIMITED: 'YouTube says this channel has started too many streams. Try again later.',
+  YOUTUBE_STREAM_INACTIVE: 'YouTube isn’t receiving your video. Check your signal.',
+  YOUTUBE_TITLE_INVALID: 'YouTube didn’t accept that title. Try another.',
+  YOUTUBE_UNAVAILABLE: 'YouTube isn’t responding. Try again in a moment.',
+} as const;
