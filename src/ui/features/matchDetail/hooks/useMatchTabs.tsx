@@ -1,3 +1,4 @@
+import { isInProgress } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
@@ -6,6 +7,7 @@ import { Timeline } from '../../../shared/match';
 import { FixtureTable } from '../../../shared/tournament';
 import { DetailsTab } from '../components/DetailsTab';
 import { LineupsTab } from '../components/LineupsTab';
+import { PreviewTab } from '../components/preview/PreviewTab';
 
 interface MatchTab extends Option<string> {
   content: ReactElement;
@@ -13,11 +15,14 @@ interface MatchTab extends Option<string> {
 
 /** The tabs that the match has in its current state. The first is the default. */
 export function useMatchTabs(match: Match): MatchTab[] {
-  const { t } = useTranslation(['matchDetail', 'tournaments']);
+  const { t } = useTranslation(['matchDetail', 'preview', 'tournaments']);
   const isScheduled = match.status === 'scheduled';
+  const previewTab = { value: 'preview', label: t('preview:tab'), content: <PreviewTab match={match} /> };
   const tabs: (MatchTab | false)[] = [
+    isScheduled && previewTab,
     !isScheduled && { value: 'timeline', label: t('tabs.timeline'), content: <Timeline match={match} /> },
     { value: 'lineups', label: t('tabs.lineups'), content: <LineupsTab match={match} /> },
+    isInProgress(match.status) && previewTab,
     match.fixture?.stage === 'round_robin' && {
       value: 'table',
       label: t('tournaments:tabs.table'),

@@ -1,4 +1,5 @@
 export const preview = {
+  tab: 'Preview',
   question: 'Who will win?',
   questionAfterKickOff: 'Predicted before kick-off',
   source: 'AI preview',
