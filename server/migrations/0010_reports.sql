@@ -17,7 +17,16 @@ CREATE TABLE reports (
 CREATE UNIQUE INDEX reports_open_index ON reports (target_id, target_type, reporter_id) WHERE resolved_at IS NULL;
 CREATE INDEX reports_reporter_index ON reports (reporter_id, created_at);
 
+-- The players who may choose "I didn't play". It is written at kick-off, so that ending a connection or leaving a team
+-- after a defeat does not create that right.
+CREATE TABLE stranger_listings (
+  match_id uuid NOT NULL REFERENCES matches ON DELETE CASCADE,
+  user_id uuid NOT NULL REFERENCES users,
+  recorder_id uuid NOT NULL REFERENCES users,
+  PRIMARY KEY (match_id, user_id)
+);
+
 -- Down Migration
 
-DROP TABLE reports;
+DROP TABLE stranger_listings, reports;
 DROP TYPE report_target_type, report_reason;

@@ -7,7 +7,7 @@ const external = Object.entries(packageJson.dependencies)
   .map(([name]) => name);
 
 await build({
-  entryPoints: ['src/main.ts', 'src/migrate.ts'],
+  entryPoints: ['src/main.ts', 'src/migrate.ts', 'src/moderate.ts'],
   outdir: 'dist',
   bundle: true,
   platform: 'node',

@@ -1,13 +1,13 @@
 import { sql } from 'kysely';
 import { expect, it } from 'vitest';
-import { createLogger } from '../../src/logger';
+import { createLogCapture } from '../support/logCapture';
 import { createPlayers, sendMessage } from '../support/social';
 import { setUpTestServer } from '../support/testServer';
 
 const MESSAGE_TEXT = 'Meet behind the clubhouse';
 
-const logLines = [];
-const server = setUpTestServer({ logger: createLogger('trace', { write: line => logLines.push(line) }) });
+const { lines: logLines, logger } = createLogCapture();
+const server = setUpTestServer({ logger });
 
 it('keeps message text out of the log when a send succeeds, is refused or fails in the database', async () => {
   const [ana, ben] = await createPlayers(server, 'Ana', 'Ben');

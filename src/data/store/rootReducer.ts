@@ -2,9 +2,12 @@ import { combineReducers } from '@reduxjs/toolkit';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../auth/accountSlice';
 import { sessionSlice } from '../auth/sessionSlice';
+import { unsentMessagesSlice } from '../chat/unsentMessagesSlice';
 import { imageQueueSlice } from '../media/imageQueueSlice';
 import { recentPlayersSlice } from '../knownPlayers/recentPlayersSlice';
 import { matchCacheSlice } from '../matches/matchCacheSlice';
+import { notificationPermissionSlice } from '../notifications/notificationPermissionSlice';
+import { scorePinSlice } from '../notifications/scorePinSlice';
 import { connectivitySlice } from './connectivity';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { persistAccountSlice, persistDeviceSlice } from './persistence';
@@ -20,10 +23,13 @@ export function createRootReducer() {
     connectivity: connectivitySlice.reducer,
     imageQueue: persistAccountSlice(imageQueueSlice),
     matchCache: persistAccountSlice(matchCacheSlice, { throttle: 1000 }),
+    notificationPermission: notificationPermissionSlice.reducer,
     pendingLink: persistDeviceSlice(pendingLinkSlice),
     preferences: persistDeviceSlice(preferencesSlice),
     recentPlayers: persistAccountSlice(recentPlayersSlice),
+    scorePin: persistAccountSlice(scorePinSlice),
     serverClock: persistDeviceSlice(serverClockSlice),
     session: sessionSlice.reducer,
+    unsentMessages: persistAccountSlice(unsentMessagesSlice),
   });
 }

@@ -1,13 +1,17 @@
+import type { ReactElement } from 'react';
 import { useGetAccountQuery } from '../../data/api/endpoints.generated';
+import { useMessageSender } from '../../data/chat/useMessageSender';
 import { useKnownPlayers } from '../../data/knownPlayers/useKnownPlayers';
 import { useImageQueueSender } from '../../data/media/useImageQueueSender';
 import { useOwnTeamsPrefetch } from '../../data/teams/useOwnTeamsPrefetch';
+import { NotificationEffects } from '../features/notifications/NotificationEffects';
 
 /** Runs the hooks that must stay active on every screen while a user is signed in. */
-export function SignedInEffects(): null {
+export function SignedInEffects(): ReactElement {
   useGetAccountQuery();
   useImageQueueSender();
   useKnownPlayers();
+  useMessageSender();
   useOwnTeamsPrefetch();
-  return null;
+  return <NotificationEffects />;
 }

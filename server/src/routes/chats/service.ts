@@ -27,6 +27,11 @@ export function publishChatsChanged(transaction: Database, userIds: string[]): P
   return publishRoomEvent(transaction, { rooms: userIds.map(getUserRoom), event: 'chats:changed' });
 }
 
+/** Serialises one user's messages across processes, which makes the retry check and the rate limit exact. */
+export function lockSender(transaction: Database, senderId: string): Promise<void> {
+  return acquireTransactionLock(transaction, `messages:${senderId}`);
+}
+
 /** Returns the chat's other member, and throws unless `userId` is a member. */
 export async function requireChatMember(database: Database, chatId: string, userId: string): Promise<string> {
   const otherUserId = await findOtherMemberId(database, chatId, userId);
@@ -43,8 +48,7 @@ export function sendMessage(
   { id, recipientId, text }: OutgoingMessage,
 ): Promise<Message> {
   return database.transaction().execute(async transaction => {
-    // The lock makes the retry check and the count exact across processes.
-    await acquireTransactionLock(transaction, `messages:${senderId}`);
+    await lockSender(transaction, senderId);
     const storedMessage = await findMessage(transaction, id);
     if (storedMessage?.senderId === senderId) {
       return toMessage(storedMessage);

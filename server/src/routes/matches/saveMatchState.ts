@@ -1,6 +1,7 @@
 import { findEndEvent, findPeriodEvent, hasEnded, type MatchState } from '@rondo/football-rules/match';
 import type { Database } from '../../database/database';
 import { enqueueScorePush } from '../notifications/enqueue';
+import { recordStrangerListings } from '../safety/strangerListings';
 import { updateFixtureFromMatch } from '../tournaments/progressService';
 import { toStateColumns, type MatchRecord } from './matchRecord';
 import { notifyPlayers } from './notifications';
@@ -48,6 +49,7 @@ export async function saveMatchState(
   if (match.status === 'finished' || previousMatch.status === 'finished' || hasReturnedToScheduled) {
     await recomputeMatchResults(transaction, match, now);
   }
+  await recordStrangerListings(transaction, previousMatch, match, actorId ?? match.recorderId);
   await notifyPlayers(transaction, previousMatch, match, { actorId, now });
   await enqueueScorePush(transaction, match.id);
   await updateFixtureFromMatch(transaction, previousMatch, match);

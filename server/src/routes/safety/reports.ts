@@ -13,14 +13,12 @@ import { NotFoundError, TooManyRequestsError } from '../../http/errors';
 import { idSchema } from '../../http/schemas';
 import { findMessage } from '../chats/repository';
 
-export const reportSchema = z
-  .object({
-    targetType: z.enum(REPORT_TARGET_TYPES),
-    targetId: idSchema,
-    reason: z.enum(REPORT_REASONS),
-    details: z.string().overwrite(normalizeMultilineText).max(REPORT_DETAILS_MAX_LENGTH).optional(),
-  })
-  .meta({ id: 'Report' });
+export const reportSchema = z.object({
+  targetType: z.enum(REPORT_TARGET_TYPES),
+  targetId: idSchema,
+  reason: z.enum(REPORT_REASONS),
+  details: z.string().overwrite(normalizeMultilineText).max(REPORT_DETAILS_MAX_LENGTH).optional(),
+});
 
 type Report = z.infer<typeof reportSchema>;
 

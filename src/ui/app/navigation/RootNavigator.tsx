@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import type { SessionStatus } from '../../../data/auth/sessionStatus';
 import { profileSetupScreens, signInScreens } from '../../features/auth/authScreens';
+import { legalScreens } from '../../features/settings/settingsScreens';
 import type { FeatureScreens, StackParamList, StackScreenName } from '../../shared/navigation';
 import { SIGNED_IN_SCREENS } from './signedInScreens';
 import { TabNavigator } from './TabNavigator';
@@ -11,7 +12,7 @@ const Stack = createNativeStackNavigator<StackParamList>();
 
 const SCREENS_BY_STATUS: Record<SessionStatus, FeatureScreens> = {
   signedOut: signInScreens,
-  needsProfile: profileSetupScreens,
+  needsProfile: { ...profileSetupScreens, ...legalScreens },
   signedIn: SIGNED_IN_SCREENS,
 };
 

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
+import { useUnreadCounts } from '../../../data/notifications/unreadCounts';
 import { Column, Icon } from '../../shared/components';
 import type { TabParamList } from '../../shared/navigation';
 import { SIGNED_IN_SCREENS } from './signedInScreens';
@@ -17,6 +18,8 @@ export function TabNavigator(): ReactElement {
   const { t } = useTranslation('app');
   const { colors, fonts } = useTheme();
   const insets = useSafeAreaInsets();
+  const { messageCount, requestCount } = useUnreadCounts();
+  const circleCount = messageCount + requestCount;
   useOpenPendingLink();
   return (
     <Tab.Navigator
@@ -28,6 +31,8 @@ export function TabNavigator(): ReactElement {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
+        tabBarBadge: route.name === 'Circle' && circleCount > 0 ? circleCount : undefined,
+        tabBarBadgeStyle: { fontFamily: fonts.semiBold, fontSize: 11 },
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 15 },

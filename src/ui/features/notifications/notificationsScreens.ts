@@ -1,3 +1,6 @@
 import type { FeatureScreens } from '../../shared/navigation';
+import { NotificationsScreen } from './screens/NotificationsScreen';
 
-export const notificationsScreens: FeatureScreens = {};
+export const notificationsScreens: FeatureScreens = {
+  Notifications: { getComponent: () => NotificationsScreen },
+};

@@ -16,7 +16,7 @@ interface CityPickerProps {
   error?: string;
 }
 
-function CitySearch({ value: { country }, onChange }: CityPickerProps): ReactElement {
+export function CitySearch({ value: { country }, onChange }: CityPickerProps): ReactElement {
   const { t } = useTranslation('auth');
   const [text, setText] = useState('');
   const typedCity = normalizeSingleLineText(text);

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Column, Icon, InlineError, Pressable, Row, Text } from '../../../shared/components';
+import { Button, Column, Icon, InlineError, Pressable, Row, Text } from '../../../shared/components';
+import { useAppNavigation } from '../../../shared/navigation';
 
 export function TermsField(): ReactElement {
   const { t } = useTranslation('auth');
+  const navigation = useAppNavigation();
   const { field, fieldState } = useController<{ acceptsTerms: boolean }>({ name: 'acceptsTerms' });
   return (
     <Column>
@@ -24,6 +26,20 @@ export function TermsField(): ReactElement {
         </Row>
       </Pressable>
       {fieldState.error?.message ? <InlineError message={fieldState.error.message} /> : null}
+      <Row wrap justify="center">
+        <Button
+          compact
+          variant="text"
+          label={t('setup.readTerms')}
+          onPress={() => navigation.navigate('LegalDocument', { documentId: 'terms' })}
+        />
+        <Button
+          compact
+          variant="text"
+          label={t('setup.readPrivacy')}
+          onPress={() => navigation.navigate('LegalDocument', { documentId: 'privacy' })}
+        />
+      </Row>
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, TabHeader } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { NotificationBell } from '../../../shared/notifications/NotificationBell';
 
 export function HomeHeader(): ReactElement {
   const { t } = useTranslation(['home', 'common']);
@@ -17,6 +18,7 @@ export function HomeHeader(): ReactElement {
             label={t('common:search')}
             onPress={() => navigation.navigate('PlayerSearch')}
           />
+          <NotificationBell />
           <IconButton
             variant="outlined"
             icon="plus"

@@ -4,12 +4,17 @@ import { View } from 'react-native';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { ActionSheet, IconButton, StackHeader } from '../../../shared/components';
 import { formatCompetition, formatMatchFormat, formatMatchTitle, MatchBackdrop } from '../../../shared/match';
+import { PinScoreToggle } from '../../../shared/notifications/PinScore';
+import { useDisputeAction } from '../../../shared/safety/useDisputeAction';
+import { useReportAction } from '../../../shared/safety/useReportAction';
 import { useMatchMenu } from '../hooks/useMatchMenu';
 
 export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuActions = useMatchMenu(match);
+  const disputeAction = useDisputeAction(match);
+  const { reportAction, reportSheet } = useReportAction('match', match.id);
   return (
     <View>
       <MatchBackdrop match={match} />
@@ -18,18 +23,18 @@ export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
         subtitle={[formatMatchFormat(match.format), match.venue].filter(Boolean).join(' · ')}
         actions={
           <>
-            {menuActions.length > 0 && (
-              <IconButton icon="dots-horizontal" label={t('more')} onPress={() => setIsMenuOpen(true)} />
-            )}
+            <PinScoreToggle match={match} />
+            <IconButton icon="dots-horizontal" label={t('more')} onPress={() => setIsMenuOpen(true)} />
           </>
         }
       />
       <ActionSheet
         visible={isMenuOpen}
         title={formatMatchTitle(match)}
-        actions={menuActions}
+        actions={[...menuActions, disputeAction, !match.permissions.isRecorder && reportAction]}
         onClose={() => setIsMenuOpen(false)}
       />
+      {reportSheet}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import type { Match } from '../../../../data/api/endpoints.generated';
 import type { MatchResult } from '../../../../data/matches';
 import { Column, Screen, TabBar, useRefreshControl } from '../../../shared/components';
 import { MatchBackdrop, useScoreAnnouncement } from '../../../shared/match';
+import { PinScoreNotice } from '../../../shared/notifications/PinScore';
 import { useMatchTabs } from '../hooks/useMatchTabs';
 import { ConnectionNotice } from './ConnectionNotice';
 import { MatchDetailHeader } from './MatchDetailHeader';
@@ -35,6 +36,7 @@ export function MatchDetailView({ match, query }: { match: Match; query: MatchRe
         </View>
         <Column gap="lg" padding="lg">
           <ConnectionNotice match={match} query={query} />
+          <PinScoreNotice match={match} />
           {selectedTab?.content}
         </Column>
       </ScrollView>

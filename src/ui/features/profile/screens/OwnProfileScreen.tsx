@@ -6,7 +6,7 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { ProfileView } from '../components/ProfileView';
 
 export function OwnProfileScreen(): ReactElement {
-  const { t } = useTranslation('profile');
+  const { t } = useTranslation(['profile', 'settings']);
   const navigation = useAppNavigation();
   const { id } = useCurrentUser();
   const headerActions = (
@@ -16,6 +16,12 @@ export function OwnProfileScreen(): ReactElement {
         icon="pencil-outline"
         label={t('editProfile')}
         onPress={() => navigation.navigate('EditProfile')}
+      />
+      <IconButton
+        variant="outlined"
+        icon="cog-outline"
+        label={t('settings:title')}
+        onPress={() => navigation.navigate('Settings')}
       />
     </>
   );

@@ -18,7 +18,7 @@ export function TeamHeader({ team, children }: { team: Team; children: ReactNode
   return (
     <View>
       <TeamBackdrop team={team} endColor="background" />
-      <StackHeader actions={team.viewerRole && <TeamMenu team={team} />} />
+      <StackHeader actions={<TeamMenu team={team} />} />
       <Row gap="md" paddingX="lg" style={{ paddingBottom: SPACING.sm }}>
         <TeamBadge team={{ ...team, badgeUrl }} size={BADGE_SIZE} />
         <Column flex gap="xs" align="flex-start">

@@ -4,10 +4,10 @@ import type { Team } from '../../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { ActionSheet, IconButton } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { useReportAction } from '../../../shared/safety/useReportAction';
 import { useRemoveMember } from '../hooks/useRemoveMember';
 import { InviteSheet } from './InviteSheet';
 
-/** The header button and menu of a team's member. */
 export function TeamMenu({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation(['teams', 'common']);
   const navigation = useAppNavigation();
@@ -18,6 +18,7 @@ export function TeamMenu({ team }: { team: Team }): ReactElement {
   const ownEntry = team.members.find(member => member.userId === userId);
   const isCaptain = team.viewerRole === 'captain';
   const teamId = team.id;
+  const { reportAction, reportSheet } = useReportAction('team', teamId);
   return (
     <>
       <IconButton icon="dots-horizontal" label={t('common:more')} onPress={() => setOpenSheet('menu')} />
@@ -37,6 +38,7 @@ export function TeamMenu({ team }: { team: Team }): ReactElement {
             onPress: () => navigation.navigate('TeamRoster', { teamId }),
           },
           isCaptain && { label: t('invite.title'), icon: 'link-variant', onPress: () => setOpenSheet('invite') },
+          !isCaptain && reportAction,
           ownEntry && {
             label: t('leave.action'),
             icon: 'exit-run',
@@ -46,6 +48,7 @@ export function TeamMenu({ team }: { team: Team }): ReactElement {
         ]}
       />
       <InviteSheet team={team} visible={openSheet === 'invite'} onClose={closeSheet} />
+      {reportSheet}
     </>
   );
 }

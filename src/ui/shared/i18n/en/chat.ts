@@ -1,1 +1,24 @@
-export const chat = {} as const;
+export const chat = {
+  title: 'Chats',
+  threadTitle: 'Chat',
+  newChat: 'New chat',
+  ownPreview: 'You: {{text}}',
+  unsentPreview: 'Not sent: {{text}}',
+  emptyList: { title: 'No chats yet', message: 'You can message any player, connected or not.' },
+  emptyThread: { title: 'Say hello', message: 'Fix up a game with {{name}}, or talk through the last one.' },
+  openProfile: 'Open {{name}}’s profile',
+  composer: {
+    label: 'Message',
+    send: 'Send',
+    tooLong_one: '{{count}} character too long',
+    tooLong_other: '{{count}} characters too long',
+  },
+  status: { sending: 'Sending', sent: 'Sent', read: 'Read', failed: 'Not sent' },
+  waitingForSignal: 'No signal. It will send when you’re back online.',
+  retry: 'Retry',
+  discard: 'Delete',
+  loadEarlier: 'Load earlier messages',
+  menu: { title: 'Message', copy: 'Copy text', copied: 'Copied' },
+  unreachable: 'You can’t message this player.',
+  blocked: 'You blocked {{name}}.',
+} as const;

@@ -1,1 +1,63 @@
-export const circle = {} as const;
+export const circle = {
+  title: 'Circle',
+  findPlayers: 'Find players',
+  shortcuts: { chats: 'Chats', teams: 'Teams', requests: 'Requests' },
+  groupsLabel: 'Who to show',
+  groups: { connections: 'Connections', teammates: 'Teammates', rivals: 'Rivals', nearby: 'Looking for a game' },
+  lookingForGame: 'Looking for a game',
+  wantsGame: 'Wants a game',
+  availability: {
+    label: 'I’m looking for a game',
+    description: 'Let players in {{city}} know that you’re free.',
+  },
+  record: 'Won {{winCount}} · Drawn {{drawCount}} · Lost {{lossCount}}',
+  empty: {
+    connections: {
+      title: 'Start your circle',
+      message: 'Connect with the people you play with to follow their matches.',
+    },
+    teammates: { title: 'No teammates yet', message: 'Everyone in your teams appears here.', action: 'Go to teams' },
+    rivals: { title: 'No rivals yet', message: 'The opponents you meet most appear here.', action: 'Create match' },
+    nearby: { title: 'Nobody right now', message: 'No one else in {{city}} is looking for a game.' },
+  },
+  actions: {
+    connect: 'Connect',
+    connectWith: 'Connect with {{name}}',
+    accept: 'Accept',
+    acceptFrom: 'Accept {{name}}’s request',
+    declineFrom: 'Decline {{name}}’s request',
+    requested: 'Requested',
+    withdrawFrom: 'Withdraw your request to {{name}}',
+    connected: 'Connected',
+    message: 'Message',
+    messageTo: 'Message {{name}}',
+  },
+  withdraw: { title: 'Withdraw your request?', message: '{{name}} will no longer see it.', confirm: 'Withdraw' },
+  disconnect: {
+    title: 'Remove {{name}} from your circle?',
+    message: 'You’ll leave each other’s Friends ranking. They won’t be notified.',
+    confirm: 'Remove',
+  },
+  requests: {
+    title: 'Requests',
+    requests_received: {
+      tab: 'Received',
+      emptyTitle: 'No requests waiting',
+      emptyMessage: 'When a player asks to connect, you can answer here.',
+    },
+    requests_sent: {
+      tab: 'Sent',
+      emptyTitle: 'No requests sent',
+      emptyMessage: 'Requests that haven’t been accepted yet appear here.',
+    },
+  },
+  search: {
+    label: 'Search by name',
+    filters: 'Filters',
+    anyCity: 'Any city',
+    cityTitle: 'Search in a city',
+    emptyTitle: 'No players found',
+    emptyMessage: 'Check the spelling, or try fewer filters.',
+    reset: 'Clear search and filters',
+  },
+} as const;

@@ -1,0 +1,15 @@
+import { sendApiRequest } from '../api/sendApiRequest';
+import type { AppThunk } from '../store/store';
+import { sessionEnded } from './sessionSlice';
+
+/** Resolves to the request's error, or to undefined once the account is deleted and signed out. */
+export function deleteAccount(): AppThunk<Promise<unknown>> {
+  return async dispatch => {
+    // The server disconnects the socket before it responds, and the resulting cache reset would abort a mutation.
+    const { error } = await dispatch(sendApiRequest({ url: '/me', method: 'DELETE' }));
+    if (error === undefined) {
+      dispatch(sessionEnded());
+    }
+    return error;
+  };
+}

@@ -1,0 +1,4 @@
+import { defineCursorList } from '../api/cursorList';
+import { api } from '../api/endpoints.generated';
+
+export const notificationList = defineCursorList(api.endpoints.listNotifications);
