@@ -41,25 +41,25 @@ function getPath({ kind, actor, match, team, tournament }: Notification): string
 
 export function describeNotification(notification: Notification): NotificationDescription {
   const { kind, actor, match, team, tournament, badgeKind, messageText } = notification;
-  const replace = {
+  const values = {
     actor: formatPlayerName(actor?.displayName),
-    team: team?.name,
-    tournament: tournament?.name,
-    badge: badgeKind && i18n.t(`profile:badges.name.${badgeKind}`),
-    fixture: match && formatMatchTitle(match),
-    scoreline: match && formatScoreline(match),
-    kickOff: match && formatDateTime(match.scheduledAt),
+    team: team?.name ?? '',
+    tournament: tournament?.name ?? '',
+    badge: badgeKind ? i18n.t(`profile:badges.name.${badgeKind}`) : '',
+    fixture: match ? formatMatchTitle(match) : '',
+    scoreline: match ? formatScoreline(match) : '',
+    kickOff: match ? formatDateTime(match.scheduledAt) : '',
   };
   const isResult = kind === 'result' || kind === 'result_corrected';
   // A newer server can send a kind that this release has no text for.
   const textKey = i18n.exists(`notifications:kinds.${kind}.title`) ? kind : 'unknown';
-  const body = messageText ?? i18n.t(`notifications:kinds.${textKey}.body`, { replace });
+  const body = messageText ?? i18n.t(`notifications:kinds.${textKey}.body`, values);
   return {
     title: i18n.t(
       isResult && match?.status === 'abandoned'
         ? 'notifications:matchAbandoned'
         : `notifications:kinds.${textKey}.title`,
-      { replace },
+      values,
     ),
     body:
       isResult && typeof match?.ratingChange === 'number'

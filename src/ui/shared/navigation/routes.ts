@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
+import type { LegalDocumentId } from '@rondo/legal-documents';
 import type { ComponentType } from 'react';
 
 export type TabParamList = {
@@ -47,6 +48,7 @@ export type StackParamList = {
 
   Settings: undefined;
   BlockedUsers: undefined;
+  LegalDocument: { documentId: LegalDocumentId };
 };
 
 export type TabName = keyof TabParamList;

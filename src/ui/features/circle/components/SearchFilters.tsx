@@ -1,10 +1,9 @@
 import { PLAYER_POSITIONS, type PlayerPosition } from '@rondo/football-rules/input';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CityChoice } from '../../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { Chip, Row, Sheet } from '../../../shared/components';
-import { CitySearch, CountryPicker } from '../../../shared/profile';
+import { CitySearch, CountryPicker, type CityChoice } from '../../../shared/profile';
 import { SPACING } from '../../../shared/theme';
 
 export interface PlayerFilters {
@@ -77,7 +76,7 @@ function CityFilter({
   return (
     <>
       <CountryPicker value={country} onChange={setCountry} />
-      <CitySearch value={{ country, city: '' }} onChange={onChange} />
+      <CitySearch value={{ country, city: '', cityId: null }} onChange={onChange} />
     </>
   );
 }

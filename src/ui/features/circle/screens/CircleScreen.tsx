@@ -31,10 +31,7 @@ export function CircleScreen(): ReactElement {
         items={entries}
         getKey={entry => entry.player.id}
         renderItem={({ player, ...record }) => (
-          <CirclePlayerRow
-            player={player}
-            subtitle={'winCount' in record ? t('record', { replace: record }) : undefined}
-          />
+          <CirclePlayerRow player={player} subtitle={'winCount' in record ? t('record', record) : undefined} />
         )}
         empty={<EmptyGroup group={group} />}
         header={
