@@ -1,6 +1,7 @@
 import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account",
+  "AccountDeletion",
   "Badges",
   "Chats",
   "Thread",
@@ -8,6 +9,9 @@ export const addTagTypes = [
   "Matches",
   "Heartbeat",
   "Media",
+  "Notifications",
+  "UnreadCounts",
+  "NotificationPreferences",
   "Players",
   "Previews",
   "Rankings",
@@ -50,6 +54,13 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: ["Account"],
+      }),
+      deleteAccount: build.mutation<
+        DeleteAccountApiResponse,
+        DeleteAccountApiArg
+      >({
+        query: () => ({ url: `/me`, method: "DELETE" }),
+        invalidatesTags: ["AccountDeletion"],
       }),
       requestSignInCode: build.mutation<
         RequestSignInCodeApiResponse,
@@ -362,6 +373,55 @@ const injectedRtkApi = api
         }),
         invalidatesTags: ["Account"],
       }),
+      listNotifications: build.query<
+        ListNotificationsApiResponse,
+        ListNotificationsApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+          },
+        }),
+        providesTags: ["Notifications"],
+      }),
+      markNotificationsRead: build.mutation<
+        MarkNotificationsReadApiResponse,
+        MarkNotificationsReadApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/notifications/read`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["UnreadCounts"],
+      }),
+      getUnreadCounts: build.query<
+        GetUnreadCountsApiResponse,
+        GetUnreadCountsApiArg
+      >({
+        query: () => ({ url: `/me/unread-counts` }),
+        providesTags: ["UnreadCounts"],
+      }),
+      getNotificationPreferences: build.query<
+        GetNotificationPreferencesApiResponse,
+        GetNotificationPreferencesApiArg
+      >({
+        query: () => ({ url: `/me/notification-preferences` }),
+        providesTags: ["NotificationPreferences"],
+      }),
+      setNotificationPreference: build.mutation<
+        SetNotificationPreferenceApiResponse,
+        SetNotificationPreferenceApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/me/notification-preferences`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["NotificationPreferences"],
+      }),
       getPlayer: build.query<GetPlayerApiResponse, GetPlayerApiArg>({
         query: (queryArg) => ({
           url: `/players/${encodeURIComponent(String(queryArg.id))}`,
@@ -448,11 +508,30 @@ const injectedRtkApi = api
           query: (queryArg) => ({
             url: `/reports`,
             method: "POST",
-            body: queryArg.reportInput,
+            body: queryArg.body,
           }),
           invalidatesTags: ["Reports"],
         },
       ),
+      getListingDispute: build.query<
+        GetListingDisputeApiResponse,
+        GetListingDisputeApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/dispute`,
+        }),
+        providesTags: ["Matches"],
+      }),
+      disputeListing: build.mutation<
+        DisputeListingApiResponse,
+        DisputeListingApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/dispute`,
+          method: "POST",
+        }),
+        invalidatesTags: ["Matches", "Account"],
+      }),
       getYouTubeAccount: build.query<
         GetYouTubeAccountApiResponse,
         GetYouTubeAccountApiArg
@@ -927,6 +1006,8 @@ export type UpdateAccountApiArg = {
     lookingForGame?: boolean;
   };
 };
+export type DeleteAccountApiResponse = /** status 204 No content */ null | null;
+export type DeleteAccountApiArg = void;
 export type RequestSignInCodeApiResponse =
   /** status 204 No content */ null | null;
 export type RequestSignInCodeApiArg = {
@@ -1168,6 +1249,40 @@ export type SetProfilePhotoApiArg = {
     photoUrl: string | null;
   };
 };
+export type ListNotificationsApiResponse =
+  /** status 200 Default Response */ NotificationPage;
+export type ListNotificationsApiArg = {
+  cursor?: string;
+  limit?: number;
+};
+export type MarkNotificationsReadApiResponse =
+  /** status 204 No content */ null | null;
+export type MarkNotificationsReadApiArg = {
+  body: {
+    /** The listedAt of the page that the user saw */
+    through: string;
+  };
+};
+export type GetUnreadCountsApiResponse =
+  /** status 200 Default Response */ UnreadCounts;
+export type GetUnreadCountsApiArg = void;
+export type GetNotificationPreferencesApiResponse =
+  /** status 200 Default Response */ NotificationPreferences;
+export type GetNotificationPreferencesApiArg = void;
+export type SetNotificationPreferenceApiResponse =
+  /** status 200 Default Response */ NotificationPreferences;
+export type SetNotificationPreferenceApiArg = {
+  body: {
+    category:
+      | "messages"
+      | "connections"
+      | "selections"
+      | "kickOffs"
+      | "results"
+      | "badges";
+    isMuted: boolean;
+  };
+};
 export type GetPlayerApiResponse =
   /** status 200 Default Response */ PlayerProfile;
 export type GetPlayerApiArg = {
@@ -1221,7 +1336,29 @@ export type UnblockPlayerApiArg = {
 };
 export type CreateReportApiResponse = /** status 204 No content */ null | null;
 export type CreateReportApiArg = {
-  reportInput: ReportInput;
+  body: {
+    targetType: "user" | "message" | "team" | "match";
+    targetId: string;
+    reason:
+      | "abuse"
+      | "inappropriate"
+      | "spam"
+      | "impersonation"
+      | "false_result"
+      | "other";
+    details?: string;
+  };
+};
+export type GetListingDisputeApiResponse = /** status 200 Default Response */ {
+  canDispute: boolean;
+};
+export type GetListingDisputeApiArg = {
+  id: string;
+};
+export type DisputeListingApiResponse =
+  /** status 204 No content */ null | null;
+export type DisputeListingApiArg = {
+  id: string;
 };
 export type GetYouTubeAccountApiResponse =
   /** status 200 Default Response */ YouTubeAccount;
@@ -2106,6 +2243,69 @@ export type UploadedMedia = {
   /** Relative to the API's origin */
   url: string;
 };
+export type TeamSummary = {
+  id: string;
+  name: string;
+  shortName: string;
+  colours: string[];
+  badgeUrl: string | null;
+  city: string;
+};
+export type Notification = {
+  id: string;
+  kind:
+    | "message"
+    | "connection_requested"
+    | "connection_accepted"
+    | "added_to_lineup"
+    | "added_to_team"
+    | "team_added_to_match"
+    | "team_added_to_tournament"
+    | "recorder_assigned"
+    | "fixture_assigned"
+    | "fixtures_delayed"
+    | "kick_off"
+    | "result"
+    | "result_corrected"
+    | "badge_earned";
+  createdAt: string;
+  isRead: boolean;
+  /** Absent when there is none, or the account is deleted */
+  actor?: CirclePlayer;
+  match?: MatchSummary;
+  team?: TeamSummary;
+  tournament?: {
+    id: string;
+    name: string;
+  };
+  badgeKind?:
+    | "goal_hunter"
+    | "clean_sheet_guardian"
+    | "streak_master"
+    | "elite_rating"
+    | "top_100";
+  messageText?: string;
+};
+export type NotificationPage = {
+  items: Notification[];
+  nextCursor: string | null;
+  listedAt: string;
+};
+export type UnreadCounts = {
+  notificationCount: number;
+  messageCount: number;
+  requestCount: number;
+};
+export type NotificationPreferences = {
+  mutedCategories: (
+    | "messages"
+    | "connections"
+    | "selections"
+    | "kickOffs"
+    | "results"
+    | "badges"
+  )[];
+};
 export type PlayerRanks = {
   global: number;
   country: number;
@@ -2302,18 +2502,6 @@ export type RankingPage = {
   /** The gap to the player one rank above; null at rank 1 */
   pointsBehind: number | null;
 };
-export type ReportInput = {
-  targetType: "user" | "message" | "team" | "match";
-  targetId: string;
-  reason:
-    | "abuse"
-    | "inappropriate"
-    | "spam"
-    | "impersonation"
-    | "false_result"
-    | "other";
-  details?: string;
-};
 export type YouTubeAccount = {
   /** False when the server has no Google credentials */
   isAvailable: boolean;
@@ -2388,14 +2576,6 @@ export type Team = {
       slot: number | null;
     }[];
   } | null;
-};
-export type TeamSummary = {
-  id: string;
-  name: string;
-  shortName: string;
-  colours: string[];
-  badgeUrl: string | null;
-  city: string;
 };
 export type TeamSearchPage = {
   items: TeamSummary[];
@@ -2619,6 +2799,11 @@ export type MatchUpdate = {
   lastClientSeq: number;
   lastHeartbeatAt: number | null;
 };
+export type Push = {
+  deliveryId: string;
+  notification?: Notification;
+  score?: MatchSummary;
+};
 export type ServerEvents = {
   "chat:message": Message;
   "chat:read": {
@@ -2641,6 +2826,8 @@ export type ServerEvents = {
     id: string;
     viewerCount: number;
   };
+  push: Push;
+  "notifications:changed": null | null;
   "rankings:changed": {};
   "tournament:changed": {
     tournamentId: string;
@@ -2651,6 +2838,7 @@ export const {
   useLazyGetAccountQuery,
   useCreateAccountMutation,
   useUpdateAccountMutation,
+  useDeleteAccountMutation,
   useRequestSignInCodeMutation,
   useSignInMutation,
   useSignOutMutation,
@@ -2699,6 +2887,14 @@ export const {
   useReclaimMatchMutation,
   useUploadMediaMutation,
   useSetProfilePhotoMutation,
+  useListNotificationsQuery,
+  useLazyListNotificationsQuery,
+  useMarkNotificationsReadMutation,
+  useGetUnreadCountsQuery,
+  useLazyGetUnreadCountsQuery,
+  useGetNotificationPreferencesQuery,
+  useLazyGetNotificationPreferencesQuery,
+  useSetNotificationPreferenceMutation,
   useGetPlayerQuery,
   useLazyGetPlayerQuery,
   useListPlayerMatchesQuery,
@@ -2715,6 +2911,9 @@ export const {
   useBlockPlayerMutation,
   useUnblockPlayerMutation,
   useCreateReportMutation,
+  useGetListingDisputeQuery,
+  useLazyGetListingDisputeQuery,
+  useDisputeListingMutation,
   useGetYouTubeAccountQuery,
   useLazyGetYouTubeAccountQuery,
   useConnectYouTubeMutation,
