@@ -14,7 +14,8 @@ import { buildGoal, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledM
 
 // These scenes record for a player of their own, which leaves the seeded league as other scenes expect it.
 const deviceId = randomUUID();
-const RECORDER = { player: { displayName: 'Rafa Silva' }, deviceId };
+const LOCATION = { country: 'IE', city: 'Dublin' };
+const RECORDER = { player: { displayName: 'Rafa Silva', ...LOCATION }, deviceId };
 const SIDES = {
   home: { name: 'Hackney Wick', colours: ['#E11D48', '#FFFFFF'] },
   away: { name: 'Canal Rovers', colours: ['#2563EB', '#FACC15'] },
@@ -90,7 +91,7 @@ defineScene('console-rejected', RECORDER, async context => {
 
 defineScene('console-taken-over', RECORDER, async context => {
   const { phone, page, player, capture } = context;
-  const teammate = await createPlayer({ displayName: 'Dami Okafor' });
+  const teammate = await createPlayer({ displayName: 'Dami Okafor', ...LOCATION });
   const match = await openConsole(context, { lineups: buildLineupsWith([player, teammate]) });
   await pressButton(page, 'More options');
   await pressButton(page, 'Hand over recording');
@@ -131,7 +132,7 @@ defineScene('enter-result', { ...RECORDER, main: true }, async ({ phone, page, p
 
 defineScene('full-time', { ...RECORDER, main: true }, async context => {
   const { phone, page, player, capture } = context;
-  const [, ...otherPlayers] = await createRatedPlayers();
+  const [, ...otherPlayers] = await createRatedPlayers(LOCATION);
   const match = await openConsole(context, { lineups: buildLineupsWith([player, ...otherPlayers]) });
   await match.sendCommands({ kind: 'finish', elapsedSec: 1200 });
   await phone.open(`${match.path}/console`);

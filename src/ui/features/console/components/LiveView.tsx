@@ -21,7 +21,7 @@ export function LiveView({ recorder }: { recorder: Recorder }): ReactElement {
     <Screen scroll header={<ConsoleHeader recorder={recorder} />}>
       <Column gap="sm" style={{ flexGrow: 1 }}>
         <SyncBanner match={match} />
-        <ScoreCard match={match} status={<RecorderClock match={match} />}>
+        <ScoreCard grow match={match} status={<RecorderClock match={match} />}>
           <ClockControls recorder={recorder} />
         </ScoreCard>
         <LastEventCard recorder={recorder} onPress={() => setIsTimelineOpen(true)} />

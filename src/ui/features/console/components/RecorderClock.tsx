@@ -2,7 +2,7 @@ import { getElapsedSec } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useMatchWithRecorderClock } from '../../../../data/matches';
-import { Row } from '../../../shared/components';
+import { Column } from '../../../shared/components';
 import { MatchClock, MatchStopwatch, useClockValue } from '../../../shared/match';
 
 /** The stopwatch, joined by the viewers' minute once the half has run its length. */
@@ -12,9 +12,9 @@ export function RecorderClock(props: { match: Match }): ReactElement {
     now => match.status === 'live' && getElapsedSec(match.clockState, now) >= match.halfMinutes * 60,
   );
   return (
-    <Row gap="sm">
+    <Column align="center" gap="xxs">
       <MatchStopwatch match={match} />
       {isAddedTime && <MatchClock match={match} compact />}
-    </Row>
+    </Column>
   );
 }

@@ -1,20 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Match } from '../../../../data/api/endpoints.generated';
-import { Card } from '../../../shared/components';
+import { Card, Column } from '../../../shared/components';
 import { MatchBackdrop, Scoreboard } from '../../../shared/match';
 
 interface ScoreCardProps {
   match: Match;
   /** Replaces the line below the score. */
   status?: ReactNode;
+  /** Takes a share of the free height. */
+  grow?: boolean;
   children?: ReactNode;
 }
 
-export function ScoreCard({ match, status, children }: ScoreCardProps): ReactElement {
+export function ScoreCard({ match, status, grow, children }: ScoreCardProps): ReactElement {
   return (
-    <Card gap="md" padding="md">
+    <Card gap="md" padding="md" style={grow && { flexGrow: 1 }}>
       <MatchBackdrop match={match} />
-      <Scoreboard match={match} status={status} badgeSize={52} />
+      <Column justify="center" style={{ flexGrow: 1 }}>
+        <Scoreboard match={match} status={status} />
+      </Column>
       {children}
     </Card>
   );
