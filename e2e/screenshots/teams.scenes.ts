@@ -15,7 +15,7 @@ const clickButton = (page: Page, name: string | RegExp) => page.getByRole('butto
 defineScene('teams', { main: true }, async ({ phone, page, capture }) => {
   await phone.open('/teams');
   await page.getByLabel('Search all teams').fill('ca');
-  await expect(page.getByText('Canal Rovers')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Canal Rovers, London' })).toBeVisible();
   await capture('search');
   await page.getByLabel('Search all teams').fill('zzz');
   await expect(page.getByText('No teams found')).toBeVisible();
@@ -105,5 +105,5 @@ defineScene('team-picker', {}, async ({ phone, page }) => {
   await phone.open('/matches/new');
   await clickButton(page, 'Pick the away team');
   await page.getByLabel('Search teams').fill('c');
-  await expect(page.getByText('Canal Rovers')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Canal Rovers, London' })).toBeVisible();
 });

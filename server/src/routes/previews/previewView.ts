@@ -26,8 +26,9 @@ async function resolveSpotlights(
   return spotlights.flatMap(spotlight => {
     const player = input[spotlight.side].players.find(({ playerId }) => playerId === spotlight.playerId);
     const user = users.find(({ id }) => id === spotlight.userId);
-    const isRemovedGuest = spotlight.userId === null && !player;
-    if (isRemovedGuest) {
+    // A removed guest has no name left, and an entry that has become anonymous must not name its former player.
+    const isUnidentifiable = player ? player.userId !== spotlight.userId : spotlight.userId === null;
+    if (isUnidentifiable) {
       return [];
     }
     const guestName = spotlight.userId === null ? (player?.guestName ?? null) : null;

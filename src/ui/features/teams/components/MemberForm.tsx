@@ -10,7 +10,7 @@ import {
   type TeamMember,
 } from '../../../../data/api/endpoints.generated';
 import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
-import { Banner, Button, Field, FormTextField, SegmentedControl, Toggle } from '../../../shared/components';
+import { Banner, Button, ChipGroup, Field, FormTextField, Toggle } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 import { createMemberFormSchema, getMemberValues, type MemberFormOutput } from '../model/memberForm';
 
@@ -64,9 +64,9 @@ export function MemberForm({ team, member, onSaved }: MemberFormProps): ReactEle
         />
       )}
       <Field label={t('roster.position')}>
-        <SegmentedControl
+        <ChipGroup
           label={t('roster.position')}
-          options={PLAYER_POSITIONS.map(value => ({ value, label: t(`positionShort.${value}`) }))}
+          options={PLAYER_POSITIONS.map(value => ({ value, label: t(`common:position.${value}`) }))}
           value={position.value}
           onChange={position.onChange}
         />

@@ -30,7 +30,7 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
   };
   const badge = {
     name: normalizeSingleLineText(name),
-    shortName: normalizeShortName(shortName),
+    shortName: normalizeShortName(shortName) || t('form.shortNamePlaceholder'),
     colours: [firstColour, secondColour],
     badgeUrl,
   };
@@ -66,6 +66,7 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
             control={control}
             name="shortName"
             label={t('form.shortName')}
+            placeholder={t('form.shortNamePlaceholder')}
             autoCapitalize="characters"
             autoCorrect={false}
             maxLength={TEAM_SHORT_NAME_LENGTH.max}

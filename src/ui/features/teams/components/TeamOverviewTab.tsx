@@ -46,7 +46,6 @@ function MemberActions({ team }: { team: Team }): ReactElement {
         flex
         compact
         variant={needsPlayers ? 'secondary' : 'primary'}
-        icon="plus"
         label={t('createMatch')}
         onPress={() => navigation.navigate('MatchForm', { homeTeamId: team.id })}
       />
@@ -55,8 +54,7 @@ function MemberActions({ team }: { team: Team }): ReactElement {
           flex
           compact
           variant={needsPlayers ? 'primary' : 'secondary'}
-          icon="account-group-outline"
-          label={t(needsPlayers ? 'addPlayers' : 'roster.title')}
+          label={t(needsPlayers ? 'addPlayers' : 'manageRoster')}
           onPress={() => navigation.navigate('TeamRoster', { teamId: team.id })}
         />
       )}

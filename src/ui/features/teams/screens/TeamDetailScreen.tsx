@@ -1,8 +1,17 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Team } from '../../../../data/api/endpoints.generated';
-import { Button, EmptyState, FreshnessBanner, Screen, TabBar, type QueryResult } from '../../../shared/components';
+import {
+  Button,
+  Column,
+  EmptyState,
+  FreshnessBanner,
+  Screen,
+  TabBar,
+  type QueryResult,
+} from '../../../shared/components';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
+import { SPACING } from '../../../shared/theme';
 import { SquadList } from '../components/SquadList';
 import { TabScrollView } from '../components/TabScrollView';
 import { TeamHeader, TeamHeaderSkeleton } from '../components/TeamHeader';
@@ -51,7 +60,11 @@ function TeamPage({ team, query }: TeamPageProps): ReactElement {
       }
     >
       {tab === 'overview' && <TeamOverviewTab team={team} refetchTeam={query.refetch} onSelectTab={setTab} />}
-      {(tab === 'fixtures' || tab === 'results') && <TeamMatchesTab key={tab} team={team} scope={tab} />}
+      {(tab === 'fixtures' || tab === 'results') && (
+        <Column flex style={{ paddingTop: SPACING.sm }}>
+          <TeamMatchesTab key={tab} team={team} scope={tab} />
+        </Column>
+      )}
       {tab === 'squad' && <SquadTab team={team} query={query} />}
     </Screen>
   );

@@ -17,13 +17,13 @@ export const preview = {
   generatedAt: 'Made {{age}} from ratings and recorded results',
   outdated: 'The line-ups have changed since this preview was made.',
   regenerate: 'Regenerate',
-  regenerateIn: 'Regenerate in {{count}} min',
+  regenerateIn: 'You can regenerate it in {{count}} min',
   setLineup: 'Set line-up',
   generateNow: 'Generate preview now',
   absence: {
     unavailable: {
       title: 'Preview unavailable, try later',
-      message: 'Your line-ups are safe, and the match can go ahead.',
+      message: 'The match and its line-ups aren’t affected.',
     },
     noLineup: {
       title: 'No line-up yet',
@@ -40,7 +40,7 @@ export const preview = {
     afterKickOff: { title: 'No preview', message: 'Previews are made before kick-off, and this match didn’t get one.' },
   },
   period: { recent_one: 'the last match', recent_other: 'the last {{count}} matches' },
-  meetings: { recent_one: 'the last meeting', recent_other: 'the last {{count}} meetings' },
+  meetings: { recent_one: 'their last head-to-head', recent_other: 'their last {{count}} head-to-heads' },
   reason: {
     recentGoals_one: '{{count}} goal in {{period}}',
     recentGoals_other: '{{count}} goals in {{period}}',
@@ -53,7 +53,7 @@ export const preview = {
     scoringStreak: 'Scored in {{count}} matches in a row',
     cleanSheetStreak: '{{count}} clean sheets in a row',
     winStreak: '{{count}} wins in a row',
-    headToHeadGoals: '{{count}} goals in {{meetings}} with {{opponent}}',
+    headToHeadGoals: '{{count}} goals in {{meetings}}',
     ratingGain: 'Up {{count}} points in {{period}}',
     nearGoalHunter_one: 'One goal from the Goal Hunter badge',
     nearGoalHunter_other: '{{count}} goals from the Goal Hunter badge',
@@ -77,7 +77,7 @@ export const preview = {
     goalsScored_other: '{{team}} have scored {{count}} goals in their last {{matchCount}} matches.',
     headToHeadLead: '{{team}} have won {{winCount}} of the {{matchCount}} meetings, and {{opponent}} {{lossCount}}.',
     headToHeadUnbeaten: '{{team}} are unbeaten against {{opponent}}, with {{winCount}} won out of {{matchCount}}.',
-    headToHeadLevel_zero: 'All {{matchCount}} meetings have been draws.',
+    headToHeadLevel_zero: 'The {{matchCount}} meetings so far were draws.',
     headToHeadLevel_one: 'The sides have one win each from {{matchCount}} meetings.',
     headToHeadLevel_other: 'The sides have {{count}} wins each from {{matchCount}} meetings.',
     lastMeetingWon: '{{team}} won the last meeting {{score}}.',

@@ -17,7 +17,7 @@ function SpotlightRow({ match, spotlight }: { match: Match; spotlight: Spotlight
       { participantId: spotlight.playerId, userId, shirtNumber, guestName: null, starter: true, slot: null },
       [],
     );
-  const reason = describeSpotlight(spotlight, match);
+  const reason = describeSpotlight(spotlight.reason);
   const label = [name, team.name, reason, rating !== null && t('spotlightRating', { rating })];
   const hasProfile = userId !== null && spotlight.name !== null;
   return (

@@ -1,16 +1,15 @@
 import { getOpposingSide, type Side } from '@rondo/football-rules/lineup';
-import type { PreviewFact, Spotlight } from '../../../../../data/api/endpoints.generated';
+import type { PreviewFact, SpotlightReason } from '../../../../../data/api/endpoints.generated';
 import { i18n } from '../../../../shared/i18n';
 import { formatScore, type MatchSides } from '../../../../shared/match';
 
 const t = i18n.getFixedT(null, 'preview');
 
-export function describeSpotlight({ side, reason }: Pick<Spotlight, 'side' | 'reason'>, sides: MatchSides): string {
+export function describeSpotlight(reason: SpotlightReason): string {
   return t(`reason.${reason.kind}`, {
     count: reason.count,
     period: t('period.recent', { count: reason.matchCount }),
     meetings: t('meetings.recent', { count: reason.matchCount }),
-    opponent: sides[getOpposingSide(side)].name,
   });
 }
 
