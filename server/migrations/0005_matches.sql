@@ -32,8 +32,8 @@ CREATE TABLE matches (
   -- The result of applying match_commands in order. The documents are read and written whole, so they are not jsonb.
   status match_status NOT NULL DEFAULT 'scheduled',
   clock_state json NOT NULL,
-  lineups json NOT NULL,
-  events json NOT NULL,
+  lineups json COMPRESSION lz4 NOT NULL,
+  events json COMPRESSION lz4 NOT NULL,
   home_score smallint NOT NULL DEFAULT 0,
   away_score smallint NOT NULL DEFAULT 0,
   home_shootout smallint,
@@ -58,6 +58,8 @@ CREATE TABLE matches (
   previous_recorder_id uuid REFERENCES users,
   previous_device_id uuid
 ) WITH (fillfactor = 80);
+-- Nearly every command rewrites the events, which is cheaper in the row than in the TOAST table.
+ALTER TABLE matches ALTER COLUMN events SET STORAGE MAIN;
 CREATE INDEX matches_home_team_index ON matches (home_team_id, starts_at) WHERE home_team_id IS NOT NULL;
 CREATE INDEX matches_away_team_index ON matches (away_team_id, starts_at) WHERE away_team_id IS NOT NULL;
 CREATE INDEX matches_in_progress_index ON matches (starts_at, id) WHERE status IN ('live', 'halftime');

@@ -78,7 +78,7 @@ export class MatchScript {
     const { id, recorderId, recorderEpoch, recorderDeviceId } = this.match;
     context.clock.setTime(new Date(this.commands.at(-1)?.clientTimestamp ?? this.kickOffTime));
     const batch = { deviceId: recorderDeviceId ?? randomUUID(), recorderEpoch, commands: this.commands };
-    const rejection = await submitCommands(context, id, recorderId, batch);
+    const { rejection } = await submitCommands(context, id, recorderId, batch);
     if (rejection) {
       throw new Error(`The server rejected a seed command: ${rejection.error.message}`);
     }

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../database/database';
 
 export const CHANGE_CHANNEL = 'rondo_changes';
@@ -31,14 +31,19 @@ export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
+/** The SQL expression behind `publishMessage`, for a statement that publishes without a round trip of its own. */
+export function buildPublishExpression<Payload>(topic: Topic<Payload>, payload: Payload): RawBuilder<unknown> {
+  const message: TopicMessage = { topic: topic.name, payload };
+  return sql`pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(message)})`;
+}
+
 /** Delivers `payload` when `transaction` commits, in commit order. Send ids only: the limit is 8,000 bytes. */
 export async function publishMessage<Payload>(
   transaction: Database,
   topic: Topic<Payload>,
   payload: Payload,
 ): Promise<void> {
-  const message: TopicMessage = { topic: topic.name, payload };
-  await sql`SELECT pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(message)})`.execute(transaction);
+  await sql`SELECT ${buildPublishExpression(topic, payload)}`.execute(transaction);
 }
 
 /** Emits a small event to the sockets in `rooms`, on every process, when `transaction` commits. */

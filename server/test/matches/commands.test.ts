@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { applyMatchUpdate } from '../../../src/data/outbox/core';
 import { setUpTestServer } from '../support/testServer';
 import { buildGoal, buildLineup, createPlayers, scheduleMatch, startMatch, TestRecorder } from './support';
 
@@ -78,6 +79,14 @@ describe('a batch of commands', () => {
     expect((await recorder.submit([firstCommand, { ...secondCommand, id: firstCommand.id }])).status).toBe(409);
   });
 
+  it('gets 409 when a new command has the id of a stored one', async () => {
+    const recorder = await startGuestMatch();
+    const id = await recorder.record(buildGoal('home'));
+    const [command] = recorder.buildCommands(buildGoal('home'));
+
+    expect((await recorder.submit([{ ...command, id }])).body.code).toBe('COMMAND_ID_REUSED');
+  });
+
   it('gets 409 from another user, and from another device of the recorder', async () => {
     const { player, match, deviceId } = await startGuestMatch();
     const otherUser = new TestRecorder(server, await server.createPlayer(), match, deviceId);
@@ -115,6 +124,29 @@ describe('a batch of commands', () => {
     const { body } = await recorder.submit([firstWhistle, ...commands.slice(1)]);
 
     expect([body.rejection, body.match.status, body.match.score.home]).toEqual([null, 'finished', 1]);
+  });
+});
+
+describe('the response to a batch with a baseVersion', () => {
+  it('is an update that leads to the stored match', async () => {
+    const recorder = await startGuestMatch();
+    const previousMatch = recorder.match;
+    const { body } = await recorder.submit(recorder.buildCommands(buildGoal('home')), previousMatch.matchVersion);
+
+    expect(body.match).toBeNull();
+    expect(await recorder.refresh()).toEqual(applyMatchUpdate(previousMatch, body.update));
+  });
+
+  it.each([
+    ['the version is outdated', buildGoal('home'), -1],
+    ['the status changes', { kind: 'finish' }, 0],
+    ['a line-up changes', { kind: 'changeLineup', side: 'away', lineup: null }, 0],
+  ])('is the whole match when %s', async (_, action, versionOffset) => {
+    const recorder = await startGuestMatch();
+    const { id, matchVersion } = recorder.match;
+    const { body } = await recorder.submit(recorder.buildCommands(action), matchVersion + versionOffset);
+
+    expect(body).toMatchObject({ update: null, match: { id } });
   });
 });
 

@@ -181,7 +181,7 @@ describe('changes without the recording device', () => {
     const { match } = await playMatch(server, { ...sides, score: [1, 0] });
     const standing = await getStanding(sides.home[0]);
     await runInTransaction(async transaction =>
-      recomputeMatchResults(transaction, await lockMatch(transaction, match.id)),
+      recomputeMatchResults(transaction, await lockMatch(transaction, match.id), new Date()),
     );
 
     expect(await getStanding(sides.home[0])).toEqual(standing);

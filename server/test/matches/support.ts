@@ -77,9 +77,9 @@ export class TestRecorder {
     });
   }
 
-  async submit(commands) {
+  async submit(commands, baseVersion?: number) {
     const { deviceId, match } = this;
-    const body = { deviceId, recorderEpoch: match.recorder.recorderEpoch, commands };
+    const body = { deviceId, recorderEpoch: match.recorder.recorderEpoch, baseVersion, commands };
     const response = await this.player.post(`${this.path}/commands`, body);
     this.match = response.body.match ?? match;
     return response;

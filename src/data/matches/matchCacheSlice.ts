@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
-import { applyPlayStateUpdate } from '@rondo/football-rules/match';
 import { api, type Match, type MatchUpdate } from '../api/endpoints.generated';
+import { applyMatchUpdate } from '../outbox/core';
 
 export const MAX_CACHED_MATCH_COUNT = 15;
 
@@ -33,12 +33,7 @@ export const matchCacheSlice = createSlice({
       state.matches = state.matches.filter(match => match.id !== action.payload);
     },
     matchUpdateReceived(state, { payload: update }: PayloadAction<MatchUpdate>) {
-      const match = findMatch(state, update.id);
-      const playState = match && applyPlayStateUpdate(match, update);
-      if (playState) {
-        Object.assign(match, playState, { score: update.score, lastHeartbeatAt: update.lastHeartbeatAt });
-        match.recorder.lastClientSeq = update.lastClientSeq;
-      }
+      state.matches = state.matches.map(match => (match.id === update.id ? applyMatchUpdate(match, update) : match));
     },
     /** These fields change without a new version. */
     matchPresenceChanged(state, action: PayloadAction<{ id: string; viewerCount?: number; lastHeartbeatAt?: number }>) {

@@ -14,7 +14,7 @@ export type PlayStateUpdate<State extends PlayState = PlayState> = State & {
 };
 
 function isSameEvent(first: MatchEvent, second: MatchEvent | undefined): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
+  return first === second || JSON.stringify(first) === JSON.stringify(second);
 }
 
 export function createPlayStateUpdate<State extends PlayState>(

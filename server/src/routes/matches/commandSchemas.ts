@@ -8,6 +8,7 @@ import {
 import { z } from 'zod';
 import { errorBodySchema } from '../../http/errors';
 import { idSchema } from '../../http/schemas';
+import { matchUpdateSchema } from './realtime/schemas';
 import { matchSchema } from './schemas';
 import {
   createIntegerSchema,
@@ -68,6 +69,7 @@ const matchCommandSchema = z
 export const commandBatchSchema = z.object({
   deviceId: idSchema,
   recorderEpoch: counterSchema,
+  baseVersion: z.int32().optional().describe('The matchVersion that the client holds, which allows a shorter response'),
   commands: z.array(matchCommandSchema).min(1).max(MAX_COMMAND_BATCH_SIZE),
 });
 
@@ -76,7 +78,8 @@ const rejectionSchema = z.object({ commandId: idSchema, error: errorBodySchema }
 export const commandBatchResultSchema = z
   .object({
     rejection: rejectionSchema.nullable().describe('The first command that was not stored. Earlier ones are stored.'),
-    match: matchSchema,
+    match: matchSchema.nullable().describe('Null when `update` is set'),
+    update: matchUpdateSchema.nullable().describe('The change since `baseVersion`'),
   })
   .meta({ id: 'CommandBatchResult' });
 

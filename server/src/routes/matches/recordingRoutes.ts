@@ -24,8 +24,9 @@ export function registerRecordingRoutes(app: ApiApp, context: AppContext): void 
       },
     },
     async ({ params, userId, body }) => {
-      const rejection = await submitCommands(context, params.id, userId, body);
-      return { rejection, match: await getMatch(context, params.id, { userId, deviceId: body.deviceId }) };
+      const { rejection, update } = await submitCommands(context, params.id, userId, body);
+      const match = update ? null : await getMatch(context, params.id, { userId, deviceId: body.deviceId });
+      return { rejection, match, update };
     },
   );
 

@@ -6,7 +6,7 @@ import type { OutboxMatch } from './types';
 export const FIRST_RETRY_DELAY_MS = 1000;
 export const MAX_RETRY_DELAY_MS = 30_000;
 
-export interface SenderOptions extends Omit<SendContext, 'matchId'> {
+export interface SenderOptions extends Omit<SendContext, 'matchId' | 'baseVersion'> {
   /** Returns the phone's time in epoch milliseconds. */
   now: () => number;
   /** Called when the server has answered for everything in a match's queue, or rejected an entry. */
@@ -53,7 +53,8 @@ export class QueueSender<Match extends OutboxMatch> {
     const { sendRequest, deviceId, now, onSynced } = this.options;
     let entries = this.getSendableEntries(matchId);
     while (entries) {
-      const outcome = await sendEntries({ sendRequest, deviceId, matchId }, entries);
+      const baseVersion = this.store.getQueues()[matchId]?.match.matchVersion;
+      const outcome = await sendEntries({ sendRequest, deviceId, matchId, baseVersion }, entries);
       // After `stop`, another instance may own the storage key. It sends these entries again.
       if (this.isStopped) {
         return;

@@ -1,4 +1,11 @@
 // This directory imports only the rules package, so that the server's tests can run it against the real API.
 export * from './Outbox';
-export { isCommandEntry, isQueueCancelled, projectMatch, selectNewerMatch, selectRecorderOffsetMs } from './projection';
+export {
+  applyMatchUpdate,
+  isCommandEntry,
+  isQueueCancelled,
+  projectMatch,
+  selectNewerMatch,
+  selectRecorderOffsetMs,
+} from './projection';
 export type * from './types';

@@ -1,9 +1,18 @@
-import { applyMatchCommand } from '@rondo/football-rules/match';
-import type { CommandEntry, MatchQueue, OutboxEntry, OutboxMatch } from './types';
+import { applyMatchCommand, applyPlayStateUpdate } from '@rondo/football-rules/match';
+import type { CommandEntry, MatchQueue, OutboxEntry, OutboxMatch, OutboxMatchUpdate } from './types';
 
 /** Prefers `second` at equal versions, because some fields, such as permissions, change without a write. */
 export function selectNewerMatch<Match extends OutboxMatch>(first: Match, second: Match | undefined): Match {
   return second && second.matchVersion >= first.matchVersion ? second : first;
+}
+
+/** Returns `match` itself when `update` does not follow from its version. */
+export function applyMatchUpdate<Match extends OutboxMatch>(match: Match, update: OutboxMatchUpdate): Match {
+  const { score, lastHeartbeatAt, lastClientSeq } = update;
+  const playState = applyPlayStateUpdate(match, update);
+  return playState
+    ? { ...match, ...playState, score, lastHeartbeatAt, recorder: { ...match.recorder, lastClientSeq } }
+    : match;
 }
 
 export function isCommandEntry<Match>(entry: OutboxEntry<Match>): entry is CommandEntry<Match> {

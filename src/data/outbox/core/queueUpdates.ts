@@ -1,4 +1,4 @@
-import { isCommandEntry, selectNewerMatch } from './projection';
+import { applyMatchUpdate, isCommandEntry, selectNewerMatch } from './projection';
 import type { SendOutcome } from './sendEntries';
 import type { MatchQueue, OutboxEntry, OutboxMatch } from './types';
 
@@ -8,13 +8,13 @@ export function createQueue<Match>(match: Match, updatedAt: number): MatchQueue<
 
 export function applySendOutcome<Match extends OutboxMatch>(
   queue: MatchQueue<Match>,
-  { acknowledgedIds, match, rejection }: SendOutcome<Match>,
+  { acknowledgedIds, match, update, rejection }: SendOutcome<Match>,
 ): MatchQueue<Match> {
   const entries = queue.entries.filter(entry => !acknowledgedIds.includes(entry.id));
   const isCancelAcknowledged = queue.entries.some(({ type, id }) => type === 'cancel' && acknowledgedIds.includes(id));
   return {
     ...queue,
-    match: selectNewerMatch(queue.match, match),
+    match: update ? applyMatchUpdate(queue.match, update) : selectNewerMatch(queue.match, match),
     entries,
     rejection: entries.some(entry => entry.id === rejection?.entryId) ? rejection : null,
     isCancelled: queue.isCancelled || isCancelAcknowledged,

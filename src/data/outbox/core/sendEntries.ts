@@ -1,10 +1,19 @@
 import { MAX_COMMAND_BATCH_SIZE } from '@rondo/football-rules/match';
 import { isCommandEntry } from './projection';
-import type { CommandEntry, OutboxEntry, OutboxError, OutboxRequest, Rejection, SendRequest } from './types';
+import type {
+  CommandEntry,
+  OutboxEntry,
+  OutboxError,
+  OutboxMatchUpdate,
+  OutboxRequest,
+  Rejection,
+  SendRequest,
+} from './types';
 
 export interface SendOutcome<Match> {
   acknowledgedIds: string[];
   match?: Match;
+  update?: OutboxMatchUpdate | null;
   rejection: Rejection | null;
 }
 
@@ -12,11 +21,14 @@ export interface SendContext {
   sendRequest: SendRequest;
   deviceId: string;
   matchId: string;
+  /** The version of the queue's match, from which the server can answer with an update instead of the whole match. */
+  baseVersion?: number;
 }
 
 interface CommandsResponse<Match> {
   rejection: { commandId: string; error: OutboxError } | null;
-  match: Match;
+  match: Match | null;
+  update: OutboxMatchUpdate | null;
 }
 
 type Reply<Body> = { ok: true; body: Body } | { ok: false; status: number; error: OutboxError };
@@ -63,19 +75,22 @@ function getStoredCommandIds({ details }: OutboxError): string[] {
 async function sendCommands<Match>(context: SendContext, batch: CommandEntry<Match>[]): Promise<SendOutcome<Match>> {
   const commands = batch.map(entry => entry.command);
   const commandIds = batch.map(entry => entry.id);
-  const body = { deviceId: context.deviceId, recorderEpoch: batch[0]?.recorderEpoch, commands };
+  const { deviceId, baseVersion } = context;
+  const body = { deviceId, baseVersion, recorderEpoch: batch[0]?.recorderEpoch, commands };
   const url = `/matches/${context.matchId}/commands`;
   const reply = await requestReply<CommandsResponse<Match>>(context, { method: 'POST', url, body }, 'match');
 
   if (reply.ok) {
-    const { rejection, match } = reply.body;
+    const { rejection, update } = reply.body;
+    const match = reply.body.match ?? undefined;
     return rejection
       ? {
           acknowledgedIds: commandIds.slice(0, Math.max(0, commandIds.indexOf(rejection.commandId))),
           match,
+          update,
           rejection: { entryId: rejection.commandId, error: rejection.error },
         }
-      : { acknowledgedIds: commandIds, match, rejection: null };
+      : { acknowledgedIds: commandIds, match, update, rejection: null };
   }
   // These refusals do not name a command, so halving the batch isolates it.
   if ((reply.status === 400 || reply.status === 413) && batch.length > 1) {

@@ -1,10 +1,18 @@
-import type { MatchCommand, MatchState } from '@rondo/football-rules/match';
+import type { MatchCommand, MatchState, PlayStateUpdate, Score } from '@rondo/football-rules/match';
 
 /** The fields of the API's match that the outbox reads. */
 export interface OutboxMatch extends MatchState {
   id: string;
   matchVersion: number;
+  detailsVersion: number;
   recorder: { recorderEpoch: number; lastClientSeq: number };
+}
+
+/** The change between two versions of a match, from the socket or from the response to a batch of commands. */
+export interface OutboxMatchUpdate extends PlayStateUpdate {
+  score: Score;
+  lastClientSeq: number;
+  lastHeartbeatAt: number | null;
 }
 
 export interface CommandEntry<Match> {

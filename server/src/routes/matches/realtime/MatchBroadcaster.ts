@@ -3,7 +3,7 @@ import type { AppContext } from '../../../context';
 import type { SocketServer } from '../../../realtime/socketTypes';
 import { findSnapshot } from './repository';
 import { listMatchRooms } from './rooms';
-import type { MatchSnapshot } from './schemas';
+import type { MatchSnapshot } from './snapshot';
 
 interface WatchedMatch {
   /** What this process's sockets were last sent. */

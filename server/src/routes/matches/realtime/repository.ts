@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database';
 import { toClockState, toEvents, toShootout } from '../matchRecord';
-import type { MatchSnapshot } from './schemas';
+import { toSnapshot, type MatchSnapshot } from './snapshot';
 
 export interface ViewerCount {
   id: string;
@@ -16,18 +16,8 @@ export async function findSnapshot(database: Database, matchId: string): Promise
     .where('id', '=', matchId)
     .executeTakeFirst();
   return (
-    row && {
-      id: matchId,
-      matchVersion: row.matchVersion,
-      detailsVersion: row.detailsVersion,
-      status: row.status,
-      score: { home: row.homeScore, away: row.awayScore },
-      shootout: toShootout(row),
-      clockState: toClockState(row),
-      events: toEvents(row),
-      lastClientSeq: row.lastClientSeq,
-      lastHeartbeatAt: row.lastHeartbeatAt?.getTime() ?? null,
-    }
+    row &&
+    toSnapshot({ ...row, id: matchId, clockState: toClockState(row), events: toEvents(row), shootout: toShootout(row) })
   );
 }
 

@@ -4,7 +4,7 @@ import { clockStateSchema, matchEventSchema, matchStatusSchema, scoreSchema } fr
 
 // No event carries a name or the venue, so one serialised payload serves every viewer.
 
-const matchUpdateSchema = z
+export const matchUpdateSchema = z
   .object({
     id: idSchema,
     matchVersion: z.int(),
@@ -28,4 +28,4 @@ export const serverEventSchemas = {
   'match:viewerCount': z.object({ id: idSchema, viewerCount: z.int() }),
 };
 
-export type MatchSnapshot = Omit<z.infer<typeof matchUpdateSchema>, 'previousVersion' | 'firstEventIndex'>;
+export type MatchUpdate = z.infer<typeof matchUpdateSchema>;
