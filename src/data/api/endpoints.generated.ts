@@ -1205,6 +1205,8 @@ export type SubmitMatchCommandsApiArg = {
   body: {
     deviceId: string;
     recorderEpoch: number;
+    /** The matchVersion that the client holds, which allows a shorter response */
+    baseVersion?: number;
     commands: MatchCommandInput[];
   };
 };
@@ -2084,13 +2086,39 @@ export type LineupInput = {
     slot: number | null;
   }[];
 };
+export type MatchUpdate = {
+  id: string;
+  matchVersion: number;
+  /** The version that `events` applies to */
+  previousVersion: number;
+  /** A value that differs from the stored match requires a refetch */
+  detailsVersion: number;
+  status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
+  score: {
+    home: number;
+    away: number;
+  };
+  shootout: {
+    home: number;
+    away: number;
+  } | null;
+  clockState: ClockState;
+  firstEventIndex: number;
+  /** Replaces the events from `firstEventIndex` onwards */
+  events: MatchEvent[];
+  lastClientSeq: number;
+  lastHeartbeatAt: number | null;
+};
 export type CommandBatchResult = {
   /** The first command that was not stored. Earlier ones are stored. */
   rejection: {
     commandId: string;
     error: ErrorBody;
   } | null;
-  match: Match;
+  /** Null when `update` is set */
+  match: Match | null;
+  /** The change since `baseVersion` */
+  update: MatchUpdate | null;
 };
 export type EventDetailsInput =
   | {
@@ -2775,29 +2803,6 @@ export type OpenFixture = {
     colours: string[] | null;
     badgeUrl: string | null;
   };
-};
-export type MatchUpdate = {
-  id: string;
-  matchVersion: number;
-  /** The version that `events` applies to */
-  previousVersion: number;
-  /** A value that differs from the stored match requires a refetch */
-  detailsVersion: number;
-  status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
-  score: {
-    home: number;
-    away: number;
-  };
-  shootout: {
-    home: number;
-    away: number;
-  } | null;
-  clockState: ClockState;
-  firstEventIndex: number;
-  /** Replaces the events from `firstEventIndex` onwards */
-  events: MatchEvent[];
-  lastClientSeq: number;
-  lastHeartbeatAt: number | null;
 };
 export type Push = {
   deliveryId: string;
