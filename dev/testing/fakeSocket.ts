@@ -7,7 +7,7 @@ export class FakeSocket {
   private readonly emitter = new EventEmitter().setMaxListeners(0);
   connected = false;
   /** Returns the acknowledgement of a sent event. */
-  acknowledge = (_name, _payload): unknown => ({ ok: true, data: null });
+  acknowledge = (_name, _payload): unknown => ({ ok: true, data: {} });
 
   /** Delivers an event from the server. */
   receive(name, ...args) {

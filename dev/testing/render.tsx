@@ -4,6 +4,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { TOKEN_KEY } from '../../src/data/auth/credentials';
 import { App } from '../../src/ui/app/App';
 import { AccountProviders } from '../../src/ui/app/providers/AccountProviders';
@@ -12,23 +13,10 @@ import { FeedbackProvider } from '../../src/ui/shared/components';
 import { createFakeDeviceServices, type FakeDeviceServices } from '../fakes/createFakeDeviceServices';
 import { API_BASE_URL, installFakeApi, type ApiRoutes } from './fakeApi';
 import { FakeSocket } from './fakeSocket';
+import { TEST_ACCOUNT } from './testAccount';
 
 export { buildErrorResponse } from './fakeApi';
-
-export const TEST_ACCOUNT = {
-  id: '00000000-0000-4000-8000-000000000001',
-  email: 'rafa@example.com',
-  displayName: 'Rafa Silva',
-  photoUrl: null,
-  country: 'GB',
-  city: 'London',
-  cityId: 2643743,
-  position: 'MID',
-  birthYear: 1995,
-  lookingForGame: false,
-  rating: 1000,
-  createdAt: '2026-01-01T00:00:00.000Z',
-};
+export { TEST_ACCOUNT };
 
 interface RenderOptions {
   api?: ApiRoutes;
@@ -37,6 +25,9 @@ interface RenderOptions {
   /** Runs before the first render. */
   setUpServices?: (services: FakeDeviceServices) => void;
 }
+
+// The bottom sheet passes dependency arrays, for the web, and Reanimated warns about each one.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
 
 // The query cache and redux-persist keep long timers, which must not outlive a test.
 beforeEach(() => void jest.useFakeTimers());

@@ -1,4 +1,6 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { buildMatch } from '../../../dev/testing/matchFixtures';
 import { advanceTime, buildErrorResponse, renderApp } from '../../../dev/testing/render';
 import { TOKEN_KEY } from '../../data/auth/credentials';
 
@@ -41,4 +43,30 @@ it('offers a restart and reports the error when secure storage fails', async () 
 
   expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
   expect(services.device.reportedErrors).toEqual([error]);
+});
+
+describe('with a cached Home', () => {
+  const feed = { live: [], upcoming: [buildMatch()], results: [] };
+  const api = { 'GET /matches/home': () => new Promise(() => {}) };
+
+  beforeEach(async () => {
+    const { unmount } = await renderApp({ api: { 'GET /matches/home': feed } });
+    await advanceTime(2500);
+    unmount();
+  });
+
+  it('shows it after a relaunch, before any response arrives', async () => {
+    await renderApp({ api });
+
+    expect(screen.getByLabelText(/^Reds v Blues/)).toBeOnTheScreen();
+  });
+
+  it('removes it from storage when the session ends', async () => {
+    expect(await AsyncStorage.getItem('persist:queryCache')).toContain('Reds');
+
+    await renderApp({ api: { 'GET /me': buildErrorResponse(401, 'UNAUTHENTICATED') } });
+    await advanceTime(2500);
+
+    expect(await AsyncStorage.getItem('persist:queryCache')).not.toContain('Reds');
+  });
 });

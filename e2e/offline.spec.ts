@@ -1,0 +1,165 @@
+import { createPlayer, expect, readSignInCode, test } from './support/fixtures';
+import {
+  buildLineupsWith,
+  createRatedPlayers,
+  getScore,
+  listTimelineRows,
+  pressButton,
+  recordCard,
+  recordGoal,
+  startMatch,
+} from './support/recording';
+
+async function openConsole(openPhone) {
+  const player = await createPlayer();
+  const match = await startMatch(player);
+  const phone = await openPhone(match.phoneOptions);
+  await expect(getScore(phone.page, 0, 0)).toBeVisible();
+  const listServerEvents = async () =>
+    (await player.get(match.path)).events.flatMap(event => (event.type === 'period' ? [] : event.playerId));
+  return { player, match, phone, page: phone.page, listServerEvents };
+}
+
+test('two cards that are logged offline reach the viewer in order on reconnection', async ({ openPhone }) => {
+  const { match, phone, page } = await openConsole(openPhone);
+  const { page: viewerPage } = await openPhone({ player: await createPlayer(), path: match.path });
+  await expect(getScore(viewerPage, 0, 0)).toBeVisible();
+
+  await phone.setOnline(false);
+  await recordCard(page, 'Reds', 'Tom Reid', 'Yellow');
+  await recordCard(page, 'Blues', 'Ben Adler', 'Red');
+  await expect(page.getByText('No signal. 2 events are saved on this phone.')).toBeVisible();
+  expect(await listTimelineRows(viewerPage)).toEqual([]);
+  await phone.setOnline(true);
+
+  await expect
+    .poll(() => listTimelineRows(viewerPage))
+    .toEqual([expect.stringContaining('Yellow card, Tom'), expect.stringContaining('Red card, Ben')]);
+});
+
+test('a whole match is created and recorded offline, with a restart in the middle', async ({ openPhone }) => {
+  const player = await createPlayer();
+  const phone = await openPhone({ player });
+  const { page } = phone;
+  await expect(page.getByText('No matches yet')).toBeVisible();
+  await page.waitForFunction(() => localStorage.getItem('persist:queryCache')?.includes('getHomeFeed'));
+  await phone.setOnline(false);
+  await phone.open();
+
+  await pressButton(page, 'Create match');
+  await page.getByLabel('Home side').fill('Reds');
+  await page.getByLabel('Away side').fill('Blues');
+  await pressButton(page, 'Create match');
+  await pressButton(page, 'Set line-ups');
+  await pressButton(page, 'Fill with guests');
+  await pressButton(page, 'Save');
+  await pressButton(page, 'Record match');
+  await pressButton(page, 'Kick off');
+  await recordGoal(page, 'Reds', 'Guest 5');
+  await recordGoal(page, 'Reds', 'Guest 4');
+  await pressButton(page, 'Undo');
+  await pressButton(page, 'End half');
+  await expect(page.getByRole('button', { name: 'Start 2nd half' })).toBeVisible();
+
+  await phone.open();
+  await pressButton(page, 'Continue recording');
+  await pressButton(page, 'Start 2nd half');
+  await pressButton(page, 'Goal, Blues');
+  await pressButton(page, 'Done');
+  await recordGoal(page, 'Reds', 'Guest 3');
+  await pressButton(page, 'Full time');
+  await pressButton(page, 'Finish match');
+  await expect(page.getByRole('heading', { name: 'Full time' })).toBeVisible();
+  expect((await player.get('/matches')).items).toEqual([]);
+  await phone.setOnline(true);
+
+  await expect
+    .poll(async () => (await player.get('/matches')).items)
+    .toMatchObject([{ status: 'finished', score: { home: 2, away: 1 } }]);
+});
+
+test('commands are sent although the phone wrongly reports that it is offline', async ({ openPhone }) => {
+  const { phone, page, listServerEvents } = await openConsole(openPhone);
+
+  await phone.setReportedOnline(false);
+  await recordCard(page, 'Reds', 'Tom Reid');
+  await recordCard(page, 'Blues', 'Ben Adler');
+
+  await expect.poll(listServerEvents).toEqual(['TomReid', 'BenAdler']);
+});
+
+test('a goal whose response is lost is counted once after a restart', async ({ openPhone }) => {
+  const { phone, page, listServerEvents } = await openConsole(openPhone);
+  await page.route(/commands$/, route => route.fetch().then(() => route.abort()));
+  await recordGoal(page, 'Reds', 'Rafa Silva');
+  await expect.poll(listServerEvents).toEqual(['RafaSilva']);
+
+  await phone.restoreRequests();
+  await Promise.all([page.waitForResponse(/commands$/), page.reload()]);
+
+  await expect(getScore(page, 1, 0)).toBeVisible();
+  expect(await listServerEvents()).toEqual(['RafaSilva']);
+});
+
+test('a rejected card is shown, and Discard lets the later one through', async ({ openPhone }) => {
+  const { phone, page, listServerEvents } = await openConsole(openPhone);
+  await phone.stubRequests(/commands$/, { code: 'FORBIDDEN', message: 'Injected by the test' }, 403);
+  await recordCard(page, 'Reds', 'Tom Reid');
+  await expect(page.getByRole('alert')).toContainText(/Not accepted: .*Yellow card · Tom Reid/);
+  await phone.restoreRequests();
+  await recordCard(page, 'Blues', 'Ben Adler');
+
+  await pressButton(page, 'Discard');
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+
+  await expect.poll(listServerEvents).toEqual(['BenAdler']);
+});
+
+test('an expired session keeps unsent events until the player signs in again', async ({ openPhone }) => {
+  const { player, phone, page, listServerEvents } = await openConsole(openPhone);
+  await phone.setOnline(false);
+  await recordCard(page, 'Reds', 'Tom Reid');
+  await player.delete('/auth/session');
+  await phone.setOnline(true);
+
+  await page.getByLabel('Email').fill(player.email);
+  await pressButton(page, 'Send code');
+  await page.getByLabel('Sign-in code').fill(await readSignInCode(player.email));
+
+  Object.assign(player, await createPlayer({ email: player.email }));
+  await expect.poll(listServerEvents).toEqual(['TomReid']);
+});
+
+test('a phone that was taken over while offline takes the match back and sends its events', async ({ openPhone }) => {
+  const { player, match, phone, page, listServerEvents } = await openConsole(openPhone);
+  await phone.setOnline(false);
+  await recordGoal(page, 'Reds', 'Rafa Silva');
+  const { page: otherPage } = await openPhone({ player, path: `${match.path}/console` });
+  await pressButton(otherPage, 'Take over');
+  await otherPage.getByRole('dialog').getByRole('button', { name: 'Take over' }).click();
+  await expect(otherPage.getByRole('button', { name: 'Goal, Reds', exact: true })).toBeVisible();
+
+  await phone.setOnline(true);
+  await expect(page.getByRole('alert')).toContainText('Goal · Rafa Silva');
+  await pressButton(page, 'Take back and send');
+
+  await expect.poll(listServerEvents).toEqual(['RafaSilva']);
+  await expect(otherPage.getByText('Recorded on your other phone')).toBeVisible();
+});
+
+test('the recorder hands over to a listed player, who then records', async ({ openPhone }) => {
+  const players = await createRatedPlayers();
+  const match = await startMatch(players[0], { lineups: buildLineupsWith(players) });
+  const { page } = await openPhone(match.phoneOptions);
+  const { page: teammatePage } = await openPhone({ player: players[1], path: match.path });
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Hand over recording');
+  await pressButton(page, /^Dami Okafor/);
+  await pressButton(page, 'Hand over');
+  await pressButton(teammatePage, 'Continue recording');
+  await recordGoal(teammatePage, 'Blues', 'Ivan Novak');
+
+  await expect(page.getByRole('heading', { name: 'Dami Okafor is recording' })).toBeVisible();
+  await expect(getScore(page, 0, 1)).toBeVisible();
+});

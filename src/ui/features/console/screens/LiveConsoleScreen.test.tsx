@@ -1,0 +1,83 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Profiler } from 'react';
+import { AppState } from 'react-native';
+import { buildLiveMatch, MATCH_ID } from '../../../../../dev/testing/matchFixtures';
+import { advanceTime, renderScreen } from '../../../../../dev/testing/render';
+import { SHEET_ANIMATION_MS } from '../../../shared/components/SheetPanel';
+import * as eventButtons from '../components/EventButtons';
+import { LiveConsoleScreen } from './LiveConsoleScreen';
+
+const COMMANDS_ROUTE = `POST /matches/${MATCH_ID}/commands`;
+
+function renderConsole({ element = <LiveConsoleScreen />, api = {} } = {}) {
+  return renderScreen(element, {
+    params: { matchId: MATCH_ID },
+    api: { [`GET /matches/${MATCH_ID}`]: buildLiveMatch(), ...api },
+  });
+}
+
+async function pressButton(name) {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advanceTime();
+  await advanceTime(SHEET_ANIMATION_MS);
+}
+
+async function recordCard(team) {
+  await pressButton(`Card, ${team}`);
+  await pressButton('Save');
+}
+
+it('updates the score before the server replies', async () => {
+  await renderConsole({ api: { [COMMANDS_ROUTE]: () => new Promise(() => {}) } });
+
+  await pressButton('Goal, Reds');
+
+  expect(screen.getByLabelText('Reds 1, Blues 0', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('renders only the clock on a tick', async () => {
+  const renderButtons = jest.spyOn(eventButtons, 'EventButtons');
+  const onCommit = jest.fn();
+  await renderConsole({
+    element: (
+      <Profiler id="console" onRender={onCommit}>
+        <LiveConsoleScreen />
+      </Profiler>
+    ),
+  });
+  expect(renderButtons).toHaveBeenCalled();
+  renderButtons.mockClear();
+  onCommit.mockClear();
+
+  await advanceTime(1200);
+
+  expect(screen.getByText('00:01')).toBeOnTheScreen();
+  expect(onCommit).toHaveBeenCalledTimes(1);
+  expect(renderButtons).not.toHaveBeenCalled();
+});
+
+it('sends a heartbeat every 30 s', async () => {
+  const { api } = await renderConsole();
+
+  await advanceTime(61_000);
+
+  expect(api.requests.filter(({ route }) => route.endsWith('/heartbeat'))).toHaveLength(3);
+});
+
+it('sends two queued cards in order on resume, although the phone reports that it is offline', async () => {
+  const { api, services } = await renderConsole();
+  act(() => services.networkStatus.setOnline(false));
+  await recordCard('Reds');
+  await recordCard('Blues');
+  api.requests.length = 0;
+
+  act(() => {
+    for (const appState of ['background', 'active']) {
+      jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(appState));
+    }
+  });
+  await advanceTime();
+
+  const { commands } = api.requests.find(({ route }) => route === COMMANDS_ROUTE).body;
+  expect(commands.map(command => command.details.side)).toEqual(['home', 'away']);
+});
