@@ -1,11 +1,15 @@
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 
-/** Moves the committed deltas into the counts. No rank changes, because a rank sums both tables. */
+/** Moves the committed deltas into the counts, unless another run is doing so. A rank sums both, so none changes. */
 export async function compactRankingCounts(database: Database): Promise<void> {
   await database.transaction().execute(async transaction => {
-    // Two concurrent runs would lock the same count rows in different orders.
-    await sql`SELECT pg_advisory_xact_lock(hashtext('compactRankingCounts'))`.execute(transaction);
+    // Concurrent runs would lock the same rows in different orders, and waiting would occupy the job worker.
+    const { rows } = await sql<{ isLocked: boolean }>`
+      SELECT pg_try_advisory_xact_lock(hashtext('compactRankingCounts')) AS is_locked`.execute(transaction);
+    if (!rows[0]?.isLocked) {
+      return;
+    }
     await sql`
       WITH deltas AS (DELETE FROM ranking_count_deltas RETURNING *),
       totals AS (
