@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createPlayer, SAMPLE_PLAYER_EMAIL } from '../support/api';
 import { SAMPLE_IMAGE } from '../support/sampleImage';
 import { defineScene, expect } from '../support/scenes';
@@ -47,6 +48,11 @@ defineScene(
     await expect(page.getByText('No results yet')).toBeVisible();
   },
 );
+
+defineScene('profile-unavailable', {}, async ({ phone, page }) => {
+  await phone.open(`/players/${randomUUID()}`);
+  await expect(page.getByText('Player unavailable')).toBeVisible();
+});
 
 defineScene('profile-offline', {}, async ({ phone, page, capture }) => {
   await phone.stallRequests(PLAYER_PATH);

@@ -5,7 +5,7 @@ import { useTheme } from 'styled-components/native';
 import type { PlayerProfile } from '../../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
-import { Column, PagedList, Screen, TabBar } from '../../../shared/components';
+import { Column, EmptyState, PagedList, Screen, TabBar } from '../../../shared/components';
 import { MatchListSkeleton } from '../../../shared/match';
 import { SPACING } from '../../../shared/theme';
 import { PROFILE_TABS, useProfile } from '../hooks/useProfile';
@@ -31,7 +31,7 @@ export function ProfileView({ userId, header, actions }: ProfileViewProps): Reac
   const { colors } = useTheme();
   const { GradientView } = useDeviceServices();
   const isOwn = useCurrentUser().id === userId;
-  const { player, tab, setTab, query, matches, insights } = useProfile(userId);
+  const { player, isUnavailable, tab, setTab, query, matches, insights } = useProfile(userId);
   const tabOptions = PROFILE_TABS.map(value => ({ value, label: t(`tabs.${value}`) }));
   const tabSkeleton = tab === 'insights' ? <InsightsSkeleton /> : <MatchListSkeleton />;
 
@@ -47,6 +47,17 @@ export function ProfileView({ userId, header, actions }: ProfileViewProps): Reac
     );
   }
 
+  if (isUnavailable) {
+    return (
+      <Screen header={header}>
+        <EmptyState
+          illustration="account-off-outline"
+          title={t('unavailable.title')}
+          message={t('unavailable.message')}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       header={

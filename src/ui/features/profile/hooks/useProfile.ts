@@ -10,12 +10,15 @@ import {
 } from '../../../../data/api/endpoints.generated';
 import { playerMatchList } from '../../../../data/players/playerQueries';
 import type { PagedQueryResult } from '../../../shared/components';
+import { getErrorCode } from '../../../shared/i18n';
 
 export const PROFILE_TABS = ['matches', 'insights', 'badges'] as const;
 export type ProfileTab = (typeof PROFILE_TABS)[number];
 
 interface ProfileModel {
   player: PlayerProfile | undefined;
+  /** The account is deleted or suspended, so cached data must not be shown either. */
+  isUnavailable: boolean;
   tab: ProfileTab;
   setTab: (tab: ProfileTab) => void;
   /** The query whose state the screen shows. Its `refetch` covers the player and the open tab. */
@@ -41,6 +44,7 @@ export function useProfile(userId: string): ProfileModel {
 
   return {
     player,
+    isUnavailable: getErrorCode(playerQuery.error) === 'NOT_FOUND',
     tab,
     setTab,
     query: { ...(player ? tabQuery : playerQuery), refetch },

@@ -4,6 +4,7 @@ export const profile = {
   lookingForGame: 'Looking for a game',
   noTeam: 'Free agent',
   ratingLabel: 'Rating {{rating}}',
+  unavailable: { title: 'Player unavailable', message: 'This player is no longer on Rondo.' },
   tabs: { matches: 'Matches', insights: 'Insights', badges: 'Badges' },
   matches: {
     emptyTitle: 'No results yet',
