@@ -120,6 +120,17 @@ describe('viewerCount', () => {
     await expect.poll(() => getViewerCount(recorder)).toBe(0);
   });
 
+  it('falls when a server shuts down', async () => {
+    const recorder = await startGuestMatch();
+    const thirdServer = await startTestServer({ environment: { DATABASE_URL: server.context.config.DATABASE_URL } });
+    await joinRoom(recorder.match.id, { via: thirdServer });
+    await expect.poll(() => getViewerCount(recorder)).toBe(1);
+    await thirdServer.app.close();
+
+    expect(await getViewerCount(recorder)).toBe(0);
+    await thirdServer.database.destroy();
+  });
+
   it('excludes the viewers of a process that stopped renewing them', async () => {
     const recorder = await startGuestMatch();
     const expiredSet = {
