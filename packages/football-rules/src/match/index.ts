@@ -7,6 +7,7 @@ export * from './limits';
 export * from './matchUpdate';
 export { canReopenMatch, deriveStatus, findEndEvent } from './periodCommands';
 export * from './playerStatistics';
+export { listInvolvedIds } from './replay';
 export * from './score';
 export * from './timeline';
 export * from './types';

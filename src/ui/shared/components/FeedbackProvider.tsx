@@ -1,6 +1,6 @@
-import { PortalProvider } from '@gorhom/portal';
 import type { ReactElement, ReactNode } from 'react';
 import { ConfirmProvider } from './ConfirmProvider';
+import { SheetHost } from './SheetHost';
 import { ToastProvider } from './ToastProvider';
 
 /** Hosts sheets, confirmations and toasts. Sheets can use only the providers that enclose this one. */
@@ -9,10 +9,10 @@ export function FeedbackProvider({ children }: { children: ReactNode }): ReactEl
     <ToastProvider>
       <ConfirmProvider
         renderHost={confirmSheet => (
-          <PortalProvider>
+          <SheetHost>
             {children}
             {confirmSheet}
-          </PortalProvider>
+          </SheetHost>
         )}
       />
     </ToastProvider>

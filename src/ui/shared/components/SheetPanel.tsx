@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -8,6 +8,7 @@ import { useTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
+import { useScreenReaderTrap } from './SheetHost';
 import { Text } from './Text';
 import { TextInputComponentContext, type TextInputProps } from './TextInput';
 
@@ -31,16 +32,18 @@ const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 
 function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
+  // The newest subscription gets the event, so it must not be renewed while another sheet is on top.
+  const handleBack = useEffectEvent(onBack);
   useEffect(() => {
     if (!isEnabled) {
       return undefined;
     }
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack();
+      handleBack();
       return true;
     });
     return () => subscription.remove();
-  }, [isEnabled, onBack]);
+  }, [isEnabled]);
 }
 
 export function SheetPanel(props: SheetProps): ReactElement {
@@ -52,6 +55,7 @@ export function SheetPanel(props: SheetProps): ReactElement {
   const scrimOpacity = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.value }));
   useHardwareBack(visible, onClose);
+  useScreenReaderTrap(visible);
 
   useEffect(() => {
     Keyboard.dismiss();

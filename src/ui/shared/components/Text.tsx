@@ -12,6 +12,7 @@ export interface TextProps extends NativeTextProps {
 }
 
 const MAX_FONT_SCALE = 1.6;
+const SHRINKABLE = { flexShrink: 1, minWidth: 0 };
 
 export function Text({ variant = 'body', color = 'text', tint, align, style, ...textProps }: TextProps): ReactElement {
   const { colors } = useTheme();
@@ -19,7 +20,7 @@ export function Text({ variant = 'body', color = 'text', tint, align, style, ...
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      style={[TEXT_VARIANTS[variant], { color: tint ?? colors[color], textAlign: align, flexShrink: 1 }, style]}
+      style={[TEXT_VARIANTS[variant], SHRINKABLE, { color: tint ?? colors[color], textAlign: align }, style]}
     />
   );
 }

@@ -7,6 +7,7 @@ const MINUTE_MS = 60_000;
 const DAY_MS = 86_400_000;
 
 const weekdayFormat = new Intl.DateTimeFormat('en', { weekday: 'short' });
+const monthYearFormat = new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric' });
 const monthFormat = new Intl.DateTimeFormat('en', { month: 'short' });
 
 export function padTwoDigits(value: number): string {
@@ -40,6 +41,11 @@ export function formatWeekday(input: DateInput): string {
 export function formatDayMonth(input: DateInput): string {
   const date = new Date(input);
   return `${date.getDate()} ${monthFormat.format(date)}`;
+}
+
+/** "January 2027" */
+export function formatMonthYear(input: DateInput): string {
+  return monthYearFormat.format(new Date(input));
 }
 
 /** "Tue 12 Jan" */

@@ -6,6 +6,7 @@ import { getContrastRatio, getSideColors, mixColors, type Theme } from '../theme
 import type { MatchSides } from './types';
 
 const RATIO_STEP = 0.02;
+const GRADIENT_STOPS = [0, 0.44, 0.56, 1];
 
 /** Tints the surface with `kitColor`, as strongly as secondary text on it allows. */
 export function getBackdropColor({ colors, isDark }: Theme, kitColor: string): string {
@@ -21,6 +22,7 @@ export function MatchBackdrop({ match }: { match: MatchSides }): ReactElement {
   const theme = useTheme();
   const { GradientView } = useDeviceServices();
   const { home, away } = getSideColors(match.home, match.away);
-  const colors = [getBackdropColor(theme, home), theme.colors.surface, getBackdropColor(theme, away)];
-  return <GradientView colors={colors} angle={90} style={StyleSheet.absoluteFill} />;
+  const { surface } = theme.colors;
+  const colors = [getBackdropColor(theme, home), surface, surface, getBackdropColor(theme, away)];
+  return <GradientView colors={colors} locations={GRADIENT_STOPS} angle={90} style={StyleSheet.absoluteFill} />;
 }

@@ -52,6 +52,7 @@ export function PitchSlot({ slot, slots, children }: PitchSlotProps): ReactEleme
         left: `${(slot.x - widthRatio / 2) * 100}%`,
         top: `${slot.y * 100}%`,
         width: `${widthRatio * 100}%`,
+        paddingHorizontal: 3,
         marginTop: -PITCH_TOKEN_SIZE / 2 - 2,
       }}
     >

@@ -13,25 +13,36 @@ interface ParticipantSheetProps {
   players: readonly ListedPlayer[];
   /** After kick-off, positions change only through substitutions. */
   arePositionsLocked: boolean;
+  /** The participant appears in an event, so they are not a no-show. */
+  hasEvents: boolean;
   onChange: (lineup: Lineup) => void;
   onReplace: (participantId: string) => void;
   onClose: () => void;
 }
 
 export function ParticipantSheet(props: ParticipantSheetProps): ReactElement {
-  const { lineup, players, arePositionsLocked, onChange, onReplace, onClose } = props;
+  const { lineup, players, arePositionsLocked, hasEvents, onChange, onReplace, onClose } = props;
   const { t } = useTranslation('lineup');
   const participant = lineup.participants.find(({ participantId }) => participantId === props.participantId);
   const participantId = participant?.participantId ?? '';
   const remove = arePositionsLocked ? removeParticipant : deleteParticipant;
+  // After kick-off a removed starter becomes an anonymous guest, so one who already is cannot be removed.
+  const isAnonymousStarter = participant?.starter && participant.userId === null && participant.guestName === null;
+  const isRemovable = !hasEvents && !(arePositionsLocked && isAnonymousStarter);
+  // A guest's events can pass to the player who turns out to be that guest.
+  const isReplaceable = !hasEvents || participant?.userId === null;
   return (
     <ActionSheet
       visible={participant !== undefined}
       title={participant ? getParticipantName(participant, players) : ''}
       onClose={onClose}
       actions={[
-        { label: t('player.replace'), icon: 'account-switch-outline', onPress: () => onReplace(participantId) },
-        {
+        isReplaceable && {
+          label: t('player.replace'),
+          icon: 'account-switch-outline',
+          onPress: () => onReplace(participantId),
+        },
+        isRemovable && {
           label: t(arePositionsLocked ? 'player.removeNoShow' : 'player.remove'),
           description: arePositionsLocked && participant?.starter ? t('player.noShowDescription') : undefined,
           icon: 'account-remove-outline',

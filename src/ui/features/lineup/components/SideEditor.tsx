@@ -1,4 +1,5 @@
 import { fillWithGuests, getOpposingSide, listFormations, type Lineup, type Side } from '@rondo/football-rules/lineup';
+import { listInvolvedIds } from '@rondo/football-rules/match';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
@@ -92,6 +93,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
         lineup={lineup}
         players={draft.players}
         arePositionsLocked={arePositionsLocked}
+        hasEvents={match.events.flatMap(listInvolvedIds).some(participantId => participantId === selectedId)}
         onChange={setLineup}
         onReplace={participantId => setPickerTarget({ kind: 'replace', participantId })}
         onClose={() => setSelectedId(null)}

@@ -3,14 +3,21 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { SideDetails } from '../../../../data/matches';
 import { Pressable, Row, Sheet, TeamBadge, type SheetProps } from '../../../shared/components';
-import { GENERATED_KITS, KIT_COLORS, type ColorPair } from '../../../shared/theme';
+import { KIT_COLORS, type KitColorName } from '../../../shared/theme';
 
-const KITS: readonly ColorPair[] = [
-  ...GENERATED_KITS,
-  [KIT_COLORS.yellow, KIT_COLORS.green],
-  [KIT_COLORS.lime, KIT_COLORS.black],
-  [KIT_COLORS.white, KIT_COLORS.navy],
-  [KIT_COLORS.black, KIT_COLORS.white],
+const KITS: readonly [KitColorName, KitColorName][] = [
+  ['red', 'white'],
+  ['blue', 'yellow'],
+  ['amber', 'black'],
+  ['purple', 'white'],
+  ['teal', 'white'],
+  ['green', 'white'],
+  ['orange', 'navy'],
+  ['pink', 'black'],
+  ['yellow', 'green'],
+  ['lime', 'black'],
+  ['white', 'navy'],
+  ['black', 'white'],
 ];
 
 const KitOption = styled(Pressable)<{ $selected: boolean }>`
@@ -28,20 +35,21 @@ interface KitSheetProps extends Pick<SheetProps, 'visible' | 'title' | 'onClose'
 }
 
 export function KitSheet({ side, onSelect, ...sheetProps }: KitSheetProps): ReactElement {
-  const { t } = useTranslation('matchForm');
+  const { t } = useTranslation(['matchForm', 'teams']);
   return (
     <Sheet {...sheetProps}>
       <Row role="radiogroup" aria-label={sheetProps.title} wrap>
-        {KITS.map((colours, index) => {
+        {KITS.map(([first, second]) => {
+          const colours = [KIT_COLORS[first], KIT_COLORS[second]];
           const isSelected = colours.join() === side.colours?.join();
           return (
             <KitOption
-              key={index}
+              key={first}
               role="radio"
-              label={t('kitOption', { number: index + 1 })}
+              label={t('kitOption', { first: t(`teams:colour.${first}`), second: t(`teams:colour.${second}`) })}
               aria-checked={isSelected}
               onPress={() => {
-                onSelect([...colours]);
+                onSelect(colours);
                 sheetProps.onClose();
               }}
               $selected={isSelected}

@@ -1,6 +1,6 @@
 import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Pressable, Row, Text } from '../../../shared/components';
 import { formatDate, formatDateKey, formatWeekday, getStartOfDay } from '../../../shared/i18n';
@@ -16,6 +16,9 @@ interface DateChipsProps {
 
 const DAYS_EACH_WAY = 7;
 const CHIP_WIDTH = 50;
+const CHIP_GAP = 6;
+// Two earlier days are visible before the middle one.
+const INITIAL_OFFSET = (DAYS_EACH_WAY - 2) * (CHIP_WIDTH + CHIP_GAP);
 
 const DayChip = styled(Pressable)<{ $selected: boolean }>`
   align-items: center;
@@ -29,7 +32,6 @@ const DayChip = styled(Pressable)<{ $selected: boolean }>`
 
 export function DateChips({ centerDay, today, selectedDay, onSelect }: DateChipsProps): ReactElement {
   const { t } = useTranslation(['matches', 'common']);
-  const { width } = useWindowDimensions();
   const scrollViewRef = useRef<ScrollView>(null);
   const days = Array.from({ length: 2 * DAYS_EACH_WAY + 1 }, (_, index) =>
     getStartOfDay(centerDay, index - DAYS_EACH_WAY),
@@ -40,12 +42,10 @@ export function DateChips({ centerDay, today, selectedDay, onSelect }: DateChips
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={contentWidth =>
-        scrollViewRef.current?.scrollTo({ x: (contentWidth - width) / 2, animated: false })
-      }
-      style={{ flexGrow: 0, marginHorizontal: -SPACING.lg }}
+      onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: INITIAL_OFFSET, animated: false })}
+      style={{ flex: 1, marginLeft: -SPACING.lg }}
     >
-      <Row role="radiogroup" aria-label={t('days')} paddingX="lg" style={{ gap: 6 }}>
+      <Row role="radiogroup" aria-label={t('days')} style={{ gap: CHIP_GAP, paddingLeft: SPACING.lg }}>
         {days.map(day => {
           const isSelected = day.getTime() === selectedDay?.getTime();
           const isToday = day.getTime() === today.getTime();

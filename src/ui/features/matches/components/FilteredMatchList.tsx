@@ -4,7 +4,7 @@ import type { MatchSummary } from '../../../../data/api/endpoints.generated';
 import { useMatchesWithLocalChanges } from '../../../../data/matches';
 import { matchList } from '../../../../data/matchLists/matchList';
 import { EmptyState, PagedList, useCurrentTime } from '../../../shared/components';
-import { formatDate } from '../../../shared/i18n';
+import { formatDate, formatMonthYear, formatRelativeDay } from '../../../shared/i18n';
 import { MatchListSkeleton, useFocusedPolling } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { getListArgs, isMatchIncluded, type MatchFilter } from '../model/matchFilter';
@@ -44,17 +44,21 @@ export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactEle
     isIncluded,
   });
   useFocusedPolling(list.refetch);
+
+  const isHistory = filter === 'history';
+  const getHeading = ({ scheduledAt }: MatchSummary): string =>
+    isHistory ? formatMonthYear(scheduledAt) : formatRelativeDay(scheduledAt, now);
   return (
     <PagedList
       query={{ ...list, data: list.data ?? matches[0] }}
       items={matches}
       getKey={match => match.id}
-      renderItem={(match, index) => (
+      renderItem={(_, index) => (
         <MatchListItem
-          match={match}
-          previousMatch={matches[index - 1]}
-          nextMatch={matches[index + 1]}
-          now={now}
+          matches={matches}
+          index={index}
+          getHeading={getHeading}
+          showDate={isHistory}
           onOutdated={list.refetch}
         />
       )}

@@ -37,15 +37,14 @@ export function MatchFilterBar({ filter, onChange }: MatchFilterBarProps): React
 
   return (
     <Column gap="sm" paddingX="lg" paddingY="xs">
+      <SegmentedControl<MatchFilter>
+        label={t('filter')}
+        options={LIST_FILTERS.map(value => ({ value, label: t(`filters.${value}`) }))}
+        value={filter}
+        onChange={selectList}
+      />
       <Row gap="sm">
-        <Column flex>
-          <SegmentedControl<MatchFilter>
-            label={t('filter')}
-            options={LIST_FILTERS.map(value => ({ value, label: t(`filters.${value}`) }))}
-            value={filter}
-            onChange={selectList}
-          />
-        </Column>
+        <DateChips centerDay={calendarDay ?? today} today={today} selectedDay={selectedDay} onSelect={onChange} />
         <IconButton
           variant="outlined"
           icon="calendar-month-outline"
@@ -53,7 +52,6 @@ export function MatchFilterBar({ filter, onChange }: MatchFilterBarProps): React
           onPress={() => setIsCalendarOpen(true)}
         />
       </Row>
-      <DateChips centerDay={calendarDay ?? today} today={today} selectedDay={selectedDay} onSelect={onChange} />
       <Sheet visible={isCalendarOpen} title={t('chooseDate')} onClose={() => setIsCalendarOpen(false)}>
         <LazyCalendar value={selectedDay ?? today} onChange={selectCalendarDay} />
       </Sheet>

@@ -3,36 +3,44 @@ import type { ReactElement } from 'react';
 import type { MatchSummary } from '../../../../data/api/endpoints.generated';
 import { useLiveMatchSummary } from '../../../../data/matches';
 import { GroupedRow, SectionHeader } from '../../../shared/components';
-import { formatDateKey, formatRelativeDay } from '../../../shared/i18n';
 import { MatchRow } from '../../../shared/match';
 
 function LiveMatchRow({ summary, onOutdated }: { summary: MatchSummary; onOutdated: () => unknown }): ReactElement {
   return <MatchRow match={useLiveMatchSummary(summary, onOutdated)} />;
 }
 
-function isSameDay(match: MatchSummary, other: MatchSummary | undefined): boolean {
-  return other !== undefined && formatDateKey(match.scheduledAt) === formatDateKey(other.scheduledAt);
-}
-
 interface MatchListItemProps {
-  match: MatchSummary;
-  previousMatch: MatchSummary | undefined;
-  nextMatch: MatchSummary | undefined;
-  now: number;
+  matches: readonly MatchSummary[];
+  index: number;
+  /** Consecutive matches with the same heading share a card. */
+  getHeading: (match: MatchSummary) => string;
+  showDate: boolean;
   onOutdated: () => unknown;
 }
 
-/** Consecutive matches of one day share a heading and a card. */
-export function MatchListItem({ match, previousMatch, nextMatch, now, onOutdated }: MatchListItemProps): ReactElement {
-  const isFirst = !isSameDay(match, previousMatch);
+export function MatchListItem({
+  matches,
+  index,
+  getHeading,
+  showDate,
+  onOutdated,
+}: MatchListItemProps): ReactElement | null {
+  const match = matches[index];
+  if (!match) {
+    return null;
+  }
+  const heading = getHeading(match);
+  const isInSameGroup = (other: MatchSummary | undefined): boolean =>
+    other !== undefined && getHeading(other) === heading;
+  const isFirst = !isInSameGroup(matches[index - 1]);
   return (
     <>
-      {isFirst && <SectionHeader title={formatRelativeDay(match.scheduledAt, now)} />}
-      <GroupedRow isFirst={isFirst} isLast={!isSameDay(match, nextMatch)}>
+      {isFirst && <SectionHeader title={heading} />}
+      <GroupedRow isFirst={isFirst} isLast={!isInSameGroup(matches[index + 1])}>
         {isInProgress(match.status) ? (
           <LiveMatchRow summary={match} onOutdated={onOutdated} />
         ) : (
-          <MatchRow match={match} />
+          <MatchRow match={match} showDate={showDate} />
         )}
       </GroupedRow>
     </>

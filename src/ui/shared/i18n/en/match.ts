@@ -21,9 +21,12 @@ export const match = {
   lastUpdate: 'Last update {{age}}',
   guest: 'Guest',
   numberedGuest: 'Guest {{shirtNumber}}',
-  guestSuffix: '{{name}} (guest)',
   timeline: 'Timeline',
-  missing: { title: 'This match is off', message: 'It has been cancelled, or the link is wrong.', goBack: 'Go back' },
+  missing: {
+    title: 'This match is off',
+    message: 'It has been cancelled, or the link you followed is wrong.',
+    goBack: 'Go back',
+  },
   event: {
     goal: 'Goal',
     golazo: 'Golazo',

@@ -15,7 +15,7 @@ export const matchForm = {
   team: 'Pick team',
   removeTeam: 'Remove {{name}}',
   kit: { home: 'Home kit', away: 'Away kit' },
-  kitOption: 'Kit {{number}}',
+  kitOption: '{{first}} with {{second}}',
   kickOff: 'Kick-off',
   venue: 'Venue',
   venuePlaceholder: 'Hackney Marshes, pitch 4',

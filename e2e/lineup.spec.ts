@@ -1,0 +1,187 @@
+import { createPlayer, expect, test } from './support/fixtures';
+import { buildGoal, buildGuestLineup, scheduleMatch } from './support/scheduledMatch';
+
+// In 1-2-1: goalkeeper, defender, two midfielders, forward, then one substitute.
+const LINEUP = buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', 'Eli', 'Fay']);
+const SET_LINEUP = { kind: 'changeLineup', side: 'home', lineup: LINEUP };
+const KICK_OFF = { kind: 'kickOff', lineups: { home: LINEUP, away: null } };
+
+async function openEditor(openPhone, { commands = [], player = null, details = {} } = {}) {
+  const recorder = player ?? (await createPlayer());
+  const match = await scheduleMatch(recorder, details);
+  if (commands.length > 0) {
+    await match.sendCommands(...commands);
+  }
+  const phone = await openPhone({ player: recorder, deviceId: match.deviceId, path: `${match.path}/lineup` });
+  const getParticipants = async (side = 'home') => (await recorder.get(match.path)).lineups[side]?.participants ?? [];
+  return { phone, page: phone.page, getParticipants };
+}
+
+async function createTeam(captain, teammates) {
+  const location = { country: 'GB', city: 'London' };
+  const team = await captain.post('/teams', {
+    name: 'Five Alive',
+    shortName: 'FIV',
+    colours: ['#E11D48', '#FFFFFF'],
+    location,
+  });
+  for (const teammate of teammates) {
+    await captain.post(`/teams/${team.id}/members`, { userId: teammate.id });
+  }
+  return team;
+}
+
+async function addGuest(page, name: string) {
+  await page.getByRole('textbox').fill(name);
+  await page.getByRole('button', { name: /as a guest/ }).click();
+}
+
+async function dragPlayer(page, name: string, targetName: string) {
+  const target = (await page.getByRole('button', { name: targetName }).boundingBox())!;
+  await page.getByRole('button', { name }).hover();
+  await page.mouse.down();
+  await page.mouse.move(target.x + target.width / 2, target.y + target.height / 2, { steps: 10 });
+  await page.mouse.up();
+}
+
+const clickButton = (page, name: string | RegExp) => page.getByRole('button', { name }).click();
+
+test('saving six starters for a team’s 5v5 match gives "5 starters required"', async ({ openPhone }) => {
+  const [captain, ...teammates] = await Promise.all(Array.from({ length: 5 }, () => createPlayer()));
+  await createTeam(captain, teammates);
+  const { page } = await openPhone({ player: captain, path: '/matches/new' });
+  await clickButton(page, 'Pick the home team');
+  await clickButton(page, /Five Alive/);
+  await page.getByLabel('Away side').fill('Visitors');
+  await clickButton(page, 'Create match');
+  await clickButton(page, 'Set line-ups');
+  await clickButton(page, 'Use the squad');
+  await clickButton(page, 'Add player');
+  await addGuest(page, 'Leo');
+  await clickButton(page, /^Done/);
+
+  await clickButton(page, 'Save');
+
+  await expect(page.getByRole('alert')).toContainText('5 starters required');
+  await expect(page.getByRole('button', { name: 'Leo, Starter' })).toBeVisible();
+});
+
+test('dragging a substitute onto a slot benches its occupant', async ({ openPhone }) => {
+  const { page, getParticipants } = await openEditor(openPhone, { commands: [SET_LINEUP] });
+  await expect(page.getByRole('button', { name: 'Fay, Bench' })).toBeVisible();
+
+  await dragPlayer(page, 'Fay, Bench', 'Eli, Forward');
+  await expect(page.getByRole('button', { name: 'Eli, Bench' })).toBeVisible();
+  await clickButton(page, 'Save');
+
+  await expect
+    .poll(getParticipants)
+    .toContainEqual(expect.objectContaining({ guestName: 'Fay', starter: true, slot: 4 }));
+});
+
+test('dragging a starter to the bench frees the slot', async ({ openPhone }) => {
+  const { page } = await openEditor(openPhone, { commands: [SET_LINEUP] });
+  await expect(page.getByRole('button', { name: 'Fay, Bench' })).toBeVisible();
+
+  await dragPlayer(page, 'Ana, Goalkeeper', 'Fay, Bench');
+
+  await expect(page.getByRole('button', { name: 'Add goalkeeper' })).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('tapping assigns a position without dragging', async ({ openPhone }) => {
+  const { page } = await openEditor(openPhone, { commands: [SET_LINEUP] });
+
+  await clickButton(page, 'Fay, Bench');
+  await page.getByRole('radio', { name: 'GK · Ana' }).click();
+
+  await expect(page.getByRole('button', { name: 'Fay, Goalkeeper' })).toBeVisible();
+});
+
+test('one save stores both sides, filled with guests', async ({ openPhone }) => {
+  const { page, getParticipants } = await openEditor(openPhone);
+
+  await clickButton(page, 'Fill with guests');
+  await page.getByRole('radio', { name: 'Blues' }).click();
+  await clickButton(page, 'Fill with guests');
+  await expect(page.getByText('Not rated: each side must have at least 2 players with a Rondo account.')).toBeVisible();
+  await clickButton(page, 'Save');
+
+  await expect
+    .poll(async () => [(await getParticipants('home')).length, (await getParticipants('away')).length])
+    .toEqual([5, 5]);
+});
+
+test('a searched player cannot also be picked for the other side', async ({ openPhone }) => {
+  await createPlayer({ displayName: 'Zoë Quintána' });
+  const { page } = await openEditor(openPhone);
+  await clickButton(page, 'Add goalkeeper');
+  await page.getByRole('textbox').fill('zoe quin');
+  await clickButton(page, /^Zoë Quintána/);
+
+  await page.getByRole('radio', { name: 'Blues' }).click();
+  await clickButton(page, 'Add player');
+
+  await expect(page.getByRole('button', { name: 'Zoë Quintána, Playing for Reds' })).toBeDisabled();
+});
+
+test('connections can be picked offline', async ({ openPhone }) => {
+  const [player, friend] = await Promise.all([createPlayer(), createPlayer({ displayName: 'Kit Offline' })]);
+  await player.post(`/circle/players/${friend.id}/request`);
+  await friend.post(`/circle/players/${player.id}/accept`);
+  const { phone, page } = await openEditor(openPhone, { player });
+  await clickButton(page, 'Add forward');
+  await expect(page.getByRole('button', { name: /^Kit Offline/ })).toBeVisible();
+  await phone.setOnline(false);
+
+  await page.getByRole('textbox').fill('kit');
+  await expect(page.getByText(/Search needs signal/)).toBeVisible();
+  await clickButton(page, /^Kit Offline/);
+
+  await expect(page.getByRole('button', { name: 'Kit Offline, Forward' })).toBeEnabled();
+});
+
+test('a late arrival joins the bench of a live match', async ({ openPhone }) => {
+  const { page, getParticipants } = await openEditor(openPhone, { commands: [KICK_OFF] });
+
+  await clickButton(page, 'Add player');
+  await addGuest(page, 'Gus');
+  await clickButton(page, /^Done/);
+  await clickButton(page, 'Save');
+
+  await expect.poll(getParticipants).toContainEqual(expect.objectContaining({ guestName: 'Gus', starter: false }));
+});
+
+test('a no-show is removed from a live match', async ({ openPhone }) => {
+  const { page, getParticipants } = await openEditor(openPhone, { commands: [KICK_OFF] });
+
+  await clickButton(page, 'Fay, Bench');
+  await clickButton(page, 'Remove no-show');
+  await clickButton(page, 'Save');
+
+  await expect.poll(getParticipants).toHaveLength(5);
+});
+
+test('a player with an event cannot be removed as a no-show', async ({ openPhone }) => {
+  const { page } = await openEditor(openPhone, { commands: [KICK_OFF, buildGoal('home', 'Eli')] });
+
+  await clickButton(page, 'Eli, Forward');
+
+  await expect(page.getByLabel('Shirt number')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove no-show' })).toBeHidden();
+});
+
+test('a captain saves only their own team’s line-up', async ({ openPhone }) => {
+  const [recorder, captain] = await Promise.all([createPlayer(), createPlayer()]);
+  const team = await createTeam(captain, []);
+  const match = await scheduleMatch(recorder, { away: { teamId: team.id, name: team.name } });
+  const { page } = await openPhone({ player: captain, path: `${match.path}/lineup` });
+
+  await clickButton(page, 'Fill with guests');
+  await expect(page.getByRole('radio', { name: 'Reds' })).toBeHidden();
+  await clickButton(page, 'Save');
+
+  await expect
+    .poll(async () => (await recorder.get(match.path)).lineups)
+    .toMatchObject({ home: null, away: { formation: '1-2-1' } });
+});

@@ -1,0 +1,78 @@
+import { buildTimeline } from '@rondo/football-rules/match';
+import { describeEvent } from './describeEvent';
+import { listScorers } from './listScorers';
+import { buildCard, buildGoal, buildMatch, buildSub, startMatch } from './testing/buildMatch';
+
+function playMatch(...actions) {
+  const testMatch = startMatch();
+  for (const action of actions) {
+    testMatch.advanceClock(5);
+    testMatch.apply(action);
+  }
+  return buildMatch(testMatch);
+}
+
+function describeLastEvent(match) {
+  const entry = buildTimeline(match).at(-1);
+  return describeEvent(match, entry.event, entry);
+}
+
+describe('describeEvent', () => {
+  it('gives a goal its scorer, running score, tags and assist', () => {
+    const match = playMatch(buildGoal('home', 'h5', { tags: ['header'], assistId: 'h3' }));
+
+    expect(describeLastEvent(match)).toMatchObject({
+      minute: "6'",
+      title: 'Player H5',
+      score: '1–0',
+      detail: 'Header · Assist: H3',
+    });
+  });
+
+  it('shows an own goal on the side that it counts for', () => {
+    const match = playMatch(buildGoal('home', 'h2', { tags: ['own_goal'] }));
+
+    expect(describeLastEvent(match)).toMatchObject({ kind: 'ownGoal', side: 'away', title: 'Player H2' });
+  });
+
+  it('names the team when the scorer is unknown', () => {
+    expect(describeLastEvent(playMatch(buildGoal('away', null))).title).toBe('Blues');
+  });
+
+  it('distinguishes a second yellow card', () => {
+    const match = playMatch(buildCard('home', 'h2', 'yellow'), buildCard('home', 'h2', 'yellow'));
+
+    expect(describeLastEvent(match).detail).toBe('Second yellow');
+  });
+
+  it('titles a substitution with the player who comes on', () => {
+    expect(describeLastEvent(playMatch(buildSub('home', 'h5', 'h6')))).toMatchObject({
+      title: 'Player H6',
+      detail: 'for Player H5',
+    });
+  });
+
+  it('names a deleted account "Deleted player"', () => {
+    const match = { ...playMatch(buildGoal('home', 'h5')), players: [{ userId: 'user-h5', displayName: null }] };
+
+    expect(describeLastEvent(match).title).toBe('Deleted player');
+  });
+});
+
+describe('listScorers', () => {
+  it('puts a player’s goals on one line and marks penalties and own goals', () => {
+    const match = playMatch(
+      buildGoal('home', 'h5'),
+      buildGoal('away', 'a2', { tags: ['own_goal'] }),
+      buildGoal('home', 'h5', { tags: ['penalty'] }),
+    );
+
+    expect(listScorers(match, 'home')).toEqual(["H5 6', 16' (pen)", "A2 11' (og)"]);
+  });
+
+  it('omits an undone goal', () => {
+    const match = playMatch(buildGoal('home', 'h5'), { kind: 'undoEvent', targetEventId: 'command-2' });
+
+    expect(listScorers(match, 'home')).toEqual([]);
+  });
+});
