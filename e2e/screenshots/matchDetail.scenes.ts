@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { createPlayer } from '../support/api';
 import { defineScene, expect } from '../support/scenes';
 import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 
@@ -27,8 +28,8 @@ defineScene('match-detail-scheduled', { main: true }, async context => {
 
 defineScene('match-detail-finished', { main: true }, context => openFeedMatch(context, 'results'));
 
-defineScene('match-detail-reconnecting', { main: true, player: {} }, async ({ phone, page, player }) => {
-  const match = await scheduleMatch(player, LONG_SIDE_NAMES);
+defineScene('match-detail-reconnecting', { main: true }, async ({ phone, page }) => {
+  const match = await scheduleMatch(await createPlayer(), LONG_SIDE_NAMES);
   const longName = 'Maximilian Featherstonehaugh-Cholmondely';
   const home = buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', longName]);
   const yellowCard = {

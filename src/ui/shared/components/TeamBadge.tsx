@@ -1,8 +1,8 @@
+import { suggestShortName } from '@rondo/football-rules/team';
 import { useId, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { abbreviateTeamName } from '../i18n';
 import { FONTS, getKit, KIT_COLORS, selectBySeed, type KitOwner } from '../theme';
 import { RemoteImage } from './RemoteImage';
 
@@ -54,7 +54,7 @@ export function ShieldArtwork({ team, size = 28 }: { team: TeamIdentity; size?: 
               letterSpacing={1}
               fill={colors.white}
             >
-              {team.shortName || abbreviateTeamName(team.name)}
+              {team.shortName || suggestShortName(team.name)}
             </SvgText>
           </>
         )}

@@ -2,8 +2,8 @@ import { i18n } from './i18n';
 
 const WORD = /[\p{L}\p{N}]\S*/gu;
 
-function takeCharacters(text: string, count: number): string {
-  return Array.from(text).slice(0, count).join('');
+function getFirstCharacter(text = ''): string {
+  return Array.from(text)[0] ?? '';
 }
 
 /** The API gives the name of a deleted account as null. */
@@ -20,10 +20,5 @@ export function formatSurname(name: string): string {
 /** "Dami Okafor" gives "DO". */
 export function formatInitials(name: string): string {
   const [firstWord = name, ...otherWords] = name.match(WORD) ?? [];
-  return (takeCharacters(firstWord, 1) + takeCharacters(otherWords.at(-1) ?? '', 1)).toUpperCase();
-}
-
-/** "Hackney Wick" gives "HAC". */
-export function abbreviateTeamName(name: string): string {
-  return takeCharacters(name.replace(/[\s\p{P}]/gu, '').toUpperCase(), 3);
+  return (getFirstCharacter(firstWord) + getFirstCharacter(otherWords.at(-1))).toUpperCase();
 }

@@ -1,7 +1,7 @@
 import { buildTimeline } from '@rondo/football-rules/match';
 import { describeEvent } from './describeEvent';
 import { listScorers } from './listScorers';
-import { buildCard, buildGoal, buildMatch, buildSub, startMatch } from './testing/buildMatch';
+import { buildCard, buildGoal, buildViewedMatch, buildSub, startMatch } from './testing/viewedMatch';
 
 function playMatch(...actions) {
   const testMatch = startMatch();
@@ -9,7 +9,7 @@ function playMatch(...actions) {
     testMatch.advanceClock(5);
     testMatch.apply(action);
   }
-  return buildMatch(testMatch);
+  return buildViewedMatch(testMatch);
 }
 
 function describeLastEvent(match) {

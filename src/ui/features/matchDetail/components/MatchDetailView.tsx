@@ -9,6 +9,7 @@ import { MatchBackdrop, useScoreAnnouncement } from '../../../shared/match';
 import { PinScoreNotice } from '../../../shared/notifications/PinScore';
 import { useMatchTabs } from '../hooks/useMatchTabs';
 import { ConnectionNotice } from './ConnectionNotice';
+import { LiveGolazo } from './LiveGolazo';
 import { MatchDetailHeader } from './MatchDetailHeader';
 import { MatchHero } from './MatchHero';
 
@@ -20,7 +21,8 @@ export function MatchDetailView({ match, query }: { match: Match; query: MatchRe
   const tabs = useMatchTabs(match);
   const [selectedValue, setSelectedValue] = useState<string | null>(null);
   const selectedTab = tabs.find(tab => tab.value === selectedValue) ?? tabs[0];
-  useScoreAnnouncement(match, useIsFocused());
+  const isFocused = useIsFocused();
+  useScoreAnnouncement(match, isFocused);
 
   return (
     <Screen header={<MatchDetailHeader match={match} />}>
@@ -40,6 +42,7 @@ export function MatchDetailView({ match, query }: { match: Match; query: MatchRe
           {selectedTab?.content}
         </Column>
       </ScrollView>
+      {isFocused && <LiveGolazo events={match.events} />}
     </Screen>
   );
 }

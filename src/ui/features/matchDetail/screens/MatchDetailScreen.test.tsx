@@ -1,16 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { MATCH_ID } from '../../../../../dev/testing/matchFixtures';
 import { advanceTime, renderScreen } from '../../../../../dev/testing/render';
 import * as textModule from '../../../shared/components/Text';
 import {
   buildCard,
   buildGoal,
-  buildMatch,
+  buildViewedMatch,
   KICK_OFF_TIME,
-  MATCH_ID,
   startMatch,
-} from '../../../shared/match/testing/buildMatch';
+} from '../../../shared/match/testing/viewedMatch';
 import { MatchDetailScreen } from './MatchDetailScreen';
 
 const textSpy = jest.spyOn(textModule, 'Text');
@@ -23,7 +23,10 @@ async function renderMatchDetail(testMatch, overrides = {}) {
     <Profiler id="matchDetail" onRender={onCommit}>
       <MatchDetailScreen />
     </Profiler>,
-    { params: { matchId: MATCH_ID }, api: { [`GET /matches/${MATCH_ID}`]: () => buildMatch(testMatch, overrides) } },
+    {
+      params: { matchId: MATCH_ID },
+      api: { [`GET /matches/${MATCH_ID}`]: () => buildViewedMatch(testMatch, overrides) },
+    },
   );
   await advanceTime(2000);
   onCommit.mockClear();
@@ -32,9 +35,9 @@ async function renderMatchDetail(testMatch, overrides = {}) {
 }
 
 async function receiveAction(socket, testMatch, action) {
-  const previousVersion = buildMatch(testMatch).matchVersion;
+  const previousVersion = buildViewedMatch(testMatch).matchVersion;
   testMatch.apply(action);
-  const { id, matchVersion, detailsVersion, status, score, shootout, clockState, events } = buildMatch(testMatch);
+  const { id, matchVersion, detailsVersion, status, score, shootout, clockState, events } = buildViewedMatch(testMatch);
   const update = { id, matchVersion, previousVersion, detailsVersion, status, score, shootout, clockState, events };
   act(() =>
     socket.receive('match:updated', { ...update, firstEventIndex: 0, lastClientSeq: 0, lastHeartbeatAt: null }),
