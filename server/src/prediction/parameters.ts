@@ -1,6 +1,6 @@
 import type { MatchFormat } from '@rondo/football-rules/lineup';
 
-// Estimates are on the log scale: +0.1 multiplies expected goals by about 1.1. docs/preview.md explains each value.
+// Estimates are on the log scale: +0.1 multiplies expected goals by about 1.1. See docs/preview.md.
 
 /** Starting point for one side's goals per hour; the model then learns each format's level from results. */
 export const PRIOR_GOALS_PER_HOUR: Record<MatchFormat, number> = { 3: 8, 5: 5, 7: 3, 11: 1.1 };
