@@ -36,10 +36,10 @@ defineScene('tournament-form', { main: true, player: {} }, async context => {
   await expect(page.getByText('New tournament')).toBeVisible();
   await page.getByRole('radio', { name: 'Groups + knockout' }).click();
   await page.getByRole('switch', { name: 'Schedule times and pitches' }).click();
-  await pressButton(page, 'Increase Minutes between kick-offs');
+  await pressButton(page, 'Increase Minutes a slot');
   await capture('schedule');
   await pressButton(page, 'Create tournament');
-  await page.getByText('Use 2 to 60 characters.').scrollIntoViewIfNeeded();
+  await page.getByText('Enter a name of 2 to 60 characters.').scrollIntoViewIfNeeded();
 });
 
 defineScene('tournament-draft', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
@@ -163,5 +163,5 @@ defineScene('tournament-states', { player: {} }, async ({ phone, page, player, c
   await capture('empty');
   await phone.setOnline(false);
   await openTab(page, 'Table');
-  await expect(page.getByText(/You’re offline/)).toBeVisible();
+  await expect(page.getByRole('status').getByText(/You’re offline/)).toBeVisible();
 });

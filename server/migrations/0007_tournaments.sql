@@ -44,8 +44,9 @@ CREATE TABLE entrants (
   tournament_id uuid NOT NULL REFERENCES tournaments ON DELETE CASCADE,
   id uuid NOT NULL DEFAULT gen_random_uuid(),
   team_id uuid REFERENCES teams,
-  -- An entrant with a team shows the team's current name instead.
+  -- An entrant with a team shows the team's current name and colours instead.
   name text NOT NULL,
+  colours text[] NOT NULL,
   -- Orders the entrants. Removing one leaves a gap.
   seed integer NOT NULL,
   group_name text,

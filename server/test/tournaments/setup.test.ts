@@ -61,6 +61,12 @@ describe('entrants', () => {
     );
   });
 
+  it('gives 16 name-only teams 16 different kits', async () => {
+    const { entrants } = await createDraft(server, listNames(16));
+
+    expect(new Set(entrants.map(entrant => entrant.colours[0])).size).toBe(16);
+  });
+
   it('seeds in the given order', async () => {
     const draft = await createDraft(server, [...'ABC']);
     await draft.organiser.put(`${draft.path}/seeding`, {

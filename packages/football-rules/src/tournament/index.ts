@@ -1,5 +1,6 @@
 export * from './bracket';
 export * from './draw';
+export * from './entrantKits';
 export * from './entrantNames';
 export * from './groups';
 export * from './limits';

@@ -12,8 +12,9 @@ export function listEntrants(database: Database, ...tournamentIds: string[]): Pr
     .selectFrom('entrants')
     .leftJoin('teams', 'teams.id', 'entrants.teamId')
     .select(['tournamentId', 'entrants.id', 'teamId', 'seed', 'groupName', 'knockoutSeed'])
-    .select(['withdrawalPolicy', 'withdrawalSequence', 'shortName', 'colours', 'badgeUrl'])
+    .select(['withdrawalPolicy', 'withdrawalSequence', 'shortName', 'badgeUrl'])
     .select(eb => eb.fn.coalesce('teams.name', 'entrants.name').as('name'))
+    .select(eb => eb.fn.coalesce('teams.colours', 'entrants.colours').as('colours'))
     .where(eb => eb('tournamentId', '=', eb.fn.any(eb.val(tournamentIds))))
     .orderBy('seed')
     .execute();

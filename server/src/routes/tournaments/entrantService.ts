@@ -2,6 +2,7 @@ import { SIDES } from '@rondo/football-rules/lineup';
 import {
   computeTables,
   haveSameEntrants,
+  pickEntrantKit,
   TEAM_COUNT_RANGE,
   type WithdrawalPolicy,
 } from '@rondo/football-rules/tournament';
@@ -20,7 +21,7 @@ import type { EntrantIdentity, NewEntrant } from './schemas';
 import { getTieOrders, loadState } from './stateRepository';
 import { replaceMatchSides } from './unplayedMatches';
 
-type EntrantName = Pick<EntrantIdentity, 'teamId' | 'name'>;
+type EntrantValues = Pick<EntrantIdentity, 'teamId' | 'name' | 'colours'>;
 type EntrantTarget = Target & { entrantId: string };
 
 function getEntrant(entrants: repository.EntrantRow[], entrantId: string): repository.EntrantRow {
@@ -31,31 +32,39 @@ function getEntrant(entrants: repository.EntrantRow[], entrantId: string): repos
   return entrant;
 }
 
-async function resolveNames(database: Database, newEntrants: NewEntrant[]): Promise<EntrantName[]> {
+/** Looks up the teams, and gives each name-only entrant a kit that tells it from the others. */
+async function resolveAdditions(
+  database: Database,
+  entrants: EntrantValues[],
+  newEntrants: NewEntrant[],
+): Promise<EntrantValues[]> {
   const teams = await findTeamSummaries(
     database,
     newEntrants.map(entrant => ('teamId' in entrant ? entrant.teamId : null)),
   );
+  const usedKits = [...entrants, ...teams.values()].map(entrant => entrant.colours);
   return newEntrants.map(entrant => {
     if ('name' in entrant) {
-      return { teamId: null, name: entrant.name };
+      const colours = pickEntrantKit(usedKits);
+      usedKits.push(colours);
+      return { teamId: null, name: entrant.name, colours };
     }
     const team = teams.get(entrant.teamId);
     if (!team) {
       throw new NotFoundError('TEAM_NOT_FOUND', `No team has the id ${entrant.teamId}`);
     }
-    return { teamId: team.id, name: team.name };
+    return { teamId: team.id, name: team.name, colours: team.colours };
   });
 }
 
 /** Two teams may share a name, since their badges tell them apart. A name-only entrant may not. */
-function isSameEntrant(first: EntrantName, second: EntrantName): boolean {
+function isSameEntrant(first: EntrantValues, second: EntrantValues): boolean {
   return first.teamId && second.teamId
     ? first.teamId === second.teamId
     : first.name.toLowerCase() === second.name.toLowerCase();
 }
 
-function validateAdditions(entrants: EntrantName[], additions: EntrantName[]): void {
+function validateAdditions(entrants: EntrantValues[], additions: EntrantValues[]): void {
   const teamCount = entrants.length + additions.length;
   if (teamCount > TEAM_COUNT_RANGE.max) {
     throw new ConflictError('TOO_MANY_TEAMS', `teamCount ${teamCount} exceeds ${TEAM_COUNT_RANGE.max}`);
@@ -76,7 +85,7 @@ export function addEntrants(context: AppContext, target: Target, newEntrants: Ne
     const tournamentId = tournament.id;
     requireDraft(tournament);
     const entrants = await repository.listEntrants(transaction, tournamentId);
-    const additions = await resolveNames(transaction, newEntrants);
+    const additions = await resolveAdditions(transaction, entrants, newEntrants);
     validateAdditions(entrants, additions);
 
     const firstSeed = (entrants.at(-1)?.seed ?? 0) + 1;
@@ -159,13 +168,15 @@ export function detachEntrant(context: AppContext, { id, entrantId, userId }: En
     if ((await getStartedState(transaction, id)).playedEntrantIds.includes(entrantId)) {
       throw new ConflictError('ENTRANT_HAS_PLAYED', `Entrant ${entrantId} has kicked off in tournament ${id}`);
     }
-    await repository.updateEntrant(transaction, entrant, { teamId: null, name: entrant.name });
+    await repository.updateEntrant(transaction, entrant, {
+      teamId: null,
+      name: entrant.name,
+      colours: entrant.colours,
+    });
     for (const fixture of await listUnplayedMatchFixtures(transaction, id)) {
       const side = SIDES.find(candidate => fixture[`${candidate}EntrantId`] === entrantId);
       if (side) {
-        await replaceMatchSides(transaction, fixture.matchId, [
-          { side, entrant: { ...entrant, teamId: null, colours: null } },
-        ]);
+        await replaceMatchSides(transaction, fixture.matchId, [{ side, entrant: { ...entrant, teamId: null } }]);
       }
     }
   });

@@ -47,7 +47,7 @@ export const entrantIdentitySchema = z.object({
   teamId: idSchema.nullable().describe('Null for a name-only team'),
   name: z.string(),
   shortName: z.string().nullable(),
-  colours: z.array(z.string()).nullable(),
+  colours: z.array(z.string()).length(2),
   badgeUrl: z.string().nullable(),
 });
 

@@ -7,13 +7,13 @@ it('centres a card between the two that lead to it', () => {
 });
 
 it('joins the middle of an upper card to the middle of the next card', () => {
-  const connector = getConnectorLayout({ column: 0, row: 0 }, metrics, 0);
+  const connector = getConnectorLayout({ column: 0, row: 0 }, metrics, { padding: 0, isLastColumn: false });
 
-  expect(connector).toMatchObject({ x: 100, y: 40, height: 50, path: expect.stringMatching(/^M0 0H.* 50H20$/) });
+  expect(connector).toMatchObject({ x: 100, y: 40, height: 50, path: expect.stringMatching(/^M0 0H.*V50H20$/) });
 });
 
 it('joins the middle of a lower card to the middle of the next card', () => {
-  const connector = getConnectorLayout({ column: 0, row: 1 }, metrics, 0);
+  const connector = getConnectorLayout({ column: 0, row: 1 }, metrics, { padding: 0, isLastColumn: false });
 
-  expect(connector).toMatchObject({ x: 100, y: 90, height: 50, path: expect.stringMatching(/^M0 50H.* 0H20$/) });
+  expect(connector).toMatchObject({ x: 100, y: 90, height: 50, path: expect.stringMatching(/^M0 50H.*V0H20$/) });
 });

@@ -29,23 +29,27 @@ export interface ConnectorLayout {
   path: string;
 }
 
-/** The line from a card to the card that its winner plays in. `padding` leaves room for the stroke. */
-export function getConnectorLayout(cell: BracketCell, metrics: BracketMetrics, padding: number): ConnectorLayout {
+/**
+ * The line from a card to the card that its winner plays in, or straight on when `isLastColumn` hides that card.
+ * `padding` leaves room for the stroke.
+ */
+export function getConnectorLayout(
+  cell: BracketCell,
+  metrics: BracketMetrics,
+  { padding, isLastColumn }: { padding: number; isLastColumn: boolean },
+): ConnectorLayout {
   const from = getCardOrigin(cell, metrics);
-  const to = getCardOrigin({ column: cell.column + 1, row: Math.floor(cell.row / 2) }, metrics);
+  const to = isLastColumn ? from : getCardOrigin({ column: cell.column + 1, row: Math.floor(cell.row / 2) }, metrics);
   const distance = Math.abs(to.y - from.y);
   const [startY, endY] = to.y > from.y ? [padding, padding + distance] : [padding + distance, padding];
   const bend = Math.sign(endY - startY) * CORNER_RADIUS;
   const middleX = metrics.columnGap / 2;
+  const corner = `H${middleX - CORNER_RADIUS}Q${middleX} ${startY} ${middleX} ${startY + bend}`;
   return {
     x: from.x + metrics.cardWidth,
     y: Math.min(from.y, to.y) + metrics.cardHeight / 2 - padding,
     width: metrics.columnGap,
     height: distance + 2 * padding,
-    path: [
-      `M0 ${startY}H${middleX - CORNER_RADIUS}`,
-      `Q${middleX} ${startY} ${middleX} ${startY + bend}V${endY - bend}`,
-      `Q${middleX} ${endY} ${middleX + CORNER_RADIUS} ${endY}H${metrics.columnGap}`,
-    ].join(''),
+    path: `M0 ${startY}${corner}V${endY}H${metrics.columnGap}`,
   };
 }

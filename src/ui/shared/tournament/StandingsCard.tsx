@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
 import type { Entrant, StandingsRow, StandingsTable, Tournament } from '../../../data/api/endpoints.generated';
 import { CardList, FormStrip, LivePill, Row, TeamBadge, Text } from '../components';
@@ -18,6 +19,8 @@ const COLUMNS_BY_MODE = {
 } as const;
 
 const WIDE_COLUMNS = ['goalDifference', 'points'];
+// On a narrower screen, the name needs the badge's room beside the longer column sets.
+const MIN_WIDTH_WITH_BADGE = 360;
 const CELL_FONT_SCALE = 1.15;
 
 const Cell = styled(Text).attrs({ align: 'right', maxFontSizeMultiplier: CELL_FONT_SCALE })<{ $column: string }>`
@@ -45,9 +48,13 @@ interface TableRowProps extends Pick<StandingsCardProps, 'mode' | 'getPressHandl
   rowIndex: number;
   entrant: Entrant;
   isHighlighted: boolean;
+  /** The row is in a tie that the organiser has yet to order. */
+  isUndecided: boolean;
 }
 
-function TableRow({ row, rowIndex, entrant, mode, isHighlighted, getPressHandler }: TableRowProps): ReactElement {
+function TableRow(props: TableRowProps): ReactElement {
+  const { row, rowIndex, entrant, mode, isHighlighted, isUndecided, getPressHandler } = props;
+  const { width } = useWindowDimensions();
   const { t } = useTranslation('tournaments');
   const { colors } = useTheme();
   const { liveScore } = row;
@@ -61,7 +68,7 @@ function TableRow({ row, rowIndex, entrant, mode, isHighlighted, getPressHandler
       style={isHighlighted && { backgroundColor: colors.primarySoft }}
     >
       <Row paddingX="md" style={{ minHeight: 48 }}>
-        <QualifyingMark $isVisible={row.isQualifying} />
+        <QualifyingMark $isVisible={row.isQualifying && row.played > 0 && !isUndecided} />
         <Text
           variant="bodySmall"
           color="textSecondary"
@@ -72,7 +79,7 @@ function TableRow({ row, rowIndex, entrant, mode, isHighlighted, getPressHandler
           {position}
         </Text>
         <Row flex gap="sm">
-          <TeamBadge team={entrant} size={22} />
+          {(mode === 'short' || width >= MIN_WIDTH_WITH_BADGE) && <TeamBadge team={entrant} size={22} />}
           <Text
             variant="label"
             color={isWithdrawn ? 'textSecondary' : 'text'}
@@ -127,6 +134,7 @@ export function StandingsCard(props: StandingsCardProps): ReactElement {
               entrant={entrant}
               mode={mode}
               isHighlighted={highlightedEntrantIds.includes(row.entrantId)}
+              isUndecided={table.ties.some(tie => tie.isDecisive && tie.entrantIds.includes(row.entrantId))}
               getPressHandler={getPressHandler}
             />
           )

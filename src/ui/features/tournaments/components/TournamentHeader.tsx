@@ -14,13 +14,13 @@ export function TournamentHeader({ tournament, openOverlay }: TournamentViewProp
         <>
           {tournament.status !== 'draft' && (
             <IconButton
-              icon="shield-half-full"
+              icon="account-group-outline"
               label={t('entrants.title')}
               onPress={() => openOverlay({ kind: 'teams' })}
             />
           )}
           {tournament.isOrganiser && (
-            <IconButton icon="dots-vertical" label={t('common:more')} onPress={() => openOverlay({ kind: 'menu' })} />
+            <IconButton icon="dots-horizontal" label={t('common:more')} onPress={() => openOverlay({ kind: 'menu' })} />
           )}
         </>
       }

@@ -29,7 +29,7 @@ function SideLine({
   const isMuted = team.isPlaceholder || (outcome !== null && team.id !== winnerEntrantId);
   const textProps = { color: isMuted ? 'textSecondary' : 'text', maxFontSizeMultiplier: MAX_CARD_FONT_SCALE } as const;
   return (
-    <Row style={{ gap: 6, minHeight: 22 }}>
+    <Row style={{ gap: 5, minHeight: 22 }}>
       <TeamBadge team={team} size={20} />
       <Text
         {...textProps}
@@ -41,7 +41,10 @@ function SideLine({
       </Text>
       {score && (
         <Text {...textProps} variant="numberSmall" style={{ flexShrink: 0 }}>
-          {shootout ? `${score[side]} (${shootout[side]})` : score[side]}
+          {score[side]}
+          {shootout && (
+            <Text {...textProps} variant="numberSmall" style={{ fontSize: 14 }}>{` (${shootout[side]})`}</Text>
+          )}
         </Text>
       )}
     </Row>

@@ -11,7 +11,7 @@ import type { TournamentViewProps } from '../../overlays';
 import { BracketCard, MAX_CARD_FONT_SCALE } from './BracketCard';
 
 const CARD_HEIGHT = 94;
-const COLUMN_GAP = 26;
+const COLUMN_GAP = 20;
 const STROKE_WIDTH = 1.5;
 
 function useBracketMetrics(columnCount: number): BracketMetrics {
@@ -34,7 +34,10 @@ function Connector({
   isDecided: boolean;
 }): ReactElement {
   const { colors } = useTheme();
-  const { x, y, width, height, path } = getConnectorLayout(cell, metrics, STROKE_WIDTH);
+  const { x, y, width, height, path } = getConnectorLayout(cell, metrics, {
+    padding: STROKE_WIDTH,
+    isLastColumn: cell.column === 1,
+  });
   const stroke = isDecided ? colors.primary : colors.borderStrong;
   return (
     <View aria-hidden style={{ position: 'absolute', left: x, top: y, zIndex: Number(isDecided) }}>

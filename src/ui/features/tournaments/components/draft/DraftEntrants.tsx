@@ -15,7 +15,7 @@ export function DraftEntrants(props: TournamentViewProps): ReactElement {
 
   if (entrants.length === 0) {
     const message = t(isOrganiser ? 'entrants.emptyMessage' : 'entrants.noneYet');
-    return <EmptyState illustration="shield-half-full" title={t('entrants.emptyTitle')} message={message} />;
+    return <EmptyState illustration="tshirt-crew-outline" title={t('entrants.emptyTitle')} message={message} />;
   }
   return (
     <>

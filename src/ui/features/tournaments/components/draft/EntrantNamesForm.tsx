@@ -61,7 +61,6 @@ export function EntrantNamesForm({
         value={text}
         onChangeText={changeText}
         multiline
-        autoFocus
         autoCapitalize="words"
         autoCorrect={false}
         style={{ height: 170, paddingVertical: SPACING.md, textAlignVertical: 'top' }}

@@ -53,6 +53,7 @@ export function MatchDayFields({ values, onChange }: FieldGroupProps): ReactElem
             />
             <Stepper
               label={t('form.slotMinutes')}
+              description={t('form.slotMinutesDescription')}
               min={Math.max(SLOT_MINUTES_RANGE.min, halfMinutes)}
               max={SLOT_MINUTES_RANGE.max}
               step={5}

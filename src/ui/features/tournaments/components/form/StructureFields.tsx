@@ -63,7 +63,11 @@ function FormatField({ values, onChange }: FieldGroupProps): ReactElement {
   );
 }
 
-export function StructureFields({ values, onChange }: FieldGroupProps): ReactElement {
+export function StructureFields({
+  values,
+  onChange,
+  entrantCount,
+}: FieldGroupProps & { entrantCount: number }): ReactElement {
   const { t } = useTranslation('tournaments');
   const hasTable = values.format !== 'knockout';
   return (
@@ -72,7 +76,8 @@ export function StructureFields({ values, onChange }: FieldGroupProps): ReactEle
       <Card gap="md">
         <Stepper
           label={t('form.teamCount')}
-          {...TEAM_COUNT_RANGE}
+          min={Math.max(TEAM_COUNT_RANGE.min, entrantCount)}
+          max={TEAM_COUNT_RANGE.max}
           value={values.teamCount}
           onChange={teamCount => onChange({ teamCount })}
         />

@@ -81,7 +81,7 @@ export function TournamentForm({ tournament }: { tournament?: Tournament }): Rea
         autoCapitalize="words"
         maxLength={TOURNAMENT_NAME_LENGTH.max}
       />
-      <StructureFields values={values} onChange={changeValues} />
+      <StructureFields entrantCount={tournament?.entrants.length ?? 0} values={values} onChange={changeValues} />
       <MatchDayFields values={values} onChange={changeValues} />
     </Screen>
   );

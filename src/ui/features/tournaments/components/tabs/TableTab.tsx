@@ -2,13 +2,7 @@ import { Fragment, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetStandingsQuery, type StandingsTable } from '../../../../../data/api/endpoints.generated';
 import { Banner, ListSkeleton, SegmentedControl } from '../../../../shared/components';
-import {
-  findEntrant,
-  StandingsCard,
-  StandingsLegend,
-  TABLE_MODES,
-  type TableMode,
-} from '../../../../shared/tournament';
+import { StandingsCard, StandingsLegend, TABLE_MODES, type TableMode } from '../../../../shared/tournament';
 import { getEntrantPressHandler, type TournamentViewProps } from '../../overlays';
 import { TabScrollView } from './TabScrollView';
 
@@ -22,14 +16,13 @@ function TieBanners({
   return table.ties
     .filter(tie => tie.isDecisive || (isOrganiser && status === 'running'))
     .map(({ entrantIds, isDecisive }) => {
-      const names = entrantIds.map(id => findEntrant(tournament, id)?.name).join(', ');
       const pickAction = { label: t('tie.title'), onPress: () => openOverlay({ kind: 'tie', entrantIds }) };
       return (
         <Banner
           key={entrantIds.join()}
           tone={isDecisive ? 'warning' : 'info'}
           icon="scale-balance"
-          message={t(isOrganiser ? 'tie.organiser' : 'tie.viewer', { names })}
+          message={t(isOrganiser ? 'tie.organiser' : 'tie.viewer', { teamCount: entrantIds.length })}
           actions={isOrganiser ? [pickAction] : []}
         />
       );
