@@ -2661,7 +2661,7 @@ export type Entrant = {
   teamId: string | null;
   name: string;
   shortName: string | null;
-  colours: string[] | null;
+  colours: string[];
   badgeUrl: string | null;
   group: string | null;
   withdrawalPolicy: ("remove_results" | "award_remaining" | null) | null;
@@ -2791,7 +2791,7 @@ export type OpenFixture = {
     teamId: string | null;
     name: string;
     shortName: string | null;
-    colours: string[] | null;
+    colours: string[];
     badgeUrl: string | null;
   };
   away: {
@@ -2800,7 +2800,7 @@ export type OpenFixture = {
     teamId: string | null;
     name: string;
     shortName: string | null;
-    colours: string[] | null;
+    colours: string[];
     badgeUrl: string | null;
   };
 };
