@@ -1,6 +1,7 @@
 import { DAY_MS } from '../../src/clock';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { DevContext } from '../devContext';
+import { seedCircle } from './circle';
 import { seedMatches } from './matches';
 import { seedSquads } from './players';
 import { seedRankings } from './rankings';
@@ -21,6 +22,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   await seedMatches(context, teams);
   await seedRankings(context, teams);
   await seedTournaments(context, teams);
+  await seedCircle(context, teams);
 
   context.clock.reset();
   await seedStream(context);

@@ -1,0 +1,66 @@
+import { createPlayer } from '../support/api';
+import { pressButton } from '../support/recording';
+import { defineScene, expect } from '../support/scenes';
+
+const LONG_NAME = 'Maximilian Featherstonehaugh-Cholmondely';
+
+defineScene('circle', { main: true }, async ({ phone, page, capture }) => {
+  await phone.open('/circle');
+  await page.getByRole('radio', { name: 'Rivals' }).click();
+  await expect(page.getByText(/^Won \d/).first()).toBeVisible();
+  await capture('rivals');
+  await page.getByRole('radio', { name: 'Looking for a game' }).click();
+  await expect(page.getByText('Eli Stone')).toBeVisible();
+  await capture('nearby');
+  await page.getByRole('radio', { name: 'Connections' }).click();
+  await expect(page.getByText('Ana Ferreira')).toBeVisible();
+});
+
+defineScene('circle-empty', { player: {} }, async ({ phone, page, capture }) => {
+  await phone.stallRequests('/circle');
+  await phone.open('/circle');
+  await expect(page.getByRole('radio', { name: 'Rivals' })).toBeVisible();
+  await capture('loading');
+  await phone.failRequests('/circle');
+  await phone.open('/circle');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture('error');
+  await phone.restoreRequests();
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('Start your circle')).toBeVisible();
+});
+
+defineScene('circle-requests', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
+  await phone.open('/circle/requests');
+  await expect(page.getByText('No requests waiting')).toBeVisible();
+  await capture('empty');
+  for (const displayName of [LONG_NAME, 'Leah Barnes']) {
+    await (await createPlayer({ displayName, city: 'Leeds' })).post(`/circle/players/${player.id}/request`);
+  }
+  await expect(page.getByText('Leah Barnes')).toBeVisible();
+});
+
+defineScene('player-search', { main: true }, async ({ phone, page, capture }) => {
+  await phone.open('/players');
+  await page.getByRole('checkbox', { name: 'Any city' }).click();
+  await page.getByLabel('Type your city').fill('lon');
+  await expect(page.getByRole('button', { name: /^London/ }).first()).toBeVisible();
+  await capture('city');
+  await pressButton(page, /^London(, ENG)?$/);
+  await page.getByLabel('Search by name').fill('xyz');
+  await expect(page.getByText('No players found')).toBeVisible();
+  await capture('empty');
+  await page.getByLabel('Search by name').fill('ma');
+  await expect(page.getByText('Marco Bell')).toBeVisible();
+});
+
+defineScene('player-actions', {}, async ({ phone, page, player, capture }) => {
+  const { items } = await player.get('/players?query=eli stone');
+  await phone.open(`/players/${items[0].id}`);
+  await expect(page.getByRole('button', { name: 'Connect' })).toBeVisible();
+  await capture('connect');
+  await pressButton(page, 'More options');
+  await capture('menu');
+  await pressButton(page, 'Report player');
+  await page.getByRole('radio', { name: 'Offensive content' }).click();
+});

@@ -1,0 +1,31 @@
+import { createPlayer } from '../support/api';
+import { pressButton } from '../support/recording';
+import { defineScene, expect } from '../support/scenes';
+
+defineScene('settings', { main: true }, async ({ phone, page }) => {
+  await phone.open('/settings');
+  await expect(page.getByRole('switch', { name: 'Messages' })).toBeVisible();
+});
+
+defineScene('settings-account', { player: {} }, async ({ phone, page, capture }) => {
+  await phone.failRequests('/me/notification-preferences');
+  await phone.open('/settings');
+  await expect(page.getByText('Your notification choices didn’t load.')).toBeVisible();
+  await capture('error');
+  await pressButton(page, 'Delete account');
+});
+
+defineScene('blocked-players', { player: {} }, async ({ phone, page, player, capture }) => {
+  await phone.open('/settings');
+  await pressButton(page, 'Blocked players');
+  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await capture('empty');
+  await player.put(`/blocks/${(await createPlayer({ displayName: 'Vince Mallory', city: 'Leeds' })).id}`);
+  await expect(page.getByText('Vince Mallory')).toBeVisible();
+});
+
+defineScene('privacy-policy', { main: true }, async ({ phone, page }) => {
+  await phone.open('/settings');
+  await pressButton(page, 'Privacy policy');
+  await expect(page.getByText('What Rondo stores')).toBeVisible();
+});
