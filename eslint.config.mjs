@@ -11,6 +11,7 @@ const SHIPPED_FILES = ['src/**/*.{ts,tsx}', 'packages/*/src/**/*.ts'];
 
 const NATIVE_ONLY_LIBRARIES = [
   '@notifee/react-native',
+  '@react-native-async-storage/async-storage',
   '@react-native-clipboard/clipboard',
   '@react-native-community/netinfo',
   '@rondo/video-encoder',

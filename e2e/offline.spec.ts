@@ -130,6 +130,18 @@ test('an expired session keeps unsent events until the player signs in again', a
   await expect.poll(listServerEvents).toEqual(['TomReid']);
 });
 
+test('signing out warns about unsent events', async ({ openPhone }) => {
+  const { phone, page } = await openConsole(openPhone);
+  await phone.setOnline(false);
+  await recordCard(page, 'Reds', 'Tom Reid');
+  await expect(page.getByText('1 event is saved')).toBeVisible();
+
+  await phone.open('/settings');
+  await pressButton(page, 'Sign out');
+
+  await expect(page.getByRole('dialog')).toContainText('1 change is saved only on this phone');
+});
+
 test('a phone that was taken over while offline takes the match back and sends its events', async ({ openPhone }) => {
   const { player, match, phone, page, listServerEvents } = await openConsole(openPhone);
   await phone.setOnline(false);

@@ -57,6 +57,8 @@ export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices
       setItem: (key, value) => AsyncStorage.setItem(`secure:${key}`, value),
       removeItem: key => AsyncStorage.removeItem(`secure:${key}`),
     },
+    // In a browser this instance is localStorage, which tests can read and fill.
+    storage: AsyncStorage,
     share: { open: content => Promise.resolve(void device.sharedContent.push(content)) },
     streamGateway: createFakeStreamGateway(),
   };

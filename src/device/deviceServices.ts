@@ -5,6 +5,7 @@ import type { GradientView } from './gradientView';
 import type { Haptics } from './haptics';
 import type { ImagePicker } from './imagePicker';
 import type { KeepAwake } from './keepAwake';
+import type { KeyValueStorage } from './keyValueStorage';
 import type { Locale } from './locale';
 import type { Location } from './location';
 import type { NetworkStatus } from './networkStatus';
@@ -34,5 +35,6 @@ export interface DeviceServices {
   randomSource: RandomSource;
   secureStorage: SecureStorage;
   share: Share;
+  storage: KeyValueStorage;
   streamGateway: StreamGateway;
 }

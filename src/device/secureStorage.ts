@@ -1,6 +1,4 @@
+import type { KeyValueStorage } from './keyValueStorage';
+
 /** Encrypted storage that is readable while the phone is locked, after its first unlock. */
-export interface SecureStorage {
-  getItem(key: string): Promise<string | null>;
-  setItem(key: string, value: string): Promise<void>;
-  removeItem(key: string): Promise<void>;
-}
+export type SecureStorage = KeyValueStorage;

@@ -19,8 +19,6 @@ export interface CursorListResult<Page extends CursorPage> {
   items: Page['items'];
   /** The first page, with any fields beside its items. It is undefined until these arguments have data. */
   data: Page | undefined;
-  /** `data`, under the name that `QueryState` and `PagedList` read from any query. */
-  currentData: Page | undefined;
   error: FetchBaseQueryError | SerializedError | undefined;
   fulfilledTimeStamp: number | undefined;
   isFetching: boolean;
@@ -76,7 +74,6 @@ export function defineCursorList<Args extends { cursor?: string }, Page extends 
     return {
       items: useMemo(() => pages?.flatMap(page => page.items) ?? [], [pages]),
       data: pages?.[0],
-      currentData: pages?.[0],
       error,
       fulfilledTimeStamp,
       isFetching,

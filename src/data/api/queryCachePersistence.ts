@@ -1,12 +1,13 @@
 import { QueryStatus } from '@reduxjs/toolkit/query';
 import { createTransform, type PersistConfig } from 'redux-persist';
+import type { KeyValueStorage } from '../../device/keyValueStorage';
 import { BASE_PERSIST_CONFIG } from '../store/persistence';
 import { QUERY_CACHE_KEY, type QueryCacheState } from './baseApi';
 
 /** Increment when a response changes incompatibly. A cache of another version is discarded. */
 const QUERY_CACHE_VERSION = 1;
 export const MAX_PERSISTED_QUERY_COUNT = 120;
-/** Android's AsyncStorage cannot read a value over 2 MB. */
+/** The whole cache is parsed at launch, before the first screen. */
 export const MAX_PERSISTED_CHARACTER_COUNT = 600_000;
 const WRITE_INTERVAL_MS = 1000;
 
@@ -43,9 +44,10 @@ export function selectPersistedCache(cache: QueryCacheState): QueryCacheState {
   return persistedCache;
 }
 
-export function createQueryCachePersistConfig<State>(): PersistConfig<State> {
+export function createQueryCachePersistConfig<State>(storage: KeyValueStorage): PersistConfig<State> {
   return {
     ...BASE_PERSIST_CONFIG,
+    storage,
     key: QUERY_CACHE_KEY,
     version: QUERY_CACHE_VERSION,
     whitelist: ['api'],

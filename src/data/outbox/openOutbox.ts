@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { hasEnded } from '@rondo/football-rules/match';
 import type { Match } from '../api/endpoints.generated';
 import { refetchActiveQueries } from '../api/refetchActiveQueries';
@@ -29,7 +28,7 @@ function getRefetchKey({ match, isCancelled }: MatchQueue<Match>): string {
 
 /** Opens an account's outbox on the phone's storage and the API. */
 export function openOutbox(accountId: string): AppThunk<Promise<Outbox<Match>>> {
-  return async (dispatch, getState, { clock, randomSource }) => {
+  return async (dispatch, getState, { clock, randomSource, storage }) => {
     const refetchKeys = new Map<string, string>();
 
     function handleSynced(matchId: string): void {
@@ -45,7 +44,7 @@ export function openOutbox(accountId: string): AppThunk<Promise<Outbox<Match>>> 
     }
 
     const outbox: Outbox<Match> = await Outbox.open({
-      storage: AsyncStorage,
+      storage,
       accountId,
       deviceId: selectDeviceId(getState()),
       sendRequest: createRequestSender(dispatch),

@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import type { KeyValueStorage } from '../../device/keyValueStorage';
 import { baseApi } from '../api/baseApi';
 import { accountSlice } from '../auth/accountSlice';
 import { sessionSlice } from '../auth/sessionSlice';
@@ -10,13 +11,14 @@ import { notificationPermissionSlice } from '../notifications/notificationPermis
 import { scorePinSlice } from '../notifications/scorePinSlice';
 import { connectivitySlice } from './connectivity';
 import { pendingLinkSlice } from './pendingLinkSlice';
-import { persistAccountSlice, persistDeviceSlice } from './persistence';
+import { createSlicePersisters } from './persistence';
 import { preferencesSlice } from './preferencesSlice';
 import { serverClockSlice } from './serverClockSlice';
 
 // A persisted reducer holds its writer in a closure, so each store needs its own.
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- RootState is inferred from the result.
-export function createRootReducer() {
+export function createRootReducer(storage: KeyValueStorage) {
+  const { persistAccountSlice, persistDeviceSlice } = createSlicePersisters(storage);
   return combineReducers({
     account: persistAccountSlice(accountSlice),
     api: baseApi.reducer,

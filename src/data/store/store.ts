@@ -29,7 +29,8 @@ const resetCacheOnAccountChange: Middleware = storeApi => next => action => {
 };
 
 export function createAppStore(deviceServices: DeviceServices): AppStore {
-  const reducer = persistReducer(createQueryCachePersistConfig<RootState>(), createRootReducer());
+  const { storage } = deviceServices;
+  const reducer = persistReducer(createQueryCachePersistConfig<RootState>(storage), createRootReducer(storage));
   return configureStore({
     reducer: reducer as unknown as Reducer<RootState>,
     // The development checks traverse the whole query cache on every action, and redux-persist's actions fail them.

@@ -1,5 +1,6 @@
 // Defines crypto.getRandomValues, which uuid needs and Hermes lacks.
 import 'react-native-get-random-values';
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import Config from 'react-native-config';
@@ -44,6 +45,7 @@ export function createNativeDeviceServices(): DeviceServices {
         await Share.open({ ...content, failOnCancel: false });
       },
     },
+    storage: createAsyncStorage('rondo'),
     streamGateway,
   };
 }

@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { useUnreadCounts } from '../../../data/notifications/unreadCounts';
-import { Column, Icon } from '../../shared/components';
+import { Icon } from '../../shared/components';
 import type { TabParamList } from '../../shared/navigation';
 import { SIGNED_IN_SCREENS } from './signedInScreens';
 import { isTabName, TAB_ICONS } from './tabs';
 import { useOpenPendingLink } from './useDeepLinks';
 
 const TAB_BAR_HEIGHT = 58;
+const TAB_NAMES = Object.keys(TAB_ICONS).filter(isTabName);
 
 const Tab = createBottomTabNavigator<TabParamList>();
 
@@ -39,11 +40,10 @@ export function TabNavigator(): ReactElement {
         tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom, paddingTop: 2 },
       })}
     >
-      {Object.keys(TAB_ICONS)
-        .filter(isTabName)
-        .map(name => (
-          <Tab.Screen key={name} name={name} getComponent={() => Column} {...SIGNED_IN_SCREENS[name]} options={{}} />
-        ))}
+      {TAB_NAMES.map(name => {
+        const registration = SIGNED_IN_SCREENS[name];
+        return registration && <Tab.Screen key={name} name={name} getComponent={registration.getComponent} />;
+      })}
     </Tab.Navigator>
   );
 }

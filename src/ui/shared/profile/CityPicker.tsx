@@ -16,6 +16,12 @@ interface CityPickerProps {
   error?: string;
 }
 
+/** Adds the region only where it tells two suggestions apart. */
+function formatSuggestion(city: City, suggestions: City[]): string {
+  const isAmbiguous = suggestions.some(other => other !== city && other.name === city.name);
+  return isAmbiguous && city.region ? `${city.name}, ${city.region}` : city.name;
+}
+
 export function CitySearch({ value: { country }, onChange }: CityPickerProps): ReactElement {
   const { t } = useTranslation('auth');
   const [text, setText] = useState('');
@@ -58,7 +64,7 @@ export function CitySearch({ value: { country }, onChange }: CityPickerProps): R
             <ListRow
               key={city.id}
               icon="map-marker-outline"
-              title={city.region ? `${city.name}, ${city.region}` : city.name}
+              title={formatSuggestion(city, suggestions)}
               onPress={() => selectCity(city)}
             />
           ))}

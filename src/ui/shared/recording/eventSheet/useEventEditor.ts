@@ -30,7 +30,8 @@ export interface EventEditor {
 interface SaveState {
   eventId: string | null;
   savedDetails: EventDetails | null;
-  lastSave: Promise<void>;
+  /** Null until the first save starts. */
+  lastSave: Promise<void> | null;
 }
 
 function isGolazo(details: EventDetails | null): boolean {
@@ -58,7 +59,7 @@ export function useEventEditor(match: Match): EventEditor {
     if (saveState === null || occurredAt === 'invalid') {
       return;
     }
-    saveState.lastSave = saveState.lastSave.then(async () => {
+    saveState.lastSave = Promise.resolve(saveState.lastSave).then(async () => {
       const { eventId: targetEventId, savedDetails } = saveState;
       if (details !== savedDetails || occurredAt) {
         const action: MatchAction = targetEventId
@@ -87,7 +88,7 @@ export function useEventEditor(match: Match): EventEditor {
       openedAt: clock.now(),
       isLive: eventId === null && isInProgress(match.status),
     };
-    saveStateRef.current = { eventId, savedDetails: eventId ? details : null, lastSave: Promise.resolve() };
+    saveStateRef.current = { eventId, savedDetails: eventId ? details : null, lastSave: null };
     setDraft(newDraft);
     return newDraft;
   }
@@ -110,7 +111,7 @@ export function useEventEditor(match: Match): EventEditor {
     },
     changeDetails(details, effect = 'none') {
       updateDraft({ details });
-      if (draft?.isLive && (effect !== 'none' || draft.eventId !== null)) {
+      if (draft?.isLive && (effect !== 'none' || saveStateRef.current?.lastSave)) {
         save({ ...draft, details }, effect === 'saveAndClose');
       }
     },

@@ -1,0 +1,6 @@
+/** Storage that outlasts the process. A write resolves once it is committed. */
+export interface KeyValueStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
