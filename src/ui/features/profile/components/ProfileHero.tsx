@@ -12,6 +12,7 @@ import { RankTiles } from '../../../shared/rating';
 import { applyAlpha } from '../../../shared/theme';
 
 export const HERO_AVATAR_SIZE = 72;
+const MAX_LARGE_NAME_LENGTH = 18;
 
 const AvatarRing = styled.View`
   padding: 3px;
@@ -69,6 +70,7 @@ interface ProfileHeroProps {
 export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const photoUrl = useImageUrl(isOwn ? PROFILE_PHOTO_TARGET : null, player.photoUrl);
+  const nameVariant = player.displayName.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'heading';
   const activeKinds = player.badges.filter(badge => badge.active).map(badge => badge.kind);
   const badgesLabel = t('badges.activeLabel', { names: activeKinds.map(formatBadgeName).join(', ') });
   return (
@@ -78,7 +80,7 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
           <Avatar name={player.displayName} photoUrl={photoUrl} size={HERO_AVATAR_SIZE} />
         </AvatarRing>
         <Column flex align="flex-start" gap="xs">
-          <Text role="heading" variant="heading" numberOfLines={2}>
+          <Text role="heading" variant={nameVariant} numberOfLines={3}>
             {player.displayName}
           </Text>
           <Text variant="caption" numberOfLines={2}>
