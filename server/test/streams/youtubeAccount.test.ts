@@ -110,6 +110,16 @@ it('revokes the grant on disconnection', async () => {
   expect((await player.get('/me/youtube')).body.channelTitle).toBeNull();
 });
 
+it('ends the broadcast and revokes the grant when the account is deleted', async () => {
+  const player = await createConnectedPlayer();
+  await startStream(player);
+
+  await player.delete('/me');
+  await server.runJobs();
+
+  expect(google.state).toMatchObject({ isRevoked: true, broadcasts: new Map() });
+});
+
 describe('tokens and stream keys', () => {
   it('are not stored in plain text', async () => {
     const player = await createConnectedPlayer();

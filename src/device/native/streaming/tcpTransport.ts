@@ -20,7 +20,8 @@ export const connectTcpTransport: ConnectTransport = ({ host, port, useTls }, li
   const socket = connect({ host, port }, () => listener.onOpen());
   socket.on('data', data => listener.onData(data as Uint8Array));
   socket.on('error', error => listener.onClose(error.message));
-  socket.on('close', () => listener.onClose('closed by the peer'));
+  socket.on('end', () => listener.onClose('ended by the peer'));
+  socket.on('close', () => listener.onClose('closed'));
   return {
     write(bytes, onWritten) {
       socket.write(encodeBase64(bytes), 'base64', error => (error ? listener.onClose(error.message) : onWritten?.()));

@@ -73,18 +73,18 @@ export function CameraView({ match, details, onClose, onEnded }: CameraViewProps
     </>
   );
 
+  const cornerControl = watchUrl ? (
+    <CameraButton
+      icon="share-variant-outline"
+      label={t('camera.share')}
+      onPress={() => void share.open({ message: details.title, url: watchUrl })}
+    />
+  ) : (
+    <CameraButton icon="close" label={t('camera.close')} disabled={broadcast.isStarting} onPress={onClose} />
+  );
+
   const bottomControls = (
     <>
-      {!ingest && (
-        <CameraButton icon="close" label={t('camera.close')} disabled={broadcast.isStarting} onPress={onClose} />
-      )}
-      {watchUrl ? (
-        <CameraButton
-          icon="share-variant-outline"
-          label={t('camera.share')}
-          onPress={() => void share.open({ message: details.title, url: watchUrl })}
-        />
-      ) : null}
       {hasLineup(match) && (
         <CameraButton icon="account-group" label={t('camera.lineups')} isOn={isLineupShown} onPress={toggleLineup} />
       )}
@@ -118,6 +118,7 @@ export function CameraView({ match, details, onClose, onEnded }: CameraViewProps
       <CameraLayout
         video={video}
         status={<BroadcastStatus broadcast={broadcast} videoState={videoState} viewerCount={match.viewerCount} />}
+        cornerControl={cornerControl}
         notice={
           <>
             <CameraNotice

@@ -17,6 +17,7 @@ import {
   type IconName,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { YouTubeAccountCard } from '../../../shared/stream';
 import { AccountSettings } from '../components/AccountSettings';
 import { NotificationSettings } from '../components/NotificationSettings';
 
@@ -27,7 +28,7 @@ const DOCUMENT_ICONS: Record<LegalDocumentId, IconName> = {
 };
 
 export function SettingsScreen(): ReactElement {
-  const { t } = useTranslation('settings');
+  const { t } = useTranslation(['settings', 'goLive']);
   const navigation = useAppNavigation();
   const dispatch = useAppDispatch();
   const themePreference = useAppSelector(selectThemePreference);
@@ -42,6 +43,9 @@ export function SettingsScreen(): ReactElement {
         />
       </Section>
       <NotificationSettings />
+      <Section title={t('goLive:title')}>
+        <YouTubeAccountCard />
+      </Section>
       <Section title={t('about.title')}>
         <CardList>
           <ListRow

@@ -23,8 +23,8 @@ export const goLive = {
   },
   setup: {
     introTitle: 'Stream this match to YouTube',
-    introScore: 'The score, clock and goals appear on the video',
-    introViewers: 'Everyone following the match gets Watch live',
+    introScore: 'Score, clock and goals on the video',
+    introViewers: 'Watch live for everyone following',
     introReplay: 'The replay stays on your channel',
     introNote: 'First stream? YouTube can take 24 hours to enable a channel, so connect before match day.',
     titleLabel: 'Title',
@@ -85,7 +85,7 @@ export const goLive = {
     stopMessage: 'The broadcast ends for everyone watching. The match carries on.',
     stopCancel: 'Keep streaming',
     stopUnconfirmed: 'Video has stopped. YouTube will close the broadcast within about 10 minutes.',
-    goalFor: 'Goal for {{name}}',
+    goalFor: 'Goal, {{name}}',
     moreEvents: 'Record the match',
   },
   ended: {

@@ -1,0 +1,147 @@
+import { createPlayer } from '../support/api';
+import { PHONE_VIEWPORT } from '../support/phone';
+import { buildLineupsWith, pressButton, startMatch } from '../support/recording';
+import { defineScene, expect } from '../support/scenes';
+import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
+import {
+  connectChannel,
+  goLive,
+  LANDSCAPE_VIEWPORT,
+  openCamera,
+  setVideoState,
+  startStream,
+  stopStream,
+} from '../support/streaming';
+
+const DEVICE_ID = '00000000-0000-4000-8000-00000000000d';
+const RECORDER = { player: { displayName: 'Rafa Silva' }, deviceId: DEVICE_ID };
+const SIDES = {
+  home: { name: 'Hackney Wick', colours: ['#E11D48', '#FFFFFF'] },
+  away: { name: 'Canal Rovers', colours: ['#2563EB', '#FACC15'] },
+};
+
+/** Home leads 2-1 in first-half added time. */
+async function startSampleMatch(player, { players = [player], sides = SIDES } = {}) {
+  const lineups = buildLineupsWith(players);
+  const match = await startMatch(player, { ...sides, lineups, deviceId: DEVICE_ID, elapsedSec: 20 * 60 + 20 });
+  const clientTimestamp = Date.now() - 60_000;
+  const goals = [buildGoal('home', 'DamiOkafor'), buildGoal('away', 'IvanNovak')];
+  await match.sendCommands(...goals.map(goal => ({ ...goal, clientTimestamp })));
+  const details = { golazo: true, tags: ['long_range'], assistId: 'DamiOkafor' };
+  await match.sendCommands({ ...buildGoal('home', 'RafaSilva', details), elapsedSec: 20 * 60 + 10 });
+  return { ...match, goLivePath: `${match.path}/go-live` };
+}
+
+async function openSetup({ phone, player }, options?) {
+  await connectChannel(player);
+  await phone.open((await startSampleMatch(player, options)).goLivePath);
+}
+
+defineScene('go-live-connect', { ...RECORDER, main: true }, async ({ phone, page, player }) => {
+  await phone.open((await startSampleMatch(player)).goLivePath);
+  await expect(page.getByRole('button', { name: 'Connect YouTube' })).toBeVisible();
+});
+
+defineScene('go-live-details', { ...RECORDER, main: true }, async context => {
+  await openSetup(context);
+  await expect(context.page.getByText('Ready to stream')).toBeVisible();
+});
+
+defineScene('go-live-account', RECORDER, async ({ phone, page, player, capture }) => {
+  const { goLivePath } = await startSampleMatch(player);
+  await phone.stallRequests('/me/youtube');
+  await phone.open(goLivePath);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  await capture('loading');
+
+  await phone.failRequests('/me/youtube');
+  await phone.open(goLivePath);
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture('error');
+
+  await phone.stubRequests('/me/youtube', { isAvailable: false, channelTitle: null, problem: null });
+  await pressButton(page, 'Try again');
+  await expect(page.getByText('Go Live isn’t set up')).toBeVisible();
+  await capture('not-set-up');
+
+  await phone.stubRequests('/me/youtube', {
+    isAvailable: true,
+    channelTitle: 'Sunday League TV',
+    problem: 'YOUTUBE_LIVE_NOT_ENABLED',
+  });
+  await phone.open(goLivePath);
+  await expect(page.getByText('Can’t stream yet')).toBeVisible();
+});
+
+defineScene('go-live-permission', { ...RECORDER, device: { permissionAnswer: 'blocked' } }, async context => {
+  await openSetup(context);
+  await pressButton(context.page, 'Open camera');
+  await expect(context.page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+});
+
+defineScene('go-live-camera', RECORDER, async context => {
+  const { page, capture } = context;
+  await openSetup(context);
+  await goLive(page);
+  await capture('live');
+  await page.setViewportSize({ width: 568, height: 320 });
+  await capture('small');
+  await openSheetAndCapture(context, 'Record the match', 'events');
+  await openSheetAndCapture(context, 'Goal, Canal Rovers', 'goal');
+  await openSheetAndCapture(context, 'Stop stream', 'stop');
+  await setVideoState(page, 'reconnecting');
+  await capture('reconnecting');
+  await setVideoState(page, 'cameraFailed');
+  await expect(page.getByText('Off air')).toBeVisible();
+});
+
+async function openSheetAndCapture({ page, capture }, buttonName, suffix) {
+  await page.setViewportSize(LANDSCAPE_VIEWPORT);
+  await pressButton(page, buttonName);
+  await capture(suffix);
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+}
+
+defineScene('go-live-before-kick-off', RECORDER, async ({ phone, page, player, capture }) => {
+  await connectChannel(player);
+  const match = await scheduleMatch(player, { ...LONG_SIDE_NAMES, format: 11, deviceId: DEVICE_ID });
+  const names = 'Nils Sam Tom Dami Bruno Wojciech Oluwaseun Jun Ivan Cal Owen Ben Kofi'.split(' ');
+  await player.put(`${match.path}/lineups/home`, buildGuestLineup('4-4-2', names));
+  await player.put('/dev/youtube-refusal', { code: 'YOUTUBE_QUOTA_EXCEEDED' });
+  await phone.open(`${match.path}/go-live`);
+  await openCamera(page);
+  await capture('long-names');
+  await pressButton(page, 'Go live');
+  await expect(page.getByText('Couldn’t go live')).toBeVisible();
+});
+
+defineScene('go-live-ended', RECORDER, async context => {
+  await openSetup(context);
+  await goLive(context.page);
+  await stopStream(context.page);
+  await context.page.setViewportSize(PHONE_VIEWPORT);
+  await expect(context.page.getByText('Stream ended')).toBeVisible();
+});
+
+defineScene('go-live-in-progress', RECORDER, async ({ phone, page, player }) => {
+  const teammate = await createPlayer({ displayName: 'Dami Okafor' });
+  const match = await startSampleMatch(player, { players: [player, teammate] });
+  await startStream(teammate, match.path);
+  await phone.open(match.goLivePath);
+  await expect(page.getByText('Dami Okafor is streaming')).toBeVisible();
+});
+
+defineScene('watch-live', {}, async ({ phone, page, player, capture }) => {
+  await phone.open('/');
+  await expect(page.getByRole('button', { name: 'Watch live' })).toBeVisible();
+  await capture('home');
+  const { live } = await player.get('/matches/home');
+  await phone.open(`/matches/${live.find(match => match.stream).id}`);
+  await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible();
+  await expect(page.getByRole('button', { name: /^Watch live/ })).toBeVisible();
+});
+
+defineScene('settings-youtube', { player: {} }, async ({ phone, page }) => {
+  await phone.open('/settings');
+  await page.getByText('Connect a channel to stream matches').scrollIntoViewIfNeeded();
+});
