@@ -137,7 +137,7 @@ test('signing out warns about unsent events', async ({ openPhone }) => {
   await expect(page.getByText('1 event is saved')).toBeVisible();
 
   await phone.open('/settings');
-  await pressButton(page, 'Sign out');
+  await pressButton(page, /^Sign out/);
 
   await expect(page.getByRole('dialog')).toContainText('1 change is saved only on this phone');
 });
