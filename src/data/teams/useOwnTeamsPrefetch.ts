@@ -10,6 +10,6 @@ export function useOwnTeamsPrefetch(): void {
   const { items: teams, fulfilledTimeStamp } = ownTeamList.useList({});
   const prefetchTeam = api.usePrefetch('getTeam', { ifOlderThan: MAX_ROSTER_AGE_SECONDS });
   useEffect(() => {
-    teams.slice(0, MAX_PREFETCHED_TEAM_COUNT).forEach(team => prefetchTeam({ id: team.id }));
+    teams.slice(0, MAX_PREFETCHED_TEAM_COUNT).forEach(team => void prefetchTeam({ id: team.id }));
   }, [teams, fulfilledTimeStamp, prefetchTeam]);
 }
