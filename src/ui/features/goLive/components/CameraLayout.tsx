@@ -45,7 +45,7 @@ export function CameraLayout(props: CameraLayoutProps): ReactElement {
       <View style={styles.background}>
         <View style={{ width, height: width / VIDEO_ASPECT_RATIO }}>{video}</View>
         <View style={[styles.controls, controlsArea]}>
-          <Row>
+          <Row gap="sm">
             {status}
             <Column align="center" style={{ width: STOP_BUTTON_SIZE }}>
               {cornerControl}
