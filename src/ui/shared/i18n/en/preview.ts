@@ -40,7 +40,7 @@ export const preview = {
     afterKickOff: { title: 'No preview', message: 'Previews are made before kick-off, and this match didn’t get one.' },
   },
   period: { recent_one: 'the last match', recent_other: 'the last {{count}} matches' },
-  meetings: { recent_one: 'their last head-to-head', recent_other: 'their last {{count}} head-to-heads' },
+  meetings: { recent_one: 'the last meeting', recent_other: 'their last {{count}} meetings' },
   reason: {
     recentGoals_one: '{{count}} goal in {{period}}',
     recentGoals_other: '{{count}} goals in {{period}}',

@@ -6,7 +6,7 @@ describe('describeSpotlight', () => {
   it.each([
     ['recentGoals', 11, 10, '11 goals in the last 10 matches'],
     ['recentGoals', 1, 1, '1 goal in the last match'],
-    ['headToHeadGoals', 3, 2, '3 goals in their last 2 head-to-heads'],
+    ['headToHeadGoals', 3, 2, '3 goals in their last 2 meetings'],
     ['nearGoalHunter', 1, 1, 'One goal from the Goal Hunter badge'],
     ['noHistory', 0, 0, 'No recorded matches yet'],
   ])('words %s with count %i and matchCount %i', (kind, count, matchCount, expected) => {
