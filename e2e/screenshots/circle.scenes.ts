@@ -4,16 +4,18 @@ import { defineScene, expect } from '../support/scenes';
 
 const LONG_NAME = 'Maximilian Featherstonehaugh-Cholmondely';
 
-defineScene('circle', { main: true }, async ({ phone, page, capture }) => {
+defineScene('circle', { main: true }, async ({ phone, page }) => {
+  await phone.open('/circle');
+  await expect(page.getByText('Ana Ferreira')).toBeVisible();
+});
+
+defineScene('circle-groups', {}, async ({ phone, page, capture }) => {
   await phone.open('/circle');
   await page.getByRole('radio', { name: 'Rivals' }).click();
   await expect(page.getByText(/^Won \d/).first()).toBeVisible();
   await capture('rivals');
   await page.getByRole('radio', { name: 'Looking for a game' }).click();
   await expect(page.getByText('Eli Stone')).toBeVisible();
-  await capture('nearby');
-  await page.getByRole('radio', { name: 'Connections' }).click();
-  await expect(page.getByText('Ana Ferreira')).toBeVisible();
 });
 
 defineScene('circle-empty', { player: {} }, async ({ phone, page, capture }) => {

@@ -14,7 +14,7 @@ export const PRIVACY_POLICY: LegalDocument = {
         'Your circle: connections, messages, blocked players, and the reports that you send.',
         'Your notifications, your choices about them, and a random code for each installation of the app.',
         'If you connect YouTube: an encrypted permission to start broadcasts, and the address of each broadcast.',
-        'Server logs with IP addresses, to keep the service running and limit abuse. They hold no message text.',
+        'Server logs, to keep the service running. They hold no message text. Your IP address is used to limit abuse.',
       ],
     },
     {

@@ -28,7 +28,7 @@ const DAY_MINUTES = DAY_MS / MINUTE_MS;
 const CHATS: Record<string, [number, string, string][]> = {
   'Yusuf Kaya': [
     [4 * DAY_MINUTES, 'Yusuf Kaya', 'Are you lot entering the cup this year?'],
-    [4 * DAY_MINUTES - 9, SAMPLE_PLAYER, 'Already in. See you in the final 🏆'],
+    [4 * DAY_MINUTES - 9, SAMPLE_PLAYER, 'Already in. See you in the final'],
   ],
   'Nils Berg': [
     [DAY_MINUTES + 30, SAMPLE_PLAYER, 'You left your gloves in my car'],

@@ -39,6 +39,15 @@ function getPath({ kind, actor, match, team, tournament }: Notification): string
   return kind === 'connection_accepted' ? `/players/${actor?.id}` : '/profile';
 }
 
+function formatResultTitle(title: string, { status, ratingChange }: MatchSummary): string {
+  if (status === 'abandoned') {
+    return i18n.t('notifications:matchAbandoned');
+  }
+  return ratingChange === null
+    ? title
+    : i18n.t('notifications:ratingChange', { title, change: formatSignedNumber(ratingChange) });
+}
+
 export function describeNotification(notification: Notification): NotificationDescription {
   const { kind, actor, match, team, tournament, badgeKind, messageText } = notification;
   const values = {
@@ -50,21 +59,12 @@ export function describeNotification(notification: Notification): NotificationDe
     scoreline: match ? formatScoreline(match) : '',
     kickOff: match ? formatDateTime(match.scheduledAt) : '',
   };
-  const isResult = kind === 'result' || kind === 'result_corrected';
   // A newer server can send a kind that this release has no text for.
   const textKey = i18n.exists(`notifications:kinds.${kind}.title`) ? kind : 'unknown';
-  const body = messageText ?? i18n.t(`notifications:kinds.${textKey}.body`, values);
+  const title = i18n.t(`notifications:kinds.${textKey}.title`, values);
   return {
-    title: i18n.t(
-      isResult && match?.status === 'abandoned'
-        ? 'notifications:matchAbandoned'
-        : `notifications:kinds.${textKey}.title`,
-      values,
-    ),
-    body:
-      isResult && typeof match?.ratingChange === 'number'
-        ? i18n.t('notifications:ratingChange', { body, change: formatSignedNumber(match.ratingChange) })
-        : body,
+    title: match && (kind === 'result' || kind === 'result_corrected') ? formatResultTitle(title, match) : title,
+    body: messageText ?? i18n.t(`notifications:kinds.${textKey}.body`, values),
     path: getPath(notification),
   };
 }

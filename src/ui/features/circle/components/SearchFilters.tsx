@@ -38,7 +38,6 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactE
         onPress={() => (location ? changeFilters({ location: undefined }) : setIsCitySheetOpen(true))}
       />
       <Chip
-        icon="soccer"
         label={t('lookingForGame')}
         selected={isLookingForGame}
         onPress={() => changeFilters({ isLookingForGame: !isLookingForGame })}

@@ -15,7 +15,7 @@ export const notifications = {
     connection_accepted: { title: '{{actor}}', body: 'Is now in your circle' },
     added_to_lineup: { title: 'You’re in the line-up', body: '{{fixture}} · {{kickOff}}' },
     added_to_team: { title: 'You’re in {{team}}', body: '{{actor}} added you to the roster' },
-    team_added_to_match: { title: '{{team}} have a match', body: '{{actor}} set up {{fixture}} · {{kickOff}}' },
+    team_added_to_match: { title: 'New match', body: '{{fixture}} · {{kickOff}} · Set up by {{actor}}' },
     team_added_to_tournament: { title: '{{team}} are in {{tournament}}', body: '{{actor}} entered your team' },
     recorder_assigned: { title: 'You’re the recorder', body: '{{actor}} asked you to record {{fixture}}' },
     fixture_assigned: { title: 'You’re the recorder', body: '{{actor}} asked you to record a match in {{tournament}}' },
@@ -29,7 +29,7 @@ export const notifications = {
     badge_earned: { title: 'New badge', body: 'You earned {{badge}}' },
   },
   matchAbandoned: 'Match abandoned',
-  ratingChange: '{{body}} · Rating {{change}}',
+  ratingChange: '{{title}} · Rating {{change}}',
   permission: {
     requestable: 'Hear about messages, kick-offs and results as they happen.',
     turnOn: 'Turn on',

@@ -22,7 +22,7 @@ export const settings = {
     action: 'Delete account',
     title: 'Delete your account?',
     message:
-      'Your profile, photo, rating, connections and sent messages are removed for good. Matches you played keep their scores and show “Deleted player”. Your teams and tournaments pass to another member.',
+      'Your profile, photo, badges, connections and sent messages are removed for good. Matches you played keep their scores and show “Deleted player”. Your teams and tournaments pass to another member.',
     confirm: 'Delete my account',
   },
 } as const;

@@ -1,0 +1,103 @@
+import { createPlayer, expect, test } from './support/fixtures';
+import { pressButton } from './support/recording';
+import { launchFromNotification, listTrayNotifications, sendMessages, typeAndSend } from './support/social';
+
+const createPair = () => Promise.all(['Ana Ferreira', 'Ben Adler'].map(displayName => createPlayer({ displayName })));
+
+test('a message to an unconnected player reaches them as a push and a thread', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const benPhone = await openPhone({ player: ben, device: { permissionAnswer: 'granted' }, path: '/chats' });
+  await pressButton(benPhone.page, 'Turn on');
+  const anaPhone = await openPhone({ player: ana, path: `/players/${ben.id}` });
+
+  await pressButton(anaPhone.page, 'Message');
+  await typeAndSend(anaPhone, 'Know a keeper?');
+
+  await expect
+    .poll(() => listTrayNotifications(benPhone))
+    .toMatchObject([{ title: 'Ana Ferreira', body: 'Know a keeper?' }]);
+  await pressButton(benPhone.page, 'Ana Ferreira, Know a keeper?, 1 unread');
+  await expect(benPhone.page.getByRole('button', { name: /^Know a keeper\?/ })).toBeVisible();
+  await expect(anaPhone.page.getByRole('button', { name: /^You: Know a keeper\?.*Read$/ })).toBeVisible();
+});
+
+test('a message in the open thread appears without a push', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const phone = await openPhone({ player: ben, path: `/chats/${ana.id}` });
+  await expect(phone.page.getByText('Say hello')).toBeVisible();
+
+  await sendMessages(ana, ben, 'First', 'Second');
+
+  await expect(phone.page.getByRole('button', { name: /^Second/ })).toBeVisible();
+  await expect.poll(() => ben.get('/me/unread-counts')).toMatchObject({ messageCount: 0, notificationCount: 0 });
+  expect(await listTrayNotifications(phone)).toEqual([]);
+});
+
+test('a notification opens its thread from a cold start', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const phone = await openPhone({ player: ben, path: `/chats/${ana.id}` });
+  await typeAndSend(phone, 'Free on Tuesday?');
+  await expect(phone.page.getByRole('button', { name: /Sent$/ })).toBeVisible();
+  await pressButton(phone.page, 'Back');
+  await sendMessages(ana, ben, 'Count me in');
+  await expect.poll(() => listTrayNotifications(phone)).toHaveLength(1);
+  const [notification] = await listTrayNotifications(phone);
+
+  await launchFromNotification(phone, notification.path);
+
+  await expect(phone.page.getByRole('button', { name: /^Count me in/ })).toBeVisible();
+});
+
+test('a message written without signal survives a restart and is sent once', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const phone = await openPhone({ player: ana, path: `/chats/${ben.id}` });
+  await expect(phone.page.getByText('Say hello')).toBeVisible();
+  await phone.setOnline(false);
+
+  await typeAndSend(phone, 'Running late');
+  await expect(phone.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await phone.open(`/chats/${ben.id}`);
+  await expect(phone.page.getByRole('button', { name: /Running late.*Not sent$/ })).toBeVisible();
+  await phone.setOnline(true);
+
+  await expect(phone.page.getByRole('button', { name: /Running late.*, Sent$/ })).toBeVisible();
+  expect((await ben.get(`/chats/with/${ana.id}`)).items).toHaveLength(1);
+});
+
+test('the 31st message in a minute stays in the thread with Retry', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const phone = await openPhone({ player: ana, path: `/chats/${ben.id}` });
+  await expect(phone.page.getByText('Say hello')).toBeVisible();
+  await sendMessages(ana, ben, ...Array.from({ length: 30 }, (_, index) => `Message ${index + 1}`));
+
+  await typeAndSend(phone, 'One more');
+
+  await expect(phone.page.getByText('You’re sending very fast. Wait a minute.')).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+test('earlier messages load as the thread is scrolled', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const buildTexts = (prefix: string) => Array.from({ length: 20 }, (_, index) => `${prefix} ${index + 1}`);
+  await sendMessages(ana, ben, ...buildTexts('Old'));
+  await sendMessages(ben, ana, ...buildTexts('New'));
+  const { page } = await openPhone({ player: ana, path: `/chats/${ben.id}` });
+  await page.getByText('New 20').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -2000);
+    await expect(page.getByText('Old 1', { exact: true })).toBeInViewport({ timeout: 1000 });
+  }).toPass();
+});
+
+test('a draft is kept after leaving the thread', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const { page } = await openPhone({ player: ana, path: `/players/${ben.id}` });
+  await pressButton(page, 'Message');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Half a thought');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Message');
+
+  await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Half a thought');
+});

@@ -1,0 +1,50 @@
+import { createPlayer, expect, test } from './support/fixtures';
+import { createNeighbours } from './support/ratedMatch';
+import { pressButton, startMatch } from './support/recording';
+
+test('a player is found without accents, asked to connect, and accepts from the bell', async ({ openPhone }) => {
+  const [ana, zoe] = await createNeighbours(['Ana Ferreira', 'Zoë Großkreutz']);
+  const zoePhone = await openPhone({ player: zoe });
+  const { page } = await openPhone({ player: ana, path: '/players' });
+
+  await page.getByLabel('Search by name').fill('ZOE gross');
+  await pressButton(page, 'Connect with Zoë Großkreutz');
+  await pressButton(zoePhone.page, 'Notifications, 1 unread');
+  await pressButton(zoePhone.page, /^Ana Ferreira, Wants to connect/);
+  await pressButton(zoePhone.page, 'Accept Ana Ferreira’s request');
+
+  await expect(page.getByRole('button', { name: 'Message Zoë Großkreutz' })).toBeVisible();
+});
+
+test('a player who is looking for a game appears to their city', async ({ openPhone }) => {
+  const [ana, eli] = await createNeighbours(['Ana Ferreira', 'Eli Stone']);
+  const { page } = await openPhone({ player: eli, path: '/circle' });
+
+  await page.getByRole('radio', { name: 'Looking for a game' }).click();
+  await page.getByRole('switch', { name: 'I’m looking for a game' }).click();
+
+  await expect.poll(() => ana.get('/circle?group=nearby')).toMatchObject({ items: [{ displayName: 'Eli Stone' }] });
+});
+
+test('a request that fails is reverted and explained', async ({ openPhone }) => {
+  const [ana, ben] = await createNeighbours(['Ana Ferreira', 'Ben Adler']);
+  const phone = await openPhone({ player: ana, path: `/players/${ben.id}` });
+  await expect(phone.page.getByRole('button', { name: 'Connect' })).toBeVisible();
+  await phone.setOnline(false);
+
+  await pressButton(phone.page, 'Connect');
+
+  await expect(phone.page.getByText(/^Rondo can’t be reached/)).toBeVisible();
+  await expect(phone.page.getByRole('button', { name: 'Connect' })).toBeVisible();
+});
+
+test('Home shows the live match of a connection', async ({ openPhone }) => {
+  const [ana, ben] = await Promise.all([createPlayer(), createPlayer()]);
+  await ana.post(`/circle/players/${ben.id}/request`);
+  await ben.post(`/circle/players/${ana.id}/accept`);
+  await startMatch(ben);
+
+  const { page } = await openPhone({ player: ana });
+
+  await expect(page.getByRole('button', { name: /^Reds 0, Blues 0/ })).toBeVisible();
+});
