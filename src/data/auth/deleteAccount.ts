@@ -1,14 +1,18 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sendApiRequest } from '../api/sendApiRequest';
+import { getOutboxStorageKey } from '../outbox/core';
 import type { AppThunk } from '../store/store';
 import { sessionEnded } from './sessionSlice';
 
 /** Resolves to the request's error, or to undefined once the account is deleted and signed out. */
-export function deleteAccount(): AppThunk<Promise<unknown>> {
+export function deleteAccount(accountId: string): AppThunk<Promise<unknown>> {
   return async dispatch => {
     // The server disconnects the socket before it responds, and the resulting cache reset would abort a mutation.
     const { error } = await dispatch(sendApiRequest({ url: '/me', method: 'DELETE' }));
     if (error === undefined) {
       dispatch(sessionEnded());
+      // The outbox outlasts an ordinary sign-out.
+      await AsyncStorage.removeItem(getOutboxStorageKey(accountId));
     }
     return error;
   };

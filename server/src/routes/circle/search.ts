@@ -3,6 +3,7 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { buildPage, decodeCursor, type Page } from '../../database/pagination';
+import { matchesWordPrefixes } from '../../database/textSearch';
 import { idSchema } from '../../http/schemas';
 import { getUser, type UserRow } from '../account/repository';
 import { resolveCity } from '../cities/service';
@@ -12,21 +13,12 @@ import type { CirclePlayer, PlayerSearch } from './schemas';
 
 const cursorSchema = z.tuple([z.int().min(0), z.tuple([z.string(), idSchema])]);
 
-function matchesWordPrefixes(searchText: string): RawBuilder<boolean> {
-  // normalizeSearchText removes quotes and backslashes, so a word cannot end its quoted lexeme.
-  const textQuery = searchText
-    .split(' ')
-    .map(word => `'${word}':*`)
-    .join(' & ');
-  return sql`to_tsvector('simple', search_name) @@ to_tsquery('simple', ${textQuery})`;
-}
-
 async function buildFilters(viewer: UserRow, search: PlayerSearch): Promise<RawBuilder<boolean>[]> {
   const { query = '', city, cityId, country = viewer.country, position, lookingForGame } = search;
   const searchText = normalizeSearchText(query);
   const filters = [
     sql<boolean>`NOT ${hasBlockWith(viewer.id, 'users.id')}`,
-    searchText === '' ? sql<boolean>`users.id <> ${viewer.id}` : matchesWordPrefixes(searchText),
+    searchText === '' ? sql<boolean>`users.id <> ${viewer.id}` : matchesWordPrefixes(searchText.split(' ')),
   ];
   if (city) {
     filters.push(sql`city_key = ${(await resolveCity({ country, city, cityId })).cityKey}`);

@@ -2,6 +2,7 @@ import type { TeamRole } from '@rondo/football-rules/team';
 import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Teams } from '../../database/tables.generated';
+import { matchesWordPrefixes } from '../../database/textSearch';
 import { TEAM_SUMMARY_COLUMNS, type TeamSummary } from './summaries';
 
 export type TeamRow = Selectable<Teams>;
@@ -70,9 +71,8 @@ export function listTeamsByPrefixes(
   after: TeamSortKey | undefined,
   limit: number,
 ): Promise<SortableTeam[]> {
-  const textQuery = prefixes.map(prefix => `${prefix}:*`).join(' & ');
   return selectTeamPage(database, after, limit)
-    .where(sql<boolean>`to_tsvector('simple', search_name) @@ to_tsquery('simple', ${textQuery})`)
+    .where(matchesWordPrefixes(prefixes))
     .where('ownerId', 'is not', null)
     .execute();
 }

@@ -17,6 +17,10 @@ function evictOldEmptyQueues<Match>(queues: [string, MatchQueue<Match>][]): Matc
   return Object.fromEntries(queues.filter(queue => !evictedQueues.includes(queue)));
 }
 
+export function getOutboxStorageKey(accountId: string): string {
+  return `outbox:${accountId}`;
+}
+
 /** The queues of one account. A change becomes visible only after storage has confirmed the write. */
 export class QueueStore<Match> {
   private readonly listeners = new Set<() => void>();
@@ -30,7 +34,7 @@ export class QueueStore<Match> {
 
   /** Waits for storage without a timeout, and rejects rather than start empty, which would overwrite the commands. */
   static async load<Match>(storage: OutboxStorage, accountId: string): Promise<QueueStore<Match>> {
-    const storageKey = `outbox:${accountId}`;
+    const storageKey = getOutboxStorageKey(accountId);
     const json = await storage.getItem(storageKey);
     const stored = json === null ? { version: STORAGE_VERSION, queues: {} } : (JSON.parse(json) as StoredOutbox<Match>);
     if (stored.version !== STORAGE_VERSION) {

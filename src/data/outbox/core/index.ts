@@ -8,4 +8,5 @@ export {
   selectNewerMatch,
   selectRecorderOffsetMs,
 } from './projection';
+export { getOutboxStorageKey } from './QueueStore';
 export type * from './types';

@@ -9,7 +9,7 @@ import { getErrorMessage } from '../../../shared/i18n';
 
 export function AccountSettings(): ReactElement {
   const { t } = useTranslation('settings');
-  const { email } = useCurrentUser();
+  const { id, email } = useCurrentUser();
   const dispatch = useAppDispatch();
   const confirm = useConfirm();
   const showToast = useToast();
@@ -22,7 +22,7 @@ export function AccountSettings(): ReactElement {
       return;
     }
     setIsDeleting(true);
-    const error = await dispatch(deleteAccount());
+    const error = await dispatch(deleteAccount(id));
     if (error !== undefined) {
       setIsDeleting(false);
       showToast(getErrorMessage(error), 'error');
