@@ -3,15 +3,15 @@ import { createPlayer } from '../support/api';
 import { defineScene, expect } from '../support/scenes';
 import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 
-async function openFeedMatch({ phone, page, player }, list: 'live' | 'upcoming' | 'results') {
-  const [match] = (await player.get('/matches/home'))[list];
+async function openOwnMatch({ phone, page, player }, phase: 'live' | 'upcoming' | 'ended') {
+  const [match] = (await player.get(`/matches?phase=${phase}&order=${phase === 'ended' ? 'desc' : 'asc'}`)).items;
   await phone.open(`/matches/${match.id}`);
   await expect(page.getByRole('tab', { name: 'Line-ups' })).toBeVisible();
 }
 
 defineScene('match-detail', { main: true }, async context => {
   const { page, capture } = context;
-  await openFeedMatch(context, 'live');
+  await openOwnMatch(context, 'live');
   await page.getByRole('tab', { name: 'Line-ups' }).click();
   await capture('lineups');
   await page.getByRole('tab', { name: 'Timeline' }).click();
@@ -19,14 +19,14 @@ defineScene('match-detail', { main: true }, async context => {
 
 defineScene('match-detail-scheduled', { main: true }, async context => {
   const { page, capture } = context;
-  await openFeedMatch(context, 'upcoming');
+  await openOwnMatch(context, 'upcoming');
   await page.getByRole('button', { name: 'More options' }).click();
   await capture('menu');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('tab', { name: 'Details' }).click();
 });
 
-defineScene('match-detail-finished', { main: true }, context => openFeedMatch(context, 'results'));
+defineScene('match-detail-finished', { main: true }, context => openOwnMatch(context, 'ended'));
 
 defineScene('match-detail-reconnecting', { main: true }, async ({ phone, page }) => {
   const match = await scheduleMatch(await createPlayer(), LONG_SIDE_NAMES);

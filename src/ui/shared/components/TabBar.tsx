@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
 import { Pressable } from './Pressable';
 import type { SelectionProps } from './selection';
@@ -6,6 +7,7 @@ import { Text } from './Text';
 
 const Bar = styled.View`
   flex-direction: row;
+  flex-grow: 1;
   padding: 0 ${({ theme }) => theme.spacing.sm}px;
   border-bottom-width: 1px;
   border-bottom-color: ${({ theme }) => theme.colors.border};
@@ -22,34 +24,47 @@ const Underline = styled.View`
   background-color: ${({ theme }) => theme.colors.primary};
 `;
 
-/** Underlined tabs within a screen. */
+const styles = StyleSheet.create({
+  scroller: { flexGrow: 0, flexShrink: 0 },
+  content: { flexGrow: 1 },
+  tab: { flexGrow: 1, minHeight: 46, paddingHorizontal: 8 },
+});
+
+/** Underlined tabs within a screen. They share its width, and scroll when they do not fit. */
 export function TabBar<Value>({ label, options, value, onChange }: SelectionProps<Value>): ReactElement {
   return (
-    <Bar role="tablist" aria-label={label}>
-      {options.map(option => {
-        const isSelected = option.value === value;
-        return (
-          <Pressable
-            key={String(option.value)}
-            role="tab"
-            label={option.label}
-            aria-selected={isSelected}
-            onPress={() => onChange(option.value)}
-            style={{ flex: 1, minHeight: 46 }}
-          >
-            <Text
-              variant="label"
-              color={isSelected ? 'text' : 'textSecondary'}
-              align="center"
-              numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroller}
+      contentContainerStyle={styles.content}
+    >
+      <Bar role="tablist" aria-label={label}>
+        {options.map(option => {
+          const isSelected = option.value === value;
+          return (
+            <Pressable
+              key={String(option.value)}
+              role="tab"
+              label={option.label}
+              aria-selected={isSelected}
+              onPress={() => onChange(option.value)}
+              style={styles.tab}
             >
-              {option.label}
-            </Text>
-            {isSelected && <Underline />}
-          </Pressable>
-        );
-      })}
-    </Bar>
+              <Text
+                variant="label"
+                color={isSelected ? 'text' : 'textSecondary'}
+                align="center"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {option.label}
+              </Text>
+              {isSelected && <Underline />}
+            </Pressable>
+          );
+        })}
+      </Bar>
+    </ScrollView>
   );
 }

@@ -7,25 +7,23 @@ import { useAppNavigation } from '../navigation';
 import { RADIUS } from '../theme';
 import { MatchClock } from './MatchClock';
 import { formatMatchLabel, formatScore } from './matchText';
+import { TeamName } from './TeamName';
 import type { MatchOverview, MatchSides } from './types';
 
 const BADGE_SIZE = 28;
+const NAME_STYLE = { flex: 1, fontSize: 13, lineHeight: 17 };
 
 /** Two teams on either side of `children`. */
 export function MatchRowLayout({ home, away, children }: MatchSides & { children: ReactNode }): ReactElement {
   return (
     <Row gap="xs" paddingX="sm" paddingY="sm" style={{ minHeight: 66 }}>
-      <Text variant="label" align="right" numberOfLines={2} style={{ flex: 1, fontSize: 13, lineHeight: 17 }}>
-        {home.name}
-      </Text>
+      <TeamName name={home.name} align="right" style={NAME_STYLE} />
       <TeamBadge team={home} size={BADGE_SIZE} />
-      <Column align="center" style={{ minWidth: 70 }}>
+      <Column align="center" style={{ minWidth: 76 }}>
         {children}
       </Column>
       <TeamBadge team={away} size={BADGE_SIZE} />
-      <Text variant="label" numberOfLines={2} style={{ flex: 1, fontSize: 13, lineHeight: 17 }}>
-        {away.name}
-      </Text>
+      <TeamName name={away.name} style={NAME_STYLE} />
     </Row>
   );
 }

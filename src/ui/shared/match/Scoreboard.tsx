@@ -7,6 +7,7 @@ import { formatDate, formatTime } from '../i18n';
 import { AnimatedScore } from './AnimatedScore';
 import { MatchClock } from './MatchClock';
 import { formatScore, formatScoreLabel } from './matchText';
+import { TeamName } from './TeamName';
 import type { MatchOverview } from './types';
 
 interface TeamColumnProps {
@@ -19,9 +20,7 @@ function TeamColumn({ team, badgeSize, onPress }: TeamColumnProps): ReactElement
   const content = (
     <Column align="center" gap="xs">
       <TeamBadge team={team} size={badgeSize} />
-      <Text variant="label" align="center" numberOfLines={2}>
-        {team.name}
-      </Text>
+      <TeamName name={team.name} align="center" />
     </Column>
   );
   return (

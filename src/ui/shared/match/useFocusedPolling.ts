@@ -5,7 +5,7 @@ import { useIsForeground } from '../../../data/store/hooks';
 const POLL_INTERVAL_MS = 60_000;
 
 /** No socket event says that a match has joined a list, so a list refetches on regaining focus and while it has it. */
-export function useFocusedPolling(refetch: () => unknown): void {
+export function useFocusedPolling(refetch: () => unknown, isPollingEnabled = true): void {
   const isFocused = useIsFocused();
   const isForeground = useIsForeground();
   const runRefetch = useEffectEvent(refetch);
@@ -16,7 +16,8 @@ export function useFocusedPolling(refetch: () => unknown): void {
       runRefetch();
     }
     wasFocused.current = isFocused;
-    const intervalId = isFocused && isForeground ? setInterval(() => runRefetch(), POLL_INTERVAL_MS) : undefined;
+    const intervalId =
+      isFocused && isForeground && isPollingEnabled ? setInterval(() => runRefetch(), POLL_INTERVAL_MS) : undefined;
     return () => clearInterval(intervalId);
-  }, [isFocused, isForeground]);
+  }, [isFocused, isForeground, isPollingEnabled]);
 }

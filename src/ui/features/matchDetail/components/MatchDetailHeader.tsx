@@ -15,6 +15,7 @@ export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
   const menuActions = useMatchMenu(match);
   const disputeAction = useDisputeAction(match);
   const { reportAction, reportSheet } = useReportAction('match', match.id);
+  const actions = [...menuActions, disputeAction, !match.permissions.isRecorder && reportAction];
   return (
     <View>
       <MatchBackdrop match={match} />
@@ -24,14 +25,16 @@ export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
         actions={
           <>
             <PinScoreToggle match={match} />
-            <IconButton icon="dots-horizontal" label={t('more')} onPress={() => setIsMenuOpen(true)} />
+            {actions.some(Boolean) && (
+              <IconButton icon="dots-horizontal" label={t('more')} onPress={() => setIsMenuOpen(true)} />
+            )}
           </>
         }
       />
       <ActionSheet
         visible={isMenuOpen}
         title={formatMatchTitle(match)}
-        actions={[...menuActions, disputeAction, !match.permissions.isRecorder && reportAction]}
+        actions={actions}
         onClose={() => setIsMenuOpen(false)}
       />
       {reportSheet}

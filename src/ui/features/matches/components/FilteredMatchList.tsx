@@ -43,9 +43,10 @@ export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactEle
     order: args.order,
     isIncluded,
   });
-  useFocusedPolling(list.refetch);
-
   const isHistory = filter === 'history';
+  // A refetch requests every loaded page, which for the history can be many.
+  useFocusedPolling(list.refetch, !isHistory);
+
   const getHeading = ({ scheduledAt }: MatchSummary): string =>
     isHistory ? formatMonthYear(scheduledAt) : formatRelativeDay(scheduledAt, now);
   return (
