@@ -20,14 +20,13 @@ const selectMatch = sql<FixtureView['match']>`
   ) END`;
 
 function selectListRows(database: Database, tournamentId: string): SelectQueryBuilder<DB, 'fixtures', FixtureListRow> {
-  const query = database
+  return database
     .selectFrom('fixtures')
     .leftJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
     .leftJoin('users', 'users.id', 'fixtures.recorderId')
     .selectAll('fixtures')
     .select([selectFixtureMatch.as('startedMatch'), selectMatch.as('match'), 'users.displayName as recorderName'])
     .where('tournamentId', '=', tournamentId);
-  return query as unknown as SelectQueryBuilder<DB, 'fixtures', FixtureListRow>;
 }
 
 /** Returns up to `limit + 1` fixtures after the one at `cursorSequence`, without byes. */
