@@ -1,4 +1,5 @@
-import { createPlayer, expect, test } from './support/fixtures';
+import { randomUUID } from 'node:crypto';
+import { createPlayer, expect, readSignInCode, test } from './support/fixtures';
 import {
   buildLineupsWith,
   chooseOption,
@@ -98,4 +99,19 @@ test('signing out clears the notification tray', async ({ openPhone }) => {
   await phone.page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 
   await expect.poll(() => listTrayNotifications(phone)).toEqual([]);
+});
+
+test('the terms can be read during sign-up without losing the form', async ({ openPhone }) => {
+  const email = `${randomUUID()}@example.com`;
+  const { page } = await openPhone();
+  await page.getByLabel('Email').fill(email);
+  await pressButton(page, 'Send code');
+  await page.getByLabel('Sign-in code').fill(await readSignInCode(email));
+  await page.getByLabel('Name', { exact: true }).fill('Sam Whitlock');
+
+  await pressButton(page, 'Terms of use');
+  await expect(page.getByText('Who can use Rondo')).toBeVisible();
+  await pressButton(page, 'Back');
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue('Sam Whitlock');
 });
