@@ -42,7 +42,8 @@ export function createNativeDeviceServices(): DeviceServices {
     secureStorage,
     share: {
       async open(content) {
-        await Share.open({ ...content, failOnCancel: false });
+        // On Android the library's file provider covers the internal cache, but not the external one.
+        await Share.open({ ...content, failOnCancel: false, useInternalStorage: true });
       },
     },
     storage: createAsyncStorage('rondo'),

@@ -1,7 +1,7 @@
 import type { Side } from '../lineup';
 import { replayEvents } from './replay';
 import { getScoringSide, isOwnGoal, isPenaltyGoal } from './score';
-import type { MatchEvent, MatchState, Score } from './types';
+import type { MatchEvent, MatchState, PlayEvent, Score } from './types';
 
 export interface TimelineEntry {
   event: MatchEvent;
@@ -33,4 +33,23 @@ export function buildTimeline({ lineups, events }: Pick<MatchState, 'lineups' | 
       secondYellow: secondYellowEventIds.has(event.id),
     };
   });
+}
+
+export type EventKind =
+  'goal' | 'golazo' | 'ownGoal' | 'scored' | 'missed' | 'saved' | 'yellow' | 'secondYellow' | 'red' | 'sub';
+
+export function getEventKind(event: PlayEvent, entry: TimelineEntry): EventKind {
+  switch (event.type) {
+    case 'goal':
+      if (entry.ownGoal) {
+        return 'ownGoal';
+      }
+      return event.golazo ? 'golazo' : 'goal';
+    case 'penalty':
+      return event.penaltyResult;
+    case 'card':
+      return entry.secondYellow ? 'secondYellow' : event.cardColour;
+    case 'sub':
+      return 'sub';
+  }
 }

@@ -17,6 +17,13 @@ describe('parseDeepLink', () => {
     });
   });
 
+  it('opens a shared web link, without using its public token', () => {
+    expect(parseDeepLink(`https://rondo.example/app/matches/${MATCH_ID}?token=aB3_dE6-gH9`)).toEqual({
+      name: 'MatchDetail',
+      params: { matchId: MATCH_ID },
+    });
+  });
+
   it('keeps the letter case of an invite token', () => {
     expect(parseDeepLink('rondo://invites/aB3_dE6-gH9')).toEqual({
       name: 'TeamInvite',

@@ -5,7 +5,8 @@ export interface LinkTarget {
   params: Record<string, string>;
 }
 
-const LINK_PREFIX = /^(rondo:\/\/|https?:\/\/[^/]+)/i;
+// A shared link has its path under /app on the server.
+const LINK_PREFIX = /^(rondo:\/\/|https?:\/\/[^/]+(\/app(?=\/))?)/i;
 const UUID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/i;
 const TOKEN = /^[\w-]{8,128}$/;
 

@@ -3,7 +3,7 @@ import { useId, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { ClipPath, Defs, G, Path, Rect, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { FONTS, getKit, KIT_COLORS, selectBySeed, type KitOwner } from '../theme';
+import { FONTS, getKit, getShieldPatternPath, KIT_COLORS, SHIELD_PATH, type KitOwner } from '../theme';
 import { RemoteImage } from './RemoteImage';
 
 export interface TeamIdentity extends KitOwner {
@@ -12,18 +12,6 @@ export interface TeamIdentity extends KitOwner {
   /** A side whose team is not known yet. It is drawn as an empty shield. */
   isPlaceholder?: boolean;
 }
-
-const SHIELD_PATH = 'M50 3C62 8 75 11 89 12V50C89 73 74 89 50 97C26 89 11 73 11 50V12C25 11 38 8 50 3Z';
-
-// Drawn in the second colour, in a 100 by 100 view box: quarters, chevron, stripes, hoops, sash and halves.
-const PATTERN_PATHS = [
-  'M50 0H100V48H50ZM0 48H50V100H0Z',
-  'M0 52L50 74L100 52V68L50 90L0 68Z',
-  'M27 0H41V100H27ZM59 0H73V100H59Z',
-  'M0 19H100V30H0ZM0 66H100V77H0Z',
-  'M0 0H18L100 80V100H94L0 12Z',
-  'M50 0H100V100H50Z',
-] as const;
 
 const MIN_SIZE_WITH_NAME = 40;
 
@@ -41,7 +29,7 @@ export function ShieldArtwork({ team, size = 28 }: { team: TeamIdentity; size?: 
       </Defs>
       <G clipPath={`url(#${clipId})`} opacity={team.isPlaceholder ? 0 : 1}>
         <Rect width={100} height={100} fill={firstColor} />
-        <Path d={selectBySeed(PATTERN_PATHS, team.name)} fill={secondColor} />
+        <Path d={getShieldPatternPath(team.name)} fill={secondColor} />
         {size >= MIN_SIZE_WITH_NAME && (
           <>
             <Rect y={33} width={100} height={29} fill={KIT_COLORS.black} opacity={0.9} />

@@ -1,11 +1,16 @@
 import type { Side } from '@rondo/football-rules/lineup';
-import { formatMinute, type PlayEvent, type TimelineEntry } from '@rondo/football-rules/match';
+import {
+  formatMinute,
+  getEventKind,
+  type EventKind,
+  type PlayEvent,
+  type TimelineEntry,
+} from '@rondo/football-rules/match';
 import { i18n } from '../i18n';
 import { findParticipantName, formatScore, shortenPlayerName } from './matchText';
 import type { MatchRecord } from './types';
 
-export type EventKind =
-  'goal' | 'golazo' | 'ownGoal' | 'scored' | 'missed' | 'saved' | 'yellow' | 'secondYellow' | 'red' | 'sub';
+export type { EventKind };
 
 /** Every field is a primitive, so that a memoised row can compare it. */
 export interface EventDescription {
@@ -19,22 +24,6 @@ export interface EventDescription {
   /** The running score after a goal. */
   score: string | null;
   undone: boolean;
-}
-
-function getEventKind(event: PlayEvent, entry: TimelineEntry): EventKind {
-  switch (event.type) {
-    case 'goal':
-      if (entry.ownGoal) {
-        return 'ownGoal';
-      }
-      return event.golazo ? 'golazo' : 'goal';
-    case 'penalty':
-      return event.penaltyResult;
-    case 'card':
-      return entry.secondYellow ? 'secondYellow' : event.cardColour;
-    case 'sub':
-      return 'sub';
-  }
 }
 
 export function formatEventKind(kind: EventKind): string {

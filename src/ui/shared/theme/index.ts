@@ -1,5 +1,4 @@
-export * from './colorMath';
-export * from './kits';
+export * from '@rondo/football-rules/kit';
 export * from './palette';
 export * from './themes';
 export * from './typography';

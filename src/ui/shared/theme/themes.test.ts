@@ -1,5 +1,5 @@
-import { getContrastRatio } from './colorMath';
-import { AVATAR_GRADIENTS, FIXED_COLORS, WHITE } from './palette';
+import { getContrastRatio, WHITE } from '@rondo/football-rules/kit';
+import { AVATAR_GRADIENTS, FIXED_COLORS } from './palette';
 import { darkTheme, lightTheme } from './themes';
 
 const TEXT_ON_BACKGROUND = [

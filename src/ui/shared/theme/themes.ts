@@ -1,4 +1,5 @@
-import { BLACK, FIXED_COLORS, WHITE } from './palette';
+import { BLACK, WHITE } from '@rondo/football-rules/kit';
+import { FIXED_COLORS } from './palette';
 import { FONTS } from './typography';
 
 export const SPACING = { none: 0, xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;

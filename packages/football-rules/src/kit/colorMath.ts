@@ -1,4 +1,4 @@
-import { BLACK, WHITE } from './palette';
+import { BLACK, WHITE } from './colors';
 
 type Rgb = [red: number, green: number, blue: number];
 

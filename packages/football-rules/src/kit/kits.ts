@@ -1,5 +1,5 @@
 import { areColorsSimilar, getReadableTextColor } from './colorMath';
-import { GENERATED_KITS, type ColorPair } from './palette';
+import { GENERATED_KITS, type ColorPair } from './colors';
 
 /** Anything that wears a kit: a team, or a name-only side without `colours`. */
 export interface KitOwner {

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { areColorsSimilar, getContrastRatio, getReadableTextColor } from './colorMath';
 import { getKit, getSideColors } from './kits';
-import { KIT_COLORS } from './palette';
+import { KIT_COLORS } from './colors';
 
 const { red, pink, blue, white, yellow } = KIT_COLORS;
 const colorArbitrary = fc.integer({ min: 0, max: 0xffffff }).map(value => `#${value.toString(16).padStart(6, '0')}`);

@@ -1,0 +1,4 @@
+export * from './colorMath';
+export * from './colors';
+export * from './kits';
+export * from './shield';
