@@ -1,5 +1,6 @@
 export * from './eventText';
 export * from './period/ClockControls';
+export * from './period/ScoreSteppers';
 export * from './period/ShootoutFields';
 export * from './RecorderSheets';
 export * from './sync/SyncBanner';

@@ -171,9 +171,6 @@ export const tournaments = {
   matchKind: { label: 'Kind of match', friendly: 'Friendly', fixture: 'Tournament fixture' },
   result: {
     goals: '{{name}} goals',
-    penalties: '{{name}} penalties',
-    shootout: 'Penalty shoot-out',
-    shootoutHint: 'If it ended level, enter the penalties scored.',
     save: 'Save result',
     saved: 'Result saved',
   },

@@ -1,9 +1,10 @@
-import { SIDES } from '@rondo/football-rules/lineup';
-import { GOAL_COUNT_RANGE, type Score } from '@rondo/football-rules/match';
+import type { Score } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
-import { Card, Column, Row, Stepper, TeamBadge, Text, Toggle } from '../../components';
+import { Card, Column, Text, Toggle } from '../../components';
+import type { MatchSides } from '../../match';
+import { ScoreSteppers } from './ScoreSteppers';
 
 const EMPTY_SHOOTOUT: Score = { home: 0, away: 0 };
 
@@ -12,7 +13,7 @@ export function getInitialShootout({ shootout, requiresWinner }: Match): Score |
 }
 
 interface ShootoutFieldsProps {
-  match: Match;
+  match: MatchSides & Pick<Match, 'requiresWinner'>;
   /** Null for a draw without a shoot-out. */
   value: Score | null;
   onChange: (shootout: Score | null) => void;
@@ -37,22 +38,14 @@ export function ShootoutFields({ match, value, onChange }: ShootoutFieldsProps):
           onChange={isOn => onChange(isOn ? EMPTY_SHOOTOUT : null)}
         />
       )}
-      {value &&
-        SIDES.map(side => (
-          <Row key={side} gap="sm">
-            <TeamBadge team={match[side]} />
-            <Text variant="label" numberOfLines={2} style={{ flex: 1 }}>
-              {match[side].name}
-            </Text>
-            <Stepper
-              hideLabel
-              label={t('shootout.label', { team: match[side].name })}
-              {...GOAL_COUNT_RANGE}
-              value={value[side]}
-              onChange={count => onChange({ ...value, [side]: count })}
-            />
-          </Row>
-        ))}
+      {value && (
+        <ScoreSteppers
+          sides={match}
+          value={value}
+          onChange={onChange}
+          getLabel={team => t('shootout.label', { team })}
+        />
+      )}
     </Card>
   );
 }

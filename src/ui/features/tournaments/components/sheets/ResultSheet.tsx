@@ -1,9 +1,9 @@
-import { SIDES } from '@rondo/football-rules/lineup';
-import { GOAL_COUNT_RANGE, type Score } from '@rondo/football-rules/match';
+import type { Score } from '@rondo/football-rules/match';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnterFixtureResultMutation, type Fixture } from '../../../../../data/api/endpoints.generated';
-import { Column, Divider, Row, Sheet, Stepper, TeamBadge, Text, useToast } from '../../../../shared/components';
+import { Card, Sheet, useToast } from '../../../../shared/components';
+import { ScoreSteppers, ShootoutFields } from '../../../../shared/recording';
 import { getFixtureSide, SubmitButton } from '../../../../shared/tournament';
 import type { TournamentSheetProps } from '../../overlays';
 
@@ -17,30 +17,10 @@ function ResultForm({ tournament, fixture, onClose }: TournamentSheetProps & { f
   const [enterResult] = useEnterFixtureResultMutation();
   const needsShootout = fixture.stage === 'knockout' && score.home === score.away;
   const isShootoutLevel = needsShootout && shootout.home === shootout.away;
-
-  const renderSteppers = (
-    kind: 'goals' | 'penalties',
-    value: Score,
-    onChange: (value: Score) => void,
-  ): ReactElement[] =>
-    SIDES.map(side => {
-      const team = getFixtureSide(tournament, fixture, side);
-      return (
-        <Row key={side} gap="md">
-          <TeamBadge team={team} size={kind === 'goals' ? 40 : 28} />
-          <Text variant="bodyStrong" numberOfLines={2} style={{ flex: 1 }}>
-            {team.name}
-          </Text>
-          <Stepper
-            hideLabel
-            label={t(`result.${kind}`, { name: team.name })}
-            {...GOAL_COUNT_RANGE}
-            value={value[side]}
-            onChange={count => onChange({ ...value, [side]: count })}
-          />
-        </Row>
-      );
-    });
+  const sides = {
+    home: getFixtureSide(tournament, fixture, 'home'),
+    away: getFixtureSide(tournament, fixture, 'away'),
+  };
 
   const finishEntry = (): void => {
     onClose();
@@ -49,20 +29,21 @@ function ResultForm({ tournament, fixture, onClose }: TournamentSheetProps & { f
 
   return (
     <>
-      {renderSteppers('goals', score, setScore)}
+      <Card gap="md" padding="md">
+        <ScoreSteppers
+          sides={sides}
+          value={score}
+          onChange={setScore}
+          getLabel={name => t('result.goals', { name })}
+          badgeSize={40}
+        />
+      </Card>
       {needsShootout && (
-        <>
-          <Divider />
-          <Column gap="xxs">
-            <Text role="heading" variant="section">
-              {t('result.shootout')}
-            </Text>
-            <Text variant="bodySmall" color="textSecondary">
-              {t('result.shootoutHint')}
-            </Text>
-          </Column>
-          {renderSteppers('penalties', shootout, setShootout)}
-        </>
+        <ShootoutFields
+          match={{ ...sides, requiresWinner: true }}
+          value={shootout}
+          onChange={totals => setShootout(totals ?? NO_GOALS)}
+        />
       )}
       <SubmitButton
         label={t('result.save')}
