@@ -1,10 +1,12 @@
 import type { ApiModule } from '../apiModule';
 import { accountModule } from './account/routes';
 import { authModule } from './auth/routes';
+import { availabilityModule } from './availability/routes';
 import { badgesModule } from './badges/routes';
 import { chatsModule } from './chats/routes';
 import { circleModule } from './circle/routes';
 import { citiesModule } from './cities/routes';
+import { guestsModule } from './guests/routes';
 import { healthModule } from './health/routes';
 import { matchesModule } from './matches/routes';
 import { mediaModule } from './media/routes';
@@ -20,10 +22,12 @@ import { tournamentsModule } from './tournaments/routes';
 export const API_MODULES: ApiModule[] = [
   accountModule,
   authModule,
+  availabilityModule,
   badgesModule,
   chatsModule,
   circleModule,
   citiesModule,
+  guestsModule,
   healthModule,
   matchesModule,
   mediaModule,

@@ -2,11 +2,13 @@ import { baseApi as api } from "./baseApi";
 export const addTagTypes = [
   "Account",
   "AccountDeletion",
+  "Availability",
+  "Matches",
   "Badges",
   "Chats",
   "Thread",
   "Circle",
-  "Matches",
+  "Guests",
   "Heartbeat",
   "Media",
   "Notifications",
@@ -84,6 +86,104 @@ const injectedRtkApi = api
       signOut: build.mutation<SignOutApiResponse, SignOutApiArg>({
         query: () => ({ url: `/auth/session`, method: "DELETE" }),
         invalidatesTags: [],
+      }),
+      listGames: build.query<ListGamesApiResponse, ListGamesApiArg>({
+        query: (queryArg) => ({
+          url: `/games`,
+          params: {
+            cursor: queryArg.cursor,
+            limit: queryArg.limit,
+            scope: queryArg.scope,
+          },
+        }),
+        providesTags: ["Availability"],
+      }),
+      getAvailability: build.query<
+        GetAvailabilityApiResponse,
+        GetAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/availability`,
+        }),
+        providesTags: ["Availability"],
+      }),
+      changeAvailability: build.mutation<
+        ChangeAvailabilityApiResponse,
+        ChangeAvailabilityApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/availability`,
+          method: "PATCH",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Availability", "Matches"],
+      }),
+      replyToMatch: build.mutation<ReplyToMatchApiResponse, ReplyToMatchApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/matches/${encodeURIComponent(String(queryArg.id))}/reply`,
+            method: "PUT",
+            body: queryArg.body,
+          }),
+          invalidatesTags: ["Availability"],
+        },
+      ),
+      playAgain: build.mutation<PlayAgainApiResponse, PlayAgainApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/next`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Availability", "Matches"],
+      }),
+      invitePlayers: build.mutation<
+        InvitePlayersApiResponse,
+        InvitePlayersApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/invitations`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Availability", "Matches"],
+      }),
+      replyForPlayer: build.mutation<
+        ReplyForPlayerApiResponse,
+        ReplyForPlayerApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/invitations/${encodeURIComponent(String(queryArg.invitationId))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Availability"],
+      }),
+      removeInvitation: build.mutation<
+        RemoveInvitationApiResponse,
+        RemoveInvitationApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/invitations/${encodeURIComponent(String(queryArg.invitationId))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["Availability"],
+      }),
+      listSplits: build.query<ListSplitsApiResponse, ListSplitsApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/splits`,
+        }),
+        providesTags: ["Availability"],
+      }),
+      saveSplit: build.mutation<SaveSplitApiResponse, SaveSplitApiArg>({
+        query: (queryArg) => ({
+          url: `/matches/${encodeURIComponent(String(queryArg.id))}/split`,
+          method: "PUT",
+          body: queryArg.body,
+          params: {
+            deviceId: queryArg.deviceId,
+          },
+        }),
+        invalidatesTags: ["Availability", "Matches"],
       }),
       markBadgeSeen: build.mutation<
         MarkBadgeSeenApiResponse,
@@ -220,6 +320,46 @@ const injectedRtkApi = api
           body: queryArg.body,
         }),
         invalidatesTags: [],
+      }),
+      listGuests: build.query<ListGuestsApiResponse, ListGuestsApiArg>({
+        query: () => ({ url: `/guests` }),
+        providesTags: ["Guests"],
+      }),
+      createClaimLink: build.mutation<
+        CreateClaimLinkApiResponse,
+        CreateClaimLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/guest-claim-links`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Guests"],
+      }),
+      getClaimOffer: build.query<GetClaimOfferApiResponse, GetClaimOfferApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/guest-claim-links/${encodeURIComponent(String(queryArg.token))}`,
+          }),
+          providesTags: ["Guests"],
+        },
+      ),
+      requestClaim: build.mutation<RequestClaimApiResponse, RequestClaimApiArg>(
+        {
+          query: (queryArg) => ({
+            url: `/guest-claim-links/${encodeURIComponent(String(queryArg.token))}/claim`,
+            method: "POST",
+          }),
+          invalidatesTags: ["Guests"],
+        },
+      ),
+      decideClaim: build.mutation<DecideClaimApiResponse, DecideClaimApiArg>({
+        query: (queryArg) => ({
+          url: `/guest-claims/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Guests", "Matches", "Availability"],
       }),
       getLiveness: build.query<GetLivenessApiResponse, GetLivenessApiArg>({
         query: () => ({ url: `/health/live` }),
@@ -1024,6 +1164,82 @@ export type SignInApiArg = {
 };
 export type SignOutApiResponse = /** status 204 No content */ null | null;
 export type SignOutApiArg = void;
+export type ListGamesApiResponse = /** status 200 Default Response */ GamePage;
+export type ListGamesApiArg = {
+  cursor?: string;
+  limit?: number;
+  /** The viewer's invitations, or the matches with open spots in their city */
+  scope: "invited" | "open";
+};
+export type GetAvailabilityApiResponse =
+  /** status 200 Default Response */ Availability;
+export type GetAvailabilityApiArg = {
+  id: string;
+};
+export type ChangeAvailabilityApiResponse =
+  /** status 200 Default Response */ Availability;
+export type ChangeAvailabilityApiArg = {
+  id: string;
+  body: {
+    playerLimit?: number;
+    isOpen?: boolean;
+  };
+};
+export type ReplyToMatchApiResponse =
+  /** status 200 Default Response */ Availability;
+export type ReplyToMatchApiArg = {
+  id: string;
+  body: {
+    reply: "in" | "out";
+  };
+};
+export type PlayAgainApiResponse = /** status 200 Default Response */ NextMatch;
+export type PlayAgainApiArg = {
+  id: string;
+  body: {
+    scheduledAt: string;
+  };
+};
+export type InvitePlayersApiResponse =
+  /** status 200 Default Response */ Availability;
+export type InvitePlayersApiArg = {
+  id: string;
+  body: {
+    userIds?: string[];
+    guestNames?: string[];
+  };
+};
+export type ReplyForPlayerApiResponse =
+  /** status 200 Default Response */ Availability;
+export type ReplyForPlayerApiArg = {
+  id: string;
+  invitationId: string;
+  body: {
+    reply: "in" | "out";
+  };
+};
+export type RemoveInvitationApiResponse =
+  /** status 200 Default Response */ Availability;
+export type RemoveInvitationApiArg = {
+  id: string;
+  invitationId: string;
+};
+export type ListSplitsApiResponse = /** status 200 Default Response */ {
+  /** Closest first */
+  splits: Split[];
+};
+export type ListSplitsApiArg = {
+  id: string;
+};
+export type SaveSplitApiResponse = /** status 200 Default Response */ Match;
+export type SaveSplitApiArg = {
+  deviceId?: string;
+  id: string;
+  body: {
+    home: string[];
+    away: string[];
+  };
+};
 export type MarkBadgeSeenApiResponse = /** status 204 No content */ null | null;
 export type MarkBadgeSeenApiArg = {
   kind: BadgeKindInput;
@@ -1109,6 +1325,35 @@ export type FindCityAtApiArg = {
   body: {
     latitude: number;
     longitude: number;
+  };
+};
+export type ListGuestsApiResponse =
+  /** status 200 Default Response */ GuestList;
+export type ListGuestsApiArg = void;
+export type CreateClaimLinkApiResponse = /** status 200 Default Response */ {
+  token: string;
+};
+export type CreateClaimLinkApiArg = {
+  body: {
+    guestName: string;
+  };
+};
+export type GetClaimOfferApiResponse =
+  /** status 200 Default Response */ ClaimOffer;
+export type GetClaimOfferApiArg = {
+  token: string;
+};
+export type RequestClaimApiResponse =
+  /** status 200 Default Response */ ClaimOffer;
+export type RequestClaimApiArg = {
+  token: string;
+};
+export type DecideClaimApiResponse =
+  /** status 200 Default Response */ GuestList;
+export type DecideClaimApiArg = {
+  id: string;
+  body: {
+    isApproved: boolean;
   };
 };
 export type GetLivenessApiResponse = /** status 200 Default Response */ Health;
@@ -1759,86 +2004,6 @@ export type SignInResult = {
   /** Null until the profile is created with POST /me */
   account: Account | null;
 };
-export type BadgeKindInput =
-  | "goal_hunter"
-  | "clean_sheet_guardian"
-  | "streak_master"
-  | "elite_rating"
-  | "top_100";
-export type Relationship =
-  | "self"
-  | "none"
-  | "request_sent"
-  | "request_received"
-  | "connected"
-  | "blocked";
-export type CirclePlayer = {
-  id: string;
-  displayName: string;
-  photoUrl: string | null;
-  position: PlayerPosition;
-  city: string;
-  rating: number;
-  lookingForGame: boolean;
-  relationship: Relationship;
-};
-export type Message = {
-  id: string;
-  chatId: string;
-  senderId: string;
-  /** Orders the messages of a chat */
-  sequence: number;
-  text: string;
-  sentAt: string;
-  readAt: string | null;
-};
-export type Chat = {
-  id: string;
-  otherUserId: string;
-  /** Absent once the account is deleted */
-  player?: CirclePlayer;
-  lastMessage: Message;
-  unreadCount: number;
-};
-export type ChatPage = {
-  items: Chat[];
-  nextCursor: string | null;
-};
-export type ThreadPage = {
-  /** Null until the first message */
-  chatId: string | null;
-  /** Absent once the account is deleted */
-  player?: CirclePlayer;
-  canSend: boolean;
-  /** Newest first */
-  items: Message[];
-  nextCursor: string | null;
-};
-export type CirclePlayerPage = {
-  items: CirclePlayer[];
-  nextCursor: string | null;
-};
-export type Rival = {
-  player: CirclePlayer;
-  winCount: number;
-  drawCount: number;
-  lossCount: number;
-};
-export type Country = {
-  code: string;
-  name: string;
-};
-export type City = {
-  /** The GeoNames id */
-  id: number;
-  name: string;
-  country: string;
-  /** A state or nation abbreviation, where the country has them */
-  region: string | null;
-};
-export type Health = {
-  status: "ok";
-};
 export type MatchSide = {
   teamId: string | null;
   name: string;
@@ -1898,9 +2063,53 @@ export type MatchSummary = {
   /** The viewer's rating change */
   ratingChange: number | null;
 };
-export type MatchPage = {
-  items: MatchSummary[];
+export type Game = {
+  match: MatchSummary;
+  venue: string | null;
+  organiserName: string;
+  playerLimit: number;
+  inCount: number;
+  ownStatus: ("in" | "waiting" | "invited" | "out" | null) | null;
+};
+export type GamePage = {
+  items: Game[];
   nextCursor: string | null;
+};
+export type Invitation = {
+  id: string;
+  /** Null for a guest */
+  userId: string | null;
+  name: string;
+  photoUrl: string | null;
+  position: PlayerPosition;
+  rating: number;
+  status: "in" | "waiting" | "invited" | "out";
+};
+export type Availability = {
+  playerLimit: number;
+  /** Players in the organiser's city who are looking for a game can join */
+  isOpen: boolean;
+  /** In the order of their replies */
+  invitations: Invitation[];
+};
+export type NextMatch = {
+  matchId: string;
+  isNew: boolean;
+};
+export type Split = {
+  home: {
+    averageRating: number;
+    players: Invitation[];
+  };
+  away: {
+    averageRating: number;
+    players: Invitation[];
+  };
+  odds: {
+    homeWinPct: number;
+    drawPct: number;
+    awayWinPct: number;
+  };
 };
 export type Lineup = {
   formation: string;
@@ -1911,6 +2120,8 @@ export type Lineup = {
     shirtNumber: number | null;
     starter: boolean;
     slot: number | null;
+    /** The user played as a guest and is not rated. Ignored in requests */
+    claimed?: boolean;
   }[];
 };
 export type MatchEvent =
@@ -2032,6 +2243,8 @@ export type Match = {
   detailsVersion: number;
   requiresWinner: boolean;
   venue: string | null;
+  /** The match has an invitation list that the viewer can see */
+  hasAvailability?: boolean;
   lineups: {
     home: Lineup | null;
     away: Lineup | null;
@@ -2045,6 +2258,115 @@ export type Match = {
     lastClientSeq: number;
   };
   permissions: MatchPermissions;
+};
+export type BadgeKindInput =
+  | "goal_hunter"
+  | "clean_sheet_guardian"
+  | "streak_master"
+  | "elite_rating"
+  | "top_100";
+export type Relationship =
+  | "self"
+  | "none"
+  | "request_sent"
+  | "request_received"
+  | "connected"
+  | "blocked";
+export type CirclePlayer = {
+  id: string;
+  displayName: string;
+  photoUrl: string | null;
+  position: PlayerPosition;
+  city: string;
+  rating: number;
+  lookingForGame: boolean;
+  relationship: Relationship;
+};
+export type Message = {
+  id: string;
+  chatId: string;
+  senderId: string;
+  /** Orders the messages of a chat */
+  sequence: number;
+  text: string;
+  sentAt: string;
+  readAt: string | null;
+};
+export type Chat = {
+  id: string;
+  otherUserId: string;
+  /** Absent once the account is deleted */
+  player?: CirclePlayer;
+  lastMessage: Message;
+  unreadCount: number;
+};
+export type ChatPage = {
+  items: Chat[];
+  nextCursor: string | null;
+};
+export type ThreadPage = {
+  /** Null until the first message */
+  chatId: string | null;
+  /** Absent once the account is deleted */
+  player?: CirclePlayer;
+  canSend: boolean;
+  /** Newest first */
+  items: Message[];
+  nextCursor: string | null;
+};
+export type CirclePlayerPage = {
+  items: CirclePlayer[];
+  nextCursor: string | null;
+};
+export type Rival = {
+  player: CirclePlayer;
+  winCount: number;
+  drawCount: number;
+  lossCount: number;
+};
+export type Country = {
+  code: string;
+  name: string;
+};
+export type City = {
+  /** The GeoNames id */
+  id: number;
+  name: string;
+  country: string;
+  /** A state or nation abbreviation, where the country has them */
+  region: string | null;
+};
+export type Guest = {
+  name: string;
+  matchCount: number;
+  goalCount: number;
+  lastPlayedAt: string;
+};
+export type GuestClaim = {
+  id: string;
+  guestName: string;
+  userId: string;
+  displayName: string;
+  photoUrl: string | null;
+};
+export type GuestList = {
+  /** Most recent first */
+  guests: Guest[];
+  claims: GuestClaim[];
+};
+export type ClaimOffer = {
+  /** With the first name only */
+  guest: Guest;
+  recorderName: string;
+  recentMatches: MatchSummary[];
+  status: "available" | "requested" | "ownLink";
+};
+export type Health = {
+  status: "ok";
+};
+export type MatchPage = {
+  items: MatchSummary[];
+  nextCursor: string | null;
 };
 export type HomeFeed = {
   live: MatchSummary[];
@@ -2084,6 +2406,8 @@ export type LineupInput = {
     shirtNumber: number | null;
     starter: boolean;
     slot: number | null;
+    /** The user played as a guest and is not rated. Ignored in requests */
+    claimed?: boolean;
   }[];
 };
 export type MatchUpdate = {
@@ -2286,6 +2610,13 @@ export type Notification = {
     | "connection_requested"
     | "connection_accepted"
     | "added_to_lineup"
+    | "match_invitation"
+    | "spot_opened"
+    | "spot_confirmed"
+    | "player_dropped_out"
+    | "guest_claim_requested"
+    | "guest_claim_approved"
+    | "guest_claim_declined"
     | "added_to_team"
     | "team_added_to_match"
     | "team_added_to_tournament"
@@ -2810,6 +3141,9 @@ export type Push = {
   score?: MatchSummary;
 };
 export type ServerEvents = {
+  "availability:changed": {
+    id: string;
+  };
   "chat:message": Message;
   "chat:read": {
     chatId: string;
@@ -2847,6 +3181,19 @@ export const {
   useRequestSignInCodeMutation,
   useSignInMutation,
   useSignOutMutation,
+  useListGamesQuery,
+  useLazyListGamesQuery,
+  useGetAvailabilityQuery,
+  useLazyGetAvailabilityQuery,
+  useChangeAvailabilityMutation,
+  useReplyToMatchMutation,
+  usePlayAgainMutation,
+  useInvitePlayersMutation,
+  useReplyForPlayerMutation,
+  useRemoveInvitationMutation,
+  useListSplitsQuery,
+  useLazyListSplitsQuery,
+  useSaveSplitMutation,
   useMarkBadgeSeenMutation,
   useListChatsQuery,
   useLazyListChatsQuery,
@@ -2869,6 +3216,13 @@ export const {
   useSearchCitiesQuery,
   useLazySearchCitiesQuery,
   useFindCityAtMutation,
+  useListGuestsQuery,
+  useLazyListGuestsQuery,
+  useCreateClaimLinkMutation,
+  useGetClaimOfferQuery,
+  useLazyGetClaimOfferQuery,
+  useRequestClaimMutation,
+  useDecideClaimMutation,
   useGetLivenessQuery,
   useLazyGetLivenessQuery,
   useGetReadinessQuery,

@@ -19,6 +19,8 @@ export interface Participant {
   starter: boolean;
   /** Index into the formation's slots. Null on the bench, and for a starter who is not assigned yet. */
   slot: number | null;
+  /** The user played as a guest and claimed the entry later. It gives them statistics, and stays out of the ratings. */
+  claimed?: boolean;
 }
 
 /** The line-up at kick-off. Substitutions are events and do not change it. */

@@ -1,4 +1,4 @@
-import { getOpposingSide, SIDES, type Side } from '../lineup';
+import { findParticipant, getOpposingSide, SIDES, type Side } from '../lineup';
 import { computePlayerStatistics, type MatchState, type PlayerStatistics } from '../match';
 import { computeRatingChange, type RatingBreakdown } from './ratingFormula';
 
@@ -10,7 +10,7 @@ export type UnratedReason =
 export interface PlayerResult extends PlayerStatistics {
   userId: string;
   ratingBefore: number;
-  /** Null when the match is unrated. */
+  /** Null when the match is unrated, or the entry was claimed. */
   breakdown: RatingBreakdown | null;
 }
 
@@ -24,7 +24,8 @@ export function findUnratedReason({ status, lineups }: Pick<MatchState, 'status'
     return { code: 'LINEUP_MISSING', sides: missingSides };
   }
   const shortSides = SIDES.filter(side => {
-    const registeredPlayers = lineups[side]?.participants.filter(participant => participant.userId !== null) ?? [];
+    const registeredPlayers =
+      lineups[side]?.participants.filter(({ userId, claimed }) => userId !== null && !claimed) ?? [];
     return registeredPlayers.length < MIN_REGISTERED_PLAYER_COUNT;
   });
   return shortSides.length > 0 ? { code: 'TOO_FEW_REGISTERED_PLAYERS', sides: shortSides } : null;
@@ -43,20 +44,23 @@ export function computePlayerResults(state: MatchState, ratingsBefore: ReadonlyM
     return [{ ...statistics, userId, ratingBefore }];
   });
 
+  const ratedPlayers = players.filter(player => !findParticipant(state.lineups, player.participantId)?.claimed);
+
   function getAverageRating(side: Side): number {
-    const sidePlayers = players.filter(player => player.side === side);
+    const sidePlayers = ratedPlayers.filter(player => player.side === side);
     return sidePlayers.reduce((sum, player) => sum + player.ratingBefore, 0) / sidePlayers.length;
   }
 
   const isRated = findUnratedReason(state) === null;
   return players.map(player => ({
     ...player,
-    breakdown: isRated
-      ? computeRatingChange({
-          ...player,
-          teamAverage: getAverageRating(player.side),
-          opponentAverage: getAverageRating(getOpposingSide(player.side)),
-        })
-      : null,
+    breakdown:
+      isRated && ratedPlayers.includes(player)
+        ? computeRatingChange({
+            ...player,
+            teamAverage: getAverageRating(player.side),
+            opponentAverage: getAverageRating(getOpposingSide(player.side)),
+          })
+        : null,
   }));
 }

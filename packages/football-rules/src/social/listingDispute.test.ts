@@ -3,13 +3,14 @@ import { isDisputePeriodOpen, isListedByStranger } from './listingDispute';
 const DAY_MS = 24 * 60 * 60 * 1000;
 const KICK_OFF = Date.parse('2027-01-10T10:00:00Z');
 const FULL_TIME = Date.parse('2027-01-10T11:00:00Z');
-const NO_TIES = { kickedOffAt: KICK_OFF, connectedToRecorderAt: null, joinedSideTeamAt: null };
+const NO_TIES = { kickedOffAt: KICK_OFF, connectedToRecorderAt: null, joinedSideTeamAt: null, hasRepliedIn: false };
 
 describe('isListedByStranger', () => {
   it.each([
     ['no connection and no team', {}, true],
     ['a connection made after kick-off', { connectedToRecorderAt: KICK_OFF + 1 }, true],
     ['six days in the team', { joinedSideTeamAt: KICK_OFF - 6 * DAY_MS }, true],
+    ['a reply of In', { hasRepliedIn: true }, false],
     ['a connection made before kick-off', { connectedToRecorderAt: KICK_OFF - 1 }, false],
     ['a week in the team', { joinedSideTeamAt: KICK_OFF - 7 * DAY_MS }, false],
   ])('for a player with %s', (_description, facts, expected) => {

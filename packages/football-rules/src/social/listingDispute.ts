@@ -5,13 +5,19 @@ export interface ListingFacts {
   kickedOffAt: number;
   connectedToRecorderAt: number | null;
   joinedSideTeamAt: number | null;
+  hasRepliedIn: boolean;
 }
 
 /** A player who was listed by a stranger may choose "I didn't play". */
-export function isListedByStranger({ kickedOffAt, connectedToRecorderAt, joinedSideTeamAt }: ListingFacts): boolean {
+export function isListedByStranger({
+  kickedOffAt,
+  connectedToRecorderAt,
+  joinedSideTeamAt,
+  hasRepliedIn,
+}: ListingFacts): boolean {
   const wasConnected = connectedToRecorderAt !== null && connectedToRecorderAt <= kickedOffAt;
   const wasEstablishedMember = joinedSideTeamAt !== null && joinedSideTeamAt <= kickedOffAt - WEEK_MS;
-  return !wasConnected && !wasEstablishedMember;
+  return !wasConnected && !wasEstablishedMember && !hasRepliedIn;
 }
 
 /** `endedAt` is when the server received the result, so a recorder cannot shorten the week by syncing late. */

@@ -14,17 +14,19 @@ import { saveMatchState } from './saveMatchState';
 // These functions change a match without its recording device. Those that take a transaction leave authorisation to
 // the caller.
 
-/** Applies and logs `action` for a locked match, outside the recorder's sequence. Throws 409 when it is refused. */
-export async function applyMatchAction(
+/** Applies and logs `actions` for a locked match, outside the recorder's sequence. Throws 409 when one is refused. */
+export async function applyMatchActions(
   transaction: Database,
   match: MatchRecord,
-  { actorId, action, now, changes }: { actorId: string; action: MatchAction; now: Date; changes?: MatchChanges },
+  { actorId, actions, now, changes }: { actorId: string; actions: MatchAction[]; now: Date; changes?: MatchChanges },
 ): Promise<MatchRecord> {
   const log = new CommandLog(transaction, match, actorId);
-  const envelope = { id: randomUUID(), clientSeq: 0, clientTimestamp: now.getTime() };
-  const error = await log.append(createMatchCommand(match, action, envelope));
-  if (error) {
-    throw error;
+  for (const action of actions) {
+    const envelope = { id: randomUUID(), clientSeq: 0, clientTimestamp: now.getTime() };
+    const error = await log.append(createMatchCommand(log.state, action, envelope));
+    if (error) {
+      throw error;
+    }
   }
   return log.save(now, changes);
 }
@@ -37,10 +39,10 @@ export async function enterMatchResult(
 ): Promise<MatchRecord> {
   const { score, shootout, actorId, now } = result;
   const match = await lockMatch(transaction, matchId);
-  return applyMatchAction(
+  return applyMatchActions(
     transaction,
     { ...match, status: deriveStatus(match.events) },
-    { actorId, now, action: { kind: 'enterResult', score, shootout }, changes: { voided: false } },
+    { actorId, now, actions: [{ kind: 'enterResult', score, shootout }], changes: { voided: false } },
   );
 }
 
@@ -85,10 +87,10 @@ export function saveLineup(
     if (match.status !== 'scheduled') {
       throw createRuleError({ code: 'MATCH_STATUS_INVALID', status: match.status });
     }
-    await applyMatchAction(transaction, match, {
+    await applyMatchActions(transaction, match, {
       actorId: userId,
       now,
-      action: { kind: 'changeLineup', side, lineup },
+      actions: [{ kind: 'changeLineup', side, lineup }],
     });
   });
 }

@@ -1,4 +1,10 @@
-import { convertToAnonymousGuest, listUserIds, mapParticipants, type Lineups } from '@rondo/football-rules/lineup';
+import {
+  convertToAnonymousGuest,
+  listParticipants,
+  listUserIds,
+  mapParticipants,
+  type Lineups,
+} from '@rondo/football-rules/lineup';
 import type { MatchCommand, MatchState } from '@rondo/football-rules/match';
 import type { Database } from '../../database/database';
 import { findUnlistableUserIds } from '../safety/blocks';
@@ -13,13 +19,16 @@ async function replaceInLineups(
   const addedIds = listUserIds(lineups).filter(userId => !listedIds.has(userId));
   const unlistableIds = addedIds.length > 0 ? await findUnlistableUserIds(database, actorId, addedIds) : new Set();
 
+  // Only an approved claim sets `claimed`, so the stored value replaces the one in the command.
+  const claimedIds = listParticipants(state.lineups).flatMap(({ userId, claimed }) => (claimed ? [userId] : []));
+
   return mapParticipants(lineups, participant => {
     if (participant.userId === null) {
       return participant;
     }
     return unlistableIds.has(participant.userId)
       ? convertToAnonymousGuest(participant)
-      : { ...participant, guestName: null };
+      : { ...participant, guestName: null, claimed: claimedIds.includes(participant.userId) || undefined };
   });
 }
 

@@ -1,6 +1,7 @@
 import { shortenGuestNames, type TeamRole } from '@rondo/football-rules/team';
 import { sql } from 'kysely';
 import type { AppContext } from '../../context';
+import { hasVisibleAvailability } from '../availability/visibility';
 import { createMatchNotFoundError } from './errors';
 import { toMatchRecord } from './matchRecord';
 import { getPermissions, type Requester } from './permissions';
@@ -25,6 +26,7 @@ export async function getMatch({ database, clock }: AppContext, matchId: string,
     .select([
       selectJoinedValues(requester.userId).as('joined'),
       selectPlayers.as('players'),
+      hasVisibleAvailability(requester.userId).as('hasAvailability'),
       sql<Record<string, TeamRole> | null>`(
         SELECT json_object_agg(team_id, role) FROM team_members
         WHERE user_id = ${requester.userId} AND team_id IN (matches.home_team_id, matches.away_team_id)
@@ -42,7 +44,8 @@ export async function getMatch({ database, clock }: AppContext, matchId: string,
     ...toMatchSummary(row, row.joined),
     detailsVersion: match.detailsVersion,
     requiresWinner: match.requiresWinner,
-    venue: permissions.canSeePrivateDetails ? match.venue : null,
+    hasAvailability: row.hasAvailability,
+    venue: permissions.canSeePrivateDetails || row.hasAvailability ? match.venue : null,
     lineups: permissions.canSeePrivateDetails ? match.lineups : shortenGuestNames(match.lineups),
     events: match.events,
     players: row.players,

@@ -89,6 +89,7 @@ export const matchSchema = z
     detailsVersion: z.int(),
     requiresWinner: z.boolean(),
     venue: z.string().nullable(),
+    hasAvailability: z.boolean().optional().describe('The match has an invitation list that the viewer can see'),
     lineups: lineupsSchema,
     events: z.array(matchEventSchema),
     players: z.array(matchPlayerSchema),

@@ -46,6 +46,7 @@ const participantSchema = z.object({
   shirtNumber: createIntegerSchema(SHIRT_NUMBER_RANGE).nullable(),
   starter: z.boolean(),
   slot: z.int().nullable(),
+  claimed: z.boolean().optional().describe('The user played as a guest and is not rated. Ignored in requests'),
 });
 
 export const lineupSchema = z

@@ -25,6 +25,10 @@ function isCurrent({ kind, matchId, teamId, tournamentId }: NotificationPayload,
   switch (kind) {
     case 'message':
       return messageText !== undefined;
+    case 'match_invitation':
+    case 'spot_opened':
+      return match?.status === 'scheduled' && actor !== undefined;
+    case 'guest_claim_requested':
     case 'connection_accepted':
       return actor !== undefined;
     case 'kick_off':

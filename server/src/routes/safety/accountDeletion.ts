@@ -4,7 +4,9 @@ import type { Database } from '../../database/database';
 import { getUserRoom, publishRoomEvent } from '../../realtime/topics';
 import { getUser, updateUser } from '../account/repository';
 import { revokeUserSessions } from '../auth/sessionService';
+import { removeUserFromAvailability } from '../availability/removal';
 import { deleteSentMessages } from '../chats/removal';
+import { removeUserFromGuestClaims } from '../guests/repository';
 import { deleteUnusedMediaOfUser } from '../media/repository';
 import { retractNotification } from '../notifications/enqueue';
 import { publishRankingChange } from '../rankings/changes';
@@ -63,6 +65,8 @@ export function deleteAccount({ database, clock }: AppContext, userId: string): 
     await removeUserFromTournaments(transaction, userId);
     await removeYouTubeAccount(transaction, userId);
     await removeUserFromTeams(transaction, userId);
+    await removeUserFromAvailability(transaction, userId, clock.now());
+    await removeUserFromGuestClaims(transaction, userId);
     await updateUser(transaction, userId, { ...EMPTY_PROFILE, deletedAt: clock.now() });
     await deleteReportText(transaction, userId);
     await deleteSentMessages(transaction, userId);

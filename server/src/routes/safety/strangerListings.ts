@@ -8,6 +8,7 @@ interface TieRow {
   userId: string;
   connectedAt: Date | null;
   joinedAt: Date | null;
+  hasRepliedIn: boolean;
 }
 
 function listStartedUserIds(match: MatchRecord): string[] {
@@ -26,7 +27,11 @@ async function findTies(
     SELECT user_id,
       (SELECT accepted_at FROM accepted_connections WHERE user_id = listed.user_id AND other_user_id = ${recorderId})
         AS connected_at,
-      (SELECT joined_at FROM team_members WHERE team_id = listed.team_id AND user_id = listed.user_id) AS joined_at
+      (SELECT joined_at FROM team_members WHERE team_id = listed.team_id AND user_id = listed.user_id) AS joined_at,
+      EXISTS (
+        SELECT FROM match_invitations
+        WHERE match_id = ${match.id} AND user_id = listed.user_id AND status IN ('in', 'waiting') AND is_own_reply
+      ) AS has_replied_in
     FROM unnest(${userIds}::uuid[], ${teamIds}::uuid[]) AS listed (user_id, team_id)`.execute(database);
   return rows;
 }
@@ -44,12 +49,14 @@ export async function recordStrangerListings(
     return;
   }
   const kickedOffAt = match.kickedOffAt.getTime();
-  const strangers = (await findTies(transaction, match, recorderId, userIds)).filter(({ connectedAt, joinedAt }) =>
-    isListedByStranger({
-      kickedOffAt,
-      connectedToRecorderAt: connectedAt?.getTime() ?? null,
-      joinedSideTeamAt: joinedAt?.getTime() ?? null,
-    }),
+  const strangers = (await findTies(transaction, match, recorderId, userIds)).filter(
+    ({ connectedAt, joinedAt, hasRepliedIn }) =>
+      isListedByStranger({
+        kickedOffAt,
+        hasRepliedIn,
+        connectedToRecorderAt: connectedAt?.getTime() ?? null,
+        joinedSideTeamAt: joinedAt?.getTime() ?? null,
+      }),
   );
   if (strangers.length > 0) {
     await transaction

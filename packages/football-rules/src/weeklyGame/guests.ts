@@ -1,0 +1,30 @@
+import { normalizeSearchText } from '../input';
+import { listParticipants, listUserIds, mapParticipants, type Lineups, type Participant } from '../lineup';
+
+export const CLAIM_LINK_VALIDITY_DAYS = 30;
+
+/** Identifies a guest among one recorder's matches, whatever the case and accents of the name. */
+export function getGuestKey(guestName: string): string {
+  return normalizeSearchText(guestName) || guestName;
+}
+
+/** Returns the guest's entry, or undefined when the line-ups have no guest of that name or more than one. */
+export function findGuestEntry(lineups: Lineups, guestName: string): Participant | undefined {
+  const entries = listParticipants(lineups).filter(
+    participant => participant.guestName !== null && getGuestKey(participant.guestName) === getGuestKey(guestName),
+  );
+  return entries.length === 1 ? entries[0] : undefined;
+}
+
+/** Gives the guest's entry to the user. Returns null when there is no such entry, or the user is already listed. */
+export function claimGuestEntry(lineups: Lineups, guestName: string, userId: string): Lineups | null {
+  const entry = findGuestEntry(lineups, guestName);
+  if (!entry || listUserIds(lineups).includes(userId)) {
+    return null;
+  }
+  return mapParticipants(lineups, participant =>
+    participant.participantId === entry.participantId
+      ? { ...participant, userId, guestName: null, claimed: true }
+      : participant,
+  );
+}
