@@ -76,6 +76,6 @@ export async function seedRankings(context: DevContext, teams: SeedTeam[]): Prom
   await context.database
     .updateTable('badges')
     .set({ isSeen: true })
-    .where(({ not, and }) => not(and({ userId: samplePlayerId, kind: 'streak_master' })))
+    .where(eb => eb.not(eb.and({ userId: samplePlayerId, kind: 'streak_master' })))
     .execute();
 }

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { sendApiRequest } from '../api/sendApiRequest';
 import { getOutboxStorageKey } from '../outbox/core';
 import type { AppThunk } from '../store/store';
@@ -6,13 +5,13 @@ import { sessionEnded } from './sessionSlice';
 
 /** Resolves to the request's error, or to undefined once the account is deleted and signed out. */
 export function deleteAccount(accountId: string): AppThunk<Promise<unknown>> {
-  return async dispatch => {
+  return async (dispatch, _getState, { storage }) => {
     // The server disconnects the socket before it responds, and the resulting cache reset would abort a mutation.
     const { error } = await dispatch(sendApiRequest({ url: '/me', method: 'DELETE' }));
     if (error === undefined) {
       dispatch(sessionEnded());
       // The outbox outlasts an ordinary sign-out.
-      await AsyncStorage.removeItem(getOutboxStorageKey(accountId));
+      await storage.removeItem(getOutboxStorageKey(accountId));
     }
     return error;
   };

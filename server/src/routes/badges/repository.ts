@@ -17,9 +17,9 @@ export async function upsertBadges(database: Database, badges: Insertable<Badges
       .insertInto('badges')
       .values(badges)
       .onConflict(conflict =>
-        conflict.columns(['userId', 'kind']).doUpdateSet(({ ref }) => ({
-          earnedAt: ref('excluded.earnedAt'),
-          matchId: ref('excluded.matchId'),
+        conflict.columns(['userId', 'kind']).doUpdateSet(eb => ({
+          earnedAt: eb.ref('excluded.earnedAt'),
+          matchId: eb.ref('excluded.matchId'),
         })),
       )
       .execute();
@@ -30,7 +30,7 @@ export async function deleteBadges(database: Database, badges: BadgeKey[]): Prom
   if (badges.length > 0) {
     await database
       .deleteFrom('badges')
-      .where(({ and, or }) => or(badges.map(({ userId, kind }) => and({ userId, kind }))))
+      .where(eb => eb.or(badges.map(({ userId, kind }) => eb.and({ userId, kind }))))
       .execute();
   }
 }

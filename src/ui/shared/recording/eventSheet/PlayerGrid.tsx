@@ -38,10 +38,10 @@ export function PlayerGrid({
   onSelect,
 }: PlayerGridProps): ReactElement {
   const { t } = useTranslation('recording');
-  const tiles = players.map(player => {
+  const tiles: { id: string | null; number: string; name: string; shortName: string }[] = players.map(player => {
     const name = getParticipantName(player, match.players);
     const number = player.shirtNumber?.toString() ?? formatInitials(name);
-    return { id: player.participantId as string | null, number, name, shortName: shortenPlayerName(name) };
+    return { id: player.participantId, number, name, shortName: shortenPlayerName(name) };
   });
   if (allowsUnknown) {
     tiles.push({ id: null, number: '?', name: t('sheet.notSure'), shortName: t('sheet.notSure') });
