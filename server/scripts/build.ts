@@ -8,7 +8,7 @@ const external = Object.entries(packageJson.dependencies)
 
 await build({
   entryPoints: ['src/main.ts', 'src/migrate.ts', 'src/moderate.ts'],
-  outdir: 'dist',
+  outdir: process.argv[2] ?? 'dist',
   bundle: true,
   platform: 'node',
   target: 'node20',

@@ -5,6 +5,7 @@ import { randomUUID } from 'node:crypto';
 import type { AppContext } from './context';
 import type { ApiApp } from './http/apiApp';
 import { registerAuthentication } from './http/authentication';
+import { registerConnectionDraining } from './http/connectionDraining';
 import { toErrorResponse } from './http/errorResponse';
 import { NotFoundError } from './http/errors';
 import { registerOpenApi } from './http/openApi';
@@ -29,6 +30,8 @@ export async function createApiApp(context: AppContext): Promise<ApiApp> {
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: context.config.TRUSTED_PROXIES,
     frameworkErrors: sendError,
+    // A request that arrives on an open connection during shutdown is served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -47,6 +50,7 @@ export async function createApiApp(context: AppContext): Promise<ApiApp> {
     done(null, payload);
   });
 
+  registerConnectionDraining(app);
   await app.register(helmet);
   await registerOpenApi(app);
   registerAuthentication(app, context);

@@ -9,8 +9,8 @@ export interface RunningServer {
 }
 
 export async function startServer(app: ApiApp, context: AppContext): Promise<RunningServer> {
-  const worker = await startWorker(context);
   const url = await app.listen({ host: context.config.HOST, port: context.config.PORT });
+  const worker = startWorker(context);
   return {
     url,
     async stop() {

@@ -8,6 +8,8 @@ import type { DB } from './tables.generated';
 export type Database = Kysely<DB>;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+// PostgreSQL then ends the transaction, so a frozen or unreachable process cannot keep a match locked.
+const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 export function createPool(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>, logger: Logger): pg.Pool {
   // Counts and sequences stay far below 2^53, so bigint columns are read as numbers.
@@ -18,6 +20,9 @@ export function createPool(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_
     connectionString: config.DATABASE_URL,
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,
   });
   // Without both listeners, a connection that PostgreSQL terminates would end the process.

@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger, FastifyError } from 'fastify';
 import { hasZodFastifySchemaValidationErrors } from 'fastify-type-provider-zod';
 import pg from 'pg';
+import { isTransientDatabaseError } from '../database/transientErrors';
 import { ApiError, BadRequestError, createValidationError, type ErrorBody } from './errors';
 
 export interface ErrorResponse {
@@ -40,6 +41,10 @@ export function toErrorResponse(error: unknown, logger: FastifyBaseLogger): Erro
   const apiError = toApiError(error);
   if (apiError) {
     return { statusCode: apiError.statusCode, body: apiError.toBody() };
+  }
+  if (isTransientDatabaseError(error)) {
+    logger.warn({ err: error }, 'Request failed on a transient database error');
+    return { statusCode: 503, body: { code: 'SERVICE_UNAVAILABLE', message: 'The database is unavailable; retry' } };
   }
   const { statusCode = 500, message } = error as FastifyError;
   if (statusCode >= 400 && statusCode < 500) {

@@ -13,11 +13,13 @@ const MAX_EVENT_COUNT_PER_MINUTE = 300;
 /** Validates, rate-limits and acknowledges client events. One listener serves all events of a socket. */
 export class SocketEventRouter<ClientSocket extends Socket> {
   private readonly handlers = new Map<string, EventHandler<ClientSocket, unknown>>();
+  private readonly payloadSchemas = new Map<string, z.ZodType>();
 
   constructor(private readonly logger: Logger) {}
 
   /** The handler's return value becomes the acknowledgement's `data`, and what it throws becomes its `error`. */
   addHandler<Payload>(event: string, schema: z.ZodType<Payload>, handler: EventHandler<ClientSocket, Payload>): void {
+    this.payloadSchemas.set(event, schema);
     this.handlers.set(event, (socket, payload) => {
       const result = schema.safeParse(payload);
       if (!result.success) {
@@ -29,8 +31,9 @@ export class SocketEventRouter<ClientSocket extends Socket> {
     });
   }
 
-  getEventNames(): string[] {
-    return [...this.handlers.keys()];
+  /** Maps the name of each event that a client can send to the schema of its payload. */
+  getPayloadSchemas(): ReadonlyMap<string, z.ZodType> {
+    return this.payloadSchemas;
   }
 
   attachSocket(socket: ClientSocket): void {

@@ -104,7 +104,15 @@ export class RealtimeClient {
     this.socket.emit(`${kind}:join`, { id }, (acknowledgement: Acknowledgement) => {
       if (acknowledgement.ok && this.members.has(member)) {
         member.onJoined?.(acknowledgement.data);
+      } else if (!acknowledgement.ok && acknowledgement.error.code === 'SERVICE_UNAVAILABLE') {
+        setTimeout(() => this.retryJoin(member), REFUSED_RETRY_DELAY_MS);
       }
     });
+  }
+
+  private retryJoin(member: RoomMember): void {
+    if (this.socket.connected && this.members.has(member)) {
+      this.sendJoin(member);
+    }
   }
 }

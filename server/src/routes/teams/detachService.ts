@@ -3,7 +3,7 @@ import type { AppContext } from '../../context';
 import { ConflictError } from '../../http/errors';
 import { createRuleError } from '../matches/errors';
 import { lockMatch, updateMatch } from '../matches/repository';
-import { runAsCaptain } from './rosterAccess';
+import { assertCaptain, lockRoster } from './rosterAccess';
 
 /** Turns the team's side of a scheduled match into a name-only side. Repeating it changes nothing. */
 export function detachTeamFromMatch(
@@ -12,8 +12,11 @@ export function detachTeamFromMatch(
   teamId: string,
   matchId: string,
 ): Promise<void> {
-  return runAsCaptain(context.database, teamId, userId, async (transaction, { team }) => {
+  return context.database.transaction().execute(async transaction => {
+    // Account deletion also locks a match before a team. The opposite order could deadlock with it.
     const match = await lockMatch(transaction, matchId);
+    const roster = await lockRoster(transaction, teamId);
+    assertCaptain(roster, userId);
     const side = SIDES.find(candidate => match[`${candidate}TeamId`] === teamId);
     if (side === undefined) {
       return;
@@ -24,6 +27,6 @@ export function detachTeamFromMatch(
     if (match.status !== 'scheduled') {
       throw createRuleError({ code: 'MATCH_STATUS_INVALID', status: match.status });
     }
-    await updateMatch(transaction, match, { [`${side}TeamId`]: null, [`${side}Name`]: team.name });
+    await updateMatch(transaction, match, { [`${side}TeamId`]: null, [`${side}Name`]: roster.team.name });
   });
 }

@@ -1,6 +1,7 @@
 export const commonErrors = {
   UNKNOWN: 'Something went wrong. Try again.',
   NETWORK_UNAVAILABLE: 'Rondo can’t be reached. Check your connection and try again.',
+  SERVICE_UNAVAILABLE: 'Rondo is busy right now. Try again in a moment.',
   VALIDATION_FAILED: 'Some of the details aren’t valid. Check them and try again.',
   UNAUTHENTICATED: 'Sign in again to continue.',
   FORBIDDEN: 'You don’t have permission to do that.',
