@@ -2,7 +2,6 @@
 import 'react-native-get-random-values';
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
-import NetInfo from '@react-native-community/netinfo';
 import Config from 'react-native-config';
 import { getCountry, getLocales } from 'react-native-localize';
 import Share from 'react-native-share';
@@ -15,14 +14,16 @@ import { imagePicker } from './imagePicker';
 import { keepAwake } from './keepAwake';
 import { location } from './location';
 import { NativeGradientView } from './NativeGradientView';
+import { createNetworkStatus } from './networkStatus';
 import { createNotifeeNotifications } from './notifications';
 import { permissions } from './permissions';
 import { secureStorage } from './secureStorage';
 import { streamGateway } from './streaming/streamGateway';
 
 export function createNativeDeviceServices(): DeviceServices {
+  const apiBaseUrl = readApiBaseUrl();
   return {
-    apiBaseUrl: readApiBaseUrl(),
+    apiBaseUrl,
     clipboard: { setText: text => Clipboard.setString(text) },
     clock: { now: () => Date.now() },
     errorReporter: createSentryErrorReporter(Config.SENTRY_DSN),
@@ -32,10 +33,7 @@ export function createNativeDeviceServices(): DeviceServices {
     keepAwake,
     locale: { getLanguageTag: () => getLocales()[0]?.languageTag ?? 'en-GB', getCountryCode: getCountry },
     location,
-    networkStatus: {
-      subscribe: listener =>
-        NetInfo.addEventListener(state => listener(state.isConnected !== false && state.isInternetReachable !== false)),
-    },
+    networkStatus: createNetworkStatus(apiBaseUrl),
     notifications: createNotifeeNotifications(),
     permissions,
     randomSource: { createUuid: () => createUuid() },

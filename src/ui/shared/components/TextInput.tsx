@@ -1,5 +1,5 @@
 import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
+import { Platform, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import { FONTS, MIN_TOUCH_SIZE } from '../theme';
 
@@ -28,7 +28,8 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
   return (
     <Input
       placeholderTextColor={colors.textSecondary}
-      selectionColor={colors.primary}
+      // Android would paint this colour opaquely behind selected text, so it keeps the native theme's accent.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={1.6}
       {...inputProps}
