@@ -11,18 +11,17 @@ import {
 } from 'react-native-permissions';
 import type { PermissionName, Permissions, PermissionStatus } from '../permissions';
 
-const NATIVE_PERMISSIONS: Record<Exclude<PermissionName, 'notifications'>, Permission> =
-  Platform.OS === 'ios'
-    ? {
-        camera: PERMISSIONS.IOS.CAMERA,
-        microphone: PERMISSIONS.IOS.MICROPHONE,
-        location: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
-      }
-    : {
-        camera: PERMISSIONS.ANDROID.CAMERA,
-        microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
-        location: PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
-      };
+const NATIVE_PERMISSIONS: Record<Exclude<PermissionName, 'notifications'>, Permission> = Platform.OS === 'ios'
+  ? {
+      camera: PERMISSIONS.IOS.CAMERA,
+      microphone: PERMISSIONS.IOS.MICROPHONE,
+      location: PERMISSIONS.IOS.LOCATION_WHEN_IN_USE,
+    }
+  : {
+      camera: PERMISSIONS.ANDROID.CAMERA,
+      microphone: PERMISSIONS.ANDROID.RECORD_AUDIO,
+      location: PERMISSIONS.ANDROID.ACCESS_COARSE_LOCATION,
+    };
 
 const STATUSES: Record<NativePermissionStatus, PermissionStatus> = {
   granted: 'granted',

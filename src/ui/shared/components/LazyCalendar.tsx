@@ -6,7 +6,7 @@ const MonthCalendar = lazy(() => import('./MonthCalendar'));
 
 export function LazyCalendar(props: MonthCalendarProps): ReactElement {
   return (
-    <Suspense fallback={<Skeleton height={304} radius={12} />}>
+    <Suspense fallback={<Skeleton height={332} radius={12} />}>
       <MonthCalendar {...props} />
     </Suspense>
   );

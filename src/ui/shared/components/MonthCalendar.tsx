@@ -1,13 +1,15 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Calendar, type DateData } from 'react-native-calendars';
+import { View } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { formatDate, formatDateKey } from '../i18n';
-import { FONTS } from '../theme';
-import { Icon } from './Icon';
-import { Column } from './Layout';
+import { formatDate, formatDateKey, formatMonthYear, formatWeekday } from '../i18n';
+import { MIN_TOUCH_SIZE } from '../theme';
+import { IconButton } from './IconButton';
+import { Column, Row } from './Layout';
+import { getStartOfMonth, listMonthWeeks } from './monthGrid';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useCurrentTime } from './useCurrentTime';
 
 export interface MonthCalendarProps {
   value: Date;
@@ -16,14 +18,14 @@ export interface MonthCalendarProps {
 }
 
 interface CalendarDayProps extends MonthCalendarProps {
-  date: DateData;
-  isToday: boolean;
+  day: Date;
+  now: number;
 }
 
-function CalendarDay({ date, isToday, value, onChange }: CalendarDayProps): ReactElement {
+function CalendarDay({ day, now, value, onChange }: CalendarDayProps): ReactElement {
   const { colors, radius } = useTheme();
-  const day = new Date(date.year, date.month - 1, date.day);
-  const isSelected = date.dateString === formatDateKey(value);
+  const isToday = formatDateKey(day) === formatDateKey(now);
+  const isSelected = formatDateKey(day) === formatDateKey(value);
   const unselectedColor = isToday ? 'primary' : 'text';
   return (
     <Pressable
@@ -31,50 +33,52 @@ function CalendarDay({ date, isToday, value, onChange }: CalendarDayProps): Reac
       label={formatDate(day)}
       aria-checked={isSelected}
       onPress={() => onChange(day)}
-      style={{
-        marginVertical: -7,
-        borderRadius: radius.pill,
-        backgroundColor: isSelected ? colors.primary : undefined,
-      }}
+      style={{ borderRadius: radius.pill, backgroundColor: isSelected ? colors.primary : undefined }}
     >
       <Text
         variant={isSelected || isToday ? 'bodyStrong' : 'body'}
         color={isSelected ? 'onPrimary' : unselectedColor}
         align="center"
       >
-        {date.day}
+        {day.getDate()}
       </Text>
     </Pressable>
   );
 }
 
-/** Import it through `LazyCalendar`, which keeps the calendar library out of start-up. */
 export default function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const { t } = useTranslation();
-  const { colors, isDark } = useTheme();
+  const now = useCurrentTime();
+  const [month, setMonth] = useState(() => getStartOfMonth(props.value));
+  const weeks = listMonthWeeks(month);
+  const shiftMonth = (monthOffset: number): void => setMonth(getStartOfMonth(month, monthOffset));
   return (
-    <Calendar
-      // The library reads its theme only when it mounts.
-      key={String(isDark)}
-      initialDate={formatDateKey(props.value)}
-      firstDay={1}
-      hideExtraDays
-      dayComponent={({ date, state }: { date?: DateData; state?: string }) =>
-        date ? <CalendarDay {...props} date={date} isToday={state === 'today'} /> : null
-      }
-      renderArrow={(direction: 'left' | 'right') => (
-        <Column role="img" aria-label={t(direction === 'left' ? 'date.previousMonth' : 'date.nextMonth')}>
-          <Icon name={`chevron-${direction}`} size={24} />
-        </Column>
-      )}
-      theme={{
-        calendarBackground: colors.surface,
-        monthTextColor: colors.text,
-        textSectionTitleColor: colors.textSecondary,
-        textMonthFontFamily: FONTS.bold,
-        textMonthFontWeight: 'normal',
-        textDayHeaderFontFamily: FONTS.regular,
-      }}
-    />
+    <Column gap="xs">
+      <Row justify="space-between">
+        <IconButton icon="chevron-left" label={t('date.previousMonth')} onPress={() => shiftMonth(-1)} />
+        <Text variant="section" aria-live="polite">
+          {formatMonthYear(month)}
+        </Text>
+        <IconButton icon="chevron-right" label={t('date.nextMonth')} onPress={() => shiftMonth(1)} />
+      </Row>
+      <Row aria-hidden>
+        {weeks[0]?.map(day => (
+          <Text key={day.getDay()} variant="caption" color="textSecondary" align="center" style={{ flex: 1 }}>
+            {formatWeekday(day)}
+          </Text>
+        ))}
+      </Row>
+      <View role="radiogroup" aria-label={formatMonthYear(month)}>
+        {weeks.map((week, weekIndex) => (
+          <Row key={weekIndex} style={{ minHeight: MIN_TOUCH_SIZE }}>
+            {week.map(day => (
+              <Column key={day.getDay()} flex align="center">
+                {day.getMonth() === month.getMonth() && <CalendarDay {...props} day={day} now={now} />}
+              </Column>
+            ))}
+          </Row>
+        ))}
+      </View>
+    </Column>
   );
 }
