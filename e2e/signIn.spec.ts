@@ -1,31 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { createPlayer, expect, readSignInCode, test } from './support/fixtures';
+import { createPlayer, expect, test } from './support/fixtures';
 import { pressButton } from './support/recording';
 import { scheduleMatch } from './support/scheduledMatch';
-
-async function requestCode(page, typedEmail = `${randomUUID()}@example.com`) {
-  await page.getByLabel('Email').fill(typedEmail);
-  await pressButton(page, 'Send code');
-  return readSignInCode(typedEmail.trim().toLowerCase());
-}
-
-async function signIn(page, typedEmail?) {
-  const code = await requestCode(page, typedEmail);
-  await page.getByLabel('Sign-in code').fill(`${code.slice(0, 3)} ${code.slice(3)}`);
-}
-
-async function fillProfile(page, birthYear = '1996') {
-  await page.getByLabel('Name', { exact: true }).fill('  Zoë  Müller ');
-  await page.getByRole('radio', { name: 'Forward' }).click();
-  await page.getByLabel('Year of birth').fill(birthYear);
-  await page.getByRole('checkbox').click();
-}
-
-async function chooseCityByLocation(page) {
-  await pressButton(page, /^City/);
-  await pressButton(page, /^Use my location/);
-  await expect(page.getByRole('button', { name: 'City: London' })).toBeVisible();
-}
+import { chooseCityByLocation, fillProfile, requestCode, signIn } from './support/signIn';
 
 test('a new player signs up and sees the empty Home with Create match', async ({ openPhone }) => {
   const { page } = await openPhone();

@@ -45,6 +45,14 @@ export default defineConfig(
     'A repository cannot import routes or services.',
   ),
   {
+    files: ['src/routes/pages/assets/*.js'],
+    languageOptions: {
+      globals: Object.fromEntries(
+        ['AbortSignal', 'clearTimeout', 'document', 'fetch', 'location', 'setTimeout'].map(name => [name, 'readonly']),
+      ),
+    },
+  },
+  {
     files: ['test/**', 'vitest.config.ts'],
     extends: [tseslint.configs.disableTypeChecked],
     rules: {

@@ -1,4 +1,5 @@
 import { build } from 'esbuild';
+import { cp } from 'node:fs/promises';
 import packageJson from '../package.json' with { type: 'json' };
 
 // Workspace packages are TypeScript source, so they are bundled. The rest load from node_modules.
@@ -16,3 +17,8 @@ await build({
   sourcemap: true,
   external,
 });
+
+// The web pages read these relative to their module, which in production is the bundle.
+for (const directory of ['assets', 'templates']) {
+  await cp(`src/routes/pages/${directory}`, `dist/${directory}`, { recursive: true });
+}

@@ -1,6 +1,11 @@
 import { z } from 'zod';
 
 const positiveIntegerSchema = z.coerce.number().int().positive();
+const httpsUrlSchema = z.url({ protocol: /^https$/, error: 'must be an https URL' });
+const fingerprintListSchema = z
+  .string()
+  .transform(list => list.split(',').map(fingerprint => fingerprint.trim().toUpperCase()))
+  .pipe(z.array(z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must be a SHA-256 fingerprint with colons')));
 
 export const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// URL' }),
@@ -16,6 +21,15 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   MAIL_FROM: z.email('must be an email address'),
   GOOGLE_CLIENT_ID: z.string().optional(),
   GOOGLE_CLIENT_SECRET: z.string().optional(),
+  SUPPORT_EMAIL: z.email('must be an email address').optional(),
+  APP_STORE_URL: httpsUrlSchema.optional(),
+  PLAY_STORE_URL: httpsUrlSchema.optional(),
+  IOS_APP_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}\.[\w.-]+$/, 'must be <team id>.<bundle id>')
+    .optional(),
+  ANDROID_APP_ID: z.string().default('app.rondo.mobile'),
+  ANDROID_CERTIFICATE_FINGERPRINTS: fingerprintListSchema.optional(),
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),

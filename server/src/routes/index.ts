@@ -11,8 +11,10 @@ import { healthModule } from './health/routes';
 import { matchesModule } from './matches/routes';
 import { mediaModule } from './media/routes';
 import { notificationsModule } from './notifications/routes';
+import { pagesModule } from './pages/routes';
 import { playersModule } from './players/routes';
 import { previewsModule } from './previews/routes';
+import { publicLinksModule } from './publicLinks/routes';
 import { rankingsModule } from './rankings/routes';
 import { safetyModule } from './safety/routes';
 import { streamsModule } from './streams/routes';
@@ -32,8 +34,10 @@ export const API_MODULES: ApiModule[] = [
   matchesModule,
   mediaModule,
   notificationsModule,
+  pagesModule,
   playersModule,
   previewsModule,
+  publicLinksModule,
   rankingsModule,
   safetyModule,
   streamsModule,

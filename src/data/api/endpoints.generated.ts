@@ -16,6 +16,7 @@ export const addTagTypes = [
   "NotificationPreferences",
   "Players",
   "Previews",
+  "PublicLinks",
   "Rankings",
   "Reports",
   "YouTube",
@@ -614,6 +615,26 @@ const injectedRtkApi = api
           method: "POST",
         }),
         invalidatesTags: ["Previews"],
+      }),
+      ensurePublicLink: build.mutation<
+        EnsurePublicLinkApiResponse,
+        EnsurePublicLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public-links/${encodeURIComponent(String(queryArg.kind))}/${encodeURIComponent(String(queryArg.id))}`,
+          method: "PUT",
+        }),
+        invalidatesTags: ["PublicLinks"],
+      }),
+      revokePublicLink: build.mutation<
+        RevokePublicLinkApiResponse,
+        RevokePublicLinkApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/public-links/${encodeURIComponent(String(queryArg.kind))}/${encodeURIComponent(String(queryArg.id))}`,
+          method: "DELETE",
+        }),
+        invalidatesTags: ["PublicLinks"],
       }),
       getRanking: build.query<GetRankingApiResponse, GetRankingApiArg>({
         query: (queryArg) => ({
@@ -1560,6 +1581,18 @@ export type GetPreviewApiArg = {
 export type GeneratePreviewApiResponse =
   /** status 200 Default Response */ Preview;
 export type GeneratePreviewApiArg = {
+  id: string;
+};
+export type EnsurePublicLinkApiResponse =
+  /** status 200 Default Response */ PublicLink;
+export type EnsurePublicLinkApiArg = {
+  kind: "matches" | "tournaments";
+  id: string;
+};
+export type RevokePublicLinkApiResponse =
+  /** status 204 No content */ null | null;
+export type RevokePublicLinkApiArg = {
+  kind: "matches" | "tournaments";
   id: string;
 };
 export type GetRankingApiResponse =
@@ -2839,6 +2872,11 @@ export type Preview = {
 export type PreviewLookup = {
   preview: Preview | null;
 };
+export type PublicLink = {
+  /** The deep link path with its token. The link is `<server>/app/<path>`. */
+  path: string;
+  canRevoke: boolean;
+};
 export type RankingEntry = {
   rank: number;
   userId: string;
@@ -3265,6 +3303,8 @@ export const {
   useGetPreviewQuery,
   useLazyGetPreviewQuery,
   useGeneratePreviewMutation,
+  useEnsurePublicLinkMutation,
+  useRevokePublicLinkMutation,
   useGetRankingQuery,
   useLazyGetRankingQuery,
   useBlockPlayerMutation,

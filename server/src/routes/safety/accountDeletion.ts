@@ -9,6 +9,7 @@ import { deleteSentMessages } from '../chats/removal';
 import { removeUserFromGuestClaims } from '../guests/repository';
 import { deleteUnusedMediaOfUser } from '../media/repository';
 import { retractNotification } from '../notifications/enqueue';
+import { deleteLinksOfCreator } from '../publicLinks/repository';
 import { publishRankingChange } from '../rankings/changes';
 import { removeYouTubeAccount } from '../streams/cleanUp';
 import { removeUserFromTeams } from '../teams/rosterService';
@@ -71,6 +72,7 @@ export function deleteAccount({ database, clock }: AppContext, userId: string): 
     await deleteReportText(transaction, userId);
     await deleteSentMessages(transaction, userId);
     await deleteCircle(transaction, userId);
+    await deleteLinksOfCreator(transaction, userId);
     await deleteUnusedMediaOfUser(transaction, userId);
     await transaction.deleteFrom('badges').where('userId', '=', userId).execute();
     await transaction.deleteFrom('notifications').where('userId', '=', userId).execute();

@@ -32,7 +32,7 @@ export async function createInvite(context: AppContext, userId: string, teamId: 
       expiresAt,
     });
   });
-  return { url: new URL(`/invites/${token}`, context.config.PUBLIC_URL).href, expiresAt: expiresAt.toISOString() };
+  return { url: new URL(`/app/invites/${token}`, context.config.PUBLIC_URL).href, expiresAt: expiresAt.toISOString() };
 }
 
 export function revokeInvites(context: AppContext, userId: string, teamId: string): Promise<void> {

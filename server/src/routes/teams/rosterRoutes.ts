@@ -99,9 +99,4 @@ export function registerInviteRoutes(app: ApiApp, context: AppContext): void {
     async request =>
       getTeam(context, request.userId, await acceptInvite(context, request.userId, request.params.token)),
   );
-
-  // Chat apps make only web addresses tappable, so a shared link is one, and it redirects to the app.
-  app.get('/invites/:token', { config: { access: 'public' }, schema: { hide: true, params } }, (request, reply) =>
-    reply.redirect(`rondo://invites/${request.params.token}`),
-  );
 }

@@ -1,1 +1,4 @@
+export * from './LinkButtons';
+export * from './ShareButton';
+export * from './ShareResultButton';
 export * from './useLinkActions';

@@ -5,6 +5,7 @@ import { Button, Card, Row, Screen, StackHeader } from '../../../shared/componen
 import { formatCompetition, MatchBackdrop, RatedNotice, Scoreboard, Scorers } from '../../../shared/match';
 import { useAppNavigation, useGoBack } from '../../../shared/navigation';
 import { SyncBanner } from '../../../shared/recording';
+import { ShareResultButton } from '../../../shared/sharing';
 import { CorrectionButtons } from './CorrectionButtons';
 import { PendingResult } from './PendingResult';
 import { ResultSummary } from './ResultSummary';
@@ -36,6 +37,7 @@ export function FullTimeView({ match, hasUnsentChanges }: { match: Match; hasUns
         <MatchBackdrop match={match} />
         <Scoreboard match={match} />
         <Scorers match={match} />
+        <ShareResultButton match={match} />
       </Card>
       <RatedNotice match={match} />
       {hasUnsentChanges ? match.rated && <PendingResult /> : <ResultSummary match={match} />}

@@ -7,6 +7,7 @@ import { formatCompetition, formatMatchFormat, formatMatchTitle, MatchBackdrop }
 import { PinScoreToggle } from '../../../shared/notifications/PinScore';
 import { useDisputeAction } from '../../../shared/safety/useDisputeAction';
 import { useReportAction } from '../../../shared/safety/useReportAction';
+import { ShareButton } from '../../../shared/sharing';
 import { useMatchMenu } from '../hooks/useMatchMenu';
 
 export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
@@ -25,6 +26,7 @@ export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
         actions={
           <>
             <PinScoreToggle match={match} />
+            <ShareButton kind="matches" id={match.id} name={formatMatchTitle(match)} />
             {actions.some(Boolean) && (
               <IconButton icon="dots-horizontal" label={t('more')} onPress={() => setIsMenuOpen(true)} />
             )}

@@ -3,14 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { IconButton, TabHeader } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
+import { ShareButton } from '../../../shared/sharing';
 import { ProfileView } from '../components/ProfileView';
 
 export function OwnProfileScreen(): ReactElement {
   const { t } = useTranslation(['profile', 'settings']);
   const navigation = useAppNavigation();
-  const { id } = useCurrentUser();
+  const { id, displayName } = useCurrentUser();
   const headerActions = (
     <>
+      <ShareButton variant="outlined" kind="players" id={id} name={displayName} />
       <IconButton
         variant="outlined"
         icon="pencil-outline"

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useGetTeamStatisticsQuery, type Team } from '../../../../data/api/endpoints.generated';
 import { useImageUrl } from '../../../../data/media/useImageUrl';
 import { Column, FormStrip, Row, Skeleton, StackHeader, TeamBadge, Text } from '../../../shared/components';
+import { ShareButton } from '../../../shared/sharing';
 import { RADIUS, SPACING } from '../../../shared/theme';
 import { TeamBackdrop } from './TeamBackdrop';
 import { TeamMenu } from './TeamMenu';
@@ -18,7 +19,14 @@ export function TeamHeader({ team, children }: { team: Team; children: ReactNode
   return (
     <View>
       <TeamBackdrop team={team} endColor="background" />
-      <StackHeader actions={<TeamMenu team={team} />} />
+      <StackHeader
+        actions={
+          <>
+            <ShareButton kind="teams" id={team.id} name={team.name} />
+            <TeamMenu team={team} />
+          </>
+        }
+      />
       <Row gap="md" paddingX="lg" style={{ paddingBottom: SPACING.sm }}>
         <TeamBadge team={{ ...team, badgeUrl }} size={BADGE_SIZE} />
         <Column flex gap="xs" align="flex-start">

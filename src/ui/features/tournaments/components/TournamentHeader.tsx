@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, StackHeader } from '../../../shared/components';
+import { ShareButton } from '../../../shared/sharing';
 import type { TournamentViewProps } from '../overlays';
 import { formatOverview } from '../tournamentText';
 
@@ -19,6 +20,7 @@ export function TournamentHeader({ tournament, openOverlay }: TournamentViewProp
               onPress={() => openOverlay({ kind: 'teams' })}
             />
           )}
+          <ShareButton kind="tournaments" id={tournament.id} name={tournament.name} />
           {tournament.isOrganiser && (
             <IconButton icon="dots-horizontal" label={t('common:more')} onPress={() => openOverlay({ kind: 'menu' })} />
           )}

@@ -1,0 +1,133 @@
+import type { Side } from '@rondo/football-rules/lineup';
+import { shortenGuestNames } from '@rondo/football-rules/team';
+import { useId, type ReactElement, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, Text as SvgText } from 'react-native-svg';
+import type { Match } from '../../../data/api/endpoints.generated';
+import { ShieldArtwork } from '../components/TeamBadge';
+import { formatDate } from '../i18n';
+import { formatCompetition, formatScore, formatScoreLabel, getBackdropColor } from '../match';
+import { listScorers } from '../match/listScorers';
+import { darkTheme, FONTS, getSideColors, RADIUS } from '../theme';
+import { truncateText, wrapText } from './wrapText';
+
+// The image leaves the app, so it looks the same in either theme. Coordinates are in a square view box.
+const { colors } = darkTheme;
+const SIZE = 360;
+const CENTER_X = SIZE / 2;
+const SHIELD_SIZE = 76;
+const SHIELD_X = { home: 22, away: SIZE - 22 - SHIELD_SIZE };
+const TEXT_X = { home: 24, away: SIZE - 24 };
+const MAX_NAME_LENGTH = 17;
+const MAX_SCORER_LENGTH = 25;
+const MAX_SCORER_LINE_COUNT = 5;
+
+function SideColumn({ match, side }: { match: Match; side: Side }): ReactElement {
+  const { t } = useTranslation('sharing');
+  const scorers = listScorers({ ...match, lineups: shortenGuestNames(match.lineups) }, side);
+  const shownCount = scorers.length > MAX_SCORER_LINE_COUNT ? MAX_SCORER_LINE_COUNT - 1 : scorers.length;
+  const hiddenCount = scorers.length - shownCount;
+  const scorerLines = [
+    ...scorers.slice(0, shownCount),
+    ...(hiddenCount > 0 ? [t('result.moreScorers', { count: hiddenCount })] : []),
+  ];
+  const position = { x: TEXT_X[side], textAnchor: side === 'home' ? 'start' : 'end' } as const;
+  return (
+    <>
+      <G transform={`translate(${SHIELD_X[side]} 82) scale(${SHIELD_SIZE / 100})`}>
+        <ShieldArtwork team={match[side]} size={SHIELD_SIZE} />
+      </G>
+      {wrapText(match[side].name, MAX_NAME_LENGTH).map((line, index) => (
+        <SvgText
+          key={index}
+          {...position}
+          y={184 + index * 18}
+          fontFamily={FONTS.bold}
+          fontSize={15}
+          fill={colors.text}
+        >
+          {line}
+        </SvgText>
+      ))}
+      {scorerLines.map((line, index) => (
+        <SvgText
+          key={index}
+          {...position}
+          y={234 + index * 17}
+          fontFamily={FONTS.regular}
+          fontSize={12}
+          fill={colors.text}
+        >
+          {truncateText(line, MAX_SCORER_LENGTH)}
+        </SvgText>
+      ))}
+    </>
+  );
+}
+
+/** The final score as a square picture for a group chat. Guests appear by first name, as on the public page. */
+export function ResultImage({ match, svgRef }: { match: Match; svgRef: Ref<Svg> }): ReactElement {
+  const { t } = useTranslation(['sharing', 'match']);
+  const gradientId = useId();
+  const sideColors = getSideColors(match.home, match.away);
+  const score = formatScore(match.score);
+  const captionStyle = { fontFamily: FONTS.semiBold, fontSize: 12, fill: colors.textSecondary };
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={formatScoreLabel(match)}
+      style={{
+        width: '100%',
+        maxWidth: 420,
+        alignSelf: 'center',
+        aspectRatio: 1,
+        borderRadius: RADIUS.card,
+        overflow: 'hidden',
+      }}
+    >
+      <Svg ref={svgRef} width="100%" height="100%" viewBox={`0 0 ${SIZE} ${SIZE}`}>
+        <Defs>
+          <LinearGradient id={gradientId} x1="0" y1="0" x2="1" y2="0">
+            <Stop offset={0} stopColor={getBackdropColor(darkTheme, sideColors.home)} />
+            <Stop offset={0.5} stopColor={colors.background} />
+            <Stop offset={1} stopColor={getBackdropColor(darkTheme, sideColors.away)} />
+          </LinearGradient>
+        </Defs>
+        <Rect width={SIZE} height={SIZE} fill={`url(#${gradientId})`} />
+        <Path d="M24 215H336" stroke={colors.white} strokeOpacity={0.16} />
+        <G textAnchor="middle">
+          <SvgText x={CENTER_X} y={38} fontFamily={FONTS.numeric} fontSize={20} letterSpacing={2} fill={colors.primary}>
+            {t('match:status.finished').toUpperCase()}
+          </SvgText>
+          <SvgText x={CENTER_X} y={57} {...captionStyle}>
+            {truncateText(formatCompetition(match), 40)}
+          </SvgText>
+          <SvgText
+            x={CENTER_X}
+            y={144}
+            fontFamily={FONTS.numeric}
+            fontSize={score.length > 3 ? 58 : 80}
+            fill={colors.text}
+          >
+            {score}
+          </SvgText>
+          {match.shootout && (
+            <SvgText x={CENTER_X} y={163} {...captionStyle}>
+              {t('match:shootout', { score: formatScore(match.shootout) })}
+            </SvgText>
+          )}
+        </G>
+        <SideColumn match={match} side="home" />
+        <SideColumn match={match} side="away" />
+        <SvgText x={TEXT_X.home} y={338} fontFamily={FONTS.extraBold} fontSize={17} fill={colors.primary}>
+          {t('result.brand')}
+        </SvgText>
+        <SvgText x={TEXT_X.away} y={338} textAnchor="end" {...captionStyle}>
+          {formatDate(match.scheduledAt)}
+        </SvgText>
+      </Svg>
+    </View>
+  );
+}
