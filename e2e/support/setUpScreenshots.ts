@@ -1,5 +1,5 @@
 import { startServers } from './startServers';
 
 export default function setUpScreenshots() {
-  return startServers([]);
+  return startServers(['dev/isolatedApiHost.ts']);
 }

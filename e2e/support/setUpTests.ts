@@ -1,5 +1,5 @@
 import { startServers } from './startServers';
 
 export default function setUpTests() {
-  return startServers(['--skip-seed']);
+  return startServers(['dev/main.ts', '--temporary-database', '--skip-seed']);
 }

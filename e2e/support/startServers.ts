@@ -8,7 +8,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 export const ROOT_DIRECTORY = join(__dirname, '../..');
 
-async function findFreePort() {
+export async function findFreePort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   const { port } = server.address() as AddressInfo;
@@ -16,9 +16,9 @@ async function findFreePort() {
   return port;
 }
 
-async function startApi(flags: string[]) {
+async function startApi(scriptArgs: string[]) {
   const port = await findFreePort();
-  const args = ['--import', 'tsx', 'dev/main.ts', '--port', String(port), '--temporary-database', ...flags];
+  const args = ['--import', 'tsx', ...scriptArgs, '--port', String(port)];
   const child = spawn(process.execPath, args, { cwd: join(ROOT_DIRECTORY, 'server'), stdio: 'inherit' });
   const exit = once(child, 'exit');
   const url = `http://127.0.0.1:${port}`;
@@ -49,9 +49,9 @@ async function startPreview() {
   };
 }
 
-/** Starts the API, on a database of its own, and the preview. Returns the function that stops them. */
-export async function startServers(apiFlags: string[]) {
-  const results = await Promise.allSettled([startApi(apiFlags), startPreview()]);
+/** Starts the server script in `scriptArgs`, and the preview. Returns the function that stops them. */
+export async function startServers(scriptArgs: string[]) {
+  const results = await Promise.allSettled([startApi(scriptArgs), startPreview()]);
   const stopServers = async () => {
     await Promise.all(results.map(result => result.status === 'fulfilled' && result.value.stop()));
   };
