@@ -7,9 +7,11 @@ const external = Object.entries(packageJson.dependencies)
   .filter(([, version]) => !version.startsWith('file:'))
   .map(([name]) => name);
 
+const outputDirectory = process.argv[2] ?? 'dist';
+
 await build({
   entryPoints: ['src/main.ts', 'src/migrate.ts', 'src/moderate.ts'],
-  outdir: process.argv[2] ?? 'dist',
+  outdir: outputDirectory,
   bundle: true,
   platform: 'node',
   target: 'node20',
@@ -20,5 +22,5 @@ await build({
 
 // The web pages read these relative to their module, which in production is the bundle.
 for (const directory of ['assets', 'templates']) {
-  await cp(`src/routes/pages/${directory}`, `dist/${directory}`, { recursive: true });
+  await cp(`src/routes/pages/${directory}`, `${outputDirectory}/${directory}`, { recursive: true });
 }

@@ -110,7 +110,7 @@ describe('the public tournament page', () => {
     const names = Array.from({ length: 64 }, (_, index) => `Walthamstow Wanderers Veterans Team ${index}`);
     const settings = { format: 'mixed', teamCount: 64, groupsCount: 32 };
     const { organiser, path } = await startTournament(server, names, settings);
-    const assets = ['page.css', 'football.css', 'live.js', 'icon.svg', 'icons.svg'];
+    const assets = ['page.css', 'football.css', 'tournament.css', 'live.js', 'icon.svg', 'icons.svg'];
     const fonts = ['inter-regular.woff2', 'inter-bold.woff2', 'barlow-condensed-bold.woff2'];
     const urls = [
       (await createPublicLink(organiser, path)).pagePath,

@@ -6,6 +6,7 @@ import { PAGE_ROUTE } from './routeOptions';
 const ASSET_TYPES = {
   'page.css': 'text/css; charset=utf-8',
   'football.css': 'text/css; charset=utf-8',
+  'tournament.css': 'text/css; charset=utf-8',
   'text.css': 'text/css; charset=utf-8',
   'live.js': 'text/javascript; charset=utf-8',
   'deleteAccount.js': 'text/javascript; charset=utf-8',

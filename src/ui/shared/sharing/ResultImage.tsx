@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import Svg, { Defs, G, LinearGradient, Path, Rect, Stop, Text as SvgText } from 'react-native-svg';
 import type { Match } from '../../../data/api/endpoints.generated';
 import { ShieldArtwork } from '../components/TeamBadge';
-import { formatDate } from '../i18n';
+import { formatDate, i18n } from '../i18n';
 import { formatCompetition, formatScore, formatScoreLabel, getBackdropColor } from '../match';
 import { listScorers } from '../match/listScorers';
 import { darkTheme, FONTS, getSideColors, RADIUS } from '../theme';
@@ -19,19 +19,24 @@ const CENTER_X = SIZE / 2;
 const SHIELD_SIZE = 76;
 const SHIELD_X = { home: 22, away: SIZE - 22 - SHIELD_SIZE };
 const TEXT_X = { home: 24, away: SIZE - 24 };
-const MAX_NAME_LENGTH = 17;
+const MAX_NAME_LENGTH = 16;
 const MAX_SCORER_LENGTH = 25;
 const MAX_SCORER_LINE_COUNT = 5;
+const SCORER_LINE_HEIGHT = 17;
 
-function SideColumn({ match, side }: { match: Match; side: Side }): ReactElement {
-  const { t } = useTranslation('sharing');
+function listScorerLines(match: Match, side: Side): string[] {
   const scorers = listScorers({ ...match, lineups: shortenGuestNames(match.lineups) }, side);
-  const shownCount = scorers.length > MAX_SCORER_LINE_COUNT ? MAX_SCORER_LINE_COUNT - 1 : scorers.length;
-  const hiddenCount = scorers.length - shownCount;
-  const scorerLines = [
+  if (scorers.length <= MAX_SCORER_LINE_COUNT) {
+    return scorers;
+  }
+  const shownCount = MAX_SCORER_LINE_COUNT - 1;
+  return [
     ...scorers.slice(0, shownCount),
-    ...(hiddenCount > 0 ? [t('result.moreScorers', { count: hiddenCount })] : []),
+    i18n.t('sharing:result.moreScorers', { count: scorers.length - shownCount }),
   ];
+}
+
+function SideColumn({ match, side, scorerLines }: { match: Match; side: Side; scorerLines: string[] }): ReactElement {
   const position = { x: TEXT_X[side], textAnchor: side === 'home' ? 'start' : 'end' } as const;
   return (
     <>
@@ -54,7 +59,7 @@ function SideColumn({ match, side }: { match: Match; side: Side }): ReactElement
         <SvgText
           key={index}
           {...position}
-          y={234 + index * 17}
+          y={234 + index * SCORER_LINE_HEIGHT}
           fontFamily={FONTS.regular}
           fontSize={12}
           fill={colors.text}
@@ -72,6 +77,10 @@ export function ResultImage({ match, svgRef }: { match: Match; svgRef: Ref<Svg> 
   const gradientId = useId();
   const sideColors = getSideColors(match.home, match.away);
   const score = formatScore(match.score);
+  const scorerLines = { home: listScorerLines(match, 'home'), away: listScorerLines(match, 'away') };
+  const lineCount = Math.max(scorerLines.home.length, scorerLines.away.length);
+  // Centres the content when it has fewer scorer lines than there is room for.
+  const offsetY = ((MAX_SCORER_LINE_COUNT - lineCount) * SCORER_LINE_HEIGHT) / 2;
   const captionStyle = { fontFamily: FONTS.semiBold, fontSize: 12, fill: colors.textSecondary };
   return (
     <View
@@ -96,8 +105,8 @@ export function ResultImage({ match, svgRef }: { match: Match; svgRef: Ref<Svg> 
           </LinearGradient>
         </Defs>
         <Rect width={SIZE} height={SIZE} fill={`url(#${gradientId})`} />
-        <Path d="M24 215H336" stroke={colors.white} strokeOpacity={0.16} />
-        <G textAnchor="middle">
+        <G textAnchor="middle" transform={`translate(0 ${offsetY})`}>
+          {lineCount > 0 && <Path d="M24 215H336" stroke={colors.white} strokeOpacity={0.16} />}
           <SvgText x={CENTER_X} y={38} fontFamily={FONTS.numeric} fontSize={20} letterSpacing={2} fill={colors.primary}>
             {t('match:status.finished').toUpperCase()}
           </SvgText>
@@ -118,9 +127,9 @@ export function ResultImage({ match, svgRef }: { match: Match; svgRef: Ref<Svg> 
               {t('match:shootout', { score: formatScore(match.shootout) })}
             </SvgText>
           )}
+          <SideColumn match={match} side="home" scorerLines={scorerLines.home} />
+          <SideColumn match={match} side="away" scorerLines={scorerLines.away} />
         </G>
-        <SideColumn match={match} side="home" />
-        <SideColumn match={match} side="away" />
         <SvgText x={TEXT_X.home} y={338} fontFamily={FONTS.extraBold} fontSize={17} fill={colors.primary}>
           {t('result.brand')}
         </SvgText>

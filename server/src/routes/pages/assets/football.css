@@ -1,4 +1,4 @@
-/* The scoreboard, timeline, table and bracket. */
+/* Badges, the scoreboard and the timeline. */
 .badge {
   flex: none;
   width: 24px;
@@ -45,7 +45,7 @@
 }
 .scoreboard {
   display: grid;
-  grid-template-columns: 1fr auto 1fr;
+  grid-template-columns: minmax(0, 1fr) auto minmax(0, 1fr);
   gap: 8px;
 }
 .side,
@@ -60,7 +60,11 @@
   height: 64px;
 }
 .side b {
-  font-size: 14px;
+  max-width: 100%;
+  overflow: hidden;
+  overflow-wrap: normal;
+  text-overflow: ellipsis;
+  font-size: clamp(12px, 3.6vw, 15px);
 }
 .centre {
   grid-area: 1 / 2;
@@ -123,122 +127,4 @@
 }
 .sub .icon {
   color: var(--primary);
-}
-
-.tournament {
-  background: linear-gradient(135deg, var(--primary-soft), var(--surface));
-}
-.team {
-  display: flex;
-  align-items: center;
-  gap: 8px;
-  min-height: 28px;
-}
-.team b {
-  flex: 1;
-  overflow: hidden;
-  font-size: 14px;
-  text-overflow: ellipsis;
-  white-space: nowrap;
-}
-.team .pill {
-  padding: 1px 6px;
-}
-.team.secondary b {
-  font-weight: 400;
-}
-.champion {
-  gap: 12px;
-  margin-top: 8px;
-}
-.champion b {
-  font-size: 18px;
-}
-.champion svg,
-.champion img {
-  width: 44px;
-  height: 44px;
-}
-.number {
-  font-size: 19px;
-}
-.fixtures {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(260px, 1fr));
-  gap: 8px;
-}
-.fixture {
-  padding: 10px 12px;
-}
-.fixture .button {
-  margin-top: 8px;
-}
-.fixture-status {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 8px;
-  margin-bottom: 4px;
-}
-
-table {
-  width: 100%;
-  border-collapse: collapse;
-  table-layout: fixed;
-  color: var(--text-secondary);
-  font-size: 14px;
-  text-align: center;
-}
-th {
-  width: 36px;
-  height: 36px;
-  font-size: 12px;
-}
-th.optional {
-  width: 26px;
-}
-td {
-  height: 44px;
-  border-top: 1px solid var(--border);
-  white-space: nowrap;
-}
-.name {
-  width: auto;
-  text-align: left;
-}
-td.name,
-.points {
-  color: var(--text);
-}
-.qualifying {
-  background: linear-gradient(var(--primary), var(--primary)) left / 3px 24px no-repeat;
-  color: var(--primary);
-}
-@media (max-width: 420px) {
-  .optional {
-    display: none;
-  }
-}
-
-.bracket {
-  display: flex;
-  gap: 12px;
-  margin: 0 -16px;
-  padding: 0 16px 4px;
-  overflow-x: auto;
-}
-.bracket section {
-  display: flex;
-  flex: 1 0 224px;
-  flex-direction: column;
-  gap: 8px;
-  min-width: 0;
-}
-.bracket ol {
-  display: grid;
-  flex: 1;
-  grid-auto-rows: 1fr;
-  grid-template-columns: 100%;
-  align-items: center;
-  gap: 8px;
 }

@@ -8,6 +8,7 @@
   gap: 12px;
   padding: 24px 0;
   text-align: center;
+  text-wrap: balance;
 }
 .notice p {
   max-width: 320px;
