@@ -2,6 +2,7 @@ import { CamelCasePlugin, Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { Config } from '../config';
 import type { Logger } from '../logger';
+import { namePreparedStatements } from './preparedQuery';
 import type { DB } from './tables.generated';
 
 /** The connection pool or a transaction. Queries use camelCase names, which the plugin maps to snake_case. */
@@ -33,7 +34,7 @@ export function createPool(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_
 
 export function createDatabase(pool: pg.Pool): Database {
   return new Kysely<DB>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: namePreparedStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

@@ -31,10 +31,14 @@ export function getUserRoom(userId: string): string {
   return `user:${userId}`;
 }
 
-/** The SQL expression behind `publishMessage`, for a statement that publishes without a round trip of its own. */
-export function buildPublishExpression<Payload>(topic: Topic<Payload>, payload: Payload): RawBuilder<unknown> {
+export function serializeMessage<Payload>(topic: Topic<Payload>, payload: Payload): string {
   const message: TopicMessage = { topic: topic.name, payload };
-  return sql`pg_notify(${CHANGE_CHANNEL}, ${JSON.stringify(message)})`;
+  return JSON.stringify(message);
+}
+
+/** The SQL expression behind `publishMessage`, for a statement that publishes without a round trip of its own. */
+export function buildPublishExpression(serializedMessage: string | RawBuilder<string>): RawBuilder<unknown> {
+  return sql`pg_notify(${CHANGE_CHANNEL}, ${serializedMessage})`;
 }
 
 /** Delivers `payload` when `transaction` commits, in commit order. Send ids only: the limit is 8,000 bytes. */
@@ -43,7 +47,7 @@ export async function publishMessage<Payload>(
   topic: Topic<Payload>,
   payload: Payload,
 ): Promise<void> {
-  await sql`SELECT ${buildPublishExpression(topic, payload)}`.execute(transaction);
+  await sql`SELECT ${buildPublishExpression(serializeMessage(topic, payload))}`.execute(transaction);
 }
 
 /** Emits a small event to the sockets in `rooms`, on every process, when `transaction` commits. */

@@ -1,6 +1,8 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { applyMatchUpdate } from '../../../src/data/outbox/core';
+import { lockMatch, updateMatch } from '../../src/routes/matches/repository';
 import { setUpTestServer } from '../support/testServer';
 import { buildGoal, buildLineup, createPlayers, scheduleMatch, startMatch, TestRecorder } from './support';
 
@@ -8,6 +10,13 @@ const server = setUpTestServer();
 
 async function startGuestMatch() {
   return startMatch(server, { home: await createPlayers(server, 1), away: [] });
+}
+
+async function isWaitingForLock() {
+  const { rows } = await sql`
+    SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+  `.execute(server.context.database);
+  return rows.length > 0;
 }
 
 describe('a batch of commands', () => {
@@ -31,6 +40,20 @@ describe('a batch of commands', () => {
     const responses = await Promise.all([1, 2, 3].map(() => recorder.submit(commands)));
 
     expect(responses.map(({ body }) => [body.rejection, body.match.score.home])).toEqual(Array(3).fill([null, 1]));
+  });
+
+  it('gets 409 when the recorder changes between its read and its write', async () => {
+    const recorder = await startGuestMatch();
+    const { pendingResponse } = await server.context.database.transaction().execute(async transaction => {
+      const match = await lockMatch(transaction, recorder.match.id);
+      await updateMatch(transaction, match, { recorderEpoch: match.recorderEpoch + 1 });
+      const response = recorder.send(buildGoal('home'));
+      await vi.waitUntil(isWaitingForLock, { timeout: 5000 });
+      return { pendingResponse: response };
+    });
+
+    expect((await pendingResponse).body.code).toBe('NOT_RECORDER');
+    expect((await recorder.refresh()).score).toEqual({ home: 0, away: 0 });
   });
 
   it('adds only its new commands when it overlaps a stored batch', async () => {

@@ -18,7 +18,7 @@ function isSameEvent(first: MatchEvent, second: MatchEvent | undefined): boolean
 }
 
 export function createPlayStateUpdate<State extends PlayState>(
-  previous: State,
+  previous: PlayState,
   current: State,
 ): PlayStateUpdate<State> {
   const changedIndex = current.events.findIndex((event, index) => !isSameEvent(event, previous.events[index]));

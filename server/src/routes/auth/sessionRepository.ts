@@ -1,4 +1,5 @@
 import type { Database } from '../../database/database';
+import { prepareQuery, type Bind } from '../../database/preparedQuery';
 
 export interface SessionRow {
   id: string;
@@ -16,12 +17,17 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-export function findSessionByTokenHash(database: Database, tokenHash: Buffer): Promise<SessionRow | undefined> {
-  return database
+const selectSession = prepareQuery((database, bind: Bind<{ tokenHash: Buffer }>) =>
+  database
     .selectFrom('sessions')
     .select(['id', 'userId', 'signUpEmail', 'lastUsedAt'])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+    .where('tokenHash', '=', bind('tokenHash'))
+    .compile(),
+);
+
+export async function findSessionByTokenHash(database: Database, tokenHash: Buffer): Promise<SessionRow | undefined> {
+  const [session] = await selectSession(database, { tokenHash });
+  return session;
 }
 
 export async function findExistingSessionIds(database: Database, sessionIds: string[]): Promise<Set<string>> {

@@ -1,25 +1,16 @@
-import {
-  applyMatchCommand,
-  hasEnded,
-  isInProgress,
-  type MatchCommand,
-  type MatchState,
-} from '@rondo/football-rules/match';
+import { applyMatchCommand, hasEnded, type MatchCommand, type MatchState } from '@rondo/football-rules/match';
 import type { Database } from '../../database/database';
 import type { ApiError } from '../../http/errors';
 import { createRuleError } from './errors';
 import { replaceUnlistablePlayers } from './listablePlayers';
 import type { MatchRecord } from './matchRecord';
-import type { RecorderColumns } from './playRepository';
 import { insertCommands, type MatchChanges } from './repository';
 import { saveMatchState } from './saveMatchState';
-import { savePlay } from './savePlay';
 
 /** Collects one user's commands for a locked match, and stores them together. */
 export class CommandLog {
   private readonly entries: { command: MatchCommand; isCorrection: boolean }[] = [];
   private currentState: MatchState;
-  private hasOnlyPlay = true;
 
   constructor(
     private readonly transaction: Database,
@@ -37,11 +28,6 @@ export class CommandLog {
     return this.entries.length;
   }
 
-  /** True when the match is in progress, and no command has changed its status or line-ups. */
-  get isPlayOnly(): boolean {
-    return this.hasOnlyPlay && isInProgress(this.match.status);
-  }
-
   /** Applies the command and returns null, or returns the reason why the rules refuse it. */
   async append(receivedCommand: MatchCommand): Promise<ApiError | null> {
     const command = await replaceUnlistablePlayers(this.transaction, this.state, this.actorId, receivedCommand);
@@ -50,7 +36,6 @@ export class CommandLog {
       return createRuleError(result.error);
     }
     this.entries.push({ command, isCorrection: hasEnded(this.state.status) && command.kind !== 'noop' });
-    this.hasOnlyPlay &&= result.state.status === this.match.status && result.state.lineups === this.match.lineups;
     this.currentState = result.state;
     return null;
   }
@@ -70,13 +55,5 @@ export class CommandLog {
       })),
     );
     return saveMatchState(transaction, match, { state, actorId, now, changes });
-  }
-
-  saveAsRecorder(now: Date, recorder: RecorderColumns): Promise<MatchRecord> {
-    if (!this.isPlayOnly) {
-      return this.save(now, recorder);
-    }
-    const commands = this.entries.map(entry => entry.command);
-    return savePlay(this.transaction, this.match, { state: this.state, commands, recorder, now });
   }
 }

@@ -1,4 +1,4 @@
-import { createPlayStateUpdate, hasEnded, type MatchCommand } from '@rondo/football-rules/match';
+import { hasEnded, type MatchCommand } from '@rondo/football-rules/match';
 import pg from 'pg';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
@@ -6,50 +6,23 @@ import { ApiError, ConflictError } from '../../http/errors';
 import { CommandLog } from './commandLog';
 import type { CommandBatch, CommandRejection } from './commandSchemas';
 import type { MatchRecord } from './matchRecord';
-import { isCorrectionAllowed, isRecordingDevice } from './permissions';
-import type { MatchUpdate } from './realtime/schemas';
-import { toSnapshot } from './realtime/snapshot';
+import { isCorrectionAllowed } from './permissions';
+import { tryStorePlay } from './playService';
 import { findStoredCommandIds, lockMatch } from './repository';
-
-export interface BatchOutcome {
-  rejection: CommandRejection | null;
-  /** Set when it alone brings a client from `batch.baseVersion` to the stored match. */
-  update: MatchUpdate | null;
-}
-
-interface Submission {
-  matchId: string;
-  userId: string;
-  batch: CommandBatch;
-  now: Date;
-}
+import {
+  createRecorderUpdate,
+  getRecorderColumns,
+  isPlayOnly,
+  validateSequence,
+  type BatchOutcome,
+  type Submission,
+} from './submission';
 
 /** Something that derives from the match, such as its fixture, has refused the new state. */
 class StateRefusedError extends Error {
   constructor(readonly refusal: ApiError) {
     super(refusal.message);
   }
-}
-
-function validateSequence(match: MatchRecord, { userId, batch }: Submission, storedIds: Set<string>): ApiError | null {
-  const { deviceId, recorderEpoch, commands } = batch;
-  const details = { storedCommandIds: [...storedIds] };
-  if (!isRecordingDevice(match, { userId, deviceId }) || recorderEpoch !== match.recorderEpoch) {
-    const message = `deviceId ${deviceId} with recorderEpoch ${recorderEpoch} is not the recorder`;
-    return new ConflictError('NOT_RECORDER', message, details);
-  }
-
-  const seenIds = new Set(storedIds);
-  let { lastClientSeq } = match;
-  for (const { id, clientSeq } of commands.filter(command => !storedIds.has(command.id))) {
-    if (clientSeq !== lastClientSeq + 1 || seenIds.has(id)) {
-      const message = `clientSeq ${clientSeq} of command ${id} does not follow lastClientSeq ${lastClientSeq}`;
-      return new ConflictError('CLIENT_SEQ_GAP', message, details);
-    }
-    seenIds.add(id);
-    lastClientSeq = clientSeq;
-  }
-  return null;
 }
 
 /** Returns the commands that are not stored yet. Throws 409 unless they continue the recorder's sequence. */
@@ -60,7 +33,7 @@ async function listNewCommands(
 ): Promise<MatchCommand[]> {
   const { commands } = submission.batch;
   // A resent command repeats its clientSeq, so a batch that continues the sequence needs no lookup.
-  if (validateSequence(match, submission, new Set()) === null) {
+  if (validateSequence(match, submission) === null) {
     return commands;
   }
   const storedIds = await findStoredCommandIds(
@@ -108,22 +81,8 @@ async function storeValidPrefix(transaction: Database, submission: Submission): 
     return { rejection, update: null };
   }
 
-  const hasRecordedEvent = log.state.events !== match.events;
-  const savedMatch = await log
-    .saveAsRecorder(now, {
-      recorderDeviceId: batch.deviceId,
-      lastClientSeq: match.lastClientSeq + log.commandCount,
-      lastHeartbeatAt: now,
-      previousRecorderId: hasRecordedEvent ? null : match.previousRecorderId,
-      previousDeviceId: hasRecordedEvent ? null : match.previousDeviceId,
-    })
-    .catch(translateSaveError);
-
-  const isUpdateSufficient = log.isPlayOnly && batch.baseVersion === match.matchVersion;
-  return {
-    rejection,
-    update: isUpdateSufficient ? createPlayStateUpdate(toSnapshot(match), toSnapshot(savedMatch)) : null,
-  };
+  const savedMatch = await log.save(now, getRecorderColumns(match, submission, log)).catch(translateSaveError);
+  return { rejection, update: isPlayOnly(match, log.state) ? createRecorderUpdate(match, savedMatch, batch) : null };
 }
 
 /** Stores the batch's valid prefix, skipping commands that are already stored, and returns the first refusal. */
@@ -133,10 +92,13 @@ export async function submitCommands(
   userId: string,
   batch: CommandBatch,
 ): Promise<BatchOutcome> {
+  const { database, clock } = context;
+  const submission = { matchId, userId, batch, now: clock.now() };
   try {
-    return await context.database
-      .transaction()
-      .execute(transaction => storeValidPrefix(transaction, { matchId, userId, batch, now: context.clock.now() }));
+    return (
+      (await tryStorePlay(database, submission).catch(translateSaveError)) ??
+      (await database.transaction().execute(transaction => storeValidPrefix(transaction, submission)))
+    );
   } catch (error) {
     if (!(error instanceof StateRefusedError)) {
       throw error;

@@ -29,7 +29,9 @@ export function toEvents(row: Pick<MatchRow, 'events'>): MatchEvent[] {
   return row.events as unknown as MatchEvent[];
 }
 
-export function toMatchRecord(row: MatchRow): MatchRecord {
+type StateRow = Pick<MatchRow, Exclude<keyof MatchState, 'shootout'> | 'homeShootout' | 'awayShootout'>;
+
+export function toMatchRecord<Row extends StateRow>(row: Row): Omit<Row, keyof MatchState> & MatchState {
   return {
     ...row,
     format: row.format as MatchFormat,

@@ -11,7 +11,10 @@ export interface Requester {
   deviceId?: string;
 }
 
-export function isRecordingDevice(match: MatchRecord, { userId, deviceId }: Requester): boolean {
+export function isRecordingDevice(
+  match: Pick<MatchRecord, 'recorderId' | 'recorderDeviceId'>,
+  { userId, deviceId }: Requester,
+): boolean {
   return match.recorderId === userId && (match.recorderDeviceId === null || match.recorderDeviceId === deviceId);
 }
 

@@ -1,61 +1,98 @@
-import { computeScore, type MatchCommand, type MatchState } from '@rondo/football-rules/match';
-import { sql } from 'kysely';
+import type { MatchCommand, MatchState } from '@rondo/football-rules/match';
+import { sql, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
-import { buildPublishExpression } from '../../realtime/topics';
-import type { MatchRecord } from './matchRecord';
+import { prepareQuery, type Bind } from '../../database/preparedQuery';
+import { buildPublishExpression, serializeMessage } from '../../realtime/topics';
+import { toMatchRecord, type MatchRecord } from './matchRecord';
 import { MATCH_CHANGED_TOPIC } from './repository';
+
+const PLAY_COLUMNS = [
+  'id',
+  'matchVersion',
+  'detailsVersion',
+  'format',
+  'halfMinutes',
+  'requiresWinner',
+  'status',
+  'clockState',
+  'lineups',
+  'events',
+  'homeShootout',
+  'awayShootout',
+  'recorderId',
+  'recorderDeviceId',
+  'recorderEpoch',
+  'lastClientSeq',
+  'previousRecorderId',
+  'previousDeviceId',
+] as const;
+
+type PlayColumn = (typeof PLAY_COLUMNS)[number];
+
+/** The part of a stored match that a recorder's commands depend on. */
+export type PlayRecord = Pick<MatchRecord, PlayColumn | keyof MatchState>;
 
 export type RecorderColumns = Pick<
   MatchRecord,
   'recorderDeviceId' | 'lastClientSeq' | 'lastHeartbeatAt' | 'previousRecorderId' | 'previousDeviceId'
 >;
 
-export interface Play {
-  /** Has the status and line-ups of the stored match. */
-  state: MatchState;
-  commands: MatchCommand[];
-  recorder: RecorderColumns;
-  now: Date;
+export type PlayedMatch = PlayRecord & RecorderColumns & Pick<MatchRecord, 'homeScore' | 'awayScore'>;
+
+type PlayValues = Omit<PlayedMatch, 'clockState' | 'events'> &
+  Record<'clockState' | 'events' | 'commands' | 'message', string>;
+
+// Play in a fixture changes its tournament, and play in a pinned match enqueues a push.
+const HAS_NO_DEPENDENTS = sql<SqlBool>`
+  tournament_fixture_id IS NULL AND NOT EXISTS (SELECT FROM score_pins WHERE match_id = matches.id)`;
+
+const selectPlayRow = prepareQuery((database, bind: Bind<{ id: string }>) =>
+  database.selectFrom('matches').select(PLAY_COLUMNS).where('id', '=', bind('id')).where(HAS_NO_DEPENDENTS).compile(),
+);
+
+const updatePlayRow = prepareQuery((database, bind: Bind<PlayValues>) =>
+  sql`
+    WITH updated AS (
+      UPDATE matches SET
+        match_version = match_version + 1,
+        clock_state = ${bind('clockState')},
+        events = ${bind('events')},
+        home_score = ${bind('homeScore')},
+        away_score = ${bind('awayScore')},
+        home_shootout = ${bind('homeShootout')},
+        away_shootout = ${bind('awayShootout')},
+        recorder_device_id = ${bind('recorderDeviceId')},
+        last_client_seq = ${bind('lastClientSeq')},
+        last_heartbeat_at = ${bind('lastHeartbeatAt')},
+        previous_recorder_id = ${bind('previousRecorderId')},
+        previous_device_id = ${bind('previousDeviceId')}
+      WHERE id = ${bind('id')} AND match_version + 1 = ${bind('matchVersion')} AND ${HAS_NO_DEPENDENTS}
+      RETURNING id, recorder_id, match_version, last_heartbeat_at
+    ), logged AS (
+      INSERT INTO match_commands (match_id, id, user_id, match_version, command, is_correction, received_at)
+      SELECT id, (command ->> 'id')::uuid, recorder_id, match_version, command, false, last_heartbeat_at
+      FROM updated, json_array_elements(${bind('commands')}) AS command
+    )
+    SELECT ${buildPublishExpression(bind('message'))} FROM updated`.compile(database),
+);
+
+/** Reads the match without a lock. Returns undefined when it does not exist, or when other data follows its play. */
+export async function findIndependentMatch(database: Database, matchId: string): Promise<PlayRecord | undefined> {
+  const [row] = await selectPlayRow(database, { id: matchId });
+  return row && toMatchRecord(row);
 }
 
-/** Logs the commands, updates the locked match and notifies its viewers, all in one round trip. */
-export async function storePlay(
-  transaction: Database,
-  previousMatch: MatchRecord,
-  { state: { clockState, events, shootout }, commands, recorder, now }: Play,
-): Promise<{ match: MatchRecord; isPinned: boolean }> {
-  const { id, recorderId } = previousMatch;
-  const matchVersion = previousMatch.matchVersion + 1;
-  const { home: homeScore, away: awayScore } = computeScore(events);
-  const { home: homeShootout = null, away: awayShootout = null } = shootout ?? {};
-
-  const { rows } = await sql<{ isPinned: boolean }>`
-    WITH logged AS (
-      INSERT INTO match_commands (match_id, id, user_id, match_version, command, is_correction, received_at)
-      SELECT ${id}, (command ->> 'id')::uuid, ${recorderId}, ${matchVersion}, command, false, ${now}
-      FROM json_array_elements(${JSON.stringify(commands)}) AS command
-    )
-    UPDATE matches SET
-      match_version = ${matchVersion},
-      clock_state = ${JSON.stringify(clockState)},
-      events = ${JSON.stringify(events)},
-      home_score = ${homeScore},
-      away_score = ${awayScore},
-      home_shootout = ${homeShootout},
-      away_shootout = ${awayShootout},
-      recorder_device_id = ${recorder.recorderDeviceId},
-      last_client_seq = ${recorder.lastClientSeq},
-      last_heartbeat_at = ${recorder.lastHeartbeatAt},
-      previous_recorder_id = ${recorder.previousRecorderId},
-      previous_device_id = ${recorder.previousDeviceId}
-    WHERE id = ${id}
-    RETURNING
-      ${buildPublishExpression(MATCH_CHANGED_TOPIC, { matchId: id })},
-      EXISTS (SELECT FROM score_pins WHERE match_id = matches.id) AS is_pinned`.execute(transaction);
-
-  const columns = { matchVersion, homeScore, awayScore, homeShootout, awayShootout, ...recorder };
-  return {
-    match: { ...previousMatch, ...columns, clockState, events, shootout },
-    isPinned: rows[0]?.isPinned ?? false,
-  };
+/**
+ * Stores `match`, logs `commands` and notifies the viewers, in one atomic statement. Returns false, and stores nothing,
+ * unless `match.matchVersion` directly follows the stored version.
+ */
+export async function storePlay(database: Database, match: PlayedMatch, commands: MatchCommand[]): Promise<boolean> {
+  const rows = await updatePlayRow(database, {
+    ...match,
+    clockState: JSON.stringify(match.clockState),
+    events: JSON.stringify(match.events),
+    commands: JSON.stringify(commands),
+    message: serializeMessage(MATCH_CHANGED_TOPIC, { matchId: match.id }),
+  });
+  return rows.length > 0;
 }

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database';
+import { prepareQuery, type Bind } from '../../../database/preparedQuery';
 import { toClockState, toEvents, toShootout } from '../matchRecord';
 import { toSnapshot, type MatchSnapshot } from './snapshot';
 
@@ -8,13 +9,17 @@ export interface ViewerCount {
   viewerCount: number;
 }
 
-export async function findSnapshot(database: Database, matchId: string): Promise<MatchSnapshot | undefined> {
-  const row = await database
+const selectSnapshotRow = prepareQuery((database, bind: Bind<{ matchId: string }>) =>
+  database
     .selectFrom('matches')
     .select(['matchVersion', 'detailsVersion', 'status', 'clockState', 'events', 'lastClientSeq', 'lastHeartbeatAt'])
     .select(['homeScore', 'awayScore', 'homeShootout', 'awayShootout'])
-    .where('id', '=', matchId)
-    .executeTakeFirst();
+    .where('id', '=', bind('matchId'))
+    .compile(),
+);
+
+export async function findSnapshot(database: Database, matchId: string): Promise<MatchSnapshot | undefined> {
+  const [row] = await selectSnapshotRow(database, { matchId });
   return (
     row &&
     toSnapshot({ ...row, id: matchId, clockState: toClockState(row), events: toEvents(row), shootout: toShootout(row) })

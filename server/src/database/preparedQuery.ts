@@ -1,0 +1,52 @@
+import {
+  sql,
+  type CompiledQuery,
+  type Kysely,
+  type PostgresPool,
+  type PostgresPoolClient,
+  type RawBuilder,
+} from 'kysely';
+import type pg from 'pg';
+import type { DB } from './tables.generated';
+
+/** Returns the placeholder for the value that each execution passes under `key`. */
+export type Bind<Values> = <Key extends keyof Values>(key: Key) => RawBuilder<Values[Key]>;
+
+class Placeholder<Values> {
+  constructor(readonly key: keyof Values) {}
+}
+
+const statementNamesBySql = new Map<string, string>();
+
+/**
+ * Defines a hot query that is compiled once per process and planned once per connection. It must name its columns:
+ * PostgreSQL refuses a prepared `SELECT *` after a migration has added one.
+ */
+export function prepareQuery<Values, Row>(
+  compile: (database: Kysely<DB>, bind: Bind<Values>) => CompiledQuery<Row>,
+): (database: Kysely<DB>, values: Values) => Promise<Row[]> {
+  let query: CompiledQuery<Row> | undefined;
+  return async (database, values) => {
+    if (!query) {
+      query = compile(database, key => sql`${new Placeholder<Values>(key)}`);
+      statementNamesBySql.set(query.sql, statementNamesBySql.get(query.sql) ?? `rondo_${statementNamesBySql.size}`);
+    }
+    const parameters = query.parameters.map(parameter =>
+      parameter instanceof Placeholder ? values[(parameter as Placeholder<Values>).key] : parameter,
+    );
+    return (await database.executeQuery<Row>({ ...query, parameters })).rows;
+  };
+}
+
+/** Kysely sends only text and values, and `pg` prepares a statement only when it also has a name. */
+export function namePreparedStatements(pool: pg.Pool): PostgresPool {
+  return {
+    async connect() {
+      const client = await pool.connect();
+      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+        client.query({ name: statementNamesBySql.get(text), text, values });
+      return { query, release: client.release } as unknown as PostgresPoolClient;
+    },
+    end: () => pool.end(),
+  };
+}
