@@ -74,7 +74,7 @@ test('a day of 10 teams on two pitches survives a withdrawal, a wrong score and 
     await pressRepeatedly(page, 'Decrease Minutes a half', 5);
     await page.getByRole('switch', { name: 'Schedule times and pitches' }).click();
     await pressRepeatedly(page, 'Increase Pitches', 1);
-    await expect(page.getByText('23 fixtures · Last kick-off 12:45')).toBeVisible();
+    await expect(page.getByText('23 fixtures · Last kick-off 13:15')).toBeVisible();
   });
   const path = `/tournaments/${(await organiser.get('/tournaments')).items[0].id}`;
   const { page: spectatorPage } = await openPhone({ player: await createPlayer(), path });
@@ -92,7 +92,7 @@ test('a day of 10 teams on two pitches survives a withdrawal, a wrong score and 
       return home < away !== isMistake ? [1, 0] : [0, 1];
     });
     await openTab(spectatorPage, 'Bracket');
-    await expect(spectatorPage.getByLabel('Badgers v Eagles, 12:30 · Pitch 1')).toBeVisible();
+    await expect(spectatorPage.getByLabel('Badgers v Eagles, 12:45 · Pitch 1')).toBeVisible();
   });
 
   await test.step('the correction puts the Dynamos in their semi-final', async () => {
@@ -100,14 +100,14 @@ test('a day of 10 teams on two pitches survives a withdrawal, a wrong score and 
     await page.getByRole('radio', { name: 'Results' }).click();
     await page.getByRole('radio', { name: 'Dynamos' }).click();
     await enterResult(page, /^(Dynamos 0, Eagles 1|Eagles 1, Dynamos 0)/, { 'Dynamos goals': 2 });
-    await expect(spectatorPage.getByLabel('Badgers v Dynamos, 12:30 · Pitch 1')).toBeVisible();
+    await expect(spectatorPage.getByLabel('Badgers v Dynamos, 12:45 · Pitch 1')).toBeVisible();
   });
 
   await test.step('the remaining fixtures are delayed', async () => {
     await getButton(page, 'More options').click();
     await getButton(page, 'Delay remaining fixtures').click();
     await getButton(page, 'Delay by 10 min').click();
-    await expect(spectatorPage.getByLabel('Badgers v Dynamos, 12:40 · Pitch 1')).toBeVisible();
+    await expect(spectatorPage.getByLabel('Badgers v Dynamos, 12:55 · Pitch 1')).toBeVisible();
   });
 
   await test.step('a level semi-final is decided on penalties', async () => {

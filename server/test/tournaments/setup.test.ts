@@ -121,9 +121,9 @@ describe('generation', () => {
 
     expect(secondPage.nextCursor).toBeNull();
     expect(secondPage.items.map(fixture => `${fixture.scheduledAt.slice(11, 16)} ${fixture.pitch}`)).toEqual([
-      '12:30 1',
-      '12:30 2',
       '12:45 1',
+      '12:45 2',
+      '13:15 1',
     ]);
   });
 

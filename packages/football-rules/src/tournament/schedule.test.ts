@@ -33,10 +33,10 @@ describe('2 groups of 5 on 2 pitches, in 15-minute slots from 10:00', () => {
     expect(booked).toHaveLength(23);
   });
 
-  it('plays the semi-finals at 12:30 and the final after both', () => {
+  it('leaves a slot of rest before the semi-finals and before the final', () => {
     const knockoutTimes = booked.filter(fixture => fixture.stage === 'knockout').map(fixture => fixture.time);
 
-    expect(knockoutTimes).toEqual(['12:30', '12:30', '12:45']);
+    expect(knockoutTimes).toEqual(['12:45', '12:45', '13:15']);
   });
 
   it('rests every team between its group matches', () => {
@@ -80,14 +80,15 @@ describe('any tournament', () => {
     });
   });
 
-  it('books a knockout fixture after everything that it depends on', () => {
+  it('books a knockout fixture a slot of rest after everything that it depends on', () => {
     assertSchedules(booked => {
       const earlyFixtures = booked
         .filter(fixture => fixture.stage === 'knockout')
         .filter(fixture =>
           booked.some(
             other =>
-              (other.stage === 'round_robin' || isNextFixture(other, fixture)) && other.slotIndex >= fixture.slotIndex,
+              (other.stage === 'round_robin' || isNextFixture(other, fixture)) &&
+              other.slotIndex + 1 >= fixture.slotIndex,
           ),
         );
 

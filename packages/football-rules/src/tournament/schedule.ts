@@ -56,17 +56,14 @@ function fillRoundRobinSlots<Item extends FixtureDraft>(fixtures: Item[], pitchC
   return slots;
 }
 
-/** A fixture is ready once the fixtures that lead to it have earlier slots; rested sides go first. */
+/** A fixture waits for a slot of rest after the fixtures that lead to it, which can leave a slot empty. */
 function fillKnockoutSlots<Item extends FixtureDraft>(fixtures: Item[], pitchCount: number): Item[][] {
   const slots: Item[][] = [];
   let remaining = fixtures.filter(fixture => fixture.outcome !== 'bye');
   while (remaining.length > 0) {
-    const countFeeders = (among: Item[], fixture: Item): number =>
-      among.filter(feeder => isNextFixture(feeder, fixture)).length;
-    const previousSlot = slots.at(-1) ?? [];
+    const blockingFixtures = [...remaining, ...(slots.at(-1) ?? [])];
     const slot = remaining
-      .filter(fixture => countFeeders(remaining, fixture) === 0)
-      .sort((first, second) => countFeeders(previousSlot, first) - countFeeders(previousSlot, second))
+      .filter(fixture => !blockingFixtures.some(other => isNextFixture(other, fixture)))
       .slice(0, pitchCount);
     slots.push(slot);
     remaining = remaining.filter(fixture => !slot.includes(fixture));
@@ -78,14 +75,19 @@ export function addMinutes(time: Date, minutes: number): Date {
   return new Date(time.getTime() + minutes * MILLISECONDS_PER_MINUTE);
 }
 
-/** Books every fixture except byes, in order of time. The knockout stage starts after the last group fixture. */
+/** Books every fixture except byes, in order of time. An empty slot separates the group and knockout stages. */
 export function scheduleFixtures<Item extends FixtureDraft>(
   fixtures: Item[],
   { startsAt, pitchCount, slotMinutes }: ScheduleSettings,
 ): Map<Item, FixtureBooking> {
   const roundRobin = fixtures.filter(fixture => fixture.stage === 'round_robin');
   const bracket = fixtures.filter(fixture => fixture.stage === 'knockout');
-  const slots = [...fillRoundRobinSlots(roundRobin, pitchCount), ...fillKnockoutSlots(bracket, pitchCount)];
+  const restSlots: Item[][] = roundRobin.length > 0 ? [[]] : [];
+  const slots = [
+    ...fillRoundRobinSlots(roundRobin, pitchCount),
+    ...restSlots,
+    ...fillKnockoutSlots(bracket, pitchCount),
+  ];
   const bookings = new Map<Item, FixtureBooking>();
   slots.forEach((slot, slotIndex) => {
     const scheduledAt = addMinutes(startsAt, slotIndex * slotMinutes);
