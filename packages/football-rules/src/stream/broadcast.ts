@@ -1,8 +1,7 @@
 export const STREAM_STATUSES = ['ready', 'live', 'ended', 'failed'] as const;
 export type StreamStatus = (typeof STREAM_STATUSES)[number];
 
-/** YouTube's `private` is omitted: Watch live must work for every viewer. */
-export const STREAM_PRIVACIES = ['unlisted', 'public'] as const;
+export const STREAM_PRIVACIES = ['private', 'unlisted', 'public'] as const;
 export type StreamPrivacy = (typeof STREAM_PRIVACIES)[number];
 
 export const STREAM_TITLE_LENGTH = { min: 1, max: 100 };

@@ -32,8 +32,9 @@ export const goLive = {
     titleTooLong: 'Use {{max}} characters or fewer',
     titleCharacters: 'YouTube doesn’t allow < or > in a title',
     privacyLabel: 'Who can watch',
-    privacy: { unlisted: 'Unlisted', public: 'Public' },
+    privacy: { private: 'Private', unlisted: 'Unlisted', public: 'Public' },
     privacyHint: {
+      private: 'Only you and the people you invite on YouTube. Watch live won’t play for anyone else.',
       unlisted: 'People on Rondo, and anyone you send the link to.',
       public: 'Anyone. It also appears on your channel and in YouTube search.',
     },
