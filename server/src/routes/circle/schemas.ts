@@ -1,24 +1,16 @@
 import { CITY_NAME_LENGTH, DISPLAY_NAME_LENGTH } from '@rondo/football-rules/input';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination';
-import { idSchema, positionSchema } from '../../http/schemas';
+import { positionSchema } from '../../http/schemas';
 import { countryCodeSchema } from '../cities/schemas';
+import { playerSummarySchema } from '../players/schemas';
 
 export const relationshipSchema = z
   .enum(['self', 'none', 'request_sent', 'request_received', 'connected', 'blocked'])
   .meta({ id: 'Relationship', description: 'From the viewer’s side. Being blocked or declined is not revealed' });
 
-export const circlePlayerSchema = z
-  .object({
-    id: idSchema,
-    displayName: z.string(),
-    photoUrl: z.string().nullable(),
-    position: positionSchema,
-    city: z.string(),
-    rating: z.int(),
-    lookingForGame: z.boolean(),
-    relationship: relationshipSchema,
-  })
+export const circlePlayerSchema = playerSummarySchema
+  .extend({ relationship: relationshipSchema })
   .meta({ id: 'CirclePlayer' });
 
 export const circlePlayerPageSchema = createPageSchema('CirclePlayerPage', circlePlayerSchema);

@@ -8,16 +8,19 @@ import { ranksSchema } from '../rankings/schemas';
 
 const outcomeSchema = z.enum(['win', 'draw', 'loss']);
 
-export const playerProfileSchema = z
-  .object({
-    id: idSchema,
-    displayName: z.string(),
-    photoUrl: z.string().nullable(),
-    position: positionSchema,
-    city: z.string(),
-    lookingForGame: z.boolean(),
+export const playerSummarySchema = z.object({
+  id: idSchema,
+  displayName: z.string(),
+  photoUrl: z.string().nullable(),
+  position: positionSchema,
+  city: z.string(),
+  rating: z.int(),
+  lookingForGame: z.boolean(),
+});
+
+export const playerProfileSchema = playerSummarySchema
+  .extend({
     team: z.object({ id: idSchema, name: z.string() }).nullable(),
-    rating: z.int(),
     trend: z.int().describe('The latest rating change'),
     ranks: ranksSchema,
     form: z.array(outcomeSchema).describe('The last five outcomes, oldest first'),
