@@ -1665,7 +1665,7 @@ export type StartStreamApiArg = {
   id: string;
   body: {
     title: string;
-    privacy?: "unlisted" | "public";
+    privacy?: "private" | "unlisted" | "public";
   };
 };
 export type ResumeStreamApiResponse =
@@ -2726,12 +2726,12 @@ export type PlayerProfile = {
   photoUrl: string | null;
   position: PlayerPosition;
   city: string;
+  rating: number;
   lookingForGame: boolean;
   team: {
     id: string;
     name: string;
   } | null;
-  rating: number;
   /** The latest rating change */
   trend: number;
   ranks: PlayerRanks;
