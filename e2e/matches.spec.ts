@@ -50,7 +50,7 @@ test('the match form shows an error beside the field and keeps its values', asyn
 
   await submitNewMatch(page, 'Reds', '   ');
 
-  await expect(page.getByRole('alert')).toContainText('Give this side a name.');
+  await expect(page.getByRole('alert')).toContainText('Give this side a name');
   await expect(page.getByLabel('Home side')).toHaveValue('Reds');
 });
 

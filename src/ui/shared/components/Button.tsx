@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, type StyleProp, type ViewStyle } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import type { ColorName } from '../theme';
+import { SPACING, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useIsNarrow } from './useIsNarrow';
 
 const VARIANT_COLORS = {
   primary: { background: 'primary', content: 'onPrimary', border: 'primary' },
@@ -47,6 +48,8 @@ export function Button(props: ButtonProps): ReactElement {
   const { label, onPress, variant = 'primary', icon, compact = false, flex, loading, disabled, style } = props;
   const { colors } = useTheme();
   const contentColor = VARIANT_COLORS[variant].content;
+  // Buttons that share a narrow row drop their icons, so that their labels stay on one line.
+  const hasIconSpace = !useIsNarrow() || !flex;
   return (
     <Container
       role="button"
@@ -56,10 +59,10 @@ export function Button(props: ButtonProps): ReactElement {
       onPress={() => onPress()}
       $variant={variant}
       $compact={compact}
-      style={[flex && { flex: 1 }, style]}
+      style={[flex && { flex: 1, paddingHorizontal: SPACING.sm }, style]}
     >
       {loading && <ActivityIndicator aria-hidden size="small" color={colors[contentColor]} />}
-      {icon && !loading && <Icon name={icon} size={compact ? 18 : 20} color={contentColor} />}
+      {icon && hasIconSpace && !loading && <Icon name={icon} size={compact ? 18 : 20} color={contentColor} />}
       <Text variant={compact ? 'label' : 'bodyStrong'} color={contentColor} align="center" numberOfLines={2}>
         {label}
       </Text>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getErrorMessage, isNetworkError } from '../i18n';
 import { Button, type ButtonProps } from './Button';
-import { Illustration, type IllustrationName } from './Illustration';
+import { Illustration, type IllustrationName, type IllustrationTone } from './Illustration';
 import { Column } from './Layout';
 import { Text } from './Text';
 
@@ -10,16 +10,18 @@ type EmptyStateAction = Pick<ButtonProps, 'label' | 'onPress' | 'icon' | 'loadin
 
 interface EmptyStateProps {
   illustration: IllustrationName;
+  tone?: IllustrationTone;
   title: string;
   message?: string;
   action?: EmptyStateAction;
   secondaryAction?: EmptyStateAction;
 }
 
-export function EmptyState({ illustration, title, message, action, secondaryAction }: EmptyStateProps): ReactElement {
+export function EmptyState(props: EmptyStateProps): ReactElement {
+  const { illustration, tone, title, message, action, secondaryAction } = props;
   return (
     <Column align="center" justify="center" gap="lg" paddingX="lg" paddingY="xl" style={{ flexGrow: 1 }}>
-      <Illustration name={illustration} />
+      <Illustration name={illustration} tone={tone} />
       <Column gap="sm" style={{ maxWidth: 290 }}>
         <Text role="heading" variant="heading" align="center">
           {title}
@@ -51,7 +53,8 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
   const isOffline = isNetworkError(error);
   return (
     <EmptyState
-      illustration={isOffline ? 'cloud-off-outline' : 'flag-variant-outline'}
+      illustration={isOffline ? 'cloud-off-outline' : 'alert-circle-outline'}
+      tone={isOffline ? 'warning' : 'error'}
       title={t(isOffline ? 'state.offlineTitle' : 'state.errorTitle')}
       message={isOffline ? t('state.offlineMessage') : getErrorMessage(error)}
       action={{ label: t('retry'), icon: 'refresh', onPress: () => void onRetry() }}

@@ -30,27 +30,41 @@ function PitchIllustration(): ReactElement {
   );
 }
 
-export function Illustration({ name }: { name: IllustrationName }): ReactElement {
+const TONES = {
+  primary: { line: 'primary', background: 'primarySoft', content: 'onPrimarySoft' },
+  warning: { line: 'warning', background: 'warningSoft', content: 'warning' },
+  error: { line: 'danger', background: 'dangerSoft', content: 'onDangerSoft' },
+} as const;
+
+export type IllustrationTone = keyof typeof TONES;
+
+interface IllustrationProps {
+  name: IllustrationName;
+  tone?: IllustrationTone;
+}
+
+export function Illustration({ name, tone = 'primary' }: IllustrationProps): ReactElement {
   const { colors } = useTheme();
+  const { line, background, content } = TONES[tone];
   if (name === 'pitch') {
     return <PitchIllustration />;
   }
   return (
     <Column aria-hidden align="center" justify="center" style={{ width: 200, height: 128 }}>
       <Svg viewBox="0 0 200 128" style={StyleSheet.absoluteFill}>
-        <G fill="none" stroke={colors.primary} strokeOpacity={0.3} strokeWidth={2} strokeLinecap="round">
+        <G fill="none" stroke={colors[line]} strokeOpacity={0.3} strokeWidth={2} strokeLinecap="round">
           <Circle cx={100} cy={64} r={60} />
           <Path d="M40 64H8M160 64H192" />
         </G>
-        <Circle cx={100} cy={64} r={46} fill={colors.primarySoft} />
-        <G fill={colors.primary}>
+        <Circle cx={100} cy={64} r={46} fill={colors[background]} />
+        <G fill={colors[line]}>
           <Circle cx={147} cy={27} r={6} />
           <Circle cx={49} cy={96} r={4} opacity={0.6} />
           <Circle cx={24} cy={30} r={3} opacity={0.3} />
           <Circle cx={178} cy={102} r={3} opacity={0.3} />
         </G>
       </Svg>
-      <Icon name={name} size={44} color="onPrimarySoft" />
+      <Icon name={name} size={44} color={content} />
     </Column>
   );
 }

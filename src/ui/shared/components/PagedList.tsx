@@ -38,6 +38,8 @@ interface PagedListProps<Item> extends Pick<
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.sm },
+  // An empty or error state is centred in the free height, as it is on screens without a list.
+  emptyContent: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.sm },
   header: { paddingBottom: SPACING.md },
 });
 
@@ -101,7 +103,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       maintainVisibleContentPosition={props.onStartReached ? undefined : SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={items.length === 0 ? styles.emptyContent : styles.content}
     />
   );
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
 import { SPACING } from '../theme';
+import { Divider } from './Card';
 import { Column } from './Layout';
 import { useRefreshControl } from './useRefreshControl';
 
@@ -55,6 +56,7 @@ export function Screen({ header, footer, scroll = false, onRefresh, children }: 
         ) : (
           <Column flex>{children}</Column>
         )}
+        {footer && scroll ? <Divider /> : null}
         {footer ? (
           <Column gap="sm" paddingX="lg" paddingY="md">
             {footer}

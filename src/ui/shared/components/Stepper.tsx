@@ -20,7 +20,7 @@ export function Stepper(props: StepperProps): ReactElement {
   const { label, value, min, max, onChange, step = 1, description, hideLabel } = props;
   const { t } = useTranslation();
   return (
-    <Row gap="xs">
+    <Row gap={hideLabel ? undefined : 'xs'}>
       {!hideLabel && (
         <Column flex gap="xxs">
           <Text variant="bodyStrong">{label}</Text>
@@ -38,7 +38,7 @@ export function Stepper(props: StepperProps): ReactElement {
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="numberMedium" align="center" aria-live="polite" style={{ minWidth: 40 }}>
+      <Text variant="numberMedium" align="center" aria-live="polite" style={{ minWidth: hideLabel ? 36 : 40 }}>
         {value}
       </Text>
       <IconButton

@@ -1,15 +1,15 @@
-import { PLAYER_POSITIONS } from '@rondo/football-rules/input';
 import type { ReactElement } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ChipGroup, Field, FormTextField } from '../components';
+import { FormTextField } from '../components';
 import { CityPicker } from './CityPicker';
 import { CountryPicker } from './CountryPicker';
+import { PositionPicker } from './PositionPicker';
 import type { ProfileFormValues } from './profileForm';
 
 /** The fields of `createProfileSchema`. It must be inside react-hook-form's `FormProvider`. */
 export function ProfileFields(): ReactElement {
-  const { t } = useTranslation(['auth', 'common']);
+  const { t } = useTranslation('auth');
   const { control } = useFormContext<ProfileFormValues>();
   const location = useController({ control, name: 'location' });
   const position = useController({ control, name: 'position' });
@@ -35,14 +35,12 @@ export function ProfileFields(): ReactElement {
         onChange={location.field.onChange}
         error={location.fieldState.error?.message}
       />
-      <Field label={t('fields.position')} error={position.fieldState.error?.message}>
-        <ChipGroup
-          label={t('fields.position')}
-          options={PLAYER_POSITIONS.map(value => ({ value, label: t(`common:position.${value}`) }))}
-          value={position.field.value}
-          onChange={position.field.onChange}
-        />
-      </Field>
+      <PositionPicker
+        label={t('fields.position')}
+        value={position.field.value}
+        onChange={position.field.onChange}
+        error={position.fieldState.error?.message}
+      />
       <FormTextField
         control={control}
         name="birthYear"

@@ -7,6 +7,7 @@ import { useTheme } from 'styled-components/native';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Column, Row, Text } from '../../../shared/components';
 import { RondoMark } from './RondoMark';
+import { WelcomeArtwork } from './WelcomeArtwork';
 
 const styles = StyleSheet.create({
   // The hero gives up its height to the form on a small phone and under the keyboard.
@@ -29,6 +30,7 @@ export function WelcomeHero(): ReactElement {
           <Path d="M-80 130H480" />
         </G>
       </Svg>
+      <WelcomeArtwork />
       <Row gap="md">
         <RondoMark size={52} />
         <Text role="heading" variant="title">
@@ -36,7 +38,7 @@ export function WelcomeHero(): ReactElement {
         </Text>
       </Row>
       <Column gap="xs">
-        <Text variant="score" style={styles.tagline}>
+        <Text variant="score" maxFontSizeMultiplier={1.1} style={styles.tagline}>
           {t('signIn.tagline')}
         </Text>
         <Text color="textSecondary">{t('signIn.pitch')}</Text>

@@ -9,20 +9,28 @@ import { useDisputeAction } from '../../../shared/safety/useDisputeAction';
 import { useReportAction } from '../../../shared/safety/useReportAction';
 import { ShareButton } from '../../../shared/sharing';
 import { useMatchMenu } from '../hooks/useMatchMenu';
+import { HeaderScore } from './HeaderScore';
 
-export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
+interface MatchDetailHeaderProps {
+  match: Match;
+  /** Shows the score in place of the title. */
+  showsScore: boolean;
+}
+
+export function MatchDetailHeader({ match, showsScore }: MatchDetailHeaderProps): ReactElement {
   const { t } = useTranslation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuActions = useMatchMenu(match);
   const disputeAction = useDisputeAction(match);
   const { reportAction, reportSheet } = useReportAction('match', match.id);
   const actions = [...menuActions, disputeAction, !match.permissions.isRecorder && reportAction];
+  const subtitle = [formatMatchFormat(match.format), match.venue].filter(Boolean).join(' · ');
   return (
     <View>
       <MatchBackdrop match={match} />
       <StackHeader
-        title={formatCompetition(match)}
-        subtitle={[formatMatchFormat(match.format), match.venue].filter(Boolean).join(' · ')}
+        title={showsScore ? undefined : formatCompetition(match)}
+        subtitle={showsScore ? undefined : subtitle}
         actions={
           <>
             <PinScoreToggle match={match} />
@@ -32,7 +40,9 @@ export function MatchDetailHeader({ match }: { match: Match }): ReactElement {
             )}
           </>
         }
-      />
+      >
+        {showsScore && <HeaderScore match={match} />}
+      </StackHeader>
       <ActionSheet
         visible={isMenuOpen}
         title={formatMatchTitle(match)}

@@ -14,6 +14,9 @@ import { MatchDetailHeader } from './MatchDetailHeader';
 import { MatchHero } from './MatchHero';
 
 const TAB_BAR_INDICES = [1];
+/** The scroll offset at which the header covers the scoreboard's score. */
+const SCORE_HIDDEN_OFFSET = 60;
+const SCROLL_EVENT_INTERVAL_MS = 50;
 
 export function MatchDetailView({ match, query }: { match: Match; query: MatchResult }): ReactElement {
   const { t } = useTranslation('matchDetail');
@@ -21,13 +24,16 @@ export function MatchDetailView({ match, query }: { match: Match; query: MatchRe
   const tabs = useMatchTabs(match);
   const [selectedValue, setSelectedValue] = useState<string | null>(null);
   const selectedTab = tabs.find(tab => tab.value === selectedValue) ?? tabs[0];
+  const [isScoreHidden, setIsScoreHidden] = useState(false);
   const isFocused = useIsFocused();
   useScoreAnnouncement(match, isFocused);
 
   return (
-    <Screen header={<MatchDetailHeader match={match} />}>
+    <Screen header={<MatchDetailHeader match={match} showsScore={isScoreHidden} />}>
       <ScrollView
         stickyHeaderIndices={TAB_BAR_INDICES}
+        onScroll={event => setIsScoreHidden(event.nativeEvent.contentOffset.y > SCORE_HIDDEN_OFFSET)}
+        scrollEventThrottle={SCROLL_EVENT_INTERVAL_MS}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
       >

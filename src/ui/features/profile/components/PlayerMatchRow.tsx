@@ -28,7 +28,7 @@ export function PlayerMatchRow({ playerMatch }: { playerMatch: PlayerMatch }): R
     <Column>
       {/* The summary's ratingChange is the viewer's, not this player's. */}
       <MatchRow match={{ ...match, ratingChange: null }} showDate />
-      <Row gap="sm" paddingX="md" style={{ minHeight: MIN_TOUCH_SIZE, marginTop: -SPACING.sm }}>
+      <Row gap="sm" paddingX="md" style={{ minHeight: MIN_TOUCH_SIZE, marginTop: -SPACING.md }}>
         <FormStrip outcomes={[outcome]} />
         <Text variant="caption" color="textSecondary" numberOfLines={2} style={{ flex: 1 }}>
           {formatContribution(playerMatch)}

@@ -7,6 +7,7 @@ import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Column, EmptyState, PagedList, Screen, TabBar } from '../../../shared/components';
 import { MatchListSkeleton } from '../../../shared/match';
+import { useGoBack } from '../../../shared/navigation';
 import { SPACING } from '../../../shared/theme';
 import { PROFILE_TABS, useProfile } from '../hooks/useProfile';
 import { BadgeList } from './BadgeList';
@@ -30,6 +31,7 @@ export function ProfileView({ userId, header, actions }: ProfileViewProps): Reac
   const { t } = useTranslation('profile');
   const { colors } = useTheme();
   const { GradientView } = useDeviceServices();
+  const goBack = useGoBack();
   const isOwn = useCurrentUser().id === userId;
   const { player, isUnavailable, tab, setTab, query, matches, insights } = useProfile(userId);
   const tabOptions = PROFILE_TABS.map(value => ({ value, label: t(`tabs.${value}`) }));
@@ -54,6 +56,7 @@ export function ProfileView({ userId, header, actions }: ProfileViewProps): Reac
           illustration="account-off-outline"
           title={t('unavailable.title')}
           message={t('unavailable.message')}
+          action={{ label: t('unavailable.goBack'), onPress: goBack }}
         />
       </Screen>
     );

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { PLAYER_POSITIONS } from '@rondo/football-rules/input';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,8 @@ import {
   type TeamMember,
 } from '../../../../data/api/endpoints.generated';
 import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
-import { Banner, Button, ChipGroup, Field, FormTextField, Toggle } from '../../../shared/components';
+import { Banner, Button, FormTextField, Toggle } from '../../../shared/components';
+import { PositionPicker } from '../../../shared/profile';
 import { getErrorMessage } from '../../../shared/i18n';
 import { createMemberFormSchema, getMemberValues, type MemberFormOutput } from '../model/memberForm';
 
@@ -63,14 +63,7 @@ export function MemberForm({ team, member, onSaved }: MemberFormProps): ReactEle
           autoCorrect={false}
         />
       )}
-      <Field label={t('roster.position')}>
-        <ChipGroup
-          label={t('roster.position')}
-          options={PLAYER_POSITIONS.map(value => ({ value, label: t(`common:position.${value}`) }))}
-          value={position.value}
-          onChange={position.onChange}
-        />
-      </Field>
+      <PositionPicker label={t('roster.position')} value={position.value} onChange={position.onChange} />
       <FormTextField
         control={control}
         name="shirtNumber"

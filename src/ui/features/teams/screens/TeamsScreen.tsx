@@ -10,12 +10,13 @@ import {
   PagedList,
   Screen,
   SearchField,
+  SectionHeader,
   StackHeader,
-  Tag,
   useDebouncedValue,
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { TeamRow } from '../../../shared/team';
+import { OwnTeamCard } from '../components/OwnTeamCard';
 
 function OwnTeams(): ReactElement {
   const { t } = useTranslation('teams');
@@ -23,20 +24,12 @@ function OwnTeams(): ReactElement {
   const list = ownTeamList.useList({});
   return (
     <PagedList
-      grouped
       query={list}
       items={list.items}
       getKey={team => team.id}
       skeleton={<ListSkeleton rowCount={3} />}
-      renderItem={team => (
-        <TeamRow
-          chevron
-          team={team}
-          subtitle={`${team.city} · ${t('playerCount', { count: team.memberCount })}`}
-          trailing={team.viewerRole === 'captain' && <Tag label={t('captain')} tone="success" />}
-          onPress={() => navigation.push('TeamDetail', { teamId: team.id })}
-        />
-      )}
+      header={list.items.length > 0 && <SectionHeader title={t('picker.ownTeams')} />}
+      renderItem={team => <OwnTeamCard team={team} />}
       empty={
         <EmptyState
           illustration="shield-half-full"

@@ -8,6 +8,7 @@ export const auth = {
     emailRequired: 'Enter your email address',
     emailInvalid: 'That doesn’t look like an email address',
     submit: 'Send code',
+    artwork: { home: 'Hackney Wick', away: 'Canal Rovers', goal: 'Golazo!' },
   },
   code: {
     title: 'Check your email',
@@ -32,7 +33,7 @@ export const auth = {
     displayName: 'Name',
     displayNamePlaceholder: 'What your teammates call you',
     displayNameRequired: 'Enter your name',
-    tooLong: 'Use at most {{count}} characters',
+    tooLong: 'Use {{count}} characters or fewer',
     country: 'Country',
     countryPlaceholder: 'Choose a country',
     countrySearch: 'Search countries',

@@ -41,7 +41,7 @@ export const lineup = {
     slotOption: '{{position}} · {{name}}',
     freeSlotOption: '{{position}} · free',
     shirtNumber: 'Shirt number',
-    shirtNumberInvalid: 'Enter a number from {{min}} to {{max}}.',
+    shirtNumberInvalid: 'Enter a number from {{min}} to {{max}}',
     replace: 'Replace with another player',
     remove: 'Remove from line-up',
     removeNoShow: 'Remove no-show',

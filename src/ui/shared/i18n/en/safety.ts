@@ -20,7 +20,7 @@ export const safety = {
       other: 'Something else',
     },
     details: 'Details (optional)',
-    reasonRequired: 'Choose a reason.',
+    reasonRequired: 'Choose a reason',
     send: 'Send report',
     done: 'Report sent. Thank you.',
   },

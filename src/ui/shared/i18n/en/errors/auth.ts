@@ -6,6 +6,7 @@ export const authErrors = {
   CODE_ATTEMPTS_EXCEEDED: 'Too many wrong tries. Send a new code.',
   CODE_EXPIRED: 'That code has expired. Send a new one.',
   CODE_INCORRECT: 'That code isn’t right. Check the latest email and try again.',
+  CODE_RESEND_TOO_SOON: 'We’ve just sent you a code. Wait half a minute before asking for another.',
   COUNTRY_UNKNOWN: 'Choose a country from the list.',
   PROFILE_EXISTS: 'This email already has a profile.',
   PROFILE_REQUIRED: 'Finish your profile first.',

@@ -1,5 +1,11 @@
 export const commonErrors = {
   UNKNOWN: 'Something went wrong. Try again.',
+  INTERNAL_ERROR: 'Something went wrong on our side. Give it a moment.',
+  BAD_REQUEST: 'Rondo couldn’t do that. Check that the app is up to date.',
+  COMMAND_ID_REUSED: 'This change has already been sent.',
+  INVALID_CURSOR: 'This list is out of date. Pull down to refresh it.',
+  UNSUPPORTED_MEDIA_TYPE: 'That kind of file can’t be sent.',
+  TOO_MANY_ROOMS: 'You’re following too many matches at once. Unpin a score and try again.',
   NETWORK_UNAVAILABLE: 'Rondo can’t be reached. Check your connection and try again.',
   SERVICE_UNAVAILABLE: 'Rondo is busy right now. Try again in a moment.',
   VALIDATION_FAILED: 'Some of the details aren’t valid. Check them and try again.',

@@ -5,4 +5,5 @@ export const socialErrors = {
   MESSAGE_RATE_LIMITED: 'You’re sending very fast. Wait a minute.',
   REPORT_LIMIT_REACHED: 'You’ve sent a lot of reports today. Try again tomorrow.',
   DISPUTE_UNAVAILABLE: 'You can no longer take yourself out of this match.',
+  MESSAGE_ID_TAKEN: 'That message couldn’t be sent. Write it again.',
 } as const;
