@@ -97,6 +97,15 @@ describe('GET /matches', () => {
     expect(await listMatchIds(player, `from=${getTime(1)}&to=${getTime(3)}`)).toEqual([match.id]);
   });
 
+  it('dates a match by its kick-off when it was planned for another day', async () => {
+    const player = await server.createPlayer();
+    const { match } = await startMatch(server, { home: [player], away: [], details: { scheduledAt: getTime(7) } });
+
+    const { items } = (await player.get('/matches')).body;
+
+    expect(items).toMatchObject([{ startsAt: new Date(match.events[0].createdAt).toISOString() }]);
+  });
+
   it('gives each viewer their own rating change in the history', async () => {
     const players = await createPlayers(server, 4);
     await playMatch(server, { home: players.slice(0, 2), away: players.slice(2), score: [1, 0] });

@@ -1,4 +1,4 @@
-import { computeScore, hasEnded } from '@rondo/football-rules/match';
+import { computeScore, getStartTime, hasEnded } from '@rondo/football-rules/match';
 import { findUnratedReason } from '@rondo/football-rules/rating';
 import type { Match } from '../api/endpoints.generated';
 import { projectMatch, selectNewerMatch, type MatchQueue } from '../outbox/core';
@@ -21,6 +21,7 @@ export function getDisplayedMatch(serverMatch: Match, queue: MatchQueue<Match> |
   const isEnded = hasEnded(match.status);
   return {
     ...match,
+    startsAt: new Date(getStartTime(match.events, Date.parse(match.scheduledAt))).toISOString(),
     score: computeScore(match.events),
     rated: findUnratedReason(match) === null,
     // This phone is the recorder, so it is never out of contact with itself.

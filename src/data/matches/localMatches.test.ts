@@ -1,5 +1,6 @@
 import { buildMatch, MATCH_ID } from '../../../dev/testing/matchFixtures';
 import { createQueue } from '../outbox/core/queueUpdates';
+import { KICK_OFF } from '../outbox/core/testing/testOutbox';
 import { mergeLocalMatches } from './localMatches';
 
 const FETCHED_AT = 1_000_000;
@@ -27,6 +28,21 @@ it('shows an unsent edit in place of the listed match', () => {
   expect(mergeLocalMatches([buildMatch()], buildQueues(buildMatch(), { entries }), FETCHED_AT)).toMatchObject([
     { halfMinutes: 30 },
   ]);
+});
+
+it('dates a match by its unsent kick-off', () => {
+  const startsAt = '2026-06-01T18:00:00.000Z';
+  const command = {
+    ...KICK_OFF,
+    id: 'a',
+    clientSeq: 1,
+    clientTimestamp: Date.parse(startsAt),
+    period: 1,
+    elapsedSec: 0,
+  };
+  const entries = [{ type: 'command', id: 'a', recorderEpoch: 1, command }];
+
+  expect(mergeLocalMatches([], buildQueues(buildMatch(), { entries }), FETCHED_AT)).toMatchObject([{ startsAt }]);
 });
 
 it('hides a match whose cancellation is unsent', () => {

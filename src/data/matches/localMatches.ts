@@ -33,7 +33,7 @@ export function mergeLocalMatches(
 
 function sortByKickOff(matches: MatchSummary[], order: 'asc' | 'desc'): MatchSummary[] {
   const direction = order === 'asc' ? 1 : -1;
-  return matches.sort((first, second) => direction * (Date.parse(first.scheduledAt) - Date.parse(second.scheduledAt)));
+  return matches.sort((first, second) => direction * (Date.parse(first.startsAt) - Date.parse(second.startsAt)));
 }
 
 interface ListOptions {

@@ -46,6 +46,7 @@ export function createMatchDraft(id: string, details: MatchDetails, recorder: Ac
     ...createMatchState({ ...details, requiresWinner: false }),
     ...toMatchFields(details),
     id,
+    startsAt: details.scheduledAt,
     matchVersion: 0,
     detailsVersion: 0,
     score: { home: 0, away: 0 },

@@ -1,13 +1,12 @@
 import type { Match } from '../api/endpoints.generated';
-import { selectRecorderOffsetMs } from '../outbox/core';
 import { useMatchQueue } from '../outbox/hooks';
 import { useAppSelector } from '../store/hooks';
 import { selectClockOffsetMs } from '../store/serverClockSlice';
 
 /** Returns the offset from the phone's time that this phone's commands for `match` use. */
 export function useRecorderClockOffset(match: Match): number {
-  const periodOffsetMs = useMatchQueue(match.id)?.clockOffsetMs;
-  return selectRecorderOffsetMs(match.status, periodOffsetMs, useAppSelector(selectClockOffsetMs));
+  const currentOffsetMs = useAppSelector(selectClockOffsetMs);
+  return useMatchQueue(match.id)?.clockOffsetMs ?? currentOffsetMs;
 }
 
 /** Returns `match` with a clock that, read at server time, shows the elapsed time that a command would record. */

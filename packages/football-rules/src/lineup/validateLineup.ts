@@ -1,5 +1,6 @@
 import { GOALKEEPER_SLOT, listFormations } from './formations';
-import type { Lineup, LineupError, MatchFormat, Participant } from './types';
+import { getOpposingSide } from './participants';
+import type { Lineup, LineupError, Lineups, MatchFormat, Participant, Side } from './types';
 
 function isSamePlayer(first: Participant, second: Participant): boolean {
   return first.participantId === second.participantId || (first.userId !== null && first.userId === second.userId);
@@ -54,4 +55,20 @@ export function validateLineup(lineup: Lineup, format: MatchFormat, opposingLine
     validateBenchCount(lineup, format) ??
     validateUniquePlayers(lineup, opposingLineup)
   );
+}
+
+/** Returns the first error of `sides`, in their order. */
+export function validateLineups(
+  lineups: Lineups,
+  format: MatchFormat,
+  sides: readonly Side[],
+): (LineupError & { side: Side }) | null {
+  for (const side of sides) {
+    const lineup = lineups[side];
+    const error = lineup && validateLineup(lineup, format, lineups[getOpposingSide(side)]);
+    if (error) {
+      return { ...error, side };
+    }
+  }
+  return null;
 }

@@ -1,5 +1,6 @@
 import type { Participant, Side } from '../lineup';
 import { getInsertionIndex } from './eventOrder';
+import { wasReopened } from './periodCommands';
 import { listInvolvedIds, replayEvents, type PlayerState } from './replay';
 import type { EventDetails, MatchState } from './types';
 
@@ -49,10 +50,14 @@ export function listEligiblePlayers(
     .sort((a, b) => (b.slot ?? -1) - (a.slot ?? -1));
 }
 
-/** Returns the substitutes of `side` who have no active event, and so can be removed as absentees. */
+/**
+ * Returns the substitutes of `side` who have no active event, and so can be removed as absentees. In a reopened match
+ * these are only guests, because the first final whistle has fixed the registered players.
+ */
 export function listUnusedSubstitutes(state: MatchState, side: Side): Participant[] {
   const involvedIds = new Set(state.events.flatMap(listInvolvedIds));
+  const isReopened = wasReopened(state);
   return (state.lineups[side]?.participants ?? []).filter(
-    participant => !participant.starter && !involvedIds.has(participant.participantId),
+    ({ starter, participantId, userId }) => !starter && !involvedIds.has(participantId) && !(isReopened && userId),
   );
 }

@@ -5,7 +5,7 @@ export * from './eligibility';
 export { findNewestActiveEvent, findPeriodEvent } from './eventOrder';
 export * from './limits';
 export * from './matchUpdate';
-export { canReopenMatch, deriveStatus, findEndEvent } from './periodCommands';
+export { canReopenMatch, deriveStatus, findEndEvent, getStartTime } from './periodCommands';
 export * from './playerStatistics';
 export { listInvolvedIds } from './replay';
 export * from './score';

@@ -6,6 +6,12 @@ function buildRemoval(participantId: string) {
   return { kind: 'changeLineup', side: 'home', lineup: removeParticipant(buildLineup('h'), participantId) } as const;
 }
 
+function reopenMatch() {
+  const match = startMatch();
+  match.apply({ kind: 'undoEvent', targetEventId: match.apply({ kind: 'finish' }) });
+  return match;
+}
+
 const lateArrival = { kind: 'changeLineup', side: 'home', lineup: buildLineup('h', 5, 3) } as const;
 
 describe('changing a line-up', () => {
@@ -55,12 +61,16 @@ describe('changing a line-up', () => {
     expect(match.tryApply(action)).toEqual({ code: 'REGISTERED_PLAYERS_LOCKED' });
   });
 
-  it('accepts a late arrival but no removal in a reopened match', () => {
-    const match = startMatch();
-    match.apply({ kind: 'undoEvent', targetEventId: match.apply({ kind: 'finish' }) });
+  it('accepts a late arrival in a reopened match', () => {
+    expect(reopenMatch().tryApply(lateArrival)).toBeNull();
+  });
 
-    expect(match.tryApply(buildRemoval('h7'))).toEqual({ code: 'REGISTERED_PLAYERS_LOCKED' });
-    expect(match.tryApply(lateArrival)).toBeNull();
+  it('refuses to remove a registered player from a reopened match', () => {
+    expect(reopenMatch().tryApply(buildRemoval('h7'))).toEqual({ code: 'REGISTERED_PLAYERS_LOCKED' });
+  });
+
+  it('offers no registered substitute for removal from a reopened match', () => {
+    expect(listUnusedSubstitutes(reopenMatch().state, 'home')).toEqual([]);
   });
 
   it('lists the substitutes who never came on', () => {

@@ -1,42 +1,12 @@
-import {
-  findParticipant,
-  getOpposingSide,
-  listParticipants,
-  SIDES,
-  validateLineup,
-  type Lineups,
-  type Side,
-} from '../lineup';
+import { findParticipant, listParticipants, SIDES, validateLineups, type Lineups } from '../lineup';
 import { acceptCommand, rejectCommand } from './commandResult';
-import type { CommandOfKind, CommandResult, MatchError } from './commands';
-import { findPeriodEvent } from './eventOrder';
-import { appendPeriodEvent } from './periodCommands';
+import type { CommandOfKind, CommandResult } from './commands';
+import { appendPeriodEvent, wasReopened } from './periodCommands';
 import { listInvolvedIds, replayEvents } from './replay';
 import type { MatchEvent, MatchState } from './types';
 
-function validateLineups(lineups: Lineups, { format }: MatchState, sides: readonly Side[]): MatchError | null {
-  for (const side of sides) {
-    const lineup = lineups[side];
-    const error = lineup && validateLineup(lineup, format, lineups[getOpposingSide(side)]);
-    if (error) {
-      return { ...error, side };
-    }
-  }
-  return null;
-}
-
 function listRegisteredPlayerKeys(lineups: Lineups): string[] {
   return listParticipants(lineups).flatMap(({ side, userId }) => (userId === null ? [] : [`${side}:${userId}`]));
-}
-
-function wasReopened({ events }: MatchState): boolean {
-  const kickOff = findPeriodEvent(events, 'kick_off');
-  return (
-    kickOff !== undefined &&
-    events.some(
-      event => event.type === 'period' && event.periodAction === 'full_time' && event.logIndex > kickOff.logIndex,
-    )
-  );
 }
 
 /** The first final whistle fixes who is rated. A reopened match accepts late arrivals, but no removals. */
@@ -60,7 +30,7 @@ function findReassignedEvent(state: MatchState, lineups: Lineups): MatchEvent | 
 
 export function changeLineup(state: MatchState, { side, lineup }: CommandOfKind<'changeLineup'>): CommandResult {
   const lineups = { ...state.lineups, [side]: lineup };
-  const error = validateLineups(lineups, state, [side]);
+  const error = validateLineups(lineups, state.format, [side]);
   if (error) {
     return rejectCommand(error);
   }
@@ -72,7 +42,7 @@ export function changeLineup(state: MatchState, { side, lineup }: CommandOfKind<
 }
 
 export function kickOff(state: MatchState, command: CommandOfKind<'kickOff'>): CommandResult {
-  const error = validateLineups(command.lineups, state, SIDES);
+  const error = validateLineups(command.lineups, state.format, SIDES);
   return error
     ? rejectCommand(error)
     : acceptCommand(appendPeriodEvent({ ...state, lineups: command.lineups }, 'kick_off', command));

@@ -69,6 +69,24 @@ export function findEndEvent(events: readonly MatchEvent[]): PeriodEvent | undef
   return findPeriodEvent(events, 'full_time') ?? findPeriodEvent(events, 'abandoned');
 }
 
+/** True for a match in progress whose final whistle was undone. */
+export function wasReopened({ events }: MatchState): boolean {
+  const kickOff = findPeriodEvent(events, 'kick_off');
+  return (
+    kickOff !== undefined &&
+    events.some(
+      event => event.type === 'period' && event.periodAction === 'full_time' && event.logIndex > kickOff.logIndex,
+    )
+  );
+}
+
+/** Returns when the match started: at its kick-off, or else at `scheduledAt` or at an earlier entry of its result. */
+export function getStartTime(events: readonly MatchEvent[], scheduledAt: number): number {
+  return (
+    findPeriodEvent(events, 'kick_off')?.createdAt ?? Math.min(scheduledAt, findEndEvent(events)?.createdAt ?? Infinity)
+  );
+}
+
 /** True when a command at `now` can still undo the final whistle or the abandonment. */
 export function canReopenMatch(state: MatchState, now: number): boolean {
   const endEvent = findEndEvent(state.events);

@@ -8,6 +8,7 @@ import { CommandLog } from './commandLog';
 import { createRuleError } from './errors';
 import type { MatchRecord } from './matchRecord';
 import { findPermissions } from './permissions';
+import { changeRecorder } from './recorderService';
 import { lockMatch, type MatchChanges } from './repository';
 import { saveMatchState } from './saveMatchState';
 
@@ -31,14 +32,19 @@ export async function applyMatchActions(
   return log.save(now, changes);
 }
 
-/** Enters or corrects the result in any status. It also restores a voided match. */
+/**
+ * Enters or corrects the result in any status. It also restores a voided match. It starts a new `recorderEpoch`, because
+ * goals that the recording device has not sent yet would otherwise be added to the entered score.
+ */
 export async function enterMatchResult(
   transaction: Database,
   matchId: string,
   result: Omit<Extract<MatchAction, { kind: 'enterResult' }>, 'kind'> & { actorId: string; now: Date },
 ): Promise<MatchRecord> {
   const { score, shootout, actorId, now } = result;
-  const match = await lockMatch(transaction, matchId);
+  const lockedMatch = await lockMatch(transaction, matchId);
+  const recorder = { userId: lockedMatch.recorderId, deviceId: lockedMatch.recorderDeviceId ?? undefined };
+  const match = await changeRecorder(transaction, lockedMatch, { ...recorder, now, isReclaimable: false });
   return applyMatchActions(
     transaction,
     { ...match, status: deriveStatus(match.events) },

@@ -1,4 +1,4 @@
-import { findEndEvent, findPeriodEvent, hasEnded, type MatchState } from '@rondo/football-rules/match';
+import { findPeriodEvent, getStartTime, hasEnded, type MatchState } from '@rondo/football-rules/match';
 import type { Database } from '../../database/database';
 import { enqueueScorePush } from '../notifications/enqueue';
 import { recordStrangerListings } from '../safety/strangerListings';
@@ -25,8 +25,7 @@ function getKickOffTime(match: MatchRecord, state: MatchState, now: Date): Date 
   if (match.kickedOffAt && kickOff?.id === findPeriodEvent(match.events, 'kick_off')?.id) {
     return match.kickedOffAt;
   }
-  const enteredAtMs = findEndEvent(state.events)?.createdAt ?? now.getTime();
-  return new Date(Math.min(kickOff?.createdAt ?? Math.min(match.scheduledAt.getTime(), enteredAtMs), now.getTime()));
+  return new Date(Math.min(getStartTime(state.events, match.scheduledAt.getTime()), now.getTime()));
 }
 
 /** Stores a new state of a locked match, and updates everything that derives from it. */

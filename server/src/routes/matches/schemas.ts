@@ -46,6 +46,7 @@ const summaryFields = {
   halfMinutes: z.int(),
   status: matchStatusSchema,
   scheduledAt: timestampSchema,
+  startsAt: timestampSchema.describe('The actual kick-off, or `scheduledAt` until then. Lists sort and filter by it'),
   home: matchSideSchema,
   away: matchSideSchema,
   score: scoreSchema,

@@ -73,6 +73,22 @@ it('finds the one invalid command of a batch that is refused whole', async () =>
   expect(phone.getQueue().rejection.entryId).toBe(phone.getQueue().entries[0].id);
 });
 
+it('discards only the command whose id the server already has', async () => {
+  await queueOffline(buildCardAction('yellow'), HOME_GOAL, buildCardAction('red'));
+  const reusedId = phone.getQueue().entries[1].id;
+  const { sendRequest } = phone.server;
+  phone.server.sendRequest = async request =>
+    request.body?.commands.some(command => command.id === reusedId)
+      ? { status: 409, body: { code: 'COMMAND_ID_REUSED' } }
+      : sendRequest(request);
+  await phone.outbox.sync();
+
+  await phone.outbox.discardRejectedEntry(phone.match.id);
+  await phone.outbox.sync();
+
+  expect(listServerCards()).toEqual(['yellow', 'red']);
+});
+
 describe('after a take-over', () => {
   beforeEach(async () => {
     phone.server.losesResponses = true;

@@ -99,6 +99,25 @@ describe('storing', () => {
 
     expect(getElapsedSec(phone.getDisplayedMatch().clockState, Date.now())).toBe(10);
   });
+
+  it('keeps that offset when the end of the period is undone', async () => {
+    phone.clockOffsetMs = 90_000;
+    await phone.issue({ kind: 'endFirstHalf' });
+    jest.advanceTimersByTime(10_000);
+
+    const targetEventId = phone.getDisplayedMatch().events.at(-1).id;
+    await phone.issue({ kind: 'undoEvent', targetEventId }, { kind: 'pauseClock' });
+
+    expect(phone.getDisplayedMatch().clockState.elapsedSec).toBe(10);
+  });
+
+  it('takes the current offset at the start of the second half', async () => {
+    phone.clockOffsetMs = 90_000;
+
+    await phone.issue({ kind: 'endFirstHalf' }, { kind: 'startSecondHalf' });
+
+    expect(phone.getDisplayedMatch().clockState.startedAt).toBe(Date.now() + 90_000);
+  });
 });
 
 describe('sending', () => {

@@ -1,5 +1,5 @@
 import { applyMatchCommand, createMatchCommand, type MatchAction, type MatchError } from '@rondo/football-rules/match';
-import { projectMatch, selectNewerMatch, selectRecorderOffsetMs } from './projection';
+import { projectMatch, selectNewerMatch } from './projection';
 import { QueueSender, type SenderOptions } from './QueueSender';
 import { QueueStore } from './QueueStore';
 import { createQueue, discardRejectedEntry, resequenceCommands } from './queueUpdates';
@@ -82,7 +82,9 @@ export class Outbox<Match extends OutboxMatch> {
       const queue = this.refreshQueue(storedQueue, serverMatch);
       const match = projectMatch(queue.match, queue.entries);
       const { recorderEpoch, lastClientSeq } = match.recorder;
-      const clockOffsetMs = selectRecorderOffsetMs(match.status, queue.clockOffsetMs, this.options.getClockOffsetMs());
+      // The offset changes only when a period starts, so that a clock never jumps, even when its stop is undone.
+      const isPeriodStart = match.status === 'scheduled' || action.kind === 'startSecondHalf';
+      const clockOffsetMs = (isPeriodStart ? null : queue.clockOffsetMs) ?? this.options.getClockOffsetMs();
       const envelope = { id, clientSeq: lastClientSeq + 1, clientTimestamp: tappedAt + clockOffsetMs };
       const command = createMatchCommand(match, action, envelope);
 
@@ -113,7 +115,7 @@ export class Outbox<Match extends OutboxMatch> {
   }
 
   discardRejectedEntry(matchId: string): Promise<void> {
-    return this.changeQueue(matchId, queue => queue && discardRejectedEntry(queue));
+    return this.changeQueue(matchId, queue => queue && discardRejectedEntry(queue, this.options.createUuid()));
   }
 
   /** Moves the unsent commands into the epoch of `serverMatch`, after this device has become the recorder again. */

@@ -1,12 +1,5 @@
 // This directory imports only the rules package, so that the server's tests can run it against the real API.
 export * from './Outbox';
-export {
-  applyMatchUpdate,
-  isCommandEntry,
-  isQueueCancelled,
-  projectMatch,
-  selectNewerMatch,
-  selectRecorderOffsetMs,
-} from './projection';
+export { applyMatchUpdate, isCommandEntry, isQueueCancelled, projectMatch, selectNewerMatch } from './projection';
 export { getOutboxStorageKey } from './QueueStore';
 export type * from './types';

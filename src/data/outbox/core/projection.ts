@@ -46,12 +46,3 @@ export function isQueueCancelled(queue: MatchQueue<unknown>): boolean {
     queue.isCancelled || queue.entries.some(({ type, id }) => type === 'cancel' && id !== queue.rejection?.entryId)
   );
 }
-
-/** The recorder's offset changes only between periods, so that a running clock never jumps. */
-export function selectRecorderOffsetMs(
-  status: OutboxMatch['status'],
-  periodOffsetMs: number | null | undefined,
-  currentOffsetMs: number,
-): number {
-  return status === 'live' ? (periodOffsetMs ?? currentOffsetMs) : currentOffsetMs;
-}

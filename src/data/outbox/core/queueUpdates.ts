@@ -21,8 +21,11 @@ export function applySendOutcome<Match extends OutboxMatch>(
   };
 }
 
-/** A discarded command becomes a no-op, which keeps the sequence free of gaps. Discarding a creation empties the queue. */
-export function discardRejectedEntry<Match>(queue: MatchQueue<Match>): MatchQueue<Match> | undefined {
+/**
+ * A discarded command becomes a no-op, which keeps the sequence free of gaps. The no-op takes the new `id`, because the
+ * server may have refused the command for its id. Discarding a creation empties the queue.
+ */
+export function discardRejectedEntry<Match>(queue: MatchQueue<Match>, id: string): MatchQueue<Match> | undefined {
   const rejectedEntry = queue.entries.find(entry => entry.id === queue.rejection?.entryId);
   if (rejectedEntry?.type === 'create') {
     return undefined;
@@ -34,7 +37,7 @@ export function discardRejectedEntry<Match>(queue: MatchQueue<Match>): MatchQueu
     if (!isCommandEntry(entry)) {
       return [];
     }
-    const { id, clientSeq, clientTimestamp, period, elapsedSec } = entry.command;
+    const { clientSeq, clientTimestamp, period, elapsedSec } = entry.command;
     const command = { kind: 'noop', id, clientSeq, clientTimestamp, period, elapsedSec } as const;
     return [{ type: 'command', id, recorderEpoch: entry.recorderEpoch, command }];
   });

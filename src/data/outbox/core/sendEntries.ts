@@ -93,7 +93,8 @@ async function sendCommands<Match>(context: SendContext, batch: CommandEntry<Mat
       : { acknowledgedIds: commandIds, match, update, rejection: null };
   }
   // These refusals do not name a command, so halving the batch isolates it.
-  if ((reply.status === 400 || reply.status === 413) && batch.length > 1) {
+  const isBatchRefused = reply.status === 400 || reply.status === 413 || reply.error.code === 'COMMAND_ID_REUSED';
+  if (isBatchRefused && batch.length > 1) {
     return sendCommands(context, batch.slice(0, Math.ceil(batch.length / 2)));
   }
   const acknowledgedIds = getStoredCommandIds(reply.error);

@@ -36,18 +36,18 @@ interface MatchRowProps {
 
 function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
   const { t } = useTranslation('match');
-  const { status, scheduledAt, shootout, ratingChange } = match;
+  const { status, startsAt, shootout, ratingChange } = match;
   if (isInProgress(status)) {
     return <MatchClock match={match} compact />;
   }
   const getCaption = (): string => {
     if (status !== 'finished') {
-      return status === 'scheduled' ? formatDate(scheduledAt) : t('status.abandoned');
+      return status === 'scheduled' ? formatDate(startsAt) : t('status.abandoned');
     }
     if (shootout) {
       return t('shootoutShort', { score: formatScore(shootout) });
     }
-    return showDate ? formatDayMonth(scheduledAt) : t('fullTimeShort');
+    return showDate ? formatDayMonth(startsAt) : t('fullTimeShort');
   };
   return (
     <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -74,7 +74,7 @@ export const MatchRow = memo(function MatchRow({ match, showDate }: MatchRowProp
     >
       <MatchRowLayout home={match.home} away={match.away}>
         <Text variant="number" maxFontSizeMultiplier={1.2}>
-          {match.status === 'scheduled' ? formatTime(match.scheduledAt) : `${score.home} – ${score.away}`}
+          {match.status === 'scheduled' ? formatTime(match.startsAt) : `${score.home} – ${score.away}`}
         </Text>
         <RowCaption match={match} showDate={showDate} />
       </MatchRowLayout>

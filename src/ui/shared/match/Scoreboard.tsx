@@ -46,7 +46,7 @@ function MatchStatusLine({ match }: { match: MatchOverview }): ReactElement {
     : t(`status.${match.status}`);
   return (
     <Text variant="captionStrong" color="textSecondary" align="center">
-      {match.status === 'scheduled' ? formatDate(match.scheduledAt) : endedText}
+      {match.status === 'scheduled' ? formatDate(match.startsAt) : endedText}
     </Text>
   );
 }
@@ -69,7 +69,7 @@ export function Scoreboard({ match, status, badgeSize = 60, onTeamPress }: Score
         <Column justify="center" style={{ minHeight: badgeSize }}>
           {match.status === 'scheduled' ? (
             <Text variant="numberLarge" maxFontSizeMultiplier={1.1}>
-              {formatTime(match.scheduledAt)}
+              {formatTime(match.startsAt)}
             </Text>
           ) : (
             <AnimatedScore key={match.id} score={match.score} label={formatScoreLabel(match)} />

@@ -29,7 +29,7 @@ export function formatScoreLabel({ home, away, score }: MatchSides & { score: Sc
 /** The accessible name of a row or card that opens the match. */
 export function formatMatchLabel(match: MatchOverview): string {
   return match.status === 'scheduled'
-    ? `${formatMatchTitle(match)}, ${formatDateTime(match.scheduledAt)}`
+    ? `${formatMatchTitle(match)}, ${formatDateTime(match.startsAt)}`
     : `${formatScoreLabel(match)}, ${i18n.t(`match:status.${match.status}`)}`;
 }
 

@@ -13,7 +13,7 @@ export interface MatchOverview extends MatchSides {
   format: MatchFormat;
   halfMinutes: number;
   status: MatchStatus;
-  scheduledAt: string;
+  startsAt: string;
   score: Score;
   shootout: Score | null;
   clockState: ClockState;

@@ -1,4 +1,10 @@
-import { getFormationSlots, SHIRT_NUMBER_RANGE, type Lineup, type Participant } from '@rondo/football-rules/lineup';
+import {
+  getFormationSlots,
+  parseShirtNumber,
+  SHIRT_NUMBER_RANGE,
+  type Lineup,
+  type Participant,
+} from '@rondo/football-rules/lineup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup, Field, TextField, type Option } from '../../../shared/components';
@@ -34,12 +40,6 @@ export function PlacementChips({ participant, lineup, players, onChange }: Place
   );
 }
 
-function parseShirtNumber(text: string): number | null {
-  const shirtNumber = Number(text.normalize('NFKC'));
-  const { min, max } = SHIRT_NUMBER_RANGE;
-  return Number.isInteger(shirtNumber) && shirtNumber >= min && shirtNumber <= max ? shirtNumber : null;
-}
-
 interface ShirtNumberFieldProps {
   initialValue: number | null;
   onChange: (shirtNumber: number) => void;
@@ -48,11 +48,11 @@ interface ShirtNumberFieldProps {
 export function ShirtNumberField({ initialValue, onChange }: ShirtNumberFieldProps): ReactElement {
   const { t } = useTranslation('lineup');
   const [text, setText] = useState(String(initialValue ?? ''));
-  const isInvalid = text !== '' && parseShirtNumber(text) === null;
+  const isInvalid = parseShirtNumber(text) === 'invalid';
   const handleChangeText = (newText: string): void => {
     setText(newText);
     const shirtNumber = parseShirtNumber(newText);
-    if (shirtNumber !== null) {
+    if (typeof shirtNumber === 'number') {
       onChange(shirtNumber);
     }
   };

@@ -1,4 +1,4 @@
-import { SIDES, type Side } from '@rondo/football-rules/lineup';
+import { SIDES, validateLineups, type Side } from '@rondo/football-rules/lineup';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
@@ -7,7 +7,7 @@ import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { useDiscardGuard, useToast } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 import { useGoBack } from '../../../shared/navigation';
-import { findLineupError, planSaveSteps, type LineupEdits, type SaveStep } from '../model/saveSteps';
+import { planSaveSteps, type LineupEdits, type SaveStep } from '../model/saveSteps';
 import type { LineupDraft } from './useLineupDraft';
 
 interface LineupSaver {
@@ -38,7 +38,7 @@ export function useSaveLineups(match: Match, draft: LineupDraft, showSide: (side
 
   const saveEdits = async (): Promise<{ side: Side; error: unknown } | null> => {
     const editedSides = SIDES.filter(side => draft.edits[side]);
-    const error = findLineupError(draft.lineups, match.format, editedSides);
+    const error = validateLineups(draft.lineups, match.format, editedSides);
     if (error) {
       return { side: error.side, error };
     }

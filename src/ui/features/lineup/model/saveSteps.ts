@@ -1,14 +1,4 @@
-import {
-  getOpposingSide,
-  listUserIds,
-  SIDES,
-  validateLineup,
-  type Lineup,
-  type LineupError,
-  type Lineups,
-  type MatchFormat,
-  type Side,
-} from '@rondo/football-rules/lineup';
+import { listUserIds, SIDES, type Lineup, type Lineups, type Side } from '@rondo/football-rules/lineup';
 
 export type LineupEdits = Partial<Record<Side, Lineup>>;
 
@@ -27,22 +17,6 @@ export function applyEdits(savedLineups: Lineups, edits: LineupEdits): Lineups {
     }
   }
   return lineups;
-}
-
-/** Returns the first error of `sides`, in their order. */
-export function findLineupError(
-  lineups: Lineups,
-  format: MatchFormat,
-  sides: readonly Side[],
-): (LineupError & { side: Side }) | null {
-  for (const side of sides) {
-    const lineup = lineups[side];
-    const error = lineup && validateLineup(lineup, format, lineups[getOpposingSide(side)]);
-    if (error) {
-      return { ...error, side };
-    }
-  }
-  return null;
 }
 
 function takesOpposingPlayer(side: Side, lineups: Lineups, savedLineups: Lineups): boolean {

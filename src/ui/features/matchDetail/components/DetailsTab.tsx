@@ -18,7 +18,7 @@ export function DetailsTab({ match }: { match: Match }): ReactElement {
   return (
     <>
       <CardList>
-        <ListRow icon="calendar-clock" title={formatDateTime(match.scheduledAt)} subtitle={t('info.kickOff')} />
+        <ListRow icon="calendar-clock" title={formatDateTime(match.startsAt)} subtitle={t('info.kickOff')} />
         {venue ? <ListRow icon="map-marker-outline" title={venue} subtitle={t('info.venue')} /> : null}
         <ListRow
           icon="soccer-field"

@@ -17,7 +17,7 @@ export function MatchPreviewCard({ control }: { control: Control<MatchFormValues
     ...createMatchState({ format, halfMinutes, requiresWinner: false }),
     id: 'preview',
     score: { home: 0, away: 0 },
-    scheduledAt: scheduledAt.toISOString(),
+    startsAt: scheduledAt.toISOString(),
     home: { ...home, name: home.name.trim() || t('unnamedSide.home') },
     away: { ...away, name: away.name.trim() || t('unnamedSide.away') },
   };

@@ -47,8 +47,8 @@ export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactEle
   // A refetch requests every loaded page, which for the history can be many.
   useFocusedPolling(list.refetch, !isHistory);
 
-  const getHeading = ({ scheduledAt }: MatchSummary): string =>
-    isHistory ? formatMonthYear(scheduledAt) : formatRelativeDay(scheduledAt, now);
+  const getHeading = ({ startsAt }: MatchSummary): string =>
+    isHistory ? formatMonthYear(startsAt) : formatRelativeDay(startsAt, now);
   return (
     <PagedList
       query={{ ...list, data: list.data ?? matches[0] }}

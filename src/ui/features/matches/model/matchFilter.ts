@@ -21,7 +21,7 @@ export function getListArgs(filter: MatchFilter): ListMatchesApiArg & { order: '
 }
 
 /** Applies the filter on the phone, to a match that the server's list cannot reflect yet. */
-export function isMatchIncluded(filter: MatchFilter, { status, scheduledAt }: MatchSummary): boolean {
+export function isMatchIncluded(filter: MatchFilter, { status, startsAt }: MatchSummary): boolean {
   switch (filter) {
     case 'history':
       return hasEnded(status);
@@ -30,6 +30,6 @@ export function isMatchIncluded(filter: MatchFilter, { status, scheduledAt }: Ma
     case 'live':
       return isInProgress(status);
     default:
-      return formatDateKey(scheduledAt) === formatDateKey(filter);
+      return formatDateKey(startsAt) === formatDateKey(filter);
   }
 }

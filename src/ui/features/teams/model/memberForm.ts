@@ -1,5 +1,5 @@
 import { normalizeSingleLineText, PLAYER_POSITIONS, type PlayerPosition } from '@rondo/football-rules/input';
-import { GUEST_NAME_LENGTH, SHIRT_NUMBER_RANGE } from '@rondo/football-rules/lineup';
+import { GUEST_NAME_LENGTH, parseShirtNumber, SHIRT_NUMBER_RANGE } from '@rondo/football-rules/lineup';
 import { z } from 'zod';
 import type { TeamMember } from '../../../../data/api/endpoints.generated';
 import { i18n } from '../../../shared/i18n';
@@ -14,17 +14,19 @@ export interface MemberFormValues {
 
 export type MemberFormOutput = Omit<MemberFormValues, 'shirtNumber'> & { shirtNumber: number | null };
 
-function parseShirtNumber(text: string): number | null {
-  const digits = text.normalize('NFKC').replace('#', '').trim();
-  return digits === '' ? null : Number(digits);
-}
-
-function findShirtNumberProblem(shirtNumber: number, otherMembers: readonly TeamMember[]): string | undefined {
-  if (!Number.isInteger(shirtNumber) || shirtNumber < SHIRT_NUMBER_RANGE.min || shirtNumber > SHIRT_NUMBER_RANGE.max) {
-    return i18n.t('teams:roster.shirtNumberRange', SHIRT_NUMBER_RANGE);
-  }
-  const wearer = otherMembers.find(member => member.shirtNumber === shirtNumber);
-  return wearer && i18n.t('teams:roster.shirtNumberTaken', { name: wearer.name, shirtNumber });
+function createShirtNumberSchema(otherMembers: readonly TeamMember[]): z.ZodType<number | null, string> {
+  return z.string().transform((text, context) => {
+    const shirtNumber = parseShirtNumber(text);
+    if (shirtNumber === 'invalid') {
+      context.addIssue(i18n.t('teams:roster.shirtNumberRange', SHIRT_NUMBER_RANGE));
+      return z.NEVER;
+    }
+    const wearer = otherMembers.find(member => member.shirtNumber === shirtNumber);
+    if (wearer && shirtNumber !== null) {
+      context.addIssue(i18n.t('teams:roster.shirtNumberTaken', { name: wearer.name, shirtNumber }));
+    }
+    return shirtNumber;
+  });
 }
 
 export function createMemberFormSchema(
@@ -39,15 +41,7 @@ export function createMemberFormSchema(
       .max(GUEST_NAME_LENGTH.max, nameMessage)
       .optional(),
     position: z.enum(PLAYER_POSITIONS),
-    shirtNumber: z
-      .string()
-      .transform(parseShirtNumber)
-      .superRefine((shirtNumber, context) => {
-        const problem = shirtNumber === null ? undefined : findShirtNumberProblem(shirtNumber, otherMembers);
-        if (problem) {
-          context.addIssue(problem);
-        }
-      }),
+    shirtNumber: createShirtNumberSchema(otherMembers),
     isCaptain: z.boolean(),
   });
 }

@@ -65,6 +65,7 @@ export const recording = {
     discardMessage: '“{{change}}” will be left out of the match. What you recorded after it is still sent.',
     discardMatchMessage: 'The match and everything recorded in it will be deleted from this phone.',
     unsentTitle: 'Not sent from this phone',
+    superseded: 'The result was entered on another phone before these arrived.',
     reclaim: 'Take back and send',
     dismiss: 'Dismiss',
     dismissTitle: 'Dismiss these changes?',

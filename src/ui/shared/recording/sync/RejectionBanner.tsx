@@ -1,3 +1,4 @@
+import { hasEnded } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
@@ -15,7 +16,7 @@ interface RejectionBannerProps {
 }
 
 /** These refuse the whole queue, so discarding one command would only reveal the next. */
-const QUEUE_ERROR_CODES = ['NOT_RECORDER', 'MATCH_NOT_FOUND'];
+const QUEUE_ERROR_CODES = ['NOT_RECORDER', 'MATCH_NOT_FOUND', 'MATCH_VOIDED', 'CORRECTION_WINDOW_EXPIRED'];
 
 export function RejectionBanner({ match, entries, rejection }: RejectionBannerProps): ReactElement {
   const { t } = useTranslation('recording');
@@ -23,7 +24,12 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
   const showToast = useToast();
   const { retry, discard, dismiss } = useRejectionActions(match.id);
   const { reclaim } = useRecorderChange(match.id);
-  const reason = getMatchErrorMessage(match, rejection.error);
+  const { canReclaim, isRecordingDevice } = match.permissions;
+  const isEpochOutdated = rejection.error.code === 'NOT_RECORDER';
+  // Sending the commands would add their goals to a result that already includes them.
+  const isSuperseded = isEpochOutdated && hasEnded(match.status) && !canReclaim;
+  const reason = isSuperseded ? t('sync.superseded') : getMatchErrorMessage(match, rejection.error);
+  const retryAction = { label: t('sync.retry'), onPress: () => void runAction(retry) };
 
   async function runAction(
     action: () => Promise<ActionResult>,
@@ -39,8 +45,7 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
   }
 
   if (QUEUE_ERROR_CODES.includes(rejection.error.code)) {
-    const { canReclaim, isRecordingDevice } = match.permissions;
-    const canSend = rejection.error.code === 'NOT_RECORDER' && (canReclaim || isRecordingDevice);
+    const canSend = isEpochOutdated && !isSuperseded && (canReclaim || isRecordingDevice);
     const warning = {
       title: t('sync.dismissTitle'),
       message: t('sync.dismissMessage'),
@@ -53,6 +58,7 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
         message={[reason, ...entries.map(entry => `• ${describeEntry(match, entry)}`)].join('\n')}
         actions={[
           ...(canSend ? [{ label: t('sync.reclaim'), onPress: () => void runAction(reclaim) }] : []),
+          ...(rejection.error.code === 'MATCH_VOIDED' ? [retryAction] : []),
           { label: t('sync.dismiss'), onPress: () => void runAction(dismiss, warning) },
         ]}
       />
@@ -71,10 +77,7 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
       tone="error"
       title={t('sync.rejected', { change })}
       message={reason}
-      actions={[
-        { label: t('sync.retry'), onPress: () => void runAction(retry) },
-        { label: t('sync.discard'), onPress: () => void runAction(discard, warning) },
-      ]}
+      actions={[retryAction, { label: t('sync.discard'), onPress: () => void runAction(discard, warning) }]}
     />
   );
 }
