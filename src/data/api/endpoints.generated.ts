@@ -2074,6 +2074,8 @@ export type MatchSummary = {
   halfMinutes: number;
   status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
   scheduledAt: string;
+  /** The actual kick-off, or `scheduledAt` until then. Lists sort and filter by it */
+  startsAt: string;
   home: MatchSide;
   away: MatchSide;
   score: {
@@ -2252,6 +2254,8 @@ export type Match = {
   halfMinutes: number;
   status: "scheduled" | "live" | "halftime" | "finished" | "abandoned";
   scheduledAt: string;
+  /** The actual kick-off, or `scheduledAt` until then. Lists sort and filter by it */
+  startsAt: string;
   home: MatchSide;
   away: MatchSide;
   score: {
