@@ -7,10 +7,18 @@ export interface NotificationContent {
   channelName: string;
 }
 
+/** A button on a notification. It opens the app, and reports its own `path` as the press. */
+export interface NotificationAction {
+  id: string;
+  label: string;
+  path: string;
+}
+
 export interface LocalNotification extends NotificationContent {
   /** A notification replaces any displayed one with the same id. */
   id: string;
   channelId: 'messages' | 'activity';
+  actions?: readonly NotificationAction[];
 }
 
 export interface LocalNotifications {

@@ -19,7 +19,7 @@ const VENUES = ['Hackney Marshes, pitch 4', 'Mabley Green', 'Mile End Park', 'Le
 const TEAM_STRENGTHS = [1.45, 1.15, 1, 1, 0.85, 0.8];
 const AVERAGE_GOALS_PER_SIDE = 1.8;
 
-function getLocalTime(dayOffset: number, hour: number, minute = 0): Date {
+export function getLocalTime(dayOffset: number, hour: number, minute = 0): Date {
   const today = new Date();
   return new Date(today.getFullYear(), today.getMonth(), today.getDate() + dayOffset, hour, minute);
 }

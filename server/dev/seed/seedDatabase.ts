@@ -8,6 +8,7 @@ import { seedRankings } from './rankings';
 import { seedStream } from './stream';
 import { seedTeams } from './teams';
 import { seedTournaments } from './tournaments';
+import { seedWeeklyGame } from './weeklyGame';
 
 const LEAGUE_AGE_MS = 150 * DAY_MS;
 
@@ -22,6 +23,7 @@ export async function seedEmptyDatabase(context: DevContext): Promise<void> {
   await seedMatches(context, teams);
   await seedRankings(context, teams);
   await seedTournaments(context, teams);
+  await seedWeeklyGame(context, teams);
   await seedCircle(context, teams);
 
   context.clock.reset();

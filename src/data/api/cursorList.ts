@@ -32,7 +32,10 @@ export interface CursorListResult<Page extends CursorPage> {
 export interface CursorList<Args, Page extends CursorPage> {
   useList: (args: Args | SkipToken) => CursorListResult<Page>;
   /** Returns an action that edits the cached pages in place, for optimistic and realtime updates. */
-  updatePages: (args: Args, recipe: (pages: Page[]) => void) => ThunkAction<unknown, unknown, unknown, UnknownAction>;
+  updatePages: (
+    args: Args,
+    recipe: (pages: Page[]) => void,
+  ) => ThunkAction<{ undo: () => void }, unknown, unknown, UnknownAction>;
 }
 
 interface PageEndpointDefinition {

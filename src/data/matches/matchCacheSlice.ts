@@ -11,7 +11,7 @@ interface MatchCacheState {
 
 const initialState: MatchCacheState = { matches: [] };
 
-const { getMatch, saveLineup, handOverMatch, takeOverMatch, reclaimMatch } = api.endpoints;
+const { getMatch, saveLineup, saveSplit, handOverMatch, takeOverMatch, reclaimMatch } = api.endpoints;
 
 function findMatch(state: MatchCacheState, matchId: string | undefined): Match | undefined {
   return state.matches.find(match => match.id === matchId);
@@ -45,6 +45,7 @@ export const matchCacheSlice = createSlice({
       isAnyOf(
         getMatch.matchFulfilled,
         saveLineup.matchFulfilled,
+        saveSplit.matchFulfilled,
         handOverMatch.matchFulfilled,
         takeOverMatch.matchFulfilled,
         reclaimMatch.matchFulfilled,

@@ -127,3 +127,20 @@ describe('presses', () => {
     expect(listener.mock.calls).toEqual([['/chats/2']]);
   });
 });
+
+describe('notification buttons', () => {
+  it('reports the path of the pressed button', async () => {
+    const notifications = createNotifeeNotifications();
+    const listener = jest.fn();
+    notifications.subscribeToPresses(listener);
+    await notifications.showNotification({ ...MESSAGE, body: '', actions: [{ id: 'in', label: 'In', path: '/in' }] });
+    const [notification] = getDisplayedNotifications();
+
+    await notifee.onBackgroundEvent.mock.calls[0][0]({
+      type: EventType.ACTION_PRESS,
+      detail: { notification, pressAction: notification.android.actions[0].pressAction },
+    });
+
+    expect(listener.mock.calls).toEqual([['/in']]);
+  });
+});

@@ -4,10 +4,11 @@ import notifee, {
   AndroidVisibility,
   EventType,
   type Event,
+  type EventDetail,
   type Notification,
 } from '@notifee/react-native';
 import { Platform } from 'react-native';
-import type { LocalNotification, LocalNotifications, NotificationContent } from '../notifications';
+import type { LocalNotification, LocalNotifications, NotificationAction, NotificationContent } from '../notifications';
 
 const PINNED_SCORE_ID = 'pinned-score';
 const ANDROID_DEFAULTS = { smallIcon: 'ic_notification', pressAction: { id: 'default' } };
@@ -24,14 +25,37 @@ function buildBaseNotification(id: string, { title, body, path }: NotificationCo
   return { id, title: escapeText(title), body: escapeText(body), data: { path } };
 }
 
+/** iOS takes a notification's buttons from a registered category. Returns its id. */
+async function registerCategory(actions: readonly NotificationAction[]): Promise<string> {
+  const id = actions.map(action => action.id).join('-');
+  await notifee.setNotificationCategories([
+    { id, actions: actions.map(action => ({ id: action.id, title: action.label, foreground: true })) },
+  ]);
+  return id;
+}
+
 async function showNotification(notification: LocalNotification): Promise<void> {
-  const { id, channelId, channelName } = notification;
+  const { id, channelId, channelName, path, actions = [] } = notification;
   const importance = channelId === 'messages' ? AndroidImportance.HIGH : AndroidImportance.DEFAULT;
   await notifee.createChannel({ id: channelId, name: channelName, importance, sound: 'default' });
   await notifee.displayNotification({
     ...buildBaseNotification(id, notification),
-    android: { ...ANDROID_DEFAULTS, channelId, importance, showTimestamp: true },
-    ios: { sound: 'default', threadId: channelId },
+    data: { path, ...Object.fromEntries(actions.map(action => [`path:${action.id}`, action.path])) },
+    android: {
+      ...ANDROID_DEFAULTS,
+      channelId,
+      importance,
+      showTimestamp: true,
+      actions: actions.map(action => ({
+        title: action.label,
+        pressAction: { id: action.id, launchActivity: 'default' },
+      })),
+    },
+    ios: {
+      sound: 'default',
+      threadId: channelId,
+      ...(actions.length > 0 && { categoryId: await registerCategory(actions) }),
+    },
   });
 }
 
@@ -69,8 +93,8 @@ export function createNotifeeNotifications(): LocalNotifications {
   let endForegroundTask: (() => void) | null = null;
   let hasReadInitialNotification = false;
 
-  function handlePress(notification: Notification | undefined): void {
-    const path = notification?.data?.path;
+  function handlePress({ notification, pressAction }: Pick<EventDetail, 'notification' | 'pressAction'>): void {
+    const path = notification?.data?.[`path:${pressAction?.id}`] ?? notification?.data?.path;
     if (typeof path !== 'string') {
       return;
     }
@@ -89,8 +113,8 @@ export function createNotifeeNotifications(): LocalNotifications {
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
-    if (type === EventType.PRESS) {
-      handlePress(detail.notification);
+    if (type === EventType.PRESS || type === EventType.ACTION_PRESS) {
+      handlePress(detail);
     } else if (type === EventType.DISMISSED && detail.notification?.id === PINNED_SCORE_ID) {
       pinDismissalListener?.();
       await removePinnedScore();
@@ -126,7 +150,7 @@ export function createNotifeeNotifications(): LocalNotifications {
         pendingPressPath = null;
       } else if (Platform.OS === 'android' && !hasReadInitialNotification) {
         // iOS reports the launching press as an event. Android repeats it on every read, so it is read once.
-        void notifee.getInitialNotification().then(initial => handlePress(initial?.notification));
+        void notifee.getInitialNotification().then(initial => handlePress(initial ?? {}));
       }
       hasReadInitialNotification = true;
       return () => {

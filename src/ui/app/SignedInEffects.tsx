@@ -4,6 +4,7 @@ import { useMessageSender } from '../../data/chat/useMessageSender';
 import { useKnownPlayers } from '../../data/knownPlayers/useKnownPlayers';
 import { useImageQueueSender } from '../../data/media/useImageQueueSender';
 import { useOwnTeamsPrefetch } from '../../data/teams/useOwnTeamsPrefetch';
+import { useWeeklyGameSync } from '../../data/weeklyGame/useWeeklyGameSync';
 import { NotificationEffects } from '../features/notifications/NotificationEffects';
 
 /** Runs the hooks that must stay active on every screen while a user is signed in. */
@@ -13,5 +14,6 @@ export function SignedInEffects(): ReactElement {
   useKnownPlayers();
   useMessageSender();
   useOwnTeamsPrefetch();
+  useWeeklyGameSync();
   return <NotificationEffects />;
 }

@@ -14,6 +14,7 @@ import { rankingsScreens } from '../../features/rankings/rankingsScreens';
 import { settingsScreens } from '../../features/settings/settingsScreens';
 import { teamsScreens } from '../../features/teams/teamsScreens';
 import { tournamentsScreens } from '../../features/tournaments/tournamentsScreens';
+import { weeklyGameScreens } from '../../features/weeklyGame/weeklyGameScreens';
 import type { FeatureScreens } from '../../shared/navigation';
 
 /** The tabs and stack screens of a signed-in user. */
@@ -34,4 +35,5 @@ export const SIGNED_IN_SCREENS: FeatureScreens = {
   ...settingsScreens,
   ...teamsScreens,
   ...tournamentsScreens,
+  ...weeklyGameScreens,
 };

@@ -27,6 +27,9 @@ function getPath({ kind, actor, match, team, tournament }: Notification): string
   if (kind === 'connection_requested') {
     return '/circle/requests';
   }
+  if (kind === 'guest_claim_requested') {
+    return '/guests';
+  }
   if (match) {
     return `/matches/${match.id}`;
   }

@@ -26,6 +26,11 @@ export type StackParamList = {
   EnterResult: { matchId: string };
   GoLive: { matchId: string };
 
+  BalanceSides: { matchId: string };
+  OpenGames: undefined;
+  Guests: undefined;
+  GuestClaim: { token: string };
+
   PlayerProfile: { userId: string };
   EditProfile: undefined;
 

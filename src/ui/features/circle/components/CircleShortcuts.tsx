@@ -2,7 +2,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useUnreadCounts } from '../../../../data/notifications/unreadCounts';
-import { Card, CountBadge, Icon, Pressable, Row, Text, type IconName } from '../../../shared/components';
+import {
+  Button,
+  Card,
+  Column,
+  CountBadge,
+  Icon,
+  Pressable,
+  Row,
+  Text,
+  type IconName,
+} from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 
 interface ShortcutProps {
@@ -46,24 +56,44 @@ function Shortcut({ icon, label, count = 0, onPress }: ShortcutProps): ReactElem
 }
 
 export function CircleShortcuts(): ReactElement {
-  const { t } = useTranslation('circle');
+  const { t } = useTranslation(['circle', 'weeklyGame']);
   const navigation = useAppNavigation();
   const { messageCount, requestCount } = useUnreadCounts();
   return (
-    <Row gap="sm">
-      <Shortcut
-        icon="message-text"
-        label={t('shortcuts.chats')}
-        count={messageCount}
-        onPress={() => navigation.navigate('ChatList')}
-      />
-      <Shortcut icon="shield-half-full" label={t('shortcuts.teams')} onPress={() => navigation.navigate('Teams')} />
-      <Shortcut
-        icon="account-plus"
-        label={t('shortcuts.requests')}
-        count={requestCount}
-        onPress={() => navigation.navigate('ConnectionRequests')}
-      />
-    </Row>
+    <Column gap="sm">
+      <Row gap="sm">
+        <Shortcut
+          icon="message-text"
+          label={t('shortcuts.chats')}
+          count={messageCount}
+          onPress={() => navigation.navigate('ChatList')}
+        />
+        <Shortcut icon="shield-half-full" label={t('shortcuts.teams')} onPress={() => navigation.navigate('Teams')} />
+        <Shortcut
+          icon="account-plus"
+          label={t('shortcuts.requests')}
+          count={requestCount}
+          onPress={() => navigation.navigate('ConnectionRequests')}
+        />
+      </Row>
+      <Row gap="sm">
+        <Button
+          flex
+          compact
+          variant="secondary"
+          icon="soccer-field"
+          label={t('weeklyGame:games.title')}
+          onPress={() => navigation.navigate('OpenGames')}
+        />
+        <Button
+          flex
+          compact
+          variant="secondary"
+          icon="account-heart-outline"
+          label={t('weeklyGame:guests.title')}
+          onPress={() => navigation.navigate('Guests')}
+        />
+      </Row>
+    </Column>
   );
 }

@@ -6,6 +6,7 @@ import { formatCompetition, MatchBackdrop, RatedNotice, Scoreboard, Scorers } fr
 import { useAppNavigation, useGoBack } from '../../../shared/navigation';
 import { SyncBanner } from '../../../shared/recording';
 import { ShareResultButton } from '../../../shared/sharing';
+import { PlayAgainButton } from '../../../shared/weeklyGame';
 import { CorrectionButtons } from './CorrectionButtons';
 import { PendingResult } from './PendingResult';
 import { ResultSummary } from './ResultSummary';
@@ -41,6 +42,7 @@ export function FullTimeView({ match, hasUnsentChanges }: { match: Match; hasUns
       </Card>
       <RatedNotice match={match} />
       {hasUnsentChanges ? match.rated && <PendingResult /> : <ResultSummary match={match} />}
+      {!hasUnsentChanges && <PlayAgainButton variant="secondary" match={match} />}
       <CorrectionButtons match={match} />
     </Screen>
   );

@@ -4,6 +4,8 @@ import type { HomeFeed, MatchSummary } from '../../../../data/api/endpoints.gene
 import { CardList, EmptyState, Section } from '../../../shared/components';
 import { MatchRow } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
+import type { HomeGames } from '../hooks/useHomeGames';
+import { GameSections } from './GameSections';
 import { HomeLiveCard } from './HomeLiveCard';
 
 interface MatchSectionProps {
@@ -45,13 +47,19 @@ function EmptyHome(): ReactElement {
   );
 }
 
-export function HomeFeedSections({ feed, onOutdated }: { feed: HomeFeed; onOutdated: () => unknown }): ReactElement {
+interface HomeFeedSectionsProps {
+  feed: HomeFeed;
+  games: HomeGames;
+  onOutdated: () => unknown;
+}
+
+export function HomeFeedSections({ feed, games, onOutdated }: HomeFeedSectionsProps): ReactElement {
   const { t } = useTranslation('home');
   const { results } = feed;
   // A stream can start before kick-off.
   const live = [...feed.live, ...feed.upcoming.filter(match => match.stream?.status === 'live')];
   const upcoming = feed.upcoming.filter(match => !live.includes(match));
-  if (live.length + upcoming.length + results.length === 0) {
+  if (live.length + upcoming.length + results.length + games.invitations.length + games.openGames.length === 0) {
     return <EmptyHome />;
   }
   return (
@@ -63,6 +71,7 @@ export function HomeFeedSections({ feed, onOutdated }: { feed: HomeFeed; onOutda
           ))}
         </Section>
       )}
+      <GameSections games={games} />
       <MatchSection title={t('comingUp')} matches={upcoming} filter="upcoming" />
       <MatchSection title={t('results')} matches={results} filter="history" />
     </>

@@ -6,15 +6,18 @@ import { useFocusedPolling } from '../../../shared/match';
 import { HomeFeedSections } from '../components/HomeFeedSections';
 import { HomeHeader } from '../components/HomeHeader';
 import { HomeSkeleton } from '../components/HomeSkeleton';
+import { useHomeGames } from '../hooks/useHomeGames';
 
 export function HomeScreen(): ReactElement {
   const query = useGetHomeFeedQuery();
   const feed = useHomeFeedWithLocalChanges(query.data, query.fulfilledTimeStamp);
+  const games = useHomeGames();
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), games.refetch()]);
   useFocusedPolling(query.refetch);
   return (
-    <Screen scroll header={<HomeHeader />} onRefresh={query.refetch}>
+    <Screen scroll header={<HomeHeader />} onRefresh={refetch}>
       <QueryState query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
-        {loadedFeed => <HomeFeedSections feed={loadedFeed} onOutdated={query.refetch} />}
+        {loadedFeed => <HomeFeedSections feed={loadedFeed} games={games} onOutdated={query.refetch} />}
       </QueryState>
     </Screen>
   );

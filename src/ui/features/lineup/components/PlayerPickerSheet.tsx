@@ -6,8 +6,8 @@ import { useAppDispatch } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Button, Chip, Field, Row, Sheet, Toggle } from '../../../shared/components';
 import { getParticipantName, type MatchSides } from '../../../shared/match';
+import { isListedIn, PlayerPicker, toListedPlayers, type Candidate } from '../../../shared/playerPicker';
 import type { LineupDraft } from '../hooks/useLineupDraft';
-import { isListedIn, toListedPlayers, type Candidate } from '../model/candidates';
 import {
   addParticipant,
   countStarters,
@@ -15,7 +15,6 @@ import {
   moveParticipant,
   updateParticipant,
 } from '../model/lineupEdits';
-import { PlayerPicker } from './PlayerPicker';
 
 /** `add` stays open for several picks; the others close after one. */
 export type PickerTarget =

@@ -6,14 +6,10 @@ import {
   type Lineup,
   type Participant,
 } from '@rondo/football-rules/lineup';
+import type { NewPlayer } from '../../../shared/playerPicker';
 
 /** A slot index, or the bench. */
 export type Placement = number | 'bench';
-
-export interface NewPlayer extends Pick<Participant, 'userId' | 'guestName'> {
-  shirtNumber?: number | null;
-  position?: PlayerPosition;
-}
 
 export function countStarters(lineup: Lineup): number {
   return lineup.participants.filter(participant => participant.starter).length;

@@ -7,8 +7,9 @@ import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { Button, Row } from '../../../shared/components';
 import { formatSignedNumber } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
+import { PlayAgainButton } from '../../../shared/weeklyGame';
 
-/** The viewer's next step: set the line-ups, record, or read the summary. */
+/** The viewer's next step: set the line-ups, record, read the summary or play again. */
 export function MatchActionButtons({ match }: { match: Match }): ReactElement | null {
   const { t } = useTranslation('matchDetail');
   const navigation = useAppNavigation();
@@ -23,13 +24,17 @@ export function MatchActionButtons({ match }: { match: Match }): ReactElement | 
         ? t('actions.summary')
         : t('actions.summaryWithRating', { change: formatSignedNumber(ratingChange) });
     return status === 'finished' && (isInvolved || match.rated) ? (
-      <Button
-        compact
-        variant="secondary"
-        icon="chart-line"
-        label={label}
-        onPress={() => navigation.navigate('FullTime', params)}
-      />
+      <Row gap="sm">
+        <Button
+          flex
+          compact
+          variant="secondary"
+          icon="chart-line"
+          label={label}
+          onPress={() => navigation.navigate('FullTime', params)}
+        />
+        <PlayAgainButton compact match={match} />
+      </Row>
     ) : null;
   }
 
@@ -44,6 +49,7 @@ export function MatchActionButtons({ match }: { match: Match }): ReactElement | 
         <Button
           flex
           compact
+          variant={match.hasAvailability ? 'secondary' : 'primary'}
           icon="tshirt-crew"
           label={t('actions.setLineups')}
           onPress={() => navigation.navigate('Lineup', { ...params, side: sideWithoutLineup })}

@@ -5,6 +5,7 @@ import { useMatchActions } from '../../../../data/matches';
 import { useConfirm, useToast, type SheetAction } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 import { useAppNavigation, useGoBack } from '../../../shared/navigation';
+import { usePlayAgain } from '../../../shared/weeklyGame';
 import { useDetachTeamActions } from './useDetachTeamActions';
 
 function useCancelMatch(matchId: string): () => Promise<void> {
@@ -36,9 +37,10 @@ function useCancelMatch(matchId: string): () => Promise<void> {
 
 /** The actions of the header's menu that the viewer is allowed. */
 export function useMatchMenu(match: Match): SheetAction[] {
-  const { t } = useTranslation(['matchDetail', 'goLive']);
+  const { t } = useTranslation(['matchDetail', 'goLive', 'weeklyGame']);
   const navigation = useAppNavigation();
   const cancelMatch = useCancelMatch(match.id);
+  const nextMatch = usePlayAgain(match);
   const detachActions = useDetachTeamActions(match);
   const { isRecordingDevice, canEdit, editableLineupSides, canTakeOver, canReclaim, canCorrect } = match.permissions;
   const params = { matchId: match.id };
@@ -76,6 +78,12 @@ export function useMatchMenu(match: Match): SheetAction[] {
         icon: 'whistle-outline',
         onPress: () => navigation.navigate('LiveConsole', params),
       },
+    match.permissions.canSeePrivateDetails && {
+      label: t('weeklyGame:playAgain.label'),
+      description: nextMatch.description,
+      icon: 'calendar-refresh-outline',
+      onPress: () => void nextMatch.playAgain(),
+    },
     canEdit && {
       label: t('actions.cancel'),
       icon: 'calendar-remove-outline',

@@ -5,6 +5,7 @@ import type { Match } from '../../../../data/api/endpoints.generated';
 import type { Option } from '../../../shared/components';
 import { Timeline } from '../../../shared/match';
 import { FixtureTable } from '../../../shared/tournament';
+import { AvailabilityTab } from '../../../shared/weeklyGame';
 import { DetailsTab } from '../components/DetailsTab';
 import { LineupsTab } from '../components/LineupsTab';
 import { PreviewTab } from '../components/preview/PreviewTab';
@@ -15,11 +16,18 @@ interface MatchTab extends Option<string> {
 
 /** The tabs that the match has in its current state. The first is the default. */
 export function useMatchTabs(match: Match): MatchTab[] {
-  const { t } = useTranslation(['matchDetail', 'preview', 'tournaments']);
+  const { t } = useTranslation(['matchDetail', 'preview', 'tournaments', 'weeklyGame']);
   const isScheduled = match.status === 'scheduled';
   const previewTab = { value: 'preview', label: t('preview:tab'), content: <PreviewTab match={match} /> };
+  const availabilityTab = {
+    value: 'availability',
+    label: t('weeklyGame:tab'),
+    content: <AvailabilityTab match={match} />,
+  };
   const tabs: (MatchTab | false)[] = [
+    isScheduled && match.hasAvailability === true && availabilityTab,
     isScheduled && previewTab,
+    match.permissions.canEdit && !match.hasAvailability && availabilityTab,
     !isScheduled && { value: 'timeline', label: t('tabs.timeline'), content: <Timeline match={match} /> },
     { value: 'lineups', label: t('tabs.lineups'), content: <LineupsTab match={match} /> },
     isInProgress(match.status) && previewTab,

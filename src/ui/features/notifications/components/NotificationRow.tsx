@@ -7,11 +7,14 @@ import { BadgeArtwork } from '../../../shared/badges/BadgeArtwork';
 import { Avatar, Column, Icon, Pressable, Row, TeamBadge, Text, type IconName } from '../../../shared/components';
 import { formatTimeAgo } from '../../../shared/i18n';
 import { describeNotification, openPath } from '../describeNotification';
+import { InvitationReply } from './InvitationReply';
 
 const PICTURE_SIZE = 42;
 
 const KIND_ICONS: Partial<Record<Notification['kind'], IconName>> = {
   added_to_lineup: 'tshirt-crew',
+  spot_opened: 'soccer-field',
+  spot_confirmed: 'check-circle',
   recorder_assigned: 'clipboard-edit',
   fixture_assigned: 'clipboard-edit',
   fixtures_delayed: 'clock-alert',
@@ -71,28 +74,33 @@ export function NotificationRow({
   const { title, body, path } = describeNotification(notification);
   const age = formatTimeAgo(notification.createdAt, now);
   return (
-    <Pressable
-      role="button"
-      label={[title, body, age, ...(isNew ? [t('unread')] : [])].join(', ')}
-      onPress={() => dispatch(openPath(path))}
-    >
-      <Row gap="md" padding="md">
-        <NotificationPicture notification={notification} />
-        <Column flex gap="xxs">
-          <Row gap="sm">
-            <Text variant="bodyStrong" numberOfLines={2} style={{ flex: 1 }}>
-              {title}
+    <>
+      <Pressable
+        role="button"
+        label={[title, body, age, ...(isNew ? [t('unread')] : [])].join(', ')}
+        onPress={() => dispatch(openPath(path))}
+      >
+        <Row gap="md" padding="md">
+          <NotificationPicture notification={notification} />
+          <Column flex gap="xxs">
+            <Row gap="sm">
+              <Text variant="bodyStrong" numberOfLines={2} style={{ flex: 1 }}>
+                {title}
+              </Text>
+              <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'}>
+                {age}
+              </Text>
+              {isNew && <UnreadDot />}
+            </Row>
+            <Text variant="bodySmall" color={isNew ? 'text' : 'textSecondary'} numberOfLines={2}>
+              {body}
             </Text>
-            <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'}>
-              {age}
-            </Text>
-            {isNew && <UnreadDot />}
-          </Row>
-          <Text variant="bodySmall" color={isNew ? 'text' : 'textSecondary'} numberOfLines={2}>
-            {body}
-          </Text>
-        </Column>
-      </Row>
-    </Pressable>
+          </Column>
+        </Row>
+      </Pressable>
+      {notification.kind === 'match_invitation' && notification.match && (
+        <InvitationReply matchId={notification.match.id} />
+      )}
+    </>
   );
 }

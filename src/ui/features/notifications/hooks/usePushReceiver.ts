@@ -8,7 +8,9 @@ import { scoreReceived } from '../../../../data/notifications/scorePinSlice';
 import { useRealtimeClient, useRealtimeEvent, useRealtimeRoom } from '../../../../data/realtime/hooks';
 import { useAppSelector, useAppStore, useIsForeground } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
+import { useSendReply } from '../../../shared/weeklyGame';
 import { describeNotification, openPath } from '../describeNotification';
+import { listReplyActions, parseReplyPath } from '../replyActions';
 
 /** One notification for each chat and each match: a result replaces its kick-off. */
 function getTrayId({ id, kind, actor, match }: Notification): string {
@@ -21,6 +23,7 @@ export function usePushReceiver(): void {
   const store = useAppStore();
   const client = useRealtimeClient();
   const navigation = useContext(NavigationContainerRefContext);
+  const sendReply = useSendReply();
   const isForeground = useIsForeground();
   const { notifications } = useDeviceServices();
   // The server repeats a push until it has the acknowledgement.
@@ -37,6 +40,7 @@ export function usePushReceiver(): void {
     await notifications.showNotification({
       ...describeNotification(notification),
       id: getTrayId(notification),
+      actions: listReplyActions(notification),
       channelId,
       channelName: t(`channels.${channelId}`),
     });
@@ -54,7 +58,13 @@ export function usePushReceiver(): void {
   useRealtimeRoom(`push:${useAppSelector(selectDeviceId)}`);
 
   useEffect(() => {
-    const unsubscribe = notifications.subscribeToPresses(path => store.dispatch(openPath(path)));
+    const unsubscribe = notifications.subscribeToPresses(path => {
+      const answer = parseReplyPath(path);
+      if (answer) {
+        sendReply(answer.matchId, answer.reply);
+      }
+      store.dispatch(openPath(path));
+    });
     return () => {
       unsubscribe();
       // The next user of the phone must not read this user's messages.
@@ -62,5 +72,5 @@ export function usePushReceiver(): void {
         void notifications.cancelAllNotifications();
       }
     };
-  }, [notifications, store]);
+  }, [notifications, sendReply, store]);
 }

@@ -1,12 +1,14 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useSearchPlayersQuery } from '../../../../data/api/endpoints.generated';
-import { useKnownPlayers } from '../../../../data/knownPlayers/useKnownPlayers';
-import { useDebouncedValue } from '../../../shared/components';
-import { createPlayerCandidate, filterCandidates, type Candidate } from '../model/candidates';
+import { useListGuestsQuery, useSearchPlayersQuery } from '../../../data/api/endpoints.generated';
+import { useKnownPlayers } from '../../../data/knownPlayers/useKnownPlayers';
+import { useDebouncedValue } from '../components';
+import { createGuestCandidate, createPlayerCandidate, filterCandidates, type Candidate } from './candidates';
 
 interface CandidateSearch {
   squad: Candidate[];
   known: Candidate[];
+  /** The guests of the user's earlier matches. */
+  guests: Candidate[];
   /** Results from the server that are in neither of the other lists. */
   searchResults: Candidate[];
   isSearching: boolean;
@@ -16,6 +18,7 @@ interface CandidateSearch {
 /** Filters the players on the phone at once, and searches the server once typing pauses. */
 export function useCandidateSearch(query: string, squadCandidates: readonly Candidate[]): CandidateSearch {
   const knownPlayers = useKnownPlayers();
+  const guests = useListGuestsQuery().data?.guests.map(guest => createGuestCandidate(guest.name)) ?? [];
   const debouncedQuery = useDebouncedValue(query);
   const search = useSearchPlayersQuery(debouncedQuery === '' ? skipToken : { query: debouncedQuery });
   const squad = filterCandidates(squadCandidates, query);
@@ -24,6 +27,7 @@ export function useCandidateSearch(query: string, squadCandidates: readonly Cand
   return {
     squad,
     known,
+    guests: filterCandidates(guests, query, squad),
     searchResults: filterCandidates(foundPlayers.map(createPlayerCandidate), query, [...squad, ...known]),
     isSearching: query !== '' && (query !== debouncedQuery || search.isFetching),
     searchError: query === '' ? undefined : search.error,

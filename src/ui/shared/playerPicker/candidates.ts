@@ -1,8 +1,12 @@
-import { normalizeSearchText } from '@rondo/football-rules/input';
-import type { Lineup } from '@rondo/football-rules/lineup';
-import type { KnownPlayer } from '../../../../data/knownPlayers/recentPlayersSlice';
-import type { ListedPlayer } from '../../../shared/match';
-import type { NewPlayer } from './lineupEdits';
+import { normalizeSearchText, type PlayerPosition } from '@rondo/football-rules/input';
+import type { Lineup, Participant } from '@rondo/football-rules/lineup';
+import type { KnownPlayer } from '../../../data/knownPlayers/recentPlayersSlice';
+import type { ListedPlayer } from '../match';
+
+export interface NewPlayer extends Pick<Participant, 'userId' | 'guestName'> {
+  shirtNumber?: number | null;
+  position?: PlayerPosition;
+}
 
 /** A registered player or a guest whom the picker offers. */
 export interface Candidate extends NewPlayer {
@@ -39,6 +43,6 @@ export function filterCandidates(
   return candidates.filter(
     ({ userId, name }) =>
       queryWords.every(word => normalizeSearchText(name).includes(word)) &&
-      !listedAbove.some(other => userId !== null && other.userId === userId),
+      !listedAbove.some(other => other.userId === userId && (userId !== null || other.name === name)),
   );
 }

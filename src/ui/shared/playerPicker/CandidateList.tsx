@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Column, Icon, ListRow, Text } from '../../../shared/components';
-import { SPACING } from '../../../shared/theme';
-import type { Candidate } from '../model/candidates';
+import { Avatar, Column, Icon, ListRow, Text } from '../components';
+import { SPACING } from '../theme';
+import type { Candidate } from './candidates';
 
 export function PickerGroup({ title, children }: { title?: string; children: ReactNode }): ReactElement {
   return (

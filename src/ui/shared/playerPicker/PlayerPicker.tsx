@@ -2,10 +2,10 @@ import { normalizeSingleLineText } from '@rondo/football-rules/input';
 import { GUEST_NAME_LENGTH } from '@rondo/football-rules/lineup';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ListRow, SearchField, Skeleton, Text } from '../../../shared/components';
-import { getErrorMessage, isNetworkError } from '../../../shared/i18n';
-import { useCandidateSearch } from '../hooks/useCandidateSearch';
-import { createGuestCandidate, type Candidate } from '../model/candidates';
+import { Banner, ListRow, SearchField, Skeleton, Text } from '../components';
+import { getErrorMessage, isNetworkError } from '../i18n';
+import { useCandidateSearch } from './useCandidateSearch';
+import { createGuestCandidate, type Candidate } from './candidates';
 import { CandidateList, PickerGroup } from './CandidateList';
 
 interface PlayerPickerProps {
@@ -17,7 +17,7 @@ interface PlayerPickerProps {
 }
 
 export function PlayerPicker({ squad, getUnavailableReason, onPick, children }: PlayerPickerProps): ReactElement {
-  const { t } = useTranslation('lineup');
+  const { t } = useTranslation(['lineup', 'weeklyGame']);
   const [text, setText] = useState('');
   const query = normalizeSingleLineText(text);
   const search = useCandidateSearch(query, squad);
@@ -49,6 +49,7 @@ export function PlayerPicker({ squad, getUnavailableReason, onPick, children }: 
       )}
       <CandidateList title={t('picker.squad')} candidates={search.squad} {...listProps} />
       <CandidateList title={t('picker.known')} candidates={search.known} {...listProps} />
+      <CandidateList title={t('weeklyGame:guests.pickerTitle')} candidates={search.guests} {...listProps} />
       <CandidateList title={t('picker.searchResults')} candidates={search.searchResults} {...listProps} />
       {search.isSearching && search.searchResults.length === 0 && <Skeleton height={40} />}
       {!search.isSearching && search.searchError !== undefined && (

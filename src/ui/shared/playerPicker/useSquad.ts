@@ -1,8 +1,8 @@
 import type { Lineup, MatchFormat } from '@rondo/football-rules/lineup';
 import { buildInitialLineup } from '@rondo/football-rules/team';
-import { useTeamRoster } from '../../../../data/teams/useTeamRoster';
-import { useDeviceServices } from '../../../../device/useDeviceServices';
-import { isListedIn, type Candidate } from '../model/candidates';
+import { useTeamRoster } from '../../../data/teams/useTeamRoster';
+import { useDeviceServices } from '../../../device/useDeviceServices';
+import { isListedIn, type Candidate } from './candidates';
 
 interface Squad {
   candidates: Candidate[];

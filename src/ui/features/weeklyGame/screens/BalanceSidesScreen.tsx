@@ -1,0 +1,85 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  useListSplitsQuery,
+  useSaveSplitMutation,
+  type Match,
+  type Split,
+} from '../../../../data/api/endpoints.generated';
+import { selectDeviceId } from '../../../../data/auth/sessionSlice';
+import { useAppSelector } from '../../../../data/store/hooks';
+import { useDeviceServices } from '../../../../device/useDeviceServices';
+import { Button, Column, QueryState, Row, Screen, Skeleton, StackHeader, useToast } from '../../../shared/components';
+import { getErrorMessage } from '../../../shared/i18n';
+import { MatchLoader } from '../../../shared/match';
+import { useGoBack, useRouteParams } from '../../../shared/navigation';
+import { RADIUS } from '../../../shared/theme';
+import { SplitView } from '../components/SplitView';
+
+const SKELETON = (
+  <Column gap="lg">
+    <Skeleton height={270} radius={RADIUS.card} />
+    <Skeleton height={260} radius={RADIUS.card} />
+  </Column>
+);
+
+function SplitChooser({ match }: { match: Match }): ReactElement {
+  const { t } = useTranslation('weeklyGame');
+  const goBack = useGoBack();
+  const showToast = useToast();
+  const { haptics } = useDeviceServices();
+  const deviceId = useAppSelector(selectDeviceId);
+  const query = useListSplitsQuery({ id: match.id });
+  const [saveSplit, { isLoading: isSaving }] = useSaveSplitMutation();
+  const [skipCount, setSkipCount] = useState(0);
+  const splits = query.currentData?.splits ?? [];
+  const index = skipCount % splits.length;
+  const split = splits[index];
+
+  async function saveLineups({ home, away }: Split): Promise<void> {
+    const body = { home: home.players.map(({ id }) => id), away: away.players.map(({ id }) => id) };
+    const { error } = await saveSplit({ id: match.id, deviceId, body });
+    haptics.trigger(error ? 'error' : 'success');
+    showToast(error ? getErrorMessage(error) : t('balance.saved'), error ? 'error' : 'success');
+    if (!error) {
+      goBack();
+    }
+  }
+
+  function showNextSplit(): void {
+    haptics.trigger('selection');
+    setSkipCount(skipCount + 1);
+  }
+
+  const subtitle = split && t('balance.subtitle', { index: index + 1, count: splits.length });
+  const footer = split && (
+    <Row gap="sm">
+      <Button
+        flex
+        variant="secondary"
+        label={t('balance.another')}
+        disabled={splits.length < 2}
+        onPress={showNextSplit}
+      />
+      <Button flex label={t('balance.save')} loading={isSaving} onPress={() => void saveLineups(split)} />
+    </Row>
+  );
+  const previousSplit = skipCount > 0 ? splits[(skipCount - 1) % splits.length] : undefined;
+  return (
+    <Screen scroll header={<StackHeader title={t('balance.title')} subtitle={subtitle} />} footer={footer}>
+      <QueryState query={query} skeleton={SKELETON}>
+        {() => split && <SplitView match={match} split={split} previousSplit={previousSplit} />}
+      </QueryState>
+    </Screen>
+  );
+}
+
+export function BalanceSidesScreen(): ReactElement {
+  const { t } = useTranslation('weeklyGame');
+  const { matchId } = useRouteParams<'BalanceSides'>();
+  return (
+    <MatchLoader matchId={matchId} title={t('balance.title')} skeleton={SKELETON}>
+      {match => <SplitChooser match={match} />}
+    </MatchLoader>
+  );
+}

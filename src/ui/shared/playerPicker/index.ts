@@ -1,0 +1,3 @@
+export * from './candidates';
+export * from './PlayerPicker';
+export * from './useSquad';

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Game } from '../../../data/api/endpoints.generated';
+import { Card, Column, ProgressBar, Row, Text } from '../components';
+import { formatMatchFormat, MatchBackdrop, MatchRow } from '../match';
+import { ReplyButtons } from './ReplyButtons';
+import { SpotTag, VenueLine } from './SpotParts';
+
+/** An invitation or an open game, which the player can answer without opening it. */
+export function GameCard({ game }: { game: Game }): ReactElement {
+  const { t } = useTranslation('weeklyGame');
+  const { match, venue, organiserName, playerLimit, inCount, ownStatus } = game;
+  return (
+    <Card padding="none">
+      <Column>
+        <MatchBackdrop match={match} />
+        <MatchRow match={match} />
+      </Column>
+      <Column gap="md" padding="md">
+        <Row gap="sm">
+          <Column flex gap="xxs">
+            <Text variant="label" numberOfLines={1}>
+              {t('games.organisedBy', { format: formatMatchFormat(match.format), name: organiserName })}
+            </Text>
+            <VenueLine venue={venue} />
+          </Column>
+          <SpotTag freeCount={playerLimit - inCount} />
+        </Row>
+        <ProgressBar progress={inCount / playerLimit} label={t('spots.label', { inCount, playerLimit })} />
+        <ReplyButtons matchId={match.id} status={ownStatus} isFull={inCount >= playerLimit} />
+      </Column>
+    </Card>
+  );
+}

@@ -1,0 +1,6 @@
+export * from './AvailabilityTab';
+export * from './GameCard';
+export * from './PlayAgainButton';
+export * from './ReplyButtons';
+export * from './useAvailabilityAction';
+export * from './usePlayAgain';
