@@ -12,10 +12,8 @@ import {
 import { defineScene, expect } from '../support/scenes';
 import { buildGoal, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 
-// These scenes record for a player of their own, which leaves the seeded league as other scenes expect it.
 const deviceId = randomUUID();
-const LOCATION = { country: 'IE', city: 'Dublin' };
-const RECORDER = { player: { displayName: 'Rafa Silva', ...LOCATION }, deviceId };
+const RECORDER = { player: { displayName: 'Rafa Silva' }, deviceId };
 const SIDES = {
   home: { name: 'Hackney Wick', colours: ['#E11D48', '#FFFFFF'] },
   away: { name: 'Canal Rovers', colours: ['#2563EB', '#FACC15'] },
@@ -48,6 +46,10 @@ defineScene('console', { ...RECORDER, main: true }, async context => {
     await capture(suffix);
     await pressButton(page, 'Close');
   }
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Abandon match');
+  await capture('abandon');
+  await pressButton(page, 'Cancel');
 });
 
 defineScene('console-goal', { ...RECORDER, main: true }, async context => {
@@ -58,6 +60,17 @@ defineScene('console-goal', { ...RECORDER, main: true }, async context => {
   await chooseOption(page, 'Assist', 'Okafor');
   await page.getByRole('checkbox', { name: 'Long range' }).click();
   await page.getByRole('switch', { name: 'Golazo' }).click();
+});
+
+defineScene('celebration-golazo', { ...RECORDER, reducedMotion: 'no-preference' }, async context => {
+  const { page } = context;
+  await page.clock.install();
+  await openConsole(context);
+  await pressButton(page, 'Goal, Hackney Wick');
+  await chooseOption(page, 'Who scored?', 'Rafa Silva');
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.getByRole('switch', { name: 'Golazo' }).click();
+  await page.clock.runFor(700);
 });
 
 defineScene('console-offline', RECORDER, async context => {
@@ -91,7 +104,7 @@ defineScene('console-rejected', RECORDER, async context => {
 
 defineScene('console-taken-over', RECORDER, async context => {
   const { phone, page, player, capture } = context;
-  const teammate = await createPlayer({ displayName: 'Dami Okafor', ...LOCATION });
+  const teammate = await createPlayer({ displayName: 'Dami Okafor' });
   const match = await openConsole(context, { lineups: buildLineupsWith([player, teammate]) });
   await pressButton(page, 'More options');
   await pressButton(page, 'Hand over recording');
@@ -132,12 +145,15 @@ defineScene('enter-result', { ...RECORDER, main: true }, async ({ phone, page, p
 
 defineScene('full-time', { ...RECORDER, main: true }, async context => {
   const { phone, page, player, capture } = context;
-  const [, ...otherPlayers] = await createRatedPlayers(LOCATION);
+  const [, ...otherPlayers] = await createRatedPlayers();
   const match = await openConsole(context, { lineups: buildLineupsWith([player, ...otherPlayers]) });
   await match.sendCommands({ kind: 'finish', elapsedSec: 1200 });
   await phone.open(`${match.path}/console`);
   await expect(page.getByRole('heading', { name: 'Correct result' })).toBeVisible();
   await capture('correction');
+  await pressButton(page, 'Add an event');
+  await capture('add-event');
+  await pressButton(page, 'Close');
   await pressButton(page, /Dami Okafor/);
   await capture('edit-event');
 

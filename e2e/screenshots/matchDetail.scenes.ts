@@ -14,6 +14,11 @@ defineScene('match-detail', { main: true }, async context => {
   await openOwnMatch(context, 'live');
   await page.getByRole('tab', { name: 'Line-ups' }).click();
   await capture('lineups');
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, 400);
+  await capture('scrolled');
+  await page.mouse.move(200, 600);
+  await page.mouse.wheel(0, -2000);
   await page.getByRole('tab', { name: 'Timeline' }).click();
 });
 
@@ -24,6 +29,14 @@ defineScene('match-detail-scheduled', { main: true }, async context => {
   await capture('menu');
   await page.getByRole('button', { name: 'Close' }).click();
   await page.getByRole('tab', { name: 'Details' }).click();
+});
+
+defineScene('match-edit', {}, async context => {
+  const { page } = context;
+  await openOwnMatch(context, 'upcoming');
+  await page.getByRole('button', { name: 'More options' }).click();
+  await page.getByRole('button', { name: 'Edit match' }).click();
+  await expect(page.getByRole('button', { name: 'Save changes' })).toBeVisible();
 });
 
 defineScene('match-detail-finished', { main: true }, context => openOwnMatch(context, 'ended'));

@@ -28,7 +28,7 @@ defineScene('matches-empty', { player: {} }, async ({ phone, page, capture }) =>
 defineScene('match-form', { main: true }, async ({ phone, page, capture }) => {
   await phone.open('/matches/new');
   await page.getByRole('button', { name: 'Create match' }).click();
-  await expect(page.getByText('Give this side a name.')).toHaveCount(2);
+  await expect(page.getByText('Give this side a name')).toHaveCount(2);
   await capture('errors');
   await page.getByRole('button', { name: 'Pick the home team' }).click();
   await page
@@ -43,4 +43,7 @@ defineScene('match-form', { main: true }, async ({ phone, page, capture }) => {
   await expect(page.getByRole('radiogroup', { name: 'Hour' })).toBeVisible();
   await capture('kick-off');
   await page.getByRole('button', { name: 'Done' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await capture('discard');
+  await page.getByRole('button', { name: 'Keep editing' }).click();
 });

@@ -39,6 +39,15 @@ defineScene('profile-own', { main: true }, async ({ phone, page }) => {
   await expect(page.getByText('New badge')).toBeVisible();
 });
 
+defineScene('celebration-badge', { reducedMotion: 'no-preference' }, async ({ phone, page }) => {
+  await page.clock.install();
+  await phone.open('/profile');
+  await expect(page.getByText('New badge')).toBeVisible();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.getByRole('button', { name: /^Dismiss/ }).click();
+  await page.clock.runFor(300);
+});
+
 defineScene(
   'profile-empty-long-name',
   { main: true, player: { displayName: 'Maximiliano Alexandros Featherstonehaugh', city: 'Newcastle upon Tyne' } },

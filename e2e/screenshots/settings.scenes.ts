@@ -7,11 +7,14 @@ defineScene('settings', { main: true }, async ({ phone, page }) => {
   await expect(page.getByRole('switch', { name: 'Messages' })).toBeVisible();
 });
 
-defineScene('settings-account', { player: {} }, async ({ phone, page, capture }) => {
+defineScene('settings-account', {}, async ({ phone, page, capture }) => {
   await phone.failRequests('/me/notification-preferences');
   await phone.open('/settings');
   await expect(page.getByText('Your notification choices didn’t load.')).toBeVisible();
   await capture('error');
+  await pressButton(page, /^Sign out/);
+  await capture('sign-out');
+  await pressButton(page, 'Cancel');
   await pressButton(page, 'Delete account');
 });
 
@@ -24,8 +27,14 @@ defineScene('blocked-players', { player: {} }, async ({ phone, page, player, cap
   await expect(page.getByText('Vince Mallory')).toBeVisible();
 });
 
-defineScene('privacy-policy', { main: true }, async ({ phone, page }) => {
+defineScene('privacy-policy', { main: true }, async ({ phone, page, capture }) => {
   await phone.open('/settings');
+  await pressButton(page, 'Credits');
+  await capture('credits');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Terms of use');
+  await capture('terms');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Privacy policy');
   await expect(page.getByText('What Rondo stores')).toBeVisible();
 });

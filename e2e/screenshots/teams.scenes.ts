@@ -52,6 +52,13 @@ defineScene('team', { main: true }, async ({ phone, page, player, capture }) => 
   await page.getByRole('button', { name: 'Create match' }).scrollIntoViewIfNeeded();
 });
 
+defineScene('team-edit', {}, async ({ phone, page, player }) => {
+  await phone.open(await getOwnTeamPath(player));
+  await clickButton(page, 'More options');
+  await clickButton(page, 'Edit team');
+  await expect(page.getByLabel('Team name')).toHaveValue('Hackney Wick');
+});
+
 defineScene('team-states', {}, async ({ phone, page, player, capture }) => {
   const path = await getOwnTeamPath(player);
   await phone.stallRequests(/^\/teams/);

@@ -39,13 +39,16 @@ defineScene('tournament-form', { main: true, player: {} }, async context => {
   await pressButton(page, 'Increase Minutes a slot');
   await capture('schedule');
   await pressButton(page, 'Create tournament');
-  await page.getByText('Enter a name of 2 to 60 characters.').scrollIntoViewIfNeeded();
+  await page.getByText('Enter a name of 2 to 60 characters').scrollIntoViewIfNeeded();
 });
 
 defineScene('tournament-draft', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
   await phone.open(await createDraft(player, [], { format: 'mixed', teamCount: 6, groupsCount: 2 }));
   await expect(page.getByText('Who’s playing?')).toBeVisible();
   await capture('empty');
+  await pressButton(page, 'Find a team');
+  await capture('teams');
+  await pressButton(page, 'Close');
   await pressButton(page, 'Type names');
   await page.getByLabel('Team names').fill([...LONG_NAMES, 'Old Street Stars'].join('\n'));
   await capture('names');
@@ -83,6 +86,13 @@ defineScene('tournament-fixtures', { main: true }, async context => {
   await capture('menu');
   await pressButton(page, 'Delay remaining fixtures');
   await capture('delay');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Rename');
+  await capture('rename');
+  await pressButton(page, 'Close');
+  await pressButton(page, /^Teams$/);
+  await capture('teams');
   await pressButton(page, 'Close');
   await page.getByRole('radio', { name: 'Results' }).click();
   await capture('results');

@@ -9,17 +9,21 @@ const INSETS_BY_VIEWPORT = {
   '320x568': { top: 20 },
 };
 
-/** Draws a status bar and a home indicator in the insets, which shows any content that they would cover. */
+/** Draws a status bar and a home indicator over the app, which shows any content that they would cover. */
 export const SYSTEM_BARS_STYLE = `
-  body::before, body::after, html::after { position: fixed; z-index: 99; overflow: hidden; color: #111827; }
-  body::before, body::after { top: 0; height: env(safe-area-inset-top); font: 15px/env(safe-area-inset-top) Inter-SemiBold; }
-  body::before { content: '9:41'; left: 34px; }
-  body::after { content: '\\F08BE\\F05A9\\F0079'; right: 24px; font-family: MaterialDesignIcons; letter-spacing: 3px; }
-  html::after {
-    content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; height: min(5px, env(safe-area-inset-bottom));
-    border-radius: 3px; background: currentColor;
+  html:has(#root) {
+    &::after, body::before, body::after { position: fixed; z-index: 99; overflow: hidden; color: #111827; }
+    body::before, body::after {
+      top: 0; height: env(safe-area-inset-top); font: 15px/env(safe-area-inset-top) Inter-SemiBold;
+    }
+    body::before { content: '9:41'; left: 34px; }
+    body::after { content: '\\F08BE\\F05A9\\F0079'; right: 24px; font-family: MaterialDesignIcons; letter-spacing: 3px; }
+    &::after {
+      content: ''; bottom: 8px; left: calc(50% - 67px); width: 134px; height: min(5px, env(safe-area-inset-bottom));
+      border-radius: 3px; background: currentColor;
+    }
+    @media (prefers-color-scheme: dark) { &::after, body::before, body::after { color: #f8fafc; } }
   }
-  @media (prefers-color-scheme: dark) { body::before, body::after, html::after { color: #f8fafc; } }
 `;
 
 /** Returns a function that sets the safe-area insets for the current viewport of `page`. */
