@@ -4,7 +4,6 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, render } from '@testing-library/react-native';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
-import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 import { TOKEN_KEY } from '../../src/data/auth/credentials';
 import { App } from '../../src/ui/app/App';
 import { AccountProviders } from '../../src/ui/app/providers/AccountProviders';
@@ -26,8 +25,10 @@ interface RenderOptions {
   setUpServices?: (services: FakeDeviceServices) => void;
 }
 
-// The bottom sheet passes dependency arrays, for the web, and Reanimated warns about each one.
-configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+// The bottom sheet causes both: it passes dependency arrays for the web, and Jest's views have no native handle.
+const IGNORED_WARNING = /Dependencies should only be used on the web|Couldn't find the scrollable node handle/;
+const logWarning = console.warn;
+console.warn = (message, ...details) => IGNORED_WARNING.test(message) || logWarning(message, ...details);
 
 // The query cache and redux-persist keep long timers, which must not outlive a test.
 beforeEach(() => void jest.useFakeTimers());

@@ -22,6 +22,8 @@ export interface SheetProps {
   footer?: ReactNode;
   /** Fills the screen in place of fitting the content, for content that changes height such as search results. */
   fullHeight?: boolean;
+  /** False leaves the scrolling of a `fullHeight` sheet to a `SheetList` among its children. */
+  scroll?: boolean;
   children?: ReactNode;
 }
 
@@ -47,7 +49,17 @@ function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
 }
 
 export function SheetPanel(props: SheetProps): ReactElement {
-  const { visible, onClose, title, titleLeading, titleTrailing, footer, fullHeight = false, children } = props;
+  const {
+    visible,
+    onClose,
+    title,
+    titleLeading,
+    titleTrailing,
+    footer,
+    fullHeight = false,
+    scroll = true,
+    children,
+  } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -72,6 +84,11 @@ export function SheetPanel(props: SheetProps): ReactElement {
     </Column>
   ) : (
     <View style={bottomPadding} />
+  );
+  const contentView = (
+    <Column flex={!scroll} gap="md" paddingX="lg">
+      {children}
+    </Column>
   );
   const titleView = (
     <Row gap="sm" style={{ paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.sm }}>
@@ -117,13 +134,15 @@ export function SheetPanel(props: SheetProps): ReactElement {
       >
         <TextInputComponentContext value={SheetTextInput}>
           {fullHeight && titleView}
-          <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-            {!fullHeight && titleView}
-            <Column gap="md" paddingX="lg">
-              {children}
-            </Column>
-            {!fullHeight && footerView}
-          </BottomSheetScrollView>
+          {scroll ? (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {!fullHeight && titleView}
+              {contentView}
+              {!fullHeight && footerView}
+            </BottomSheetScrollView>
+          ) : (
+            contentView
+          )}
           {fullHeight && footerView}
         </TextInputComponentContext>
       </BottomSheet>

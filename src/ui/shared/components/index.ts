@@ -31,6 +31,7 @@ export * from './SearchField';
 export * from './Section';
 export * from './SegmentedControl';
 export * from './Sheet';
+export * from './SheetList';
 export * from './Skeleton';
 export * from './StatTile';
 export * from './Stepper';

@@ -1,6 +1,6 @@
 import type { Side } from '@rondo/football-rules/lineup';
 import { isInProgress } from '@rondo/football-rules/match';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Pressable, Row, Skeleton, TeamBadge, Text, type TeamIdentity } from '../components';
 import { formatDate, formatTime } from '../i18n';
@@ -61,7 +61,12 @@ interface ScoreboardProps {
 }
 
 /** Both teams around the score, or around the kick-off time before the match starts. */
-export function Scoreboard({ match, status, badgeSize = 60, onTeamPress }: ScoreboardProps): ReactElement {
+export const Scoreboard = memo(function Scoreboard({
+  match,
+  status,
+  badgeSize = 60,
+  onTeamPress,
+}: ScoreboardProps): ReactElement {
   return (
     <Row align="flex-start" gap="xs">
       <TeamColumn team={match.home} badgeSize={badgeSize} onPress={onTeamPress?.home} />
@@ -80,7 +85,7 @@ export function Scoreboard({ match, status, badgeSize = 60, onTeamPress }: Score
       <TeamColumn team={match.away} badgeSize={badgeSize} onPress={onTeamPress?.away} />
     </Row>
   );
-}
+});
 
 export function ScoreboardSkeleton(): ReactElement {
   const team = (

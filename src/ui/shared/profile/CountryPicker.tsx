@@ -3,7 +3,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListCountriesQuery } from '../../../data/api/endpoints.generated';
 import {
-  CardList,
   Icon,
   ListRow,
   ListSkeleton,
@@ -11,6 +10,7 @@ import {
   SearchField,
   SelectField,
   Sheet,
+  SheetList,
   Text,
 } from '../components';
 
@@ -36,16 +36,17 @@ function CountryList({ value, onChange }: CountryPickerProps): ReactElement {
           return matches.length === 0 ? (
             <Text color="textSecondary">{t('fields.countryNoMatch')}</Text>
           ) : (
-            <CardList>
-              {matches.map(({ code, name }) => (
+            <SheetList
+              items={matches}
+              getKey={({ code }) => code}
+              renderItem={({ code, name }) => (
                 <ListRow
-                  key={code}
                   title={name}
                   trailing={code === value && <Icon name="check" color="primary" />}
                   onPress={() => onChange(code)}
                 />
-              ))}
-            </CardList>
+              )}
+            />
           );
         }}
       </QueryState>
@@ -70,7 +71,7 @@ export function CountryPicker({ value, onChange }: CountryPickerProps): ReactEle
         placeholder={t('fields.countryPlaceholder')}
         onPress={() => setIsOpen(true)}
       />
-      <Sheet fullHeight visible={isOpen} title={t('fields.country')} onClose={() => setIsOpen(false)}>
+      <Sheet fullHeight scroll={false} visible={isOpen} title={t('fields.country')} onClose={() => setIsOpen(false)}>
         <CountryList value={value} onChange={selectCountry} />
       </Sheet>
     </>
