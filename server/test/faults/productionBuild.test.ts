@@ -67,6 +67,14 @@ it('refuses to start without its configuration, and names the variable', async (
   });
 });
 
+it('serves the web pages and their assets', async () => {
+  const client = (await (await createDeployment(release)).startProcess()).createClient();
+
+  const responses = await Promise.all(['/privacy', '/assets/page.css', '/assets/preview.jpg'].map(client.get));
+
+  expect(responses.map(response => response.status)).toEqual([200, 200, 200]);
+});
+
 it('has no test login', async () => {
   const server = await (await createDeployment(release)).startProcess();
 

@@ -62,15 +62,15 @@ async function deleteReportText(transaction: Database, userId: string): Promise<
 export function deleteAccount({ database, clock }: AppContext, userId: string): Promise<void> {
   return database.transaction().execute(async transaction => {
     const { email } = await getUser(transaction, userId);
-    // Tournaments, matches and teams are locked before users everywhere else, so they come first.
+    // Tournaments, matches, teams and chats are locked before users everywhere else, so they come first.
     await removeUserFromTournaments(transaction, userId);
     await removeYouTubeAccount(transaction, userId);
     await removeUserFromTeams(transaction, userId);
     await removeUserFromAvailability(transaction, userId, clock.now());
     await removeUserFromGuestClaims(transaction, userId);
-    await updateUser(transaction, userId, { ...EMPTY_PROFILE, deletedAt: clock.now() });
     await deleteReportText(transaction, userId);
     await deleteSentMessages(transaction, userId);
+    await updateUser(transaction, userId, { ...EMPTY_PROFILE, deletedAt: clock.now() });
     await deleteCircle(transaction, userId);
     await deleteLinksOfCreator(transaction, userId);
     await deleteUnusedMediaOfUser(transaction, userId);
