@@ -56,6 +56,18 @@ describe('a batch of commands', () => {
     expect((await recorder.refresh()).score).toEqual({ home: 0, away: 0 });
   });
 
+  it('keeps a write that its baseVersion predates', async () => {
+    const recorder = await startGuestMatch();
+    await recorder.record(buildGoal('home'));
+    const { id, matchVersion } = recorder.match;
+    await server.database.transaction().execute(async transaction => {
+      await updateMatch(transaction, await lockMatch(transaction, id), { events: '[]', homeScore: 0 });
+    });
+    const { body } = await recorder.submit(recorder.buildCommands(buildGoal('away')), matchVersion);
+
+    expect(body.match.score).toEqual({ home: 0, away: 1 });
+  });
+
   it('adds only its new commands when it overlaps a stored batch', async () => {
     const recorder = await startGuestMatch();
     const commands = recorder.buildCommands(buildGoal('home'), buildGoal('away'));

@@ -1,5 +1,4 @@
 import { hasEnded, type MatchCommand } from '@rondo/football-rules/match';
-import pg from 'pg';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ApiError, ConflictError } from '../../http/errors';
@@ -7,12 +6,12 @@ import { CommandLog } from './commandLog';
 import type { CommandBatch, CommandRejection } from './commandSchemas';
 import type { MatchRecord } from './matchRecord';
 import { isCorrectionAllowed } from './permissions';
-import { tryStorePlay } from './playService';
 import { findStoredCommandIds, lockMatch } from './repository';
 import {
   createRecorderUpdate,
   getRecorderColumns,
   isPlayOnly,
+  translateReusedIdError,
   validateSequence,
   type BatchOutcome,
   type Submission,
@@ -58,10 +57,10 @@ function validateCorrection(match: MatchRecord, { userId, now }: Submission, com
 }
 
 function translateSaveError(error: unknown): never {
-  if (error instanceof pg.DatabaseError && error.constraint === 'match_commands_pkey') {
-    throw new ConflictError('COMMAND_ID_REUSED', 'A command has the id of a stored command, and a new clientSeq');
+  if (error instanceof ApiError) {
+    throw new StateRefusedError(error);
   }
-  throw error instanceof ApiError ? new StateRefusedError(error) : error;
+  return translateReusedIdError(error);
 }
 
 async function storeValidPrefix(transaction: Database, submission: Submission): Promise<BatchOutcome> {
@@ -92,13 +91,10 @@ export async function submitCommands(
   userId: string,
   batch: CommandBatch,
 ): Promise<BatchOutcome> {
-  const { database, clock } = context;
-  const submission = { matchId, userId, batch, now: clock.now() };
   try {
-    return (
-      (await tryStorePlay(database, submission).catch(translateSaveError)) ??
-      (await database.transaction().execute(transaction => storeValidPrefix(transaction, submission)))
-    );
+    return await context.database
+      .transaction()
+      .execute(transaction => storeValidPrefix(transaction, { matchId, userId, batch, now: context.clock.now() }));
   } catch (error) {
     if (!(error instanceof StateRefusedError)) {
       throw error;

@@ -5,6 +5,7 @@ import { idParamsSchema, idSchema, noContentSchema } from '../../http/schemas';
 import { commandBatchResultSchema, commandBatchSchema } from './commandSchemas';
 import { submitCommands } from './commandService';
 import { getMatch } from './matchView';
+import { PlayStore } from './PlayStore';
 import { handOverMatch, reclaimMatch, recordHeartbeat, takeOverMatch } from './recorderService';
 import { deviceSchema, matchSchema } from './schemas';
 
@@ -12,6 +13,8 @@ const tags = ['Matches'];
 const recorderChangeSchema = { tags, params: idParamsSchema, body: deviceSchema, response: { 200: matchSchema } };
 
 export function registerRecordingRoutes(app: ApiApp, context: AppContext): void {
+  const playStore = new PlayStore(context.database);
+
   app.post(
     '/matches/:id/commands',
     {
@@ -24,7 +27,9 @@ export function registerRecordingRoutes(app: ApiApp, context: AppContext): void 
       },
     },
     async ({ params, userId, body }) => {
-      const { rejection, update } = await submitCommands(context, params.id, userId, body);
+      const { rejection, update } =
+        (await playStore.tryStore({ matchId: params.id, userId, batch: body, now: context.clock.now() })) ??
+        (await submitCommands(context, params.id, userId, body));
       const match = update ? null : await getMatch(context, params.id, { userId, deviceId: body.deviceId });
       return { rejection, match, update };
     },

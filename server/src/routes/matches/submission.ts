@@ -1,4 +1,5 @@
 import { createPlayStateUpdate, isInProgress, type MatchState } from '@rondo/football-rules/match';
+import pg from 'pg';
 import { ConflictError, type ApiError } from '../../http/errors';
 import type { CommandBatch, CommandRejection } from './commandSchemas';
 import { isRecordingDevice } from './permissions';
@@ -48,6 +49,13 @@ export function validateSequence(
     lastClientSeq = clientSeq;
   }
   return null;
+}
+
+export function translateReusedIdError(error: unknown): never {
+  if (error instanceof pg.DatabaseError && error.constraint === 'match_commands_pkey') {
+    throw new ConflictError('COMMAND_ID_REUSED', 'A command has the id of a stored command, and a new clientSeq');
+  }
+  throw error;
 }
 
 /** The recorder's columns after `commandCount` commands have led from `match` to `state`. */
