@@ -6,8 +6,11 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
+// A cursor can hold a search name, in which one character of the name becomes up to 33 bytes.
+const MAX_CURSOR_LENGTH = 2000;
+
 export const pageQuerySchema = z.object({
-  cursor: z.string().max(500).optional(),
+  cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
   limit: z.coerce.number().int().min(1).max(100).default(30),
 });
 

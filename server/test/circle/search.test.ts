@@ -62,4 +62,12 @@ describe('player search', () => {
 
     expect(JSON.stringify(body)).not.toMatch(/email|birthYear/);
   });
+
+  it('pages past a name that normalisation makes far longer', async () => {
+    const displayName = '\ufdfa'.repeat(40);
+    await Promise.all([1, 2].map(() => server.createPlayer({ displayName, city: 'York' })));
+    const { nextCursor } = (await viewer.get('/players?city=York&limit=1')).body;
+
+    expect(await searchNames({ city: 'York', cursor: nextCursor })).toEqual([displayName]);
+  });
 });

@@ -28,6 +28,19 @@ it("delivers a recorder's events in order to viewers on both processes", async (
   await expect.poll(() => [localViewer.listEventIds(), remoteViewer.listEventIds()]).toEqual([eventIds, eventIds]);
 });
 
+it('stores every command in order when the requests alternate between the processes', async () => {
+  const { deployment, logins, first, second } = await startTwoProcesses();
+  const recorder = await startMatch(deployment, { home: [first.createClient(logins[0])], away: [] });
+
+  const eventIds = [recorder.match.events[0].id];
+  for (const server of [first, first, second, first, second, second, first]) {
+    Object.assign(recorder.player, server.createClient(logins[0]));
+    eventIds.push(await recorder.record(buildGoal('home')));
+  }
+
+  expect((await recorder.refresh()).events.map(event => event.id)).toEqual(eventIds);
+});
+
 it('delivers a chat message to a recipient on the other process', async () => {
   const { logins, first, second } = await startTwoProcesses();
   const senderSocket = await first.createClient(logins[0]).connect();
