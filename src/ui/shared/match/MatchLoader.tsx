@@ -4,6 +4,7 @@ import type { Match } from '../../../data/api/endpoints.generated';
 import { useMatch, type MatchResult } from '../../../data/matches';
 import { EmptyState, QueryFallback, Screen, StackHeader } from '../components';
 import { useGoBack } from '../navigation';
+import { useTakeOverRefetch } from './useTakeOverRefetch';
 
 interface MatchLoaderProps {
   matchId: string;
@@ -19,6 +20,7 @@ export function MatchLoader({ matchId, title, skeleton, children }: MatchLoaderP
   const { t } = useTranslation('match');
   const goBack = useGoBack();
   const query = useMatch(matchId);
+  useTakeOverRefetch(query.currentData, query.refetch);
   if (query.currentData) {
     return children(query.currentData, query);
   }
