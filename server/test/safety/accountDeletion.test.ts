@@ -1,14 +1,18 @@
 import { sql } from 'kysely';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { buildGoal, buildResult, getRating, startMatch } from '../matches/support';
+import { connectFakeChannel } from '../../dev/youtubeAccounts';
+import { buildGoal, buildLineup, buildResult, getRating, scheduleMatch, startMatch } from '../matches/support';
+import { STREAM_INPUT } from '../streams/support';
 import { connectPlayers, createPlayers, sendMessage } from '../support/social';
 import { waitForEvent } from '../support/sockets';
 import { setUpTestServer } from '../support/testServer';
+import { TEAM_INPUT } from '../teams/support';
+import { SETTINGS } from '../tournaments/support';
 
 const EMAIL = 'zephyrine.q@rondo.example';
 
 const server = setUpTestServer();
-let leaver, friend, opponent, recorder, disconnection;
+let leaver, friend, opponent, recorder, disconnection, team, tournament, nextMatch;
 
 /** Returns the tables, in every schema, that have a row containing `text`. */
 async function findTablesContaining(text: string) {
@@ -28,6 +32,19 @@ async function findTablesContaining(text: string) {
   return tableNames;
 }
 
+/** A team with `friend` in it, a tournament that it has entered, and a streamed match with a preview. */
+async function createOwnedData() {
+  team = (await leaver.post('/teams', TEAM_INPUT)).body;
+  await leaver.post(`/teams/${team.id}/members`, { userId: friend.id });
+  tournament = (await leaver.post('/tournaments', SETTINGS)).body;
+  await leaver.post(`/tournaments/${tournament.id}/entrants`, { entrants: [{ teamId: team.id }] });
+  nextMatch = await scheduleMatch(server, leaver);
+  await nextMatch.record({ kind: 'changeLineup', side: 'home', lineup: buildLineup([leaver]) });
+  await leaver.post(`${nextMatch.path}/preview`);
+  await connectFakeChannel(server.context, leaver.id);
+  await leaver.post(`${nextMatch.path}/stream`, STREAM_INPUT);
+}
+
 beforeAll(async () => {
   leaver = await server.createPlayer({ displayName: 'Zephyrine Quillfeather', email: EMAIL });
   let secondOpponent;
@@ -37,7 +54,7 @@ beforeAll(async () => {
 
   recorder = await startMatch(server, { home: [leaver, friend], away: [opponent, secondOpponent] });
   await recorder.record(buildGoal('home', leaver.id), buildResult(2, 1));
-  await leaver.post(`${recorder.path}/preview`);
+  await createOwnedData();
 
   const socket = await leaver.connect();
   const { data: message } = await sendMessage(socket, friend, `It's Zephyrine Quillfeather, ${EMAIL}`);
@@ -93,6 +110,31 @@ describe('after account deletion', () => {
 
   it('the user’s connection request is gone', async () => {
     expect((await opponent.get('/me/unread-counts')).body.requestCount).toBe(0);
+  });
+
+  it('the team passes to its remaining member', async () => {
+    expect((await friend.get(`/teams/${team.id}`)).body).toMatchObject({ ownerId: friend.id, viewerRole: 'captain' });
+  });
+
+  it('the tournament passes to a member of one of its teams', async () => {
+    expect((await friend.get(`/tournaments/${tournament.id}`)).body.isOrganiser).toBe(true);
+  });
+
+  it('a preview has a nameless spotlight', async () => {
+    const { preview } = (await friend.get(`${nextMatch.path}/preview`)).body;
+
+    expect(preview.spotlights).toContainEqual(expect.objectContaining({ userId: leaver.id, name: null }));
+  });
+
+  it('the stream has ended', async () => {
+    expect((await friend.get(nextMatch.path)).body.stream.status).toBe('ended');
+  });
+
+  it('no table holds the YouTube grant once the jobs have run', async () => {
+    await server.runJobs();
+
+    expect(await findTablesContaining('encryptedRefreshToken')).toEqual([]);
+    expect(await server.database.selectFrom('youtubeAccounts').selectAll().execute()).toEqual([]);
   });
 
   it('the address can start a new account', async () => {

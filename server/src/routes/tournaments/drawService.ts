@@ -85,7 +85,7 @@ export function generateFixtures(context: AppContext, target: Target): Promise<v
   });
 }
 
-/** Moves every fixture that has not kicked off, and its match, and tells the teams. */
+/** Moves every fixture that has not kicked off, and its match, and tells the teams and recorders. */
 export function delayFixtures(context: AppContext, target: Target, minutes: number): Promise<void> {
   return changeAsOrganiser(context, target, async (transaction, tournament) => {
     const { id } = tournament;
@@ -97,6 +97,8 @@ export function delayFixtures(context: AppContext, target: Target, minutes: numb
       }
     }
     const payload = { kind: 'fixtures_delayed', tournamentId: id, actorId: target.userId } as const;
-    await enqueueNotification(transaction, await listMemberIds(transaction, id), payload, context.clock.now());
+    const memberIds = await listMemberIds(transaction, id);
+    const recorderIds = await fixtureRepository.listRemainingRecorderIds(transaction, id);
+    await enqueueNotification(transaction, [...memberIds, ...recorderIds], payload, context.clock.now());
   });
 }

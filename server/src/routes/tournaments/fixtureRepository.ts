@@ -80,6 +80,17 @@ export async function delayFixtures(transaction: Database, tournamentId: string,
     )`.execute(transaction);
 }
 
+export async function listRemainingRecorderIds(database: Database, tournamentId: string): Promise<string[]> {
+  const rows = await database
+    .selectFrom('fixtures')
+    .select('recorderId')
+    .distinct()
+    .where('tournamentId', '=', tournamentId)
+    .where('outcome', 'is', null)
+    .execute();
+  return rows.flatMap(row => row.recorderId ?? []);
+}
+
 export async function clearRecorder(transaction: Database, userId: string): Promise<void> {
   await transaction.updateTable('fixtures').set({ recorderId: null }).where('recorderId', '=', userId).execute();
 }

@@ -19,6 +19,9 @@ it.each([
   ['added_to_team', { actor: ACTOR, team: TEAM }, '/teams/wick'],
   ['team_added_to_match', { match: MATCH, team: TEAM }, '/matches/derby'],
   ['team_added_to_tournament', { tournament: { id: 'cup', name: 'Cup' }, team: TEAM }, '/tournaments/cup'],
+  ['fixture_assigned', { actor: ACTOR, tournament: { id: 'cup', name: 'Cup' } }, '/tournaments/cup'],
+  ['fixtures_delayed', { tournament: { id: 'cup', name: 'Cup' } }, '/tournaments/cup'],
+  ['recorder_assigned', { actor: ACTOR, match: MATCH }, '/matches/derby'],
   ['badge_earned', { badgeKind: 'top_100' }, '/profile'],
 ])('opens the subject of %s', (kind, subjects, expectedPath) => {
   expect(describeNotification({ kind, ...subjects }).path).toBe(expectedPath);
