@@ -1,14 +1,13 @@
 import { createPlayer, expect, test } from './support/fixtures';
 import {
   enterResults,
+  getButton,
   listPlayableFixtures,
+  openTab,
   pressRepeatedly,
   saveResult,
   startTournament,
 } from './support/tournaments';
-
-const getButton = (page, name: string | RegExp) => page.getByRole('button', { name }).last();
-const openTab = (page, name: string) => page.getByRole('tab', { name }).click();
 
 /** From the Tournaments list to generated fixtures. `fillSettings` sets everything but the name. */
 async function setUpTournament(page, teamNames: string[], fillSettings: () => Promise<void>) {

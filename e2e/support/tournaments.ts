@@ -2,23 +2,28 @@ import type { Page } from '@playwright/test';
 import { expect } from '@playwright/test';
 import type { Player } from './api';
 
-/** Creates a draft with name-only teams through the API, and returns its path in the API and the app. */
-export async function createDraft(organiser: Player, names: string[], settings = {}) {
+export const getButton = (page: Page, name: string | RegExp) => page.getByRole('button', { name }).last();
+export const openTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
+
+/** Creates a draft of names and teams through the API, and returns its path in the API and the app. */
+export async function createDraft(organiser: Player, entrants: (string | { id: string })[], settings = {}) {
   const defaults = { name: 'Summer Sixes', format: 'league', matchFormat: 5, halfMinutes: 7 };
   const { id } = await organiser.post('/tournaments', {
     ...defaults,
-    teamCount: Math.max(names.length, 2),
+    teamCount: Math.max(entrants.length, 2),
     ...settings,
   });
   const path = `/tournaments/${id}`;
-  if (names.length > 0) {
-    await organiser.post(`${path}/entrants`, { entrants: names.map(name => ({ name })) });
+  if (entrants.length > 0) {
+    await organiser.post(`${path}/entrants`, {
+      entrants: entrants.map(entrant => (typeof entrant === 'string' ? { name: entrant } : { teamId: entrant.id })),
+    });
   }
   return path;
 }
 
-export async function startTournament(organiser: Player, names: string[], settings = {}) {
-  const path = await createDraft(organiser, names, settings);
+export async function startTournament(organiser: Player, entrants: (string | { id: string })[], settings = {}) {
+  const path = await createDraft(organiser, entrants, settings);
   await organiser.post(`${path}/fixtures`);
   return path;
 }

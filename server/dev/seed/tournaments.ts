@@ -6,7 +6,8 @@ import { delayFixtures, generateFixtures } from '../../src/routes/tournaments/dr
 import { listEntrants } from '../../src/routes/tournaments/entrantRepository';
 import { addEntrants } from '../../src/routes/tournaments/entrantService';
 import type { FixtureView } from '../../src/routes/tournaments/fixtureSchemas';
-import { enterFixtureResult, openFixture, setFixtureRecorder } from '../../src/routes/tournaments/fixtureService';
+import { openFixture } from '../../src/routes/tournaments/fixtureMatchService';
+import { enterFixtureResult, setFixtureRecorder } from '../../src/routes/tournaments/fixtureService';
 import { listFixtures } from '../../src/routes/tournaments/fixtureViewService';
 import type { TournamentSettings } from '../../src/routes/tournaments/schemas';
 import { createTournament } from '../../src/routes/tournaments/tournamentService';

@@ -9,6 +9,8 @@ import { deleteMessage } from '../routes/chats/removal';
 import { voidMatch } from '../routes/matches/actionService';
 import { lockMatch, updateMatch } from '../routes/matches/repository';
 import { publishRankingChange } from '../routes/rankings/changes';
+import { voidFixtureMatch } from '../routes/tournaments/moderationService';
+import { replaceScorers } from '../routes/tournaments/scorerRepository';
 
 export interface ModerationAction {
   description: string;
@@ -86,6 +88,16 @@ async function clearMatch(transaction: Database, matchId: string): Promise<void>
     venue: null,
     lineups: JSON.stringify(lineups),
   });
+  if (match.tournamentFixtureId !== null) {
+    await replaceScorers(transaction, match.tournamentFixtureId, { ...match, lineups });
+  }
+}
+
+async function voidReportedMatch(transaction: Database, matchId: string, now: Date): Promise<void> {
+  const match = await lockMatch(transaction, matchId);
+  await (match.tournamentFixtureId === null
+    ? voidMatch(transaction, matchId, now)
+    : voidFixtureMatch(transaction, match, match.tournamentFixtureId, now));
 }
 
 /** Each action also closes the open reports about its id. */
@@ -104,5 +116,8 @@ export const MODERATION_ACTIONS: Record<string, ModerationAction> = {
     run: async (transaction, messageId) =>
       requireFound(await deleteMessage(transaction, messageId), `Message ${messageId}`),
   },
-  'void-match': { description: 'Abandon the match and reverse its ratings, statistics and badges', run: voidMatch },
+  'void-match': {
+    description: 'Abandon the match and reverse its ratings, statistics and badges',
+    run: voidReportedMatch,
+  },
 };

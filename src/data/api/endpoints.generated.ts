@@ -1094,9 +1094,29 @@ const injectedRtkApi = api
         query: () => ({ url: `/fixtures/open` }),
         providesTags: ["Tournaments"],
       }),
+      listTeamFixtures: build.query<
+        ListTeamFixturesApiResponse,
+        ListTeamFixturesApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/teams/${encodeURIComponent(String(queryArg.id))}/fixtures`,
+        }),
+        providesTags: ["Tournaments"],
+      }),
       openFixture: build.mutation<OpenFixtureApiResponse, OpenFixtureApiArg>({
         query: (queryArg) => ({
           url: `/fixtures/${encodeURIComponent(String(queryArg.id))}/match`,
+          method: "POST",
+          body: queryArg.body,
+        }),
+        invalidatesTags: ["Tournaments", "Matches"],
+      }),
+      storeOfflineFixtureMatch: build.mutation<
+        StoreOfflineFixtureMatchApiResponse,
+        StoreOfflineFixtureMatchApiArg
+      >({
+        query: (queryArg) => ({
+          url: `/fixtures/${encodeURIComponent(String(queryArg.id))}/offline-match`,
           method: "POST",
           body: queryArg.body,
         }),
@@ -1956,6 +1976,12 @@ export type ListOpenFixturesApiResponse = /** status 200 Default Response */ {
   fixtures: OpenFixture[];
 };
 export type ListOpenFixturesApiArg = void;
+export type ListTeamFixturesApiResponse = /** status 200 Default Response */ {
+  fixtures: OpenFixture[];
+};
+export type ListTeamFixturesApiArg = {
+  id: string;
+};
 export type OpenFixtureApiResponse = /** status 200 Default Response */ {
   matchId: string;
 };
@@ -1965,6 +1991,21 @@ export type OpenFixtureApiArg = {
     /** Ignored where the tournament's schedule has booked a pitch */
     scheduledAt?: string;
     venue?: string;
+  };
+};
+export type StoreOfflineFixtureMatchApiResponse =
+  /** status 200 Default Response */ Match;
+export type StoreOfflineFixtureMatchApiArg = {
+  id: string;
+  body: {
+    /** Ignored where the tournament's schedule has booked a pitch */
+    scheduledAt?: string;
+    venue?: string;
+    /** The match's id */
+    id: string;
+    deviceId: string;
+    homeEntrantId: string;
+    awayEntrantId: string;
   };
 };
 export type EnterFixtureResultApiResponse =
@@ -3155,9 +3196,18 @@ export type FixturePage = {
 };
 export type OpenFixture = {
   id: string;
-  scheduledAt: string | null;
-  pitch: number | null;
+  tournamentId: string;
   tournamentName: string;
+  stage: "round_robin" | "knockout";
+  group: string | null;
+  pitch: number | null;
+  homeEntrantId: string | null;
+  awayEntrantId: string | null;
+  matchFormat: 3 | 5 | 7 | 11;
+  halfMinutes: number;
+  scheduledAt: string | null;
+  /** The scheduled match, once the fixture is opened */
+  matchId: string | null;
   home: {
     id: string;
     /** Null for a name-only team */
@@ -3373,7 +3423,10 @@ export const {
   useLazyGetBracketQuery,
   useListOpenFixturesQuery,
   useLazyListOpenFixturesQuery,
+  useListTeamFixturesQuery,
+  useLazyListTeamFixturesQuery,
   useOpenFixtureMutation,
+  useStoreOfflineFixtureMatchMutation,
   useEnterFixtureResultMutation,
   useSetFixtureRulingMutation,
   useSetFixtureRecorderMutation,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useGetAccountQuery } from '../../data/api/endpoints.generated';
+import { useGetAccountQuery, useListOpenFixturesQuery } from '../../data/api/endpoints.generated';
 import { useMessageSender } from '../../data/chat/useMessageSender';
 import { useKnownPlayers } from '../../data/knownPlayers/useKnownPlayers';
 import { useImageQueueSender } from '../../data/media/useImageQueueSender';
@@ -12,6 +12,8 @@ export function SignedInEffects(): ReactElement {
   useGetAccountQuery();
   useImageQueueSender();
   useKnownPlayers();
+  // Cached, so that a recorder can open a fixture without signal.
+  useListOpenFixturesQuery();
   useMessageSender();
   useOwnTeamsPrefetch();
   useWeeklyGameSync();

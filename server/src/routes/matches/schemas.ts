@@ -26,7 +26,7 @@ const matchSideSchema = z
   })
   .meta({ id: 'MatchSide' });
 
-const matchFixtureSchema = z
+export const matchFixtureSchema = z
   .object({
     id: idSchema,
     tournamentId: idSchema,

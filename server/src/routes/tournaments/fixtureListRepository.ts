@@ -4,6 +4,7 @@ import type { Database } from '../../database/database';
 import type { DB } from '../../database/tables.generated';
 import { STARTED_MATCH_STATUSES, type FixtureRow } from './fixtureRepository';
 import type { FixtureListQuery, FixtureView } from './fixtureSchemas';
+import type { TournamentRow } from './repository';
 import { selectFixtureMatch } from './stateRepository';
 
 export interface FixtureListRow extends FixtureRow {
@@ -61,11 +62,31 @@ export function listBracketRows(database: Database, tournamentId: string): Promi
     .execute();
 }
 
-/** Returns the next playable fixtures that the user is to record, as their recorder or by default as organiser. */
-export function listOpenFixtureRows(
-  database: Database,
-  userId: string,
-): Promise<(FixtureRow & { tournamentName: string })[]> {
+export interface OpenFixtureRow extends FixtureRow, Pick<TournamentRow, 'matchFormat' | 'halfMinutes'> {
+  tournamentName: string;
+  matchId: string | null;
+}
+
+/** Selects the next undecided fixtures that have both sides and have not kicked off. */
+function selectOpenFixtures(database: Database): SelectQueryBuilder<DB, 'fixtures', OpenFixtureRow> {
+  return database
+    .selectFrom('fixtures')
+    .innerJoin('tournaments', 'tournaments.id', 'fixtures.tournamentId')
+    .leftJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
+    .selectAll('fixtures')
+    .select(['tournaments.name as tournamentName', 'matchFormat', 'tournaments.halfMinutes'])
+    .select(sql<string | null>`CASE WHEN matches.status = 'scheduled' THEN matches.id END`.as('matchId'))
+    .where('outcome', 'is', null)
+    .where('homeEntrantId', 'is not', null)
+    .where('awayEntrantId', 'is not', null)
+    .where(eb => eb('matches.id', 'is', null).or('matches.status', 'not in', STARTED_MATCH_STATUSES))
+    .orderBy('fixtures.scheduledAt')
+    .orderBy('sequence')
+    .limit(OPEN_FIXTURE_LIMIT);
+}
+
+/** Returns the open fixtures that the user is to record, as their recorder or by default as organiser. */
+export function listOpenFixtureRows(database: Database, userId: string): Promise<OpenFixtureRow[]> {
   const fixtureIds = database
     .selectFrom('fixtures')
     .select('id')
@@ -79,19 +100,15 @@ export function listOpenFixtureRows(
         .where('status', '=', 'running')
         .where('recorderId', 'is', null),
     );
-  return database
-    .selectFrom('fixtures')
-    .innerJoin('tournaments', 'tournaments.id', 'fixtures.tournamentId')
-    .leftJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
-    .selectAll('fixtures')
-    .select('tournaments.name as tournamentName')
-    .where('fixtures.id', 'in', fixtureIds)
-    .where('outcome', 'is', null)
-    .where('homeEntrantId', 'is not', null)
-    .where('awayEntrantId', 'is not', null)
-    .where(eb => eb('matches.id', 'is', null).or('matches.status', 'not in', STARTED_MATCH_STATUSES))
-    .orderBy('fixtures.scheduledAt')
-    .orderBy('sequence')
-    .limit(OPEN_FIXTURE_LIMIT)
-    .execute();
+  return selectOpenFixtures(database).where('fixtures.id', 'in', fixtureIds).execute();
+}
+
+export function listTeamFixtureRows(database: Database, teamId: string): Promise<OpenFixtureRow[]> {
+  const fixtureIds = database
+    .selectFrom('entrants')
+    .innerJoin('fixtures', 'fixtures.tournamentId', 'entrants.tournamentId')
+    .select('fixtures.id')
+    .where('teamId', '=', teamId)
+    .where(sql<boolean>`entrants.id IN (home_entrant_id, away_entrant_id)`);
+  return selectOpenFixtures(database).where('fixtures.id', 'in', fixtureIds).execute();
 }

@@ -1,9 +1,12 @@
 import type { AppContext } from '../../context';
 import type { ApiApp } from '../../http/apiApp';
+import { getMatch } from '../matches/matchView';
+import { matchSchema } from '../matches/schemas';
 import { delayFixtures, generateFixtures, returnToDraft } from './drawService';
+import { openFixture, storeOfflineMatch } from './fixtureMatchService';
 import * as schemas from './fixtureSchemas';
-import { enterFixtureResult, openFixture, setFixtureRecorder, setFixtureRuling } from './fixtureService';
-import { listBracketFixtures, listFixtures, listOpenFixtures } from './fixtureViewService';
+import { enterFixtureResult, setFixtureRecorder, setFixtureRuling } from './fixtureService';
+import { listBracketFixtures, listFixtures, listOpenFixtures, listTeamFixtures } from './fixtureViewService';
 import { CHANGE_SCHEMA, getTarget, READ_SCHEMA, replyWhenDone, TAGS } from './routeHelpers';
 import { delaySchema } from './schemas';
 
@@ -57,6 +60,12 @@ export function registerFixtureRoutes(app: ApiApp, context: AppContext): void {
     async request => ({ fixtures: await listOpenFixtures(database, request.userId) }),
   );
 
+  app.get(
+    '/teams/:id/fixtures',
+    { schema: { ...READ_SCHEMA, operationId: 'listTeamFixtures', response: { 200: schemas.openFixturesSchema } } },
+    async request => ({ fixtures: await listTeamFixtures(database, request.params.id) }),
+  );
+
   app.post(
     '/fixtures/:id/match',
     {
@@ -68,6 +77,23 @@ export function registerFixtureRoutes(app: ApiApp, context: AppContext): void {
       },
     },
     async request => ({ matchId: await openFixture(context, getTarget(request), request.body) }),
+  );
+
+  app.post(
+    '/fixtures/:id/offline-match',
+    {
+      schema: {
+        ...CHANGE_SCHEMA,
+        operationId: 'storeOfflineFixtureMatch',
+        body: schemas.offlineFixtureMatchSchema,
+        response: { 200: matchSchema },
+      },
+    },
+    async request => {
+      const { userId, body } = request;
+      await storeOfflineMatch(context, getTarget(request), body);
+      return getMatch(context, body.id, { userId, deviceId: body.deviceId });
+    },
   );
 
   app.put(

@@ -3,9 +3,9 @@ import { FIXTURE_OUTCOMES, FIXTURE_RULINGS, FIXTURE_STAGES } from '@rondo/footba
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination';
 import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas';
-import { matchTimeSchema } from '../matches/schemas';
+import { matchFixtureSchema, matchTimeSchema } from '../matches/schemas';
 import { clockStateSchema, enteredScoreSchema, matchStatusSchema, scoreSchema } from '../matches/stateSchemas';
-import { entrantIdentitySchema } from './schemas';
+import { entrantIdentitySchema, tournamentSettingsSchema } from './schemas';
 
 const fixtureSchema = z
   .object({
@@ -42,9 +42,14 @@ export const fixtureListQuerySchema = pageQuerySchema.extend({
   entrantId: idSchema.optional(),
 });
 
-const openFixtureSchema = fixtureSchema
-  .pick({ id: true, scheduledAt: true, pitch: true })
-  .extend({ tournamentName: z.string(), home: entrantIdentitySchema, away: entrantIdentitySchema })
+const openFixtureSchema = matchFixtureSchema
+  .extend({
+    ...tournamentSettingsSchema.pick({ matchFormat: true, halfMinutes: true }).shape,
+    scheduledAt: timestampSchema.nullable(),
+    matchId: idSchema.nullable().describe('The scheduled match, once the fixture is opened'),
+    home: entrantIdentitySchema,
+    away: entrantIdentitySchema,
+  })
   .meta({ id: 'OpenFixture' });
 
 export const openFixturesSchema = z.object({ fixtures: z.array(openFixtureSchema) });
@@ -52,6 +57,13 @@ export const openFixturesSchema = z.object({ fixtures: z.array(openFixtureSchema
 export const fixtureMatchDetailsSchema = z.object({
   scheduledAt: matchTimeSchema.optional().describe("Ignored where the tournament's schedule has booked a pitch"),
   venue: createTextSchema({ min: 1, max: VENUE_MAX_LENGTH }).optional(),
+});
+
+export const offlineFixtureMatchSchema = fixtureMatchDetailsSchema.extend({
+  id: idSchema.describe("The match's id"),
+  deviceId: idSchema,
+  homeEntrantId: idSchema,
+  awayEntrantId: idSchema,
 });
 
 export const fixtureMatchSchema = z.object({ matchId: idSchema });
@@ -66,4 +78,5 @@ export type FixtureView = z.infer<typeof fixtureSchema>;
 export type FixtureListQuery = z.infer<typeof fixtureListQuerySchema>;
 export type OpenFixture = z.infer<typeof openFixtureSchema>;
 export type FixtureMatchDetails = z.infer<typeof fixtureMatchDetailsSchema>;
+export type OfflineFixtureMatch = z.infer<typeof offlineFixtureMatchSchema>;
 export type FixtureResult = z.infer<typeof fixtureResultSchema>;

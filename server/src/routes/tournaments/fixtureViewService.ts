@@ -1,10 +1,18 @@
+import type { MatchFormat } from '@rondo/football-rules/lineup';
 import { getFixtureScore } from '@rondo/football-rules/tournament';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { buildPage, decodeCursor, type Page } from '../../database/pagination';
 import type { Target } from './access';
 import { listEntrants } from './entrantRepository';
-import { listBracketRows, listFixtureRows, listOpenFixtureRows, type FixtureListRow } from './fixtureListRepository';
+import {
+  listBracketRows,
+  listFixtureRows,
+  listOpenFixtureRows,
+  listTeamFixtureRows,
+  type FixtureListRow,
+  type OpenFixtureRow,
+} from './fixtureListRepository';
 import type { FixtureListQuery, FixtureView, OpenFixture } from './fixtureSchemas';
 import { getTournamentRow, type TournamentRow } from './repository';
 
@@ -46,12 +54,26 @@ export async function listBracketFixtures(database: Database, { id, userId }: Ta
   return (await listBracketRows(database, id)).map(row => toFixtureView(row, tournament, userId));
 }
 
-export async function listOpenFixtures(database: Database, userId: string): Promise<OpenFixture[]> {
-  const rows = await listOpenFixtureRows(database, userId);
+async function toOpenFixtures(database: Database, rows: OpenFixtureRow[]): Promise<OpenFixture[]> {
   const entrants = await listEntrants(database, ...rows.map(row => row.tournamentId));
   return rows.flatMap(row => {
     const home = entrants.find(entrant => entrant.id === row.homeEntrantId);
     const away = entrants.find(entrant => entrant.id === row.awayEntrantId);
-    return home && away ? [{ ...row, scheduledAt: row.scheduledAt?.toISOString() ?? null, home, away }] : [];
+    const scheduledAt = row.scheduledAt?.toISOString() ?? null;
+    const matchFormat = row.matchFormat as MatchFormat;
+    return home && away ? [{ ...row, group: row.groupName, scheduledAt, matchFormat, home, away }] : [];
   });
+}
+
+export async function listOpenFixtures(database: Database, userId: string): Promise<OpenFixture[]> {
+  return toOpenFixtures(database, await listOpenFixtureRows(database, userId));
+}
+
+/** Returns the team's next fixtures that have no match yet. Its match list has the others. */
+export async function listTeamFixtures(database: Database, teamId: string): Promise<OpenFixture[]> {
+  const rows = await listTeamFixtureRows(database, teamId);
+  return toOpenFixtures(
+    database,
+    rows.filter(row => row.matchId === null),
+  );
 }

@@ -56,8 +56,8 @@ export class Outbox<Match extends OutboxMatch> {
   }
 
   /** `draft` stands for the match until the server has it. `body` is the request's, without `id` and `deviceId`. */
-  createMatch(draft: Match, body: object): Promise<void> {
-    return this.appendEntry(draft, { type: 'create', id: this.options.createUuid(), body });
+  createMatch(draft: Match, body: object, url = '/matches'): Promise<void> {
+    return this.appendEntry(draft, { type: 'create', id: this.options.createUuid(), url, body });
   }
 
   updateMatch(serverMatch: Match, body: object, changes: Partial<Match>): Promise<void> {

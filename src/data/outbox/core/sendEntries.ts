@@ -115,7 +115,7 @@ async function sendMatchChange<Match>(
       ? { method: 'DELETE', url: `/matches/${context.matchId}` }
       : entry.type === 'update'
         ? { method: 'PUT', url: getMatchUrl(context), body: entry.body }
-        : { method: 'POST', url: '/matches', body: { ...entry.body, id: context.matchId, deviceId: context.deviceId } };
+        : { method: 'POST', url: entry.url, body: { ...entry.body, id: context.matchId, deviceId: context.deviceId } };
   const reply = await requestReply<Match | null>(context, request, 'matchVersion');
 
   // A repeated cancellation finds no match.

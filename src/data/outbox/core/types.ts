@@ -26,7 +26,7 @@ export interface CommandEntry<Match> {
 
 export type OutboxEntry<Match> =
   | CommandEntry<Match>
-  | { type: 'create'; id: string; body: object }
+  | { type: 'create'; id: string; url: string; body: object }
   | { type: 'update'; id: string; body: object; changes: Partial<Match> }
   | { type: 'cancel'; id: string };
 

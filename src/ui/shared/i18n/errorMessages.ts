@@ -1,3 +1,4 @@
+import { isNetworkError } from '../../../data/api/isNetworkError';
 import { errors } from './en/errors';
 import { i18n } from './i18n';
 
@@ -11,11 +12,6 @@ function getErrorBody(error: unknown): Record<string, unknown> {
     return {};
   }
   return isRecord(error.data) ? error.data : error;
-}
-
-/** Whether a request failed without a response from the server. */
-export function isNetworkError(error: unknown): boolean {
-  return isRecord(error) && (error.status === 'FETCH_ERROR' || error.status === 'TIMEOUT_ERROR');
 }
 
 export function getErrorCode(error: unknown): string | null {

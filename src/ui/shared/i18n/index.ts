@@ -1,3 +1,4 @@
+export * from '../../../data/api/isNetworkError';
 export * from './dateFormat';
 export * from './errorMessages';
 export * from './i18n';

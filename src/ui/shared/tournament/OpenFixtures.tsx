@@ -1,44 +1,14 @@
 import { VENUE_MAX_LENGTH } from '@rondo/football-rules/match';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useListOpenFixturesQuery,
-  useOpenFixtureMutation,
-  type OpenFixture,
-} from '../../../data/api/endpoints.generated';
+import { useListOpenFixturesQuery, type OpenFixture } from '../../../data/api/endpoints.generated';
 import { useServerClock } from '../../../data/store/hooks';
-import {
-  Card,
-  CardList,
-  DateTimeField,
-  EmptyState,
-  Pressable,
-  QueryState,
-  Section,
-  Sheet,
-  Text,
-  TextField,
-} from '../components';
-import { formatTime } from '../i18n';
-import { formatMatchTitle, MatchListSkeleton, MatchRowLayout } from '../match';
+import { useOpenFixture } from '../../../data/tournaments/useOpenFixture';
+import { Card, DateTimeField, EmptyState, QueryState, Sheet, TextField } from '../components';
+import { MatchListSkeleton } from '../match';
 import { useAppNavigation } from '../navigation';
-import { formatBookingCaption } from './fixtureText';
+import { FixtureSections, FixtureSummary } from './FixtureSections';
 import { SubmitButton } from './SubmitButton';
-
-function FixtureSummary({ fixture }: { fixture: OpenFixture }): ReactElement {
-  const { t } = useTranslation('tournaments');
-  const { scheduledAt } = fixture;
-  return (
-    <MatchRowLayout home={fixture.home} away={fixture.away}>
-      <Text variant="number">{scheduledAt ? formatTime(scheduledAt) : t('fixtureStatus.versus')}</Text>
-      {scheduledAt && (
-        <Text variant="caption" color="textSecondary">
-          {formatBookingCaption(fixture)}
-        </Text>
-      )}
-    </MatchRowLayout>
-  );
-}
 
 function MatchDetailsForm({
   fixture,
@@ -51,8 +21,19 @@ function MatchDetailsForm({
   const clock = useServerClock();
   const [kickOffTime, setKickOffTime] = useState(() => new Date(fixture.scheduledAt ?? clock.now()));
   const [venue, setVenue] = useState('');
-  const [openFixture] = useOpenFixtureMutation();
-  const body = { scheduledAt: kickOffTime.toISOString(), venue: venue.trim() || undefined };
+  const openFixture = useOpenFixture();
+
+  const openMatch = async (): Promise<{ error?: unknown }> => {
+    const result = await openFixture(fixture, {
+      scheduledAt: kickOffTime.toISOString(),
+      venue: venue.trim() || undefined,
+    });
+    if (result.ok) {
+      onOpened(result.matchId);
+    }
+    return result.ok ? {} : result;
+  };
+
   return (
     <>
       <Card padding="none">
@@ -69,11 +50,7 @@ function MatchDetailsForm({
         value={venue}
         onChangeText={setVenue}
       />
-      <SubmitButton
-        label={t('fixtures.openMatch')}
-        sendRequest={() => openFixture({ id: fixture.id, body })}
-        onSuccess={({ matchId }) => onOpened(matchId)}
-      />
+      <SubmitButton label={t('fixtures.openMatch')} sendRequest={openMatch} />
     </>
   );
 }
@@ -90,26 +67,6 @@ export function OpenFixtures(): ReactElement {
     navigation.replace('MatchDetail', { matchId });
   };
 
-  const renderTournaments = (fixtures: OpenFixture[]): ReactElement[] =>
-    [...new Set(fixtures.map(fixture => fixture.tournamentName))].map(name => (
-      <Section key={name} title={name}>
-        <CardList>
-          {fixtures
-            .filter(fixture => fixture.tournamentName === name)
-            .map(fixture => (
-              <Pressable
-                key={fixture.id}
-                role="button"
-                label={formatMatchTitle(fixture)}
-                onPress={() => setSelectedFixture(fixture)}
-              >
-                <FixtureSummary fixture={fixture} />
-              </Pressable>
-            ))}
-        </CardList>
-      </Section>
-    ));
-
   const emptyState = (
     <EmptyState
       illustration="trophy-outline"
@@ -122,7 +79,9 @@ export function OpenFixtures(): ReactElement {
   return (
     <>
       <QueryState query={query} skeleton={<MatchListSkeleton />}>
-        {({ fixtures }) => (fixtures.length === 0 ? emptyState : renderTournaments(fixtures))}
+        {({ fixtures }) =>
+          fixtures.length === 0 ? emptyState : <FixtureSections fixtures={fixtures} onSelect={setSelectedFixture} />
+        }
       </QueryState>
       <Sheet
         visible={selectedFixture !== null}

@@ -1,3 +1,4 @@
+export * from './FixtureSections';
 export * from './FixtureTable';
 export * from './OpenFixtures';
 export * from './OptionalButton';

@@ -1,15 +1,19 @@
+import { skipToken } from '@reduxjs/toolkit/query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Team } from '../../../../data/api/endpoints.generated';
+import { useListTeamFixturesQuery, type Team } from '../../../../data/api/endpoints.generated';
 import { EmptyState, PagedList } from '../../../shared/components';
 import { MatchListSkeleton, MatchRow } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useTeamMatches } from '../hooks/useTeamMatches';
+import { TournamentFixtures } from './TournamentFixtures';
 
 export function TeamMatchesTab({ team, scope }: { team: Team; scope: 'fixtures' | 'results' }): ReactElement {
   const { t } = useTranslation('teams');
   const navigation = useAppNavigation();
   const list = useTeamMatches(team.id, scope);
+  const fixturesQuery = useListTeamFixturesQuery(scope === 'fixtures' ? { id: team.id } : skipToken);
+  const fixtures = fixturesQuery.currentData?.fixtures ?? [];
   const createMatch = (): void => navigation.navigate('MatchForm', { homeTeamId: team.id });
   return (
     <PagedList
@@ -19,13 +23,16 @@ export function TeamMatchesTab({ team, scope }: { team: Team; scope: 'fixtures' 
       getKey={match => match.id}
       renderItem={match => <MatchRow match={match} showDate />}
       skeleton={<MatchListSkeleton />}
+      header={fixtures.length > 0 && <TournamentFixtures fixtures={fixtures} />}
       empty={
-        <EmptyState
-          illustration={scope === 'fixtures' ? 'calendar-blank-outline' : 'scoreboard-outline'}
-          title={t(`detail.empty.${scope}.title`)}
-          message={t(`detail.empty.${scope}.message`)}
-          action={team.viewerRole ? { label: t('createMatch'), icon: 'plus', onPress: createMatch } : undefined}
-        />
+        fixtures.length === 0 && (
+          <EmptyState
+            illustration={scope === 'fixtures' ? 'calendar-blank-outline' : 'scoreboard-outline'}
+            title={t(`detail.empty.${scope}.title`)}
+            message={t(`detail.empty.${scope}.message`)}
+            action={team.viewerRole ? { label: t('createMatch'), icon: 'plus', onPress: createMatch } : undefined}
+          />
+        )
       }
     />
   );

@@ -1,6 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useGetTeamStatisticsQuery, type MatchSummary, type Team } from '../../../../data/api/endpoints.generated';
+import {
+  useGetTeamStatisticsQuery,
+  useListTeamFixturesQuery,
+  type MatchSummary,
+  type Team,
+} from '../../../../data/api/endpoints.generated';
 import { Banner, Button, CardList, EmptyState, QueryState, Row, Section, Skeleton } from '../../../shared/components';
 import { MatchListSkeleton, MatchRow } from '../../../shared/match';
 import { ImageUploadStatus } from '../../../shared/media';
@@ -10,6 +15,7 @@ import { useTeamMatches } from '../hooks/useTeamMatches';
 import { RecordCard } from './RecordCard';
 import { TabScrollView } from './TabScrollView';
 import { TopScorers } from './TopScorers';
+import { TournamentFixtures } from './TournamentFixtures';
 
 const LATEST_RESULT_COUNT = 3;
 
@@ -82,9 +88,17 @@ export function TeamOverviewTab({ team, refetchTeam, onSelectTab }: TeamOverview
   const statisticsQuery = useGetTeamStatisticsQuery({ id: team.id });
   const live = useTeamMatches(team.id, 'live');
   const fixtures = useTeamMatches(team.id, 'fixtures');
+  const tournamentQuery = useListTeamFixturesQuery({ id: team.id });
   const results = useTeamMatches(team.id, 'results');
   const refetchAll = (): Promise<unknown> =>
-    Promise.all([refetchTeam(), statisticsQuery.refetch(), live.refetch(), fixtures.refetch(), results.refetch()]);
+    Promise.all([
+      refetchTeam(),
+      statisticsQuery.refetch(),
+      live.refetch(),
+      fixtures.refetch(),
+      tournamentQuery.refetch(),
+      results.refetch(),
+    ]);
 
   return (
     <TabScrollView onRefresh={refetchAll}>
@@ -101,6 +115,7 @@ export function TeamOverviewTab({ team, refetchTeam, onSelectTab }: TeamOverview
               matches={fixtures.items.slice(0, 1)}
               onSeeAll={() => onSelectTab('fixtures')}
             />
+            <TournamentFixtures fixtures={tournamentQuery.currentData?.fixtures.slice(0, 1) ?? []} />
             <MatchSection
               title={t('detail.latestResults')}
               matches={results.items.slice(0, LATEST_RESULT_COUNT)}

@@ -2,15 +2,12 @@ import { SIDES } from '@rondo/football-rules/lineup';
 import { isInProgress } from '@rondo/football-rules/match';
 import type { FixtureRuling } from '@rondo/football-rules/tournament';
 import { useTranslation } from 'react-i18next';
-import {
-  useOpenFixtureMutation,
-  useSetFixtureRulingMutation,
-  type Fixture,
-} from '../../../../data/api/endpoints.generated';
-import { useConfirm, type SheetAction } from '../../../shared/components';
-import { formatPlayerName } from '../../../shared/i18n';
+import { useSetFixtureRulingMutation, type Fixture } from '../../../../data/api/endpoints.generated';
+import { useOpenFixture } from '../../../../data/tournaments/useOpenFixture';
+import { useConfirm, useToast, type SheetAction } from '../../../shared/components';
+import { formatPlayerName, getErrorMessage } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
-import { getFixtureSide } from '../../../shared/tournament';
+import { findEntrant, getFixtureSide } from '../../../shared/tournament';
 import type { TournamentViewProps } from '../overlays';
 import { useRunAction } from './useRunAction';
 
@@ -62,15 +59,33 @@ function useRulingActions({ tournament }: TournamentViewProps): (fixture: Fixtur
 export function useFixtureActions(props: TournamentViewProps): (fixture: Fixture) => OptionalActions {
   const { t } = useTranslation('tournaments');
   const navigation = useAppNavigation();
-  const runAction = useRunAction();
+  const showToast = useToast();
   const listRulingActions = useRulingActions(props);
-  const [openFixture] = useOpenFixtureMutation();
-  const { isOrganiser } = props.tournament;
+  const openFixture = useOpenFixture();
+  const { tournament } = props;
+  const { isOrganiser } = tournament;
 
-  const openMatch = async ({ id }: Fixture): Promise<void> => {
-    const request = openFixture({ id, body: {} });
-    if (await runAction(request)) {
-      navigation.push('MatchDetail', await request.unwrap());
+  const openMatch = async (fixture: Fixture): Promise<void> => {
+    const home = findEntrant(tournament, fixture.homeEntrantId);
+    const away = findEntrant(tournament, fixture.awayEntrantId);
+    if (!home || !away) {
+      return;
+    }
+    const { id: tournamentId, name: tournamentName, matchFormat, halfMinutes } = tournament;
+    const result = await openFixture({
+      ...fixture,
+      tournamentId,
+      tournamentName,
+      matchFormat,
+      halfMinutes,
+      home,
+      away,
+      matchId: null,
+    });
+    if (result.ok) {
+      navigation.push('MatchDetail', { matchId: result.matchId });
+    } else {
+      showToast(getErrorMessage(result.error), 'error');
     }
   };
 

@@ -16,6 +16,8 @@ export const tournamentsErrors = {
   TOURNAMENT_NOT_RUNNING: 'This can only be done while the tournament is in progress.',
   TOURNAMENT_STARTED: 'A match has been played, so the teams and fixtures can’t be changed.',
   FIXTURE_NOT_PLAYABLE: 'This fixture can’t be played: it’s already decided, or its teams aren’t known yet.',
+  FIXTURE_SIDES_CHANGED: 'The organiser has changed who plays in this fixture.',
+  FIXTURE_ALREADY_OPENED: 'This fixture is being recorded on another phone.',
   FIXTURE_IN_PROGRESS: 'This match is being recorded live. Open it and take over to change the score.',
   NEXT_FIXTURE_STARTED: 'That would change who plays in {{homeName}} v {{awayName}}, which has already started.',
   RECORDER_UNAVAILABLE: 'That player can’t be made the recorder.',
