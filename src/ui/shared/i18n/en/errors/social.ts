@@ -6,4 +6,5 @@ export const socialErrors = {
   REPORT_LIMIT_REACHED: 'You’ve sent a lot of reports today. Try again tomorrow.',
   DISPUTE_UNAVAILABLE: 'You can no longer take yourself out of this match.',
   MESSAGE_ID_TAKEN: 'That message couldn’t be sent. Write it again.',
+  PUBLIC_LINK_FORBIDDEN: 'Only the people who organise this can change its public link.',
 } as const;
