@@ -3,7 +3,7 @@ import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactElemen
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '../theme';
 import { IconButton } from './IconButton';
@@ -30,6 +30,8 @@ export interface SheetProps {
 export const SHEET_ANIMATION_MS = 220;
 
 const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
+/** In landscape, a sheet is centred at this width. */
+const MAX_WIDTH = 600;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
 
@@ -63,6 +65,8 @@ export function SheetPanel(props: SheetProps): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const { width } = useSafeAreaFrame();
+  const sideMargin = Math.max(insets.left, insets.right, (width - MAX_WIDTH) / 2);
   const sheetRef = useRef<BottomSheet>(null);
   const scrimOpacity = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.value }));
@@ -126,11 +130,11 @@ export function SheetPanel(props: SheetProps): ReactElement {
         enableContentPanningGesture={false}
         keyboardBehavior={fullHeight ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
-        topInset={insets.top + SPACING.xl}
+        topInset={insets.top + SPACING.sm}
         onClose={visible ? onClose : undefined}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
-        style={{ marginLeft: insets.left, marginRight: insets.right }}
+        style={{ marginHorizontal: sideMargin }}
       >
         <TextInputComponentContext value={SheetTextInput}>
           {fullHeight && titleView}

@@ -46,4 +46,5 @@ export * from './selection';
 export * from './useCurrentTime';
 export * from './useDebouncedValue';
 export * from './useDiscardGuard';
+export * from './useIsNarrow';
 export * from './useRefreshControl';

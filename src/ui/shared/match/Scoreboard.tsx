@@ -10,6 +10,8 @@ import { formatScore, formatScoreLabel } from './matchText';
 import { TeamName } from './TeamName';
 import type { MatchOverview } from './types';
 
+const MIN_SCORE_HEIGHT = 54;
+
 interface TeamColumnProps {
   team: TeamIdentity;
   badgeSize: number;
@@ -71,7 +73,7 @@ export const Scoreboard = memo(function Scoreboard({
     <Row align="flex-start" gap="xs">
       <TeamColumn team={match.home} badgeSize={badgeSize} onPress={onTeamPress?.home} />
       <Column align="center" gap="xxs">
-        <Column justify="center" style={{ minHeight: badgeSize }}>
+        <Column justify="center" style={{ height: Math.max(badgeSize, MIN_SCORE_HEIGHT) }}>
           {match.status === 'scheduled' ? (
             <Text variant="numberLarge" maxFontSizeMultiplier={1.1}>
               {formatTime(match.startsAt)}

@@ -2,8 +2,7 @@ import { PLAYER_POSITIONS } from '@rondo/football-rules/input';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
-import { Field, Pressable, Row, Text, type SelectionProps } from '../components';
-import { useIsNarrow } from '../components/useIsNarrow';
+import { Field, Pressable, Row, Text, useIsNarrow, type SelectionProps } from '../components';
 
 type Position = (typeof PLAYER_POSITIONS)[number];
 
@@ -46,6 +45,7 @@ export function PositionPicker({ label, value, onChange, error }: PositionPicker
                 color={isSelected ? 'onPrimarySoft' : 'textSecondary'}
                 numberOfLines={1}
                 adjustsFontSizeToFit
+                style={isNarrow && { fontSize: 11 }}
               >
                 {t(`position.${position}`)}
               </Text>

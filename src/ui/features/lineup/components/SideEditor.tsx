@@ -38,6 +38,21 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
       squad.proposeLineup(match.format, draft.lineups[getOpposingSide(side)]),
       toListedPlayers(squad.candidates),
     );
+  const fillButtons = (
+    <Row gap="sm">
+      {isEmpty && squad.candidates.length > 0 && (
+        <Button flex compact icon="account-group" label={t('useSquad')} onPress={applySquad} />
+      )}
+      <Button
+        flex
+        compact
+        variant="secondary"
+        icon="account-multiple-plus-outline"
+        label={t('fillWithGuests')}
+        onPress={() => setLineup(fillWithGuests(lineup, () => randomSource.createUuid()))}
+      />
+    </Row>
+  );
 
   return (
     <Column gap="md">
@@ -50,6 +65,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
           onChange={formation => setLineup({ ...lineup, formation })}
         />
       )}
+      {isEmpty && fillButtons}
       <LineupBoard
         lineup={lineup}
         format={match.format}
@@ -60,21 +76,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
         onPlayerPress={setSelectedId}
         onAddPress={slot => setPickerTarget(slot === null ? { kind: 'add' } : { kind: 'slot', slot })}
       />
-      {hasFreeSlot && (
-        <Row gap="sm">
-          {isEmpty && squad.candidates.length > 0 && (
-            <Button flex compact icon="account-group" label={t('useSquad')} onPress={applySquad} />
-          )}
-          <Button
-            flex
-            compact
-            variant="secondary"
-            icon="account-multiple-plus-outline"
-            label={t('fillWithGuests')}
-            onPress={() => setLineup(fillWithGuests(lineup, () => randomSource.createUuid()))}
-          />
-        </Row>
-      )}
+      {hasFreeSlot && !isEmpty && fillButtons}
       <RatedNotice match={{ ...match, lineups: draft.lineups }} />
       <Text variant="caption" color="textSecondary" align="center">
         {t(arePositionsLocked ? 'liveHint' : 'dragHint')}

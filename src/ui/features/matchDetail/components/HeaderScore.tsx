@@ -1,7 +1,6 @@
 import { isInProgress } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
-import { Row, TeamBadge, Text } from '../../../shared/components';
-import { useIsNarrow } from '../../../shared/components/useIsNarrow';
+import { Row, TeamBadge, Text, useIsNarrow } from '../../../shared/components';
 import { formatTime } from '../../../shared/i18n';
 import { MatchClock, type MatchOverview } from '../../../shared/match';
 
@@ -13,7 +12,7 @@ export function HeaderScore({ match }: { match: MatchOverview }): ReactElement {
     <Row aria-hidden gap="xs">
       <TeamBadge team={match.home} />
       <Text variant="number" numberOfLines={1} maxFontSizeMultiplier={1.1}>
-        {status === 'scheduled' ? formatTime(match.scheduledAt) : `${score.home} – ${score.away}`}
+        {status === 'scheduled' ? formatTime(match.startsAt) : `${score.home} – ${score.away}`}
       </Text>
       <TeamBadge team={match.away} />
       {isInProgress(status) && !isNarrow && <MatchClock match={match} compact />}

@@ -5,13 +5,25 @@ import type { PlayerProfile } from '../../../../data/api/endpoints.generated';
 import { PROFILE_PHOTO_TARGET } from '../../../../data/media/imageQueueSlice';
 import { useImageUrl } from '../../../../data/media/useImageUrl';
 import { BadgeArtwork, formatBadgeName } from '../../../shared/badges';
-import { Avatar, Column, FormStrip, Icon, Pressable, RatingTrend, Row, Tag, Text } from '../../../shared/components';
+import {
+  Avatar,
+  Column,
+  FormStrip,
+  Icon,
+  Pressable,
+  RatingTrend,
+  Row,
+  Tag,
+  Text,
+  useIsNarrow,
+} from '../../../shared/components';
 import { ImageUploadStatus } from '../../../shared/media';
 import { useAppNavigation } from '../../../shared/navigation';
 import { RankTiles } from '../../../shared/rating';
 import { applyAlpha } from '../../../shared/theme';
 
 export const HERO_AVATAR_SIZE = 72;
+const NARROW_AVATAR_SIZE = 52;
 const MAX_LARGE_NAME_LENGTH = 18;
 
 const AvatarRing = styled.View`
@@ -70,6 +82,7 @@ interface ProfileHeroProps {
 export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps): ReactElement {
   const { t } = useTranslation(['profile', 'common']);
   const photoUrl = useImageUrl(isOwn ? PROFILE_PHOTO_TARGET : null, player.photoUrl);
+  const isNarrow = useIsNarrow();
   const nameVariant = player.displayName.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'heading';
   const activeKinds = player.badges.filter(badge => badge.active).map(badge => badge.kind);
   const badgesLabel = t('badges.activeLabel', { names: activeKinds.map(formatBadgeName).join(', ') });
@@ -77,7 +90,11 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
     <Column gap="sm">
       <Row gap="md">
         <AvatarRing>
-          <Avatar name={player.displayName} photoUrl={photoUrl} size={HERO_AVATAR_SIZE} />
+          <Avatar
+            name={player.displayName}
+            photoUrl={photoUrl}
+            size={isNarrow ? NARROW_AVATAR_SIZE : HERO_AVATAR_SIZE}
+          />
         </AvatarRing>
         <Column flex align="flex-start" gap="xs">
           <Text role="heading" variant={nameVariant} numberOfLines={3}>

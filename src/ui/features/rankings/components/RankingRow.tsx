@@ -1,26 +1,30 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextStyle } from 'react-native';
+import type { TextStyle, ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { RankingEntry } from '../../../../data/api/endpoints.generated';
-import { Avatar, Column, Pressable, RatingTrend, Row, Text } from '../../../shared/components';
+import { Avatar, Column, Pressable, RatingTrend, Row, Text, useIsNarrow } from '../../../shared/components';
 import { formatNumber, formatOrdinal, i18n } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
+import { SPACING } from '../../../shared/theme';
 
 // Digits of equal width keep the avatars of neighbouring rows aligned.
 const RANK_STYLE: TextStyle = { minWidth: 24, flexShrink: 0, fontVariant: ['tabular-nums'] };
+const INLINE_RATING_STYLE: ViewStyle = { gap: SPACING.sm };
+const STACKED_RATING_STYLE: ViewStyle = { flexDirection: 'column-reverse', alignItems: 'flex-end' };
 
 export function formatEntryLabel({ rank, displayName, rating }: RankingEntry): string {
   return i18n.t('rankings:rowLabel', { rank: formatOrdinal(rank), name: displayName, rating });
 }
 
 export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; subtitle: string }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" paddingX="md" paddingY="sm" style={{ minHeight: 58 }}>
       <Text variant="numberSmall" color="textSecondary" align="center" style={RANK_STYLE}>
         {formatNumber(entry.rank)}
       </Text>
-      <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={38} />
+      <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={isNarrow ? 32 : 38} />
       <Column flex paddingX="xxs">
         <Text variant="bodyStrong" numberOfLines={1}>
           {entry.displayName}
@@ -29,10 +33,12 @@ export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; su
           {subtitle}
         </Text>
       </Column>
-      <RatingTrend change={entry.trend} />
-      <Text variant="number" align="right" style={{ minWidth: 40, flexShrink: 0 }}>
-        {entry.rating}
-      </Text>
+      <Row style={isNarrow ? STACKED_RATING_STYLE : INLINE_RATING_STYLE}>
+        <RatingTrend change={entry.trend} />
+        <Text variant="number" align="right" style={{ minWidth: 40, flexShrink: 0 }}>
+          {entry.rating}
+        </Text>
+      </Row>
     </Row>
   );
 }
