@@ -7,7 +7,7 @@ export function getApiUrl() {
 }
 
 /** Each method returns the response's JSON body, and throws for a status other than 2xx. */
-export function createApiClient(token?: string) {
+function createApiClient(token?: string) {
   const bindMethod = (method: string) => async (path: string, body?: object) => {
     const response = await fetch(getApiUrl() + path, {
       method,

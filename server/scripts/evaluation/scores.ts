@@ -1,4 +1,4 @@
-import { computeMean } from '../../src/arithmetic';
+import { computeMean } from '@rondo/football-rules/arithmetic';
 import type { OutcomeProbabilities } from '../../src/prediction/predictOutcome';
 
 const OUTCOMES = ['homeWin', 'draw', 'awayWin'] as const;

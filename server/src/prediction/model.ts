@@ -1,5 +1,6 @@
+import { computeMean } from '@rondo/football-rules/arithmetic';
 import type { MatchFormat } from '@rondo/football-rules/lineup';
-import { computeMean } from '../arithmetic';
+import { DAY_MS } from '../clock';
 import {
   NEWCOMER,
   PRIOR_GOAL_LEVEL,
@@ -9,7 +10,7 @@ import {
   YEARLY_DRIFT,
 } from './parameters';
 
-const MILLISECONDS_PER_YEAR = 365 * 24 * 60 * 60 * 1000;
+const YEAR_MS = 365 * DAY_MS;
 
 /** A normally distributed belief about one quantity. */
 export interface Estimate {
@@ -74,7 +75,7 @@ function findSkill(model: Model, id: CompetitorId, date: Date): Skill | null {
   if (!skill) {
     return null;
   }
-  const years = Math.max(0, date.getTime() - skill.updatedAt.getTime()) / MILLISECONDS_PER_YEAR;
+  const years = Math.max(0, date.getTime() - skill.updatedAt.getTime()) / YEAR_MS;
   return {
     strength: { ...skill.strength, variance: skill.strength.variance + YEARLY_DRIFT.strength * years },
     openness: { ...skill.openness, variance: skill.openness.variance + YEARLY_DRIFT.openness * years },

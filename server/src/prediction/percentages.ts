@@ -1,3 +1,4 @@
+import { computeSum } from '@rondo/football-rules/arithmetic';
 import type { OutcomeProbabilities } from './predictOutcome';
 
 export interface OutcomePercentages {
@@ -9,7 +10,7 @@ export interface OutcomePercentages {
 /** Rounds to integers that sum to 100, by largest remainder. */
 export function roundToPercentages({ homeWin, draw, awayWin }: OutcomeProbabilities): OutcomePercentages {
   const exactValues = [homeWin * 100, draw * 100, awayWin * 100];
-  const missingPoints = 100 - exactValues.reduce((sum, value) => sum + Math.floor(value), 0);
+  const missingPoints = 100 - computeSum(exactValues, Math.floor);
 
   const roundWinPercentage = (value: number): number => {
     const largerRemainderCount = exactValues.filter(other => other % 1 > value % 1).length;

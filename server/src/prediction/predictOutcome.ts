@@ -1,5 +1,5 @@
+import { computeMean } from '@rondo/football-rules/arithmetic';
 import { INITIAL_RATING } from '@rondo/football-rules/rating';
-import { computeMean } from '../arithmetic';
 import { forecastMatch } from './model';
 import type { Model, Pairing } from './model';
 import { MINIMUM_PROBABILITY, RATING, UNCERTAINTY_SHRINKAGE } from './parameters';

@@ -2,9 +2,9 @@ import Fastify from 'fastify';
 import { createHash } from 'node:crypto';
 import { createYouTubeGateway } from '../../src/gateways/youtube/youtubeGateway';
 
-export const CLIENT_SECRET = 'secret-client-secret';
+const CLIENT_SECRET = 'secret-client-secret';
 export const REFRESH_TOKEN = 'secret-refresh-token';
-export const ACCESS_TOKEN = 'secret-access-token';
+const ACCESS_TOKEN = 'secret-access-token';
 export const STREAM_KEY = 'secret-stream-key';
 export const INGEST_ADDRESS = 'rtmps://ingest.youtube.example/live2';
 

@@ -3,7 +3,7 @@ import type { DeviceServices } from '../../device/deviceServices';
 import { sessionEnded, type Credentials } from './sessionSlice';
 
 export const TOKEN_KEY = 'sessionToken';
-export const DEVICE_ID_KEY = 'deviceId';
+const DEVICE_ID_KEY = 'deviceId';
 
 /** Creates the device id on first launch. */
 export async function loadCredentials({ secureStorage, randomSource }: DeviceServices): Promise<Credentials> {

@@ -3,7 +3,7 @@ import type { CirclePlayer } from '../api/endpoints.generated';
 
 export type KnownPlayer = Pick<CirclePlayer, 'id' | 'displayName' | 'photoUrl' | 'position'>;
 
-export const MAX_RECENT_PLAYER_COUNT = 100;
+const MAX_RECENT_PLAYER_COUNT = 100;
 
 /** The players whom the user has put in a line-up, most recent first, so that they can be picked again offline. */
 export const recentPlayersSlice = createSlice({

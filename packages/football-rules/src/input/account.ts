@@ -3,8 +3,8 @@ export const SIGN_IN_CODE_RESEND_SECONDS = 30;
 export const EMAIL_MAX_LENGTH = 254;
 export const DISPLAY_NAME_LENGTH = { min: 1, max: 40 } as const;
 export const CITY_NAME_LENGTH = { min: 1, max: 80 } as const;
-export const MINIMUM_AGE = 16;
-export const MAXIMUM_AGE = 110;
+const MINIMUM_AGE = 16;
+const MAXIMUM_AGE = 110;
 
 export const PLAYER_POSITIONS = ['GK', 'DEF', 'MID', 'FWD'] as const;
 export type PlayerPosition = (typeof PLAYER_POSITIONS)[number];

@@ -30,3 +30,8 @@ export function normalizeSearchText(text: string): string {
     .replace(/[\p{P}\p{Cc}\s]+/gu, ' ')
     .trim();
 }
+
+/** Counts code points, as PostgreSQL's `char_length` does, so that an emoji is not two characters. */
+export function countCharacters(text: string): number {
+  return [...text].length;
+}

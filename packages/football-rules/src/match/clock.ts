@@ -1,3 +1,5 @@
+import { clampNumber } from '../arithmetic';
+import { MINUTE_MS } from '../time';
 import { HEARTBEAT_TIMEOUT_MS, MAX_ADDED_MINUTE, MAX_ELAPSED_SEC } from './limits';
 import type { ClockState, MatchMinute, MatchStatus } from './types';
 
@@ -24,7 +26,7 @@ export function getMatchMinute(
   const maxAddedMinute = addedMinutes > 0 ? addedMinutes : MAX_ADDED_MINUTE;
   return {
     minute: (period - 1) * halfMinutes + Math.min(periodMinute, halfMinutes),
-    addedMinute: Math.min(Math.max(0, periodMinute - halfMinutes), maxAddedMinute),
+    addedMinute: clampNumber(periodMinute - halfMinutes, 0, maxAddedMinute),
   };
 }
 
@@ -51,5 +53,5 @@ export function formatClockTime(match: { clockState: ClockState; halfMinutes: nu
 /** Returns the whole minutes since `lastHeartbeatAt` once the heartbeat has timed out, otherwise null. */
 export function getMinutesOutOfContact(lastHeartbeatAt: number, now: number): number | null {
   const intervalMs = now - lastHeartbeatAt;
-  return intervalMs >= HEARTBEAT_TIMEOUT_MS ? Math.floor(intervalMs / 60_000) : null;
+  return intervalMs >= HEARTBEAT_TIMEOUT_MS ? Math.floor(intervalMs / MINUTE_MS) : null;
 }

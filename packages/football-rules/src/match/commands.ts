@@ -61,8 +61,6 @@ export type MatchError =
         | 'SHOOTOUT_WITHOUT_DRAW';
     };
 
-export type MatchErrorCode = MatchError['code'];
-
 export type CommandResult = { ok: true; state: MatchState } | { ok: false; error: MatchError };
 
 /** Builds a command, with the period and elapsed time that the clock of `state` shows at `clientTimestamp`. */

@@ -9,7 +9,7 @@ import { GOAL_TAGS } from './types';
 import type { EventDetails, EventMetadata, MatchEvent, MatchMinute, MatchState, PlayEvent } from './types';
 
 /** Accepts `events` when they replay. An error in any event but `changedEventId` is a conflict with that event. */
-export function replaceEvents(state: MatchState, events: MatchEvent[], changedEventId: string): CommandResult {
+function replaceEvents(state: MatchState, events: MatchEvent[], changedEventId: string): CommandResult {
   const { failure } = replayEvents(state.lineups, events);
   if (!failure) {
     return acceptCommand({ ...state, events });

@@ -1,3 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '../time';
+
 export const HALF_MINUTES_RANGE = { min: 5, max: 45 } as const;
 export const ADDED_MINUTES_RANGE = { min: 0, max: 30 } as const;
 /** Applies to an entered result and to shoot-out totals. */
@@ -11,9 +13,6 @@ export const MAX_COMMAND_BATCH_SIZE = 100;
 /** A clock that is left running stops at these values. */
 export const MAX_ELAPSED_SEC = 24 * 60 * 60;
 export const MAX_ADDED_MINUTE = 99;
-
-const MINUTE_MS = 60_000;
-const HOUR_MS = 60 * MINUTE_MS;
 
 /** Maximum interval between the timestamps of the final whistle and of its undo. */
 export const REOPEN_WINDOW_MS = 10 * MINUTE_MS;

@@ -1,3 +1,4 @@
+import { computeMean } from '../arithmetic';
 import { findParticipant, getOpposingSide, SIDES, type Side } from '../lineup';
 import { computePlayerStatistics, type MatchState, type PlayerStatistics } from '../match';
 import { computeRatingChange, type RatingBreakdown } from './ratingFormula';
@@ -48,7 +49,7 @@ export function computePlayerResults(state: MatchState, ratingsBefore: ReadonlyM
 
   function getAverageRating(side: Side): number {
     const sidePlayers = ratedPlayers.filter(player => player.side === side);
-    return sidePlayers.reduce((sum, player) => sum + player.ratingBefore, 0) / sidePlayers.length;
+    return computeMean(sidePlayers.map(player => player.ratingBefore));
   }
 
   const isRated = findUnratedReason(state) === null;

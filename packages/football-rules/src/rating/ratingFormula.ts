@@ -1,3 +1,4 @@
+import { clampNumber } from '../arithmetic';
 import type { MatchOutcome } from '../match';
 
 export const INITIAL_RATING = 1000;
@@ -40,6 +41,6 @@ export function computeRatingChange(input: RatingInput): RatingBreakdown {
   const cleanSheetPoints = input.cleanSheet ? RATING_BONUSES.cleanSheet : 0;
 
   const uncappedChange = resultPoints + goalPoints + assistPoints + cleanSheetPoints;
-  const change = Math.max(-RATING_CHANGE_CAP, Math.min(RATING_CHANGE_CAP, uncappedChange));
+  const change = clampNumber(uncappedChange, -RATING_CHANGE_CAP, RATING_CHANGE_CAP);
   return { resultPoints, goalPoints, assistPoints, cleanSheetPoints, capPoints: change - uncappedChange, change };
 }

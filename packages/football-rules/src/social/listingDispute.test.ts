@@ -1,6 +1,6 @@
+import { DAY_MS } from '../time';
 import { isDisputePeriodOpen, isListedByStranger } from './listingDispute';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const KICK_OFF = Date.parse('2027-01-10T10:00:00Z');
 const FULL_TIME = Date.parse('2027-01-10T11:00:00Z');
 const NO_TIES = { kickedOffAt: KICK_OFF, connectedToRecorderAt: null, joinedSideTeamAt: null, hasRepliedIn: false };

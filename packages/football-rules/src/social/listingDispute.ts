@@ -1,4 +1,4 @@
-const WEEK_MS = 7 * 24 * 60 * 60 * 1000;
+import { WEEK_MS } from '../time';
 
 /** How a listed player came to be in a match. Times are milliseconds since the Unix epoch. */
 export interface ListingFacts {

@@ -1,3 +1,5 @@
+import { countCharacters } from '../input';
+
 export const MESSAGE_TEXT_LENGTH = { min: 1, max: 2000 } as const;
 export const MESSAGES_PER_MINUTE = 30;
 
@@ -11,11 +13,6 @@ export function normalizeMultilineText(text: string): string {
     .replace(CONTROL_CHARACTERS_EXCEPT_LINE_FEED, ' ')
     .replace(SURROGATE_PAIR_OR_HALF, match => (match.length === 2 ? match : '\uFFFD'))
     .trim();
-}
-
-/** Counts code points, as PostgreSQL's `char_length` does, so that an emoji is not two characters. */
-export function countCharacters(text: string): number {
-  return [...text].length;
 }
 
 export function isValidMessageText(normalizedText: string): boolean {

@@ -1,3 +1,5 @@
+import { HOUR_MS } from '../time';
+
 /** The groups of notifications that a user can turn off. */
 export const NOTIFICATION_CATEGORIES = [
   'messages',
@@ -9,4 +11,4 @@ export const NOTIFICATION_CATEGORIES = [
 ] as const;
 export type NotificationCategory = (typeof NOTIFICATION_CATEGORIES)[number];
 
-export const SCORE_PIN_DURATION_MS = 3 * 60 * 60 * 1000;
+export const SCORE_PIN_DURATION_MS = 3 * HOUR_MS;

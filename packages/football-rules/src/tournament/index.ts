@@ -4,7 +4,7 @@ export * from './entrantKits';
 export * from './entrantNames';
 export * from './groups';
 export * from './limits';
-export { getFixtureScore, hasFixtureStarted } from './outcome';
+export { getFixtureScore } from './outcome';
 export * from './preview';
 export * from './resolve';
 export * from './schedule';

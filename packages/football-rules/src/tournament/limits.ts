@@ -3,7 +3,7 @@ import type { PointsRule, TournamentStructure } from './types';
 export const TOURNAMENT_NAME_LENGTH = { min: 2, max: 60 } as const;
 export const ENTRANT_NAME_LENGTH = { min: 1, max: 40 } as const;
 export const TEAM_COUNT_RANGE = { min: 2, max: 64 } as const;
-export const MIN_GROUP_SIZE = 2;
+const MIN_GROUP_SIZE = 2;
 export const GROUPS_COUNT_RANGE = { min: 1, max: TEAM_COUNT_RANGE.max / MIN_GROUP_SIZE } as const;
 export const LEGS_RANGE = { min: 1, max: 2 } as const;
 export const POINTS_WIN_RANGE = { min: 1, max: 10 } as const;

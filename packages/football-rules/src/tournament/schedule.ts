@@ -1,7 +1,6 @@
+import { addMilliseconds, MINUTE_MS } from '../time';
 import { isNextFixture } from './bracket';
 import type { FixtureDraft } from './types';
-
-const MILLISECONDS_PER_MINUTE = 60_000;
 
 export interface ScheduleSettings {
   startsAt: Date;
@@ -71,10 +70,6 @@ function fillKnockoutSlots<Item extends FixtureDraft>(fixtures: Item[], pitchCou
   return slots;
 }
 
-export function addMinutes(time: Date, minutes: number): Date {
-  return new Date(time.getTime() + minutes * MILLISECONDS_PER_MINUTE);
-}
-
 /** Books every fixture except byes, in order of time. An empty slot separates the group and knockout stages. */
 export function scheduleFixtures<Item extends FixtureDraft>(
   fixtures: Item[],
@@ -90,7 +85,7 @@ export function scheduleFixtures<Item extends FixtureDraft>(
   ];
   const bookings = new Map<Item, FixtureBooking>();
   slots.forEach((slot, slotIndex) => {
-    const scheduledAt = addMinutes(startsAt, slotIndex * slotMinutes);
+    const scheduledAt = addMilliseconds(startsAt, slotIndex * slotMinutes * MINUTE_MS);
     slot.forEach((fixture, pitchIndex) => bookings.set(fixture, { scheduledAt, pitch: pitchIndex + 1 }));
   });
   return bookings;

@@ -1,3 +1,4 @@
+import { computeSum } from '../arithmetic';
 import type { FixtureScore, PointsRule } from './types';
 
 const FORM_LENGTH = 5;
@@ -51,8 +52,8 @@ function computeTotals(entrantId: string, results: readonly StandingsResult[], r
     });
   const won = ownResults.filter(result => result.formResult === 'win').length;
   const drawn = ownResults.filter(result => result.formResult === 'draw').length;
-  const goalsFor = ownResults.reduce((sum, result) => sum + result.goalsFor, 0);
-  const goalsAgainst = ownResults.reduce((sum, result) => sum + result.goalsAgainst, 0);
+  const goalsFor = computeSum(ownResults, result => result.goalsFor);
+  const goalsAgainst = computeSum(ownResults, result => result.goalsAgainst);
   const liveResult = ownResults.find(result => result.isLive);
   return {
     entrantId,

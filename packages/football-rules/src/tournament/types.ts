@@ -2,7 +2,6 @@ export const TOURNAMENT_FORMATS = ['knockout', 'league', 'mixed'] as const;
 export type TournamentFormat = (typeof TOURNAMENT_FORMATS)[number];
 
 export const TOURNAMENT_STATUSES = ['draft', 'running', 'finished'] as const;
-export type TournamentStatus = (typeof TOURNAMENT_STATUSES)[number];
 
 export const FIXTURE_STAGES = ['round_robin', 'knockout'] as const;
 export type FixtureStage = (typeof FIXTURE_STAGES)[number];

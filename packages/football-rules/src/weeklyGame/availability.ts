@@ -8,7 +8,7 @@ export const INVITATION_STATUSES = ['in', 'waiting', 'invited', 'out'] as const;
 export type InvitationStatus = (typeof INVITATION_STATUSES)[number];
 
 export const MAX_INVITATION_COUNT = 60;
-export const MIN_BALANCED_PLAYER_COUNT = 2;
+const MIN_BALANCED_PLAYER_COUNT = 2;
 
 /** The maximum is what two line-ups with full benches hold. */
 export function getPlayerLimitRange(format: MatchFormat): { min: number; max: number } {

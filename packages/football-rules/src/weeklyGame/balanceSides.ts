@@ -1,7 +1,8 @@
+import { computeSum } from '../arithmetic';
 import { PLAYER_POSITIONS, type PlayerPosition } from '../input';
 import type { Side } from '../lineup';
 
-export const MAX_EXHAUSTIVE_PLAYER_COUNT = 16;
+const MAX_EXHAUSTIVE_PLAYER_COUNT = 16;
 
 export interface BalancedPlayer {
   /** Null for a guest. */
@@ -21,7 +22,7 @@ interface ScoredSplit<Player> extends Split<Player> {
 }
 
 function sumRatings(players: readonly BalancedPlayer[]): number {
-  return players.reduce((sum, player) => sum + player.rating, 0);
+  return computeSum(players, player => player.rating);
 }
 
 export function computeAverageRating(players: readonly BalancedPlayer[]): number {
@@ -40,10 +41,7 @@ function scoreSplit<Player extends BalancedPlayer>(players: readonly Player[], h
     lacksGoalkeeper: goalkeeperCount >= 2 && getCountGap(isGoalkeeper) === goalkeeperCount,
     scaledRatingGap: Math.abs(sumRatings(home) * away.length - sumRatings(away) * home.length),
     guestGap: getCountGap(player => player.userId === null),
-    positionGap: PLAYER_POSITIONS.reduce(
-      (sum, position) => sum + getCountGap(player => player.position === position),
-      0,
-    ),
+    positionGap: computeSum(PLAYER_POSITIONS, position => getCountGap(player => player.position === position)),
   };
 }
 

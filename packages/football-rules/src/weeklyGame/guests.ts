@@ -9,7 +9,7 @@ export function getGuestKey(guestName: string): string {
 }
 
 /** Returns the guest's entry, or undefined when the line-ups have no guest of that name or more than one. */
-export function findGuestEntry(lineups: Lineups, guestName: string): Participant | undefined {
+function findGuestEntry(lineups: Lineups, guestName: string): Participant | undefined {
   const entries = listParticipants(lineups).filter(
     participant => participant.guestName !== null && getGuestKey(participant.guestName) === getGuestKey(guestName),
   );

@@ -1,4 +1,4 @@
-const DAYS_PER_WEEK = 7;
+import { DAYS_PER_WEEK } from '../time';
 
 /** Returns the first later kick-off after `now` on the same weekday at the same local time, across clock changes. */
 export function getNextWeeklyKickOff(kickOff: Date, now: Date): Date {

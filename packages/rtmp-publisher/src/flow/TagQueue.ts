@@ -1,7 +1,7 @@
 import type { FlvTag } from '../flv/FlvPackager';
 
 export const MAX_QUEUED_BYTES = 1024 * 1024;
-export const MAX_VIDEO_DELAY_MS = 2000;
+const MAX_VIDEO_DELAY_MS = 2000;
 
 function isVideoFrame(tag: FlvTag): boolean {
   return tag.kind === 'keyframe' || tag.kind === 'interFrame';

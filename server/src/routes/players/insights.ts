@@ -1,3 +1,4 @@
+import { computeSum } from '@rondo/football-rules/arithmetic';
 import { computeRatingSeries } from '@rondo/football-rules/badge';
 import type { Database } from '../../database/database';
 import { readSnapshot } from '../rankings/ranks';
@@ -23,7 +24,7 @@ export function getPlayerInsights(database: Database, userId: string): Promise<P
     const { rating } = await getRankedPlayer(snapshot, userId);
     const history = await listMatchRecords(snapshot, [userId]);
     const sumValues = (getValue: (record: MatchRecord) => number | boolean): number =>
-      history.reduce((total, record) => total + Number(getValue(record)), 0);
+      computeSum(history, record => Number(getValue(record)));
     return {
       matchCount: history.length,
       winCount: sumValues(record => record.outcome === 'win'),

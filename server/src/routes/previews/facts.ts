@@ -1,6 +1,6 @@
+import { computeMean, computeSum } from '@rondo/football-rules/arithmetic';
 import { SIDES, type Side } from '@rondo/football-rules/lineup';
 import { TEAM_FORM_MATCH_COUNT } from '@rondo/football-rules/team';
-import { computeMean, computeSum } from '../../arithmetic';
 import type { TeamResult } from '../teams/matchRepository';
 import { countOutcomes, getResultOutcome } from '../teams/statisticsService';
 import type { PlayerProfile } from './historyRepository';

@@ -1,6 +1,6 @@
+import { computeSum } from '@rondo/football-rules/arithmetic';
 import { BADGE_TARGETS, evaluateBadges, GOAL_HUNTER_MATCH_COUNT, type BadgeKind } from '@rondo/football-rules/badge';
 import { RATING_CHANGE_CAP } from '@rondo/football-rules/rating';
-import { computeSum } from '../../arithmetic';
 import type { PlayerProfile, PlayerResult } from './historyRepository';
 import type { SpotlightReason } from './schemas';
 import { countStreak } from './streak';

@@ -1,7 +1,7 @@
+import { computeSum } from '@rondo/football-rules/arithmetic';
 import { listParticipants } from '@rondo/football-rules/lineup';
 import { computePlayerStatistics, getOutcome, type MatchOutcome } from '@rondo/football-rules/match';
 import { TEAM_FORM_MATCH_COUNT, TOP_SCORER_MATCH_COUNT } from '@rondo/football-rules/team';
-import { computeSum } from '../../arithmetic';
 import type { AppContext } from '../../context';
 import { listDetailedTeamResults, listTeamResults, type DetailedTeamResult, type TeamResult } from './matchRepository';
 import { listMembers } from './memberRepository';

@@ -3,8 +3,8 @@ import { applySendOutcome } from './queueUpdates';
 import { sendEntries, type SendContext } from './sendEntries';
 import type { OutboxMatch } from './types';
 
-export const FIRST_RETRY_DELAY_MS = 1000;
-export const MAX_RETRY_DELAY_MS = 30_000;
+const FIRST_RETRY_DELAY_MS = 1000;
+const MAX_RETRY_DELAY_MS = 30_000;
 
 export interface SenderOptions extends Omit<SendContext, 'matchId' | 'baseVersion'> {
   /** Returns the phone's time in epoch milliseconds. */

@@ -63,7 +63,7 @@ function getMatchUrl({ matchId, deviceId }: SendContext): string {
 }
 
 /** Returns undefined when the server refuses the request. */
-export async function fetchMatch<Match>(context: SendContext): Promise<Match | undefined> {
+async function fetchMatch<Match>(context: SendContext): Promise<Match | undefined> {
   const reply = await requestReply<Match>(context, { method: 'GET', url: getMatchUrl(context) }, 'matchVersion');
   return reply.ok ? reply.body : undefined;
 }

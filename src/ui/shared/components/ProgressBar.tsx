@@ -1,3 +1,4 @@
+import { clampNumber } from '@rondo/football-rules/arithmetic';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
 import type { ColorName } from '../theme';
@@ -17,7 +18,7 @@ const Bar = styled.View<{ $color: ColorName }>`
 `;
 
 export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarProps): ReactElement {
-  const percentage = Math.round(Math.min(1, Math.max(0, progress)) * 100);
+  const percentage = Math.round(clampNumber(progress, 0, 1) * 100);
   return (
     <Bar
       role="progressbar"

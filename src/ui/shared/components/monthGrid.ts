@@ -1,6 +1,6 @@
+import { DAYS_PER_WEEK } from '@rondo/football-rules/time';
 import { getStartOfDay } from '../i18n';
 
-const DAYS_PER_WEEK = 7;
 // The most that a month can span. A constant count keeps the month buttons of a sheet from moving under the thumb.
 const WEEK_COUNT = 6;
 

@@ -1,10 +1,8 @@
+import { DAY_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import { i18n } from './i18n';
 
 /** A `Date`, an ISO 8601 timestamp or epoch milliseconds. */
 export type DateInput = Date | string | number;
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 86_400_000;
 
 const weekdayFormat = new Intl.DateTimeFormat('en', { weekday: 'short' });
 const monthYearFormat = new Intl.DateTimeFormat('en', { month: 'long', year: 'numeric' });

@@ -4,3 +4,4 @@ export * from './errorMessages';
 export * from './i18n';
 export * from './nameFormat';
 export * from './numberFormat';
+export * from './textFormat';

@@ -6,7 +6,7 @@ import { Banner } from '../components';
 import { i18n } from '../i18n';
 import type { MatchSides } from './types';
 
-export function formatUnratedReason(reason: UnratedReason, match: MatchSides): string {
+function formatUnratedReason(reason: UnratedReason, match: MatchSides): string {
   if (reason.code === 'MATCH_ABANDONED') {
     return i18n.t('match:rating.MATCH_ABANDONED');
   }

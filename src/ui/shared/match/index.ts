@@ -5,6 +5,7 @@ export * from './MatchBackdrop';
 export * from './MatchClock';
 export * from './MatchLoader';
 export * from './MatchRow';
+export * from './MatchSection';
 export * from './OddsBar';
 export * from './Pitch';
 export * from './PlayerToken';

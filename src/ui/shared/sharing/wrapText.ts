@@ -1,9 +1,7 @@
-function getLength(text: string): number {
-  return Array.from(text).length;
-}
+import { countCharacters } from '@rondo/football-rules/input';
 
 export function truncateText(text: string, maxLength: number): string {
-  return getLength(text) <= maxLength
+  return countCharacters(text) <= maxLength
     ? text
     : `${Array.from(text)
         .slice(0, maxLength - 1)
@@ -15,7 +13,7 @@ export function truncateText(text: string, maxLength: number): string {
 export function wrapText(text: string, maxLength: number): string[] {
   const words = text.split(' ');
   let wordCount = words.length;
-  while (wordCount > 1 && getLength(words.slice(0, wordCount).join(' ')) > maxLength) {
+  while (wordCount > 1 && countCharacters(words.slice(0, wordCount).join(' ')) > maxLength) {
     wordCount -= 1;
   }
   return [words.slice(0, wordCount), words.slice(wordCount)]

@@ -10,11 +10,6 @@ export function findEntrant(tournament: Tournament, entrantId: string | null): E
   return tournament.entrants.find(entrant => entrant.id === entrantId);
 }
 
-/** Joins the parts that are present: "Group A · Pitch 2". */
-export function joinDetails(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
 function getRoundTeamCount(round: number, knockoutRoundCount: number): number {
   return 2 ** (knockoutRoundCount - round + 1);
 }

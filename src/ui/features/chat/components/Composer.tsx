@@ -1,9 +1,5 @@
-import {
-  countCharacters,
-  isValidMessageText,
-  MESSAGE_TEXT_LENGTH,
-  normalizeMultilineText,
-} from '@rondo/football-rules/social';
+import { countCharacters } from '@rondo/football-rules/input';
+import { isValidMessageText, MESSAGE_TEXT_LENGTH, normalizeMultilineText } from '@rondo/football-rules/social';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { draftChanged, messageQueued, selectDraft } from '../../../../data/chat/unsentMessagesSlice';

@@ -1,36 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { HomeFeed, MatchSummary } from '../../../../data/api/endpoints.generated';
-import { CardList, EmptyState, Section } from '../../../shared/components';
-import { MatchRow } from '../../../shared/match';
+import { EmptyState, Section } from '../../../shared/components';
+import { MatchSection } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { HomeGames } from '../hooks/useHomeGames';
 import { GameSections } from './GameSections';
 import { HomeLiveCard } from './HomeLiveCard';
 
-interface MatchSectionProps {
+interface FeedSectionProps {
   title: string;
   matches: readonly MatchSummary[];
   /** The filter of the Matches tab that lists all of them. */
   filter: 'upcoming' | 'history';
 }
 
-function MatchSection({ title, matches, filter }: MatchSectionProps): ReactElement | null {
-  const { t } = useTranslation();
+function FeedSection({ title, matches, filter }: FeedSectionProps): ReactElement {
   const navigation = useAppNavigation();
-  if (matches.length === 0) {
-    return null;
-  }
   const openMatchesTab = (): void => navigation.navigate('Tabs', { screen: 'Matches', params: { filter } });
-  return (
-    <Section title={title} action={{ label: t('seeAll'), onPress: openMatchesTab }}>
-      <CardList>
-        {matches.map(match => (
-          <MatchRow key={match.id} match={match} />
-        ))}
-      </CardList>
-    </Section>
-  );
+  return <MatchSection title={title} matches={matches} onSeeAll={openMatchesTab} />;
 }
 
 function EmptyHome(): ReactElement {
@@ -72,8 +60,8 @@ export function HomeFeedSections({ feed, games, onOutdated }: HomeFeedSectionsPr
         </Section>
       )}
       <GameSections games={games} />
-      <MatchSection title={t('comingUp')} matches={upcoming} filter="upcoming" />
-      <MatchSection title={t('results')} matches={results} filter="history" />
+      <FeedSection title={t('comingUp')} matches={upcoming} filter="upcoming" />
+      <FeedSection title={t('results')} matches={results} filter="history" />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { ActionSheet, IconButton, StackHeader } from '../../../shared/components';
+import { joinDetails } from '../../../shared/i18n';
 import { formatCompetition, formatMatchFormat, formatMatchTitle, MatchBackdrop } from '../../../shared/match';
 import { PinScoreToggle } from '../../../shared/notifications/PinScore';
 import { useDisputeAction } from '../../../shared/safety/useDisputeAction';
@@ -24,7 +25,7 @@ export function MatchDetailHeader({ match, showsScore }: MatchDetailHeaderProps)
   const disputeAction = useDisputeAction(match);
   const { reportAction, reportSheet } = useReportAction('match', match.id);
   const actions = [...menuActions, disputeAction, !match.permissions.isRecorder && reportAction];
-  const subtitle = [formatMatchFormat(match.format), match.venue].filter(Boolean).join(' · ');
+  const subtitle = joinDetails(formatMatchFormat(match.format), match.venue);
   return (
     <View>
       <MatchBackdrop match={match} />

@@ -1,6 +1,7 @@
 import { normalizeSingleLineText } from '@rondo/football-rules/input';
 import type { MatchFormat } from '@rondo/football-rules/lineup';
 import { SIDE_NAME_LENGTH, VENUE_MAX_LENGTH } from '@rondo/football-rules/match';
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { Match, TeamSummary } from '../../../../data/api/endpoints.generated';
 import type { MatchDetails, SideDetails } from '../../../../data/matches';
 import { i18n } from '../../../shared/i18n';
@@ -17,7 +18,7 @@ export interface MatchFormValues {
 
 export const DEFAULT_HALF_MINUTES: Record<MatchFormat, number> = { 3: 10, 5: 20, 7: 25, 11: 45 };
 
-const QUARTER_HOUR_MS = 15 * 60_000;
+const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 const AD_HOC_SIDE = { teamId: null, name: '', shortName: null, badgeUrl: null };
 
 export const EMPTY_SIDES = {

@@ -3,21 +3,19 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlayerMatch } from '../../../../data/api/endpoints.generated';
 import { Column, FormStrip, Icon, Pressable, Row, Tag, Text } from '../../../shared/components';
-import { formatSignedNumber, i18n } from '../../../shared/i18n';
+import { formatSignedNumber, i18n, joinDetails } from '../../../shared/i18n';
 import { formatMatchFormat, MatchRow } from '../../../shared/match';
 import { getChangeColor, RatingBreakdownList } from '../../../shared/rating';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme';
 
 /** "5v5 · 2 goals · 1 assist" */
 function formatContribution({ match, goals, assists, cleanSheet }: PlayerMatch): string {
-  return [
+  return joinDetails(
     formatMatchFormat(match.format),
     goals > 0 && i18n.t('profile:matches.goals', { count: goals }),
     assists > 0 && i18n.t('profile:matches.assists', { count: assists }),
     cleanSheet && i18n.t('profile:matches.cleanSheet'),
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  );
 }
 
 export function PlayerMatchRow({ playerMatch }: { playerMatch: PlayerMatch }): ReactElement {

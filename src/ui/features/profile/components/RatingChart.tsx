@@ -1,3 +1,4 @@
+import { clampNumber } from '@rondo/football-rules/arithmetic';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
@@ -41,7 +42,7 @@ export function RatingChart({ ratings, selectedIndex, valueText, onSelect }: Rat
 
   function stepSelection({ nativeEvent }: AccessibilityActionEvent): void {
     const index = selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1);
-    onSelect(Math.max(0, Math.min(ratings.length - 1, index)));
+    onSelect(clampNumber(index, 0, ratings.length - 1));
   }
 
   return (

@@ -8,7 +8,7 @@ import {
 import type { PagedQueryResult } from '../../../shared/components';
 import { useLiveRefetch } from './useLiveRefetch';
 
-export const PODIUM_SIZE = 3;
+const PODIUM_SIZE = 3;
 // A refetch requests every loaded page, so a long list waits longer and stays within the rate limit.
 const REFETCH_DELAY_PER_PAGE_MS = 500;
 

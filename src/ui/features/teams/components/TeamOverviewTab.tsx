@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 import {
   useGetTeamStatisticsQuery,
   useListTeamFixturesQuery,
-  type MatchSummary,
   type Team,
 } from '../../../../data/api/endpoints.generated';
-import { Banner, Button, CardList, EmptyState, QueryState, Row, Section, Skeleton } from '../../../shared/components';
-import { MatchListSkeleton, MatchRow } from '../../../shared/match';
+import { Banner, Button, EmptyState, QueryState, Row, Skeleton } from '../../../shared/components';
+import { MatchListSkeleton, MatchSection } from '../../../shared/match';
 import { ImageUploadStatus } from '../../../shared/media';
 import { useAppNavigation } from '../../../shared/navigation';
 import { RADIUS } from '../../../shared/theme';
@@ -18,28 +17,6 @@ import { TopScorers } from './TopScorers';
 import { TournamentFixtures } from './TournamentFixtures';
 
 const LATEST_RESULT_COUNT = 3;
-
-interface MatchSectionProps {
-  title: string;
-  matches: MatchSummary[];
-  onSeeAll?: () => void;
-}
-
-function MatchSection({ title, matches, onSeeAll }: MatchSectionProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (matches.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={title} action={onSeeAll && { label: t('seeAll'), onPress: onSeeAll }}>
-      <CardList>
-        {matches.map(match => (
-          <MatchRow key={match.id} match={match} showDate />
-        ))}
-      </CardList>
-    </Section>
-  );
-}
 
 /** The primary action is the next step: players first for a team of one, then a match. */
 function MemberActions({ team }: { team: Team }): ReactElement {
@@ -109,14 +86,16 @@ export function TeamOverviewTab({ team, refetchTeam, onSelectTab }: TeamOverview
         {statistics => (
           <>
             {statistics.matchCount > 0 && <RecordCard statistics={statistics} />}
-            <MatchSection title={t('detail.liveNow')} matches={live.items} />
+            <MatchSection showDate title={t('detail.liveNow')} matches={live.items} />
             <MatchSection
+              showDate
               title={t('detail.nextMatch')}
               matches={fixtures.items.slice(0, 1)}
               onSeeAll={() => onSelectTab('fixtures')}
             />
             <TournamentFixtures fixtures={tournamentQuery.currentData?.fixtures.slice(0, 1) ?? []} />
             <MatchSection
+              showDate
               title={t('detail.latestResults')}
               matches={results.items.slice(0, LATEST_RESULT_COUNT)}
               onSeeAll={() => onSelectTab('results')}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Tournament, TournamentScorer } from '../../../../data/api/endpoints.generated';
 import { Avatar, Icon, ListRow, Row, Text } from '../../../shared/components';
-import { formatPlayerName } from '../../../shared/i18n';
+import { formatPlayerName, joinDetails } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
-import { findEntrant, joinDetails } from '../../../shared/tournament';
+import { findEntrant } from '../../../shared/tournament';
 
 interface ScorerRowProps {
   tournament: Tournament;

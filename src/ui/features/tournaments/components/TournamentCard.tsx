@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TournamentSummary } from '../../../../data/api/endpoints.generated';
 import { Card, Column, Icon, Pressable, ProgressBar, Row, Tag, Text } from '../../../shared/components';
-import { formatDate } from '../../../shared/i18n';
+import { formatDate, joinDetails } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { SPACING } from '../../../shared/theme';
-import { joinDetails } from '../../../shared/tournament';
 import { formatOverview } from '../tournamentText';
 import { FormatEmblem } from './FormatEmblem';
 

@@ -17,7 +17,7 @@ import {
   StackHeader,
   Text,
 } from '../../../shared/components';
-import { formatDayMonth, getErrorMessage } from '../../../shared/i18n';
+import { formatDayMonth, getErrorMessage, joinDetails } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { LinkButtons } from '../../../shared/sharing';
 import { ClaimCard } from '../components/ClaimCard';
@@ -32,7 +32,7 @@ function GuestRow({ guest, onPress }: { guest: Guest; onPress: () => void }): Re
   return (
     <ListRow
       title={guest.name}
-      subtitle={facts.filter(Boolean).join(' · ')}
+      subtitle={joinDetails(...facts)}
       leading={<Avatar name={guest.name} />}
       trailing={<Icon name="link-variant" color="primary" />}
       onPress={onPress}

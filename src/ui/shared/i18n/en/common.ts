@@ -5,7 +5,6 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
-  edit: 'Edit',
   more: 'More options',
   remove: 'Remove',
   retry: 'Try again',

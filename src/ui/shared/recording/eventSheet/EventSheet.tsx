@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useRecorderClockOffset } from '../../../../data/matches';
 import { Button, InlineError, Row, Sheet, Tag, TeamBadge } from '../../components';
+import { joinDetails } from '../../i18n';
 import { CardForm } from './CardForm';
 import type { EventDraft } from './eventDraft';
 import type { EventFormProps } from './formProps';
@@ -72,7 +73,7 @@ export function EventSheet({ match, editor }: EventSheetProps): ReactElement {
     <Sheet
       visible
       onClose={editor.close}
-      title={[t(`eventType.${details.type}`), minute].filter(Boolean).join(' · ')}
+      title={joinDetails(t(`eventType.${details.type}`), minute)}
       titleLeading={<TeamBadge team={match[getScoringSide(details) ?? details.side]} size={30} />}
       titleTrailing={isLive && event && <Tag tone="success" icon="check-circle" label={t('sheet.saved')} />}
       footer={<EventSheetFooter match={match} editor={editor} draft={draft} />}

@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, buildErrorResponse, renderScreen } from '../../../../../../dev/testing/render';
 import { PreviewTab } from './PreviewTab';
 
-const MINUTE_MS = 60_000;
 const lineup = { formation: '1-1', participants: [] };
 const match = {
   id: 'match-1',

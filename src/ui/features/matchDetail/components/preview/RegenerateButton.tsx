@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Icon, Row, Text } from '../../../../shared/components';
 import { useClockValue } from '../../../../shared/match';
 
-const MINUTE_MS = 60_000;
 // The phone's estimate of server time can lag slightly, which would round a full hour up to 61 minutes.
 const MAX_WAIT_MINUTES = 60;
 

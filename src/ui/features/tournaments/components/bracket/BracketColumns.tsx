@@ -1,3 +1,4 @@
+import { clampNumber } from '@rondo/football-rules/arithmetic';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
@@ -18,7 +19,7 @@ function useBracketMetrics(columnCount: number): BracketMetrics {
   const { width, fontScale } = useWindowDimensions();
   return {
     cardWidth: (width - 2 * SPACING.lg - (columnCount - 1) * COLUMN_GAP) / columnCount,
-    cardHeight: CARD_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_CARD_FONT_SCALE),
+    cardHeight: CARD_HEIGHT * clampNumber(fontScale, 1, MAX_CARD_FONT_SCALE),
     columnGap: COLUMN_GAP,
     rowGap: SPACING.md,
   };

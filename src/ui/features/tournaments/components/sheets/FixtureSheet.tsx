@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionSheet, Card } from '../../../../shared/components';
-import { formatRound, joinDetails } from '../../../../shared/tournament';
+import { joinDetails } from '../../../../shared/i18n';
+import { formatRound } from '../../../../shared/tournament';
 import { useFixtureActions } from '../../hooks/useFixtureActions';
 import type { TournamentSheetProps } from '../../overlays';
 import { FixtureRow } from '../FixtureRow';

@@ -12,10 +12,10 @@ import {
   SegmentedControl,
   Text,
 } from '../../../../shared/components';
-import { formatDate, i18n } from '../../../../shared/i18n';
+import { formatDate, i18n, joinDetails } from '../../../../shared/i18n';
 import { MatchListSkeleton } from '../../../../shared/match';
 import { SPACING } from '../../../../shared/theme';
-import { formatRound, joinDetails } from '../../../../shared/tournament';
+import { formatRound } from '../../../../shared/tournament';
 import { useFixturePressHandler } from '../../hooks/useFixturePressHandler';
 import type { TournamentViewProps } from '../../overlays';
 import { FixtureRow } from '../FixtureRow';

@@ -6,3 +6,7 @@ export function computeSum<Item>(items: readonly Item[], getValue: (item: Item) 
 export function computeMean(values: readonly number[]): number {
   return values.length === 0 ? 0 : computeSum(values, value => value) / values.length;
 }
+
+export function clampNumber(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(max, value));
+}
