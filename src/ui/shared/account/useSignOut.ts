@@ -1,25 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../data/auth/sessionActions';
+import { selectUnsentMessages } from '../../../data/chat/unsentMessagesSlice';
+import { selectNextQueuedImage } from '../../../data/media/imageQueueSlice';
 import { useOutbox } from '../../../data/outbox/hooks';
-import { useAppDispatch } from '../../../data/store/hooks';
+import { useAppStore } from '../../../data/store/hooks';
 import { useConfirm } from '../components';
 
-/** Returns a function that asks for confirmation, with a warning about unsent match changes, and signs out. */
+/** Returns a function that asks for confirmation, with a warning about anything unsent, and signs out. */
 export function useSignOut(beforeSignOut?: () => Promise<unknown>): () => Promise<void> {
   const { t } = useTranslation('auth');
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const outbox = useOutbox();
   const confirm = useConfirm();
 
   return async () => {
-    const count = Object.values(outbox.getQueues()).reduce((sum, queue) => sum + queue.entries.length, 0);
-    const text =
-      count > 0
-        ? { title: t('signOut.unsentTitle'), message: t('signOut.unsentMessage', { count }) }
-        : { title: t('signOut.title'), message: t('signOut.message') };
+    const state = store.getState();
+    const changeCount = Object.values(outbox.getQueues()).reduce((sum, queue) => sum + queue.entries.length, 0);
+    const messageCount = selectUnsentMessages(state).length;
+    const warnings = [
+      changeCount > 0 && t('signOut.unsentMessage', { count: changeCount }),
+      selectNextQueuedImage(state) !== undefined && t('signOut.unsentPicture'),
+      messageCount > 0 && t('signOut.unsentChat', { count: messageCount }),
+    ].filter(Boolean);
+    const text = {
+      title: t(changeCount > 0 ? 'signOut.unsentTitle' : 'signOut.title'),
+      message: warnings.length > 0 ? warnings.join('\n\n') : t('signOut.message'),
+    };
     if (await confirm({ ...text, confirmLabel: t('signOut.confirm'), destructive: true })) {
       await beforeSignOut?.();
-      dispatch(signOut());
+      store.dispatch(signOut());
     }
   };
 }

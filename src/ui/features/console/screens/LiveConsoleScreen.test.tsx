@@ -1,8 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 import { AppState } from 'react-native';
-import { buildLiveMatch, MATCH_ID } from '../../../../../dev/testing/matchFixtures';
-import { advanceTime, renderScreen } from '../../../../../dev/testing/render';
+import { buildLiveMatch, buildMatch, MATCH_ID } from '../../../../../dev/testing/matchFixtures';
+import { advanceTime, buildErrorResponse, renderScreen } from '../../../../../dev/testing/render';
 import { SHEET_ANIMATION_MS } from '../../../shared/components/SheetPanel';
 import * as eventButtons from '../components/EventButtons';
 import { LiveConsoleScreen } from './LiveConsoleScreen';
@@ -33,6 +33,39 @@ it('updates the score before the server replies', async () => {
   await pressButton('Goal, Reds');
 
   expect(screen.getByLabelText('Reds 1, Blues 0', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('counts one goal for a double tap', async () => {
+  await renderConsole();
+  const goalButton = screen.getByRole('button', { name: 'Goal, Reds' });
+
+  fireEvent.press(goalButton);
+  fireEvent.press(goalButton);
+  await advanceTime(100);
+
+  expect(screen.getByLabelText('Reds 1, Blues 0', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+it('stays at half-time after a double tap on End half', async () => {
+  await renderConsole();
+
+  fireEvent.press(screen.getByRole('button', { name: 'End half' }));
+  await advanceTime(100);
+  await pressButton('Start 2nd half');
+
+  expect(screen.getByRole('button', { name: 'Start 2nd half' })).toBeOnTheScreen();
+});
+
+it('does not offer to add unsent goals to a result that another phone entered', async () => {
+  const { api } = await renderConsole();
+  const recorder = { recorderEpoch: 2, lastClientSeq: 0 };
+  api.routes[`GET /matches/${MATCH_ID}`] = buildMatch({ status: 'finished', matchVersion: 3, recorder });
+  api.routes[COMMANDS_ROUTE] = buildErrorResponse(409, 'NOT_RECORDER');
+
+  await pressButton('Goal, Reds');
+
+  expect(screen.getByText(/The result was entered on another phone/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take back and send' })).toBeNull();
 });
 
 it('renders only the clock on a tick', async () => {

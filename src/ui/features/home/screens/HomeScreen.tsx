@@ -6,6 +6,7 @@ import { useFocusedPolling } from '../../../shared/match';
 import { HomeFeedSections } from '../components/HomeFeedSections';
 import { HomeHeader } from '../components/HomeHeader';
 import { HomeSkeleton } from '../components/HomeSkeleton';
+import { PausedSyncBanners } from '../components/PausedSyncBanners';
 import { useHomeGames } from '../hooks/useHomeGames';
 
 export function HomeScreen(): ReactElement {
@@ -16,6 +17,7 @@ export function HomeScreen(): ReactElement {
   useFocusedPolling(query.refetch);
   return (
     <Screen scroll header={<HomeHeader />} onRefresh={refetch}>
+      <PausedSyncBanners />
       <QueryState query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
         {loadedFeed => <HomeFeedSections feed={loadedFeed} games={games} onOutdated={query.refetch} />}
       </QueryState>

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { MATCH_ID } from '../../../../../dev/testing/matchFixtures';
 import { advanceTime, renderScreen } from '../../../../../dev/testing/render';
 import * as textModule from '../../../shared/components/Text';
+import { i18n } from '../../../shared/i18n';
 import {
   buildCard,
   buildGoal,
@@ -72,6 +73,30 @@ it('announces a change of score', async () => {
   await receiveAction(socket, testMatch, buildGoal('away', 'a5'));
 
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('Reds 0, Blues 1');
+});
+
+describe('a golazo', () => {
+  const golazo = buildGoal('home', 'h5', { golazo: true });
+  const queryCelebration = () => screen.queryByText(i18n.t('recording:golazo'), { includeHiddenElements: true });
+
+  it('is celebrated when it is scored while the screen is open', async () => {
+    const testMatch = startMatch();
+    const { socket } = await renderMatchDetail(testMatch);
+    testMatch.now = Date.now();
+
+    await receiveAction(socket, testMatch, golazo);
+
+    expect(queryCelebration()).not.toBeNull();
+  });
+
+  it('is not celebrated when it was scored before the screen opened', async () => {
+    const testMatch = startMatch();
+    const { socket } = await renderMatchDetail(testMatch);
+
+    await receiveAction(socket, testMatch, golazo);
+
+    expect(queryCelebration()).toBeNull();
+  });
 });
 
 it('says when the recorder was last heard, from three minutes on', async () => {

@@ -61,6 +61,9 @@ export const auth = {
     unsentMessage_one: '{{count}} change is saved only on this phone. It will be sent when you sign in here again.',
     unsentMessage_other:
       '{{count}} changes are saved only on this phone. They will be sent when you sign in here again.',
+    unsentPicture: 'Your new picture hasn’t been uploaded yet, and will be lost.',
+    unsentChat_one: '{{count}} message hasn’t been sent, and will be lost.',
+    unsentChat_other: '{{count}} messages haven’t been sent, and will be lost.',
     confirm: 'Sign out',
   },
 } as const;

@@ -97,6 +97,10 @@ export function useEventEditor(match: Match): EventEditor {
     draft,
     golazoCount,
     openNew(type, side) {
+      // The second tap of a double tap can arrive before the sheet covers the button.
+      if (draft !== null) {
+        return;
+      }
       haptics.trigger('selection');
       const newDraft = open(createEventDetails(type, side), null);
       if (newDraft.isLive && type === 'goal' && match.lineups[side] === null) {

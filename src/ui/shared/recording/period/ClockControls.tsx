@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { Button, Row, type ButtonProps } from '../../components';
+import { Button, Row, useDebouncedValue, type ButtonProps } from '../../components';
 import type { Recorder } from '../useRecorder';
 
 /** Below this width, three buttons have no room for their icons. */
 const MIN_WIDTH_WITH_ICONS = 380;
+
+/** "Start 2nd half" takes the position of "End half", so the buttons ignore the second tap of a double tap. */
+const DOUBLE_TAP_INTERVAL_MS = 500;
 
 /** The clock and period actions that the match's status allows. */
 export function ClockControls({ recorder }: { recorder: Recorder }): ReactElement {
@@ -13,6 +16,7 @@ export function ClockControls({ recorder }: { recorder: Recorder }): ReactElemen
   const { width, fontScale } = useWindowDimensions();
   const { match, issue, setPeriodSheet } = recorder;
   const { startedAt, period, addedMinutes } = match.clockState;
+  const isStatusNew = useDebouncedValue(match.status, DOUBLE_TAP_INTERVAL_MS) !== match.status;
 
   const finish: ButtonProps = {
     label: t('clock.finish'),
@@ -71,6 +75,7 @@ export function ClockControls({ recorder }: { recorder: Recorder }): ReactElemen
           icon={showsIcons ? icon : undefined}
           style={{ paddingHorizontal: 4 }}
           {...button}
+          disabled={isStatusNew}
         />
       ))}
     </Row>
