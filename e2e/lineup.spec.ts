@@ -42,7 +42,7 @@ test('saving six starters for a team’s 5v5 match gives "5 starters required"',
   await page.getByLabel('Away side').fill('Visitors');
   await clickButton(page, 'Create match');
   await clickButton(page, 'Set line-ups');
-  await clickButton(page, 'Use the squad');
+  await expect(page.getByText('5 of 5 starters')).toBeVisible();
   await clickButton(page, 'Add player');
   await addGuest(page, 'Leo');
   await clickButton(page, /^Done/);

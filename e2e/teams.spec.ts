@@ -19,7 +19,7 @@ test('a line-up with 6 starters for a 5v5 match of a team of 5 is refused', asyn
   await page.getByLabel('Away side', { exact: true }).fill('Bibs');
   await getButton(page, 'Create match').click();
   await getButton(page, 'Set line-ups').click();
-  await getButton(page, 'Use the squad').click();
+  await expect(page.getByText('5 of 5 starters')).toBeVisible();
   await getButton(page, 'Add player').click();
   await page.getByRole('dialog').getByRole('textbox').fill('Leo');
   await getButton(page, /as a guest/).click();
@@ -185,7 +185,6 @@ test("a line-up starts from the team's last one after a relaunch without signal"
   await page.getByLabel('Away side', { exact: true }).fill('Bibs');
   await getButton(page, 'Create match').click();
   await getButton(page, 'Set line-ups').click();
-  await getButton(page, 'Use the squad').click();
 
   await expect(page.getByRole('radio', { name: '3-1' })).toBeChecked();
   await expect(page.getByText('5 of 5 starters')).toBeVisible();

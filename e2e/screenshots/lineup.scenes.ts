@@ -9,7 +9,8 @@ defineScene('lineup', { main: true }, async ({ phone, page, player, capture }) =
   const scheduledAt = new Date(Date.now() + 90 * 86_400_000).toISOString();
   const match = await scheduleMatch(player, { format: 7, scheduledAt, home: { teamId: team.id, name: team.name } });
   await phone.open(`${match.path}/lineup`);
-  await expect(page.getByRole('button', { name: 'Use the squad' })).toBeVisible();
+  await expect(page.getByText('7 of 7 starters')).toBeVisible();
+  await page.getByRole('button', { name: /^Clear/ }).click();
   await capture('empty');
   await page.getByRole('button', { name: 'Use the squad' }).click();
   await page.getByRole('button', { name: 'Add player' }).click();

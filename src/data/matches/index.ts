@@ -8,3 +8,4 @@ export * from './useMatch';
 export * from './useMatchActions';
 export * from './useRecorderChange';
 export * from './useRejectionActions';
+export * from './useUpcomingMatchesPrefetch';

@@ -1,11 +1,13 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
+import { hasEnded } from '@rondo/football-rules/match';
 import { api, type Match, type MatchUpdate } from '../api/endpoints.generated';
 import { applyMatchUpdate } from '../outbox/core';
 
+/** Applies separately to the matches that this phone has yet to record, so that browsing never evicts those. */
 export const MAX_CACHED_MATCH_COUNT = 15;
 
 interface MatchCacheState {
-  /** Most recently received first. */
+  /** The matches to record, then the others. Each group has the most recently received first. */
   matches: Match[];
 }
 
@@ -17,9 +19,17 @@ function findMatch(state: MatchCacheState, matchId: string | undefined): Match |
   return state.matches.find(match => match.id === matchId);
 }
 
+function isToBeRecorded({ permissions, status }: Match): boolean {
+  return permissions.isRecordingDevice && !hasEnded(status);
+}
+
 function storeMatch(state: MatchCacheState, { payload: match }: PayloadAction<Match>): void {
   if (match.matchVersion >= (findMatch(state, match.id)?.matchVersion ?? 0)) {
-    state.matches = [match, ...state.matches.filter(({ id }) => id !== match.id)].slice(0, MAX_CACHED_MATCH_COUNT);
+    const matches = [match, ...state.matches.filter(({ id }) => id !== match.id)];
+    state.matches = [
+      ...matches.filter(isToBeRecorded).slice(0, MAX_CACHED_MATCH_COUNT),
+      ...matches.filter(cachedMatch => !isToBeRecorded(cachedMatch)).slice(0, MAX_CACHED_MATCH_COUNT),
+    ];
   }
 }
 

@@ -4,11 +4,10 @@ import { useGetTeamQuery, type Team } from '../api/endpoints.generated';
 interface TeamRoster {
   /** Undefined for an ad-hoc side, and until the team has been loaded or restored from the cache. */
   team: Team | undefined;
-  /** True only while there is no cached roster and a request may still bring one. */
-  isLoading: boolean;
+  isFetching: boolean;
 }
 
 export function useTeamRoster(teamId: string | null | undefined): TeamRoster {
   const { currentData: team, isFetching } = useGetTeamQuery(teamId ? { id: teamId } : skipToken);
-  return { team, isLoading: team === undefined && isFetching };
+  return { team, isFetching };
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useGetAccountQuery, useListOpenFixturesQuery } from '../../data/api/endpoints.generated';
 import { useMessageSender } from '../../data/chat/useMessageSender';
 import { useKnownPlayers } from '../../data/knownPlayers/useKnownPlayers';
+import { useUpcomingMatchesPrefetch } from '../../data/matches';
 import { useImageQueueSender } from '../../data/media/useImageQueueSender';
 import { useOwnTeamsPrefetch } from '../../data/teams/useOwnTeamsPrefetch';
 import { useWeeklyGameSync } from '../../data/weeklyGame/useWeeklyGameSync';
@@ -16,6 +17,7 @@ export function SignedInEffects(): ReactElement {
   useListOpenFixturesQuery();
   useMessageSender();
   useOwnTeamsPrefetch();
+  useUpcomingMatchesPrefetch();
   useWeeklyGameSync();
   return <NotificationEffects />;
 }

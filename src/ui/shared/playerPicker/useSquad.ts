@@ -6,6 +6,8 @@ import { isListedIn, type Candidate } from './candidates';
 
 interface Squad {
   candidates: Candidate[];
+  /** The cached roster and last line-up may be about to change. */
+  isFetching: boolean;
   /** Proposes the team's last line-up, without the players of `opposingLineup`. */
   proposeLineup: (format: MatchFormat, opposingLineup: Lineup | null) => Lineup;
 }
@@ -13,7 +15,7 @@ interface Squad {
 /** The roster of a side's team. It is empty for a side without a team. */
 export function useSquad(teamId: string | null): Squad {
   const { randomSource } = useDeviceServices();
-  const { team } = useTeamRoster(teamId);
+  const { team, isFetching } = useTeamRoster(teamId);
   // A viewer outside the team gets a guest's first name in `name`, and no `guestName`.
   const members = (team?.members ?? []).map(member => ({
     ...member,
@@ -21,6 +23,7 @@ export function useSquad(teamId: string | null): Squad {
   }));
   return {
     candidates: members,
+    isFetching,
     proposeLineup: (format, opposingLineup) =>
       buildInitialLineup({
         format,

@@ -1,6 +1,6 @@
 import { fillWithGuests, getOpposingSide, listFormations, type Lineup, type Side } from '@rondo/football-rules/lineup';
 import { listInvolvedIds } from '@rondo/football-rules/match';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
@@ -38,6 +38,11 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
       squad.proposeLineup(match.format, draft.lineups[getOpposingSide(side)]),
       toListedPlayers(squad.candidates),
     );
+
+  const isUnset = match.status === 'scheduled' && match.lineups[side] === null && !draft.edits[side];
+  const startsFromSquad = isUnset && squad.candidates.length > 0 && !squad.isFetching;
+  const applyInitialSquad = useEffectEvent(applySquad);
+  useEffect(() => void (startsFromSquad && applyInitialSquad()), [startsFromSquad]);
   const fillButtons = (
     <Row gap="sm">
       {isEmpty && squad.candidates.length > 0 && (
