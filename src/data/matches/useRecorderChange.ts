@@ -25,7 +25,7 @@ export function useRecorderChange(matchId: string): RecorderChange {
   const [takeOverMatch] = useTakeOverMatchMutation();
   const [reclaimMatch] = useReclaimMatchMutation();
 
-  async function afterSync(change: () => Promise<ActionResult>, allowsRejection = false): Promise<ActionResult> {
+  async function runAfterSync(change: () => Promise<ActionResult>, allowsRejection = false): Promise<ActionResult> {
     await outbox.sync();
     const queue = outbox.getQueues()[matchId];
     const isSettled = !queue?.entries.length || (allowsRejection && queue.rejection !== null);
@@ -34,10 +34,10 @@ export function useRecorderChange(matchId: string): RecorderChange {
 
   const toResult = ({ error }: { error?: unknown }): ActionResult => (error ? { ok: false, error } : SUCCESS);
   return {
-    handOver: userId => afterSync(() => handOverMatch({ id: matchId, body: { deviceId, userId } }).then(toResult)),
-    takeOver: () => afterSync(() => takeOverMatch({ id: matchId, body: { deviceId } }).then(toResult)),
+    handOver: userId => runAfterSync(() => handOverMatch({ id: matchId, body: { deviceId, userId } }).then(toResult)),
+    takeOver: () => runAfterSync(() => takeOverMatch({ id: matchId, body: { deviceId } }).then(toResult)),
     reclaim: () =>
-      afterSync(async () => {
+      runAfterSync(async () => {
         const { data: match, error } = await reclaimMatch({ id: matchId, body: { deviceId } });
         return match
           ? outbox.resumeRecording(match).then(() => SUCCESS, createStorageFailureHandler(errorReporter))

@@ -37,7 +37,7 @@ export function changeRecorder(
   });
 }
 
-function withLockedMatch(
+function changeLockedMatch(
   { database, clock }: AppContext,
   matchId: string,
   changeMatch: (transaction: Database, match: MatchRecord, now: Date) => Promise<void>,
@@ -52,7 +52,7 @@ function createNotRecorderError(match: MatchRecord, { deviceId }: Device): Confl
 }
 
 export function recordHeartbeat(context: AppContext, matchId: string, device: Device): Promise<void> {
-  return withLockedMatch(context, matchId, async (transaction, match, now) => {
+  return changeLockedMatch(context, matchId, async (transaction, match, now) => {
     if (!isRecordingDevice(match, device)) {
       throw createNotRecorderError(match, device);
     }
@@ -66,7 +66,7 @@ export function recordHeartbeat(context: AppContext, matchId: string, device: De
 }
 
 export function handOverMatch(context: AppContext, matchId: string, device: Device, recorderId: string): Promise<void> {
-  return withLockedMatch(context, matchId, async (transaction, match, now) => {
+  return changeLockedMatch(context, matchId, async (transaction, match, now) => {
     const isRepeatedRequest = match.recorderId === recorderId && match.previousRecorderId === device.userId;
     if (isRepeatedRequest) {
       return;
@@ -92,7 +92,7 @@ export function handOverMatch(context: AppContext, matchId: string, device: Devi
 }
 
 export function takeOverMatch(context: AppContext, matchId: string, device: Device): Promise<void> {
-  return withLockedMatch(context, matchId, async (transaction, match, now) => {
+  return changeLockedMatch(context, matchId, async (transaction, match, now) => {
     const permissions = await findPermissions(transaction, match, device, now);
     if (permissions.isRecordingDevice) {
       return;
@@ -105,7 +105,7 @@ export function takeOverMatch(context: AppContext, matchId: string, device: Devi
 }
 
 export function reclaimMatch(context: AppContext, matchId: string, device: Device): Promise<void> {
-  return withLockedMatch(context, matchId, async (transaction, match, now) => {
+  return changeLockedMatch(context, matchId, async (transaction, match, now) => {
     const permissions = await findPermissions(transaction, match, device, now);
     if (permissions.isRecordingDevice) {
       return;

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { MatchRecord } from '../matches/matchRecord';
 
-interface TieRow {
+interface RelationshipRow {
   userId: string;
   connectedAt: Date | null;
   joinedAt: Date | null;
@@ -15,15 +15,15 @@ function listStartedUserIds(match: MatchRecord): string[] {
   return match.status === 'scheduled' ? [] : listUserIds(match.lineups);
 }
 
-async function findTies(
+async function findRelationships(
   database: Database,
   match: MatchRecord,
   recorderId: string,
   userIds: string[],
-): Promise<TieRow[]> {
+): Promise<RelationshipRow[]> {
   const homeUserIds = match.lineups.home?.participants.flatMap(participant => participant.userId ?? []) ?? [];
   const teamIds = userIds.map(userId => (homeUserIds.includes(userId) ? match.homeTeamId : match.awayTeamId));
-  const { rows } = await sql<TieRow>`
+  const { rows } = await sql<RelationshipRow>`
     SELECT user_id,
       (SELECT accepted_at FROM accepted_connections WHERE user_id = listed.user_id AND other_user_id = ${recorderId})
         AS connected_at,
@@ -49,7 +49,7 @@ export async function recordStrangerListings(
     return;
   }
   const kickedOffAt = match.kickedOffAt.getTime();
-  const strangers = (await findTies(transaction, match, recorderId, userIds)).filter(
+  const strangers = (await findRelationships(transaction, match, recorderId, userIds)).filter(
     ({ connectedAt, joinedAt, hasRepliedIn }) =>
       isListedByStranger({
         kickedOffAt,
