@@ -21,7 +21,7 @@ const OWN_DATA_ROUTES = [
 const SHARED_DATA_ROUTES = [
   ...['searchPlayers', 'getCirclePlayer', 'getPlayer', 'getPlayerInsights', 'listPlayerMatches', 'getRanking'],
   ...['listMatches', 'getMatch', 'getFullTimeSummary', 'getPreview', 'generatePreview'],
-  ...['searchTeams', 'getTeam', 'getTeamStatistics'],
+  ...['searchTeams', 'getTeam', 'getTeamStatistics', 'listTeamFixtures'],
   ...['listTournaments', 'getTournament', 'getStandings', 'getBracket', 'listFixtures', 'listTournamentScorers'],
 ];
 

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { SCHEDULE, SETTINGS } from '../../tournaments/support';
 import { buildEmptyRequest, buildListRequest, type RequestBuilder, type RequestBuilders } from './builders';
 
@@ -60,7 +61,12 @@ export const TOURNAMENT_REQUESTS: RequestBuilders = {
   delayFixtures: buildRunningRequest({ minutes: 15 }),
   listFixtures: buildRunningRequest(),
   listOpenFixtures: buildEmptyRequest,
+  listTeamFixtures: async scenario => ({ params: { id: (await scenario.createTeam()).id } }),
   openFixture: buildFixtureRequest({}),
+  async storeOfflineFixtureMatch(scenario) {
+    const [{ id, homeEntrantId, awayEntrantId }] = await (await scenario.startTournament()).listFixtures();
+    return { params: { id }, body: { id: randomUUID(), deviceId: randomUUID(), homeEntrantId, awayEntrantId } };
+  },
   enterFixtureResult: buildFixtureRequest({ score: { home: 2, away: 1 } }),
   setFixtureRuling: buildFixtureRequest({ ruling: 'void' }),
   setFixtureRecorder: buildFixtureRequest({ userId: null }),
