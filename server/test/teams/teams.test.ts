@@ -38,7 +38,7 @@ describe('creating a team', () => {
     const player = await server.createPlayer();
     await Promise.all(Array.from({ length: 64 }, () => player.post('/teams', TEAM_INPUT)));
 
-    expect((await player.post('/teams', TEAM_INPUT)).body.code).toBe('TOO_MANY_TEAMS');
+    expect((await player.post('/teams', TEAM_INPUT)).body.code).toBe('TOO_MANY_OWNED_TEAMS');
   });
 });
 

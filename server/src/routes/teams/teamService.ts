@@ -61,7 +61,7 @@ export async function createTeam(context: AppContext, userId: string, input: Tea
   const columns = await toTeamColumns(input);
   const teamId = await context.database.transaction().execute(async transaction => {
     if ((await teamRepository.countOwnedTeams(transaction, userId)) >= MAX_OWNED_TEAM_COUNT) {
-      throw new ConflictError('TOO_MANY_TEAMS', `User ${userId} already owns ${MAX_OWNED_TEAM_COUNT} teams`, {
+      throw new ConflictError('TOO_MANY_OWNED_TEAMS', `User ${userId} already owns ${MAX_OWNED_TEAM_COUNT} teams`, {
         maxCount: MAX_OWNED_TEAM_COUNT,
       });
     }

@@ -36,3 +36,11 @@ it('finds the error codes of routes, rules and gateways', () => {
 it('has a text for every error code', () => {
   expect(listErrorCodes().filter(code => !Object.hasOwn(errors, code))).toEqual([]);
 });
+
+it('declares each error code in one file', () => {
+  const codes = listSourcePaths('src/ui/shared/i18n/en/errors').flatMap(
+    path => readFileSync(path, 'utf8').match(/(?<=^ {2})[A-Z_]+(?=:)/gm) ?? [],
+  );
+
+  expect(codes.toSorted()).toEqual(Object.keys(errors).toSorted());
+});

@@ -1,7 +1,7 @@
 export const teamsErrors = {
   TEAM_NOT_FOUND: 'This team doesn’t exist.',
   NOT_TEAM_CAPTAIN: 'Only the team’s captains can do that.',
-  TOO_MANY_TEAMS: 'You can own up to {{maxCount}} teams. Leave one to create another.',
+  TOO_MANY_OWNED_TEAMS: 'You can own up to {{maxCount}} teams. Leave one to create another.',
   ROSTER_FULL: 'The roster is full. A team can have {{maxCount}} players.',
   TEAM_MEMBER_NOT_FOUND: 'This player is no longer in the team.',
   TEAM_MEMBER_UNAVAILABLE: 'This player can’t join the team.',
