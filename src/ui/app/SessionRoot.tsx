@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { selectSessionStatus } from '../../data/auth/sessionStatus';
 import { useAppSelector } from '../../data/store/hooks';
 import { FeedbackProvider } from '../shared/components';
-import { RootNavigator } from './navigation/RootNavigator';
+import { SessionNavigator } from './navigation/SessionNavigator';
 import { useIncomingLinks } from './navigation/useDeepLinks';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { AccountProviders } from './providers/AccountProviders';
@@ -18,7 +18,7 @@ export function SessionRoot(): ReactElement {
   const navigation = (
     <NavigationContainer key={status} theme={navigationTheme}>
       <FeedbackProvider>
-        <RootNavigator status={status} />
+        <SessionNavigator status={status} />
         {status === 'signedIn' && <SignedInEffects />}
       </FeedbackProvider>
     </NavigationContainer>

@@ -2,7 +2,7 @@ import { evaluateBadges, type BadgeEvaluation, type BadgeInput } from '@rondo/fo
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { enqueueNotification } from '../notifications/enqueue';
-import { listMatchRecords, type MatchRecord } from '../players/repository';
+import { listMatchRecords, type PlayerHistoryEntry } from '../players/repository';
 import {
   deleteBadges,
   insertMissingTopBadges,
@@ -17,7 +17,7 @@ import type { Badge } from './schemas';
 interface BadgeState extends BadgeKey {
   storedBadge: BadgeRow | undefined;
   /** The match that earns the badge according to the current results. */
-  earningMatch: MatchRecord | undefined;
+  earningMatch: PlayerHistoryEntry | undefined;
 }
 
 async function notifyBadgeOwners(transaction: Database, badges: BadgeKey[], now: Date): Promise<void> {

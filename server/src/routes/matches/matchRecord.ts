@@ -29,9 +29,9 @@ export function toEvents(row: Pick<MatchRow, 'events'>): MatchEvent[] {
   return row.events as unknown as MatchEvent[];
 }
 
-type StateRow = Pick<MatchRow, Exclude<keyof MatchState, 'shootout'> | 'homeShootout' | 'awayShootout'>;
+type StateSourceRow = Pick<MatchRow, Exclude<keyof MatchState, 'shootout'> | 'homeShootout' | 'awayShootout'>;
 
-export function toMatchRecord<Row extends StateRow>(row: Row): Omit<Row, keyof MatchState> & MatchState {
+export function toMatchRecord<Row extends StateSourceRow>(row: Row): Omit<Row, keyof MatchState> & MatchState {
   return {
     ...row,
     format: row.format as MatchFormat,

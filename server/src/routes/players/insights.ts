@@ -3,13 +3,13 @@ import { computeRatingSeries } from '@rondo/football-rules/badge';
 import type { Database } from '../../database/database';
 import { readSnapshot } from '../rankings/ranks';
 import { getRankedPlayer } from '../rankings/service';
-import { findBestAssistPartner, listMatchRecords, type MatchRecord } from './repository';
+import { findBestAssistPartner, listMatchRecords, type PlayerHistoryEntry } from './repository';
 import type { PlayerInsights } from './schemas';
 
 const RATING_HISTORY_MATCH_COUNT = 20;
 const RECENT_GOALS_MATCH_COUNT = 12;
 
-function buildRatingHistory(history: MatchRecord[], currentRating: number): PlayerInsights['ratingHistory'] {
+function buildRatingHistory(history: PlayerHistoryEntry[], currentRating: number): PlayerInsights['ratingHistory'] {
   const ratedRecords = history.filter(record => record.ratingChange !== null).slice(-RATING_HISTORY_MATCH_COUNT);
   const ratings = computeRatingSeries(ratedRecords, currentRating);
   return ratedRecords.map((record, index) => ({
@@ -23,7 +23,7 @@ export function getPlayerInsights(database: Database, userId: string): Promise<P
   return readSnapshot(database, async snapshot => {
     const { rating } = await getRankedPlayer(snapshot, userId);
     const history = await listMatchRecords(snapshot, [userId]);
-    const sumValues = (getValue: (record: MatchRecord) => number | boolean): number =>
+    const sumValues = (getValue: (record: PlayerHistoryEntry) => number | boolean): number =>
       computeSum(history, record => Number(getValue(record)));
     return {
       matchCount: history.length,

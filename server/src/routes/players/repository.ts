@@ -6,10 +6,11 @@ import { IS_RANKED } from '../rankings/ranks';
 import type { AssistPartner } from './schemas';
 
 export type MatchResultRow = Selectable<MatchResults>;
-export type MatchRecord = PlayerMatchRecord & Pick<MatchResultRow, 'userId' | 'playedAt' | 'assists' | 'golazos'>;
+export type PlayerHistoryEntry = PlayerMatchRecord &
+  Pick<MatchResultRow, 'userId' | 'playedAt' | 'assists' | 'golazos'>;
 
 /** Returns every finished match of `userIds`, oldest first. */
-export function listMatchRecords(database: Database, userIds: readonly string[]): Promise<MatchRecord[]> {
+export function listMatchRecords(database: Database, userIds: readonly string[]): Promise<PlayerHistoryEntry[]> {
   return database
     .selectFrom('matchResults')
     .select(['userId', 'matchId', 'playedAt', 'outcome', 'goals', 'assists', 'golazos', 'cleanSheet', 'ratingChange'])

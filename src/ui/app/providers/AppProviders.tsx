@@ -8,7 +8,7 @@ import type { DeviceServices } from '../../../device/deviceServices';
 import { DeviceServicesContext } from '../../../device/useDeviceServices';
 import { i18n } from '../../shared/i18n';
 import { CrashScreen } from '../CrashScreen';
-import { AppThemeProvider } from './AppThemeProvider';
+import { PreferredThemeProvider } from './PreferredThemeProvider';
 
 export function AppProviders({
   deviceServices,
@@ -24,7 +24,7 @@ export function AppProviders({
               onError={error => deviceServices.errorReporter.captureError(error)}
             >
               <StoreProvider>
-                <AppThemeProvider>{children}</AppThemeProvider>
+                <PreferredThemeProvider>{children}</PreferredThemeProvider>
               </StoreProvider>
             </ErrorBoundary>
           </SafeAreaProvider>

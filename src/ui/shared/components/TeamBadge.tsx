@@ -6,7 +6,7 @@ import { useTheme } from 'styled-components/native';
 import { FONTS, getKit, getShieldPatternPath, KIT_COLORS, SHIELD_PATH, type KitOwner } from '../theme';
 import { RemoteImage } from './RemoteImage';
 
-export interface TeamIdentity extends KitOwner {
+export interface TeamAppearance extends KitOwner {
   shortName?: string | null;
   badgeUrl?: string | null;
   /** A side whose team is not known yet. It is drawn as an empty shield. */
@@ -16,7 +16,7 @@ export interface TeamIdentity extends KitOwner {
 const MIN_SIZE_WITH_NAME = 40;
 
 /** The generated shield as SVG elements in a 100 by 100 box. `size` is its displayed size, which sets the detail. */
-export function ShieldArtwork({ team, size = 28 }: { team: TeamIdentity; size?: number }): ReactElement {
+export function ShieldArtwork({ team, size = 28 }: { team: TeamAppearance; size?: number }): ReactElement {
   const { colors } = useTheme();
   const clipId = useId();
   const [firstColor, secondColor] = getKit(team);
@@ -53,7 +53,7 @@ export function ShieldArtwork({ team, size = 28 }: { team: TeamIdentity; size?: 
 }
 
 /** A team's uploaded badge, or a shield generated from its name and colours. It is decorative. */
-export function TeamBadge({ team, size = 28 }: { team: TeamIdentity; size?: number }): ReactElement {
+export function TeamBadge({ team, size = 28 }: { team: TeamAppearance; size?: number }): ReactElement {
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const { badgeUrl } = team;
   return (

@@ -2,7 +2,7 @@ import type { Side } from '@rondo/football-rules/lineup';
 import { isInProgress } from '@rondo/football-rules/match';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Pressable, Row, Skeleton, TeamBadge, Text, type TeamIdentity } from '../components';
+import { Card, Column, Pressable, Row, Skeleton, TeamBadge, Text, type TeamAppearance } from '../components';
 import { formatDate, formatTime } from '../i18n';
 import { AnimatedScore } from './AnimatedScore';
 import { MatchClock } from './MatchClock';
@@ -13,7 +13,7 @@ import type { MatchOverview } from './types';
 const MIN_SCORE_HEIGHT = 54;
 
 interface TeamColumnProps {
-  team: TeamIdentity;
+  team: TeamAppearance;
   badgeSize: number;
   onPress: (() => void) | undefined;
 }

@@ -1,10 +1,10 @@
 import type { MatchFormat } from '@rondo/football-rules/lineup';
 import type { ClockState, MatchState, MatchStatus, Score } from '@rondo/football-rules/match';
-import type { TeamIdentity } from '../components';
+import type { TeamAppearance } from '../components';
 
 export interface MatchSides {
-  home: TeamIdentity;
-  away: TeamIdentity;
+  home: TeamAppearance;
+  away: TeamAppearance;
 }
 
 /** The fields that rows, cards and scoreboards read. A match and a match summary both have them. */

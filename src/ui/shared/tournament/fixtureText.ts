@@ -1,7 +1,7 @@
 import type { Side } from '@rondo/football-rules/lineup';
 import { getSlotSeeds } from '@rondo/football-rules/tournament';
 import type { Entrant, Fixture, Tournament } from '../../../data/api/endpoints.generated';
-import type { TeamIdentity } from '../components';
+import type { TeamAppearance } from '../components';
 import { formatDate, i18n } from '../i18n';
 
 const t = i18n.getFixedT(null, 'tournaments');
@@ -47,7 +47,7 @@ function formatUnknownSide({ knockoutRoundCount, groupsCount }: Tournament, fixt
 }
 
 /** Returns the entrant, or a placeholder that names where it will come from, such as "Winner SF 2". */
-export function getFixtureSide(tournament: Tournament, fixture: Fixture, side: Side): TeamIdentity & { id?: string } {
+export function getFixtureSide(tournament: Tournament, fixture: Fixture, side: Side): TeamAppearance & { id?: string } {
   const entrant = findEntrant(tournament, side === 'home' ? fixture.homeEntrantId : fixture.awayEntrantId);
   return entrant ?? { name: formatUnknownSide(tournament, fixture, side), isPlaceholder: true };
 }

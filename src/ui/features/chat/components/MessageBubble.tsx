@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { Icon, Pressable, Row, Text, type IconName } from '../../../shared/components';
 import { formatTime } from '../../../shared/i18n';
-import type { ThreadEntry } from '../threadEntries';
+import type { ThreadEntry } from '../model/threadEntries';
 
 const STATUS_ICONS: Record<Exclude<ThreadEntry['status'], 'received'>, IconName> = {
   sending: 'clock-outline',

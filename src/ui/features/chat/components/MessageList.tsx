@@ -4,7 +4,7 @@ import { FlatList, StyleSheet } from 'react-native';
 import { Button, Column, Text, useCurrentTime, type PagedQueryResult } from '../../../shared/components';
 import { formatRelativeDay } from '../../../shared/i18n';
 import { SPACING } from '../../../shared/theme';
-import type { ThreadEntry } from '../threadEntries';
+import type { ThreadEntry } from '../model/threadEntries';
 import { MessageBubble } from './MessageBubble';
 import { MessageMenu } from './MessageMenu';
 import { SendFailure } from './SendFailure';

@@ -5,7 +5,7 @@ import { useAppDispatch } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { ActionSheet, Text, useToast } from '../../../shared/components';
 import { useReportAction } from '../../../shared/safety/useReportAction';
-import type { ThreadEntry } from '../threadEntries';
+import type { ThreadEntry } from '../model/threadEntries';
 
 export function MessageMenu({
   entry,

@@ -13,7 +13,7 @@ import { MessageList } from '../components/MessageList';
 import { ThreadHeader } from '../components/ThreadHeader';
 import { ThreadSkeleton } from '../components/ThreadSkeleton';
 import { useMarkThreadRead } from '../hooks/useMarkThreadRead';
-import { buildThreadEntries } from '../threadEntries';
+import { buildThreadEntries } from '../model/threadEntries';
 
 export function ChatThreadScreen(): ReactElement {
   const { t } = useTranslation('chat');

@@ -5,7 +5,7 @@ import { ActionSheet, Banner, Button, Row, Screen, Section, StackHeader, Text } 
 import { RatedNotice, Timeline } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { SyncBanner, useReopenMatch, type Recorder } from '../../../shared/recording';
-import { ScoreCard } from './ScoreCard';
+import { ConsoleScoreboard } from './ConsoleScoreboard';
 
 const ADDABLE_EVENTS = [
   { type: 'goal', icon: 'soccer' },
@@ -25,7 +25,7 @@ export function CorrectionView({ recorder: { match, eventEditor } }: { recorder:
   return (
     <Screen scroll header={<StackHeader title={t(isFinished ? 'correct.title' : 'match:status.abandoned')} />}>
       <SyncBanner match={match} />
-      <ScoreCard match={match}>
+      <ConsoleScoreboard match={match}>
         <Row gap="sm" align="stretch">
           {reopenMatch && (
             <Button
@@ -44,7 +44,7 @@ export function CorrectionView({ recorder: { match, eventEditor } }: { recorder:
             onPress={() => navigation.navigate('EnterResult', { matchId: match.id })}
           />
         </Row>
-      </ScoreCard>
+      </ConsoleScoreboard>
       {match.rated ? <Banner message={t('correct.notice')} /> : <RatedNotice match={match} />}
       <Section
         title={t('timeline')}

@@ -7,7 +7,7 @@ import { ConsoleHeader } from './ConsoleHeader';
 import { EventButtons } from './EventButtons';
 import { LastEventCard } from './LastEventCard';
 import { RecorderClock } from './RecorderClock';
-import { ScoreCard } from './ScoreCard';
+import { ConsoleScoreboard } from './ConsoleScoreboard';
 
 export function LiveView({ recorder }: { recorder: Recorder }): ReactElement {
   const { t } = useTranslation('liveConsole');
@@ -21,9 +21,9 @@ export function LiveView({ recorder }: { recorder: Recorder }): ReactElement {
     <Screen scroll header={<ConsoleHeader recorder={recorder} />}>
       <Column gap="sm" style={{ flexGrow: 1 }}>
         <SyncBanner match={match} />
-        <ScoreCard grow match={match} status={<RecorderClock match={match} />}>
+        <ConsoleScoreboard grow match={match} status={<RecorderClock match={match} />}>
           <ClockControls recorder={recorder} />
-        </ScoreCard>
+        </ConsoleScoreboard>
         <LastEventCard recorder={recorder} onPress={() => setIsTimelineOpen(true)} />
         <EventButtons match={match} onPress={eventEditor.openNew} />
       </Column>

@@ -6,7 +6,7 @@ import { RatedNotice } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { ClockControls, SyncBanner, type Recorder } from '../../../shared/recording';
 import { ConsoleHeader } from './ConsoleHeader';
-import { ScoreCard } from './ScoreCard';
+import { ConsoleScoreboard } from './ConsoleScoreboard';
 
 /** The last check before kick-off. */
 export function ReadyView({ recorder }: { recorder: Recorder }): ReactElement {
@@ -30,7 +30,7 @@ export function ReadyView({ recorder }: { recorder: Recorder }): ReactElement {
       }
     >
       <SyncBanner match={match} />
-      <ScoreCard match={match} />
+      <ConsoleScoreboard match={match} />
       <Section title={t('menu.lineups')}>
         <CardList>
           {SIDES.map(side => {

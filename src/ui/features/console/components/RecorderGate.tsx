@@ -7,7 +7,7 @@ import { MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
 import { SyncBanner } from '../../../shared/recording';
 import { RADIUS } from '../../../shared/theme';
 import { OtherRecorder } from './OtherRecorder';
-import { ScoreCard } from './ScoreCard';
+import { ConsoleScoreboard } from './ConsoleScoreboard';
 
 interface RecorderGateProps {
   matchId: string;
@@ -40,7 +40,7 @@ export function RecorderGate({ matchId, title, children }: RecorderGateProps): R
         }
         return (
           <Screen scroll header={<StackHeader title={title} />} onRefresh={query.refetch}>
-            <ScoreCard match={match} />
+            <ConsoleScoreboard match={match} />
             {query.hasUnsentChanges && <SyncBanner match={match} />}
             <OtherRecorder match={match} allowsChange={!hasRefusedCommands} onRefused={query.refetch} />
           </Screen>

@@ -4,7 +4,7 @@ import { MatchProgress } from '../../../shared/badges';
 import { ListSkeleton, QueryState, Skeleton } from '../../../shared/components';
 import { RADIUS } from '../../../shared/theme';
 import { PlayerResults } from './PlayerResults';
-import { RatingCard } from './RatingCard';
+import { RatingChangeCard } from './RatingChangeCard';
 
 const SKELETON = (
   <>
@@ -22,7 +22,7 @@ export function ResultSummary({ match }: { match: Match }): ReactElement {
     <QueryState query={query} skeleton={SKELETON}>
       {({ viewer, players }) => (
         <>
-          {viewer && <RatingCard match={match} result={viewer} />}
+          {viewer && <RatingChangeCard match={match} result={viewer} />}
           {viewer && <MatchProgress matchId={match.id} matchVersion={match.matchVersion} />}
           {players.length > 0 && <PlayerResults match={match} results={players} />}
         </>

@@ -2,7 +2,7 @@ import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClipPath, Defs, G, Rect, Text } from 'react-native-svg';
 import { VIDEO_SIZE } from '../../../../device/streamGateway';
-import { ShieldArtwork, type TeamIdentity } from '../../../shared/components';
+import { ShieldArtwork, type TeamAppearance } from '../../../shared/components';
 import { FONTS } from '../../../shared/theme';
 import type { GoalBannerContent } from './overlayContent';
 import { OVERLAY_COLORS, OVERLAY_MARGIN, OVERLAY_RADIUS } from './overlayStyle';
@@ -16,7 +16,7 @@ const LABEL_FONT = { fontFamily: FONTS.numeric, fontSize: 60 };
 const TITLE_FONT = { fontFamily: FONTS.numeric, fontSize: 40 };
 const DETAIL_FONT = { fontFamily: FONTS.regular, fontSize: 20 };
 
-export function GoalBanner({ goal, team }: { goal: GoalBannerContent; team: TeamIdentity }): ReactElement {
+export function GoalBanner({ goal, team }: { goal: GoalBannerContent; team: TeamAppearance }): ReactElement {
   const { t } = useTranslation('goLive');
   const clipId = useId();
   const { background, golazo, primary, white, textSecondary } = OVERLAY_COLORS;

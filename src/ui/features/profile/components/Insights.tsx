@@ -15,7 +15,7 @@ import {
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { GoalsPerMatchCard } from './GoalsPerMatchCard';
-import { RatingCard } from './RatingCard';
+import { RatingHistoryCard } from './RatingHistoryCard';
 
 const LEADING_SIZE = 40;
 
@@ -80,7 +80,7 @@ function HighlightsCard({ insights }: { insights: PlayerInsights }): ReactElemen
 export function Insights({ insights }: { insights: PlayerInsights }): ReactElement {
   return (
     <Column gap="md">
-      <RatingCard history={insights.ratingHistory} />
+      <RatingHistoryCard history={insights.ratingHistory} />
       <TotalsCard insights={insights} />
       <GoalsPerMatchCard average={insights.goals / insights.matchCount} recentGoals={insights.recentGoals} />
       <HighlightsCard insights={insights} />

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View, type AccessibilityActionEvent } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
-import { computeRatingChartLayout, findNearestPointIndex } from '../ratingChartLayout';
+import { computeRatingChartLayout, findNearestPointIndex } from '../model/ratingChartLayout';
 import { RatingChartDrawing } from './RatingChartDrawing';
 
 const CHART_HEIGHT = 140;

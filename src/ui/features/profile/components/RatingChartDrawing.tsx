@@ -1,7 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import Svg, { Circle, Defs, G, Line, LinearGradient, Path, Stop, Text as SvgText } from 'react-native-svg';
 import { useTheme } from 'styled-components/native';
-import { CHART_INSET, type RatingChartLayout } from '../ratingChartLayout';
+import { CHART_INSET, type RatingChartLayout } from '../model/ratingChartLayout';
 
 interface RatingChartDrawingProps {
   layout: RatingChartLayout;

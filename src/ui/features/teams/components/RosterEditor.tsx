@@ -5,7 +5,7 @@ import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { Avatar, Banner, Button, Column, Row, Sheet } from '../../../shared/components';
 import { useRemoveMember } from '../hooks/useRemoveMember';
 import { AddPlayerSearch } from './AddPlayerSearch';
-import { InviteSheet } from './InviteSheet';
+import { InviteLinkSheet } from './InviteLinkSheet';
 import { MemberForm } from './MemberForm';
 import { SquadList } from './SquadList';
 
@@ -61,7 +61,7 @@ export function RosterEditor({ team }: { team: Team }): ReactElement {
       <Sheet visible={openSheet === 'guest'} onClose={closeSheet} title={t('roster.addGuest')}>
         <MemberForm team={team} onSaved={closeSheet} />
       </Sheet>
-      <InviteSheet team={team} visible={openSheet === 'invite'} onClose={closeSheet} />
+      <InviteLinkSheet team={team} visible={openSheet === 'invite'} onClose={closeSheet} />
       <Sheet
         visible={member !== null}
         onClose={closeSheet}

@@ -8,7 +8,7 @@ import { Banner, Button, Column, FormTextField, Row, Screen, StackHeader, TeamBa
 import { ImageField } from '../../../shared/media';
 import { CityPicker, CountryPicker } from '../../../shared/profile';
 import { useTeamForm } from '../hooks/useTeamForm';
-import { ColourPicker } from './ColourPicker';
+import { ColorPicker } from './ColorPicker';
 
 export function TeamForm({ team }: { team?: Team }): ReactElement {
   const { t } = useTranslation(['teams', 'common']);
@@ -73,12 +73,12 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
           />
         </Column>
       </Row>
-      <ColourPicker
+      <ColorPicker
         label={t('form.firstColour')}
         value={firstColour}
         onChange={colour => form.setValue('firstColour', colour, { shouldDirty: true })}
       />
-      <ColourPicker
+      <ColorPicker
         label={t('form.secondColour')}
         value={secondColour}
         onChange={colour => form.setValue('secondColour', colour, { shouldDirty: true })}

@@ -6,7 +6,7 @@ import { ActionSheet, IconButton } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { useReportAction } from '../../../shared/safety/useReportAction';
 import { useRemoveMember } from '../hooks/useRemoveMember';
-import { InviteSheet } from './InviteSheet';
+import { InviteLinkSheet } from './InviteLinkSheet';
 
 export function TeamMenu({ team }: { team: Team }): ReactElement {
   const { t } = useTranslation(['teams', 'common']);
@@ -47,7 +47,7 @@ export function TeamMenu({ team }: { team: Team }): ReactElement {
           },
         ]}
       />
-      <InviteSheet team={team} visible={openSheet === 'invite'} onClose={closeSheet} />
+      <InviteLinkSheet team={team} visible={openSheet === 'invite'} onClose={closeSheet} />
       {reportSheet}
     </>
   );

@@ -14,10 +14,10 @@ import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
 import { SPACING } from '../../../shared/theme';
 import { SquadList } from '../components/SquadList';
 import { TabScrollView } from '../components/TabScrollView';
-import { TeamHeader, TeamHeaderSkeleton } from '../components/TeamHeader';
+import { TeamHero, TeamHeroSkeleton } from '../components/TeamHero';
 import { TeamLoader } from '../components/TeamLoader';
-import { TeamMatchesTab } from '../components/TeamMatchesTab';
-import { TeamOverviewSkeleton, TeamOverviewTab } from '../components/TeamOverviewTab';
+import { TeamMatchList } from '../components/TeamMatchList';
+import { TeamOverviewSkeleton, OverviewTab } from '../components/OverviewTab';
 
 const TABS = ['overview', 'fixtures', 'results', 'squad'] as const;
 
@@ -54,15 +54,15 @@ function TeamPage({ team, query }: TeamPageProps): ReactElement {
   return (
     <Screen
       header={
-        <TeamHeader team={team}>
+        <TeamHero team={team}>
           <TabBar label={t('detail.sections')} options={options} value={tab} onChange={setTab} />
-        </TeamHeader>
+        </TeamHero>
       }
     >
-      {tab === 'overview' && <TeamOverviewTab team={team} refetchTeam={query.refetch} onSelectTab={setTab} />}
+      {tab === 'overview' && <OverviewTab team={team} refetchTeam={query.refetch} onSelectTab={setTab} />}
       {(tab === 'fixtures' || tab === 'results') && (
         <Column flex style={{ paddingTop: SPACING.sm }}>
-          <TeamMatchesTab key={tab} team={team} scope={tab} />
+          <TeamMatchList key={tab} team={team} scope={tab} />
         </Column>
       )}
       {tab === 'squad' && <SquadTab team={team} query={query} />}
@@ -74,7 +74,7 @@ export function TeamDetailScreen(): ReactElement {
   const { teamId } = useRouteParams<'TeamDetail'>();
   const skeleton = (
     <>
-      <TeamHeaderSkeleton />
+      <TeamHeroSkeleton />
       <TeamOverviewSkeleton />
     </>
   );

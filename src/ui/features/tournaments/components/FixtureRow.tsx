@@ -6,7 +6,7 @@ import { Text } from '../../../shared/components';
 import { formatTime } from '../../../shared/i18n';
 import { formatScore, MatchClock, MatchRowLayout } from '../../../shared/match';
 import { formatBookingCaption, formatOutcome, getFixtureSide, OptionalButton } from '../../../shared/tournament';
-import { formatFixtureLabel } from '../tournamentText';
+import { formatFixtureLabel } from '../model/tournamentText';
 
 function FixtureCaption({ fixture }: { fixture: Fixture }): ReactElement | null {
   const { t } = useTranslation('match');

@@ -5,7 +5,7 @@ import { Card, Column, Icon, Pressable, ProgressBar, Row, Tag, Text } from '../.
 import { formatDate, joinDetails } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { SPACING } from '../../../shared/theme';
-import { formatOverview } from '../tournamentText';
+import { formatOverview } from '../model/tournamentText';
 import { FormatEmblem } from './FormatEmblem';
 
 const STATUS_TONES = { draft: 'warning', running: 'success', finished: 'neutral' } as const;

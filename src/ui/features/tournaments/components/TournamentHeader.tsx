@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, StackHeader } from '../../../shared/components';
 import { ShareButton } from '../../../shared/sharing';
-import type { TournamentViewProps } from '../overlays';
-import { formatOverview } from '../tournamentText';
+import type { TournamentViewProps } from '../model/overlays';
+import { formatOverview } from '../model/tournamentText';
 
 export function TournamentHeader({ tournament, openOverlay }: TournamentViewProps): ReactElement {
   const { t } = useTranslation(['tournaments', 'common']);

@@ -8,7 +8,7 @@ import { useConfirm, useToast, type SheetAction } from '../../../shared/componen
 import { formatPlayerName, getErrorMessage } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { findEntrant, getFixtureSide } from '../../../shared/tournament';
-import type { TournamentViewProps } from '../overlays';
+import type { TournamentViewProps } from '../model/overlays';
 import { useRunAction } from './useRunAction';
 
 type OptionalActions = (SheetAction | false)[];

@@ -1,6 +1,6 @@
 import type { Fixture } from '../../../../data/api/endpoints.generated';
 import { useAppNavigation, type AppNavigation } from '../../../shared/navigation';
-import type { TournamentViewProps } from '../overlays';
+import type { TournamentViewProps } from '../model/overlays';
 
 export function getMatchPressHandler(navigation: AppNavigation, { match }: Fixture): (() => void) | undefined {
   return match ? () => navigation.push('MatchDetail', { matchId: match.id }) : undefined;

@@ -5,7 +5,7 @@ import { DraftView } from '../components/draft/DraftView';
 import { TournamentSheets } from '../components/sheets/TournamentSheets';
 import { CompetitionView } from '../components/tabs/CompetitionView';
 import { TournamentLoader } from '../components/TournamentLoader';
-import type { Overlay } from '../overlays';
+import type { Overlay } from '../model/overlays';
 
 export function TournamentDetailScreen(): ReactElement {
   const { tournamentId } = useRouteParams<'TournamentDetail'>();

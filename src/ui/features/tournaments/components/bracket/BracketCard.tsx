@@ -9,8 +9,8 @@ import { Card, Row, TeamBadge, Text } from '../../../../shared/components';
 import { MatchClock } from '../../../../shared/match';
 import { formatOutcome, getFixtureSide, OptionalButton } from '../../../../shared/tournament';
 import { useFixturePressHandler } from '../../hooks/useFixturePressHandler';
-import type { TournamentViewProps } from '../../overlays';
-import { formatBooking, formatFixtureLabel } from '../../tournamentText';
+import type { TournamentViewProps } from '../../model/overlays';
+import { formatBooking, formatFixtureLabel } from '../../model/tournamentText';
 
 /** The cards have a computed height, which grows with the text up to this scale. */
 export const MAX_CARD_FONT_SCALE = 1.3;

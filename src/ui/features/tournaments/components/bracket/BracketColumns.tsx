@@ -7,8 +7,8 @@ import type { Fixture } from '../../../../../data/api/endpoints.generated';
 import { Row, Text } from '../../../../shared/components';
 import { SPACING } from '../../../../shared/theme';
 import { formatKnockoutRound } from '../../../../shared/tournament';
-import { getCardOrigin, getConnectorLayout, type BracketCell, type BracketMetrics } from '../../bracketLayout';
-import type { TournamentViewProps } from '../../overlays';
+import { getCardOrigin, getConnectorLayout, type BracketCell, type BracketMetrics } from '../../model/bracketLayout';
+import type { TournamentViewProps } from '../../model/overlays';
 import { BracketCard, MAX_CARD_FONT_SCALE } from './BracketCard';
 
 const CARD_HEIGHT = 94;

@@ -4,8 +4,8 @@ import { useGetBracketQuery, type Fixture } from '../../../../../data/api/endpoi
 import { ChipGroup, Column, Row, Skeleton } from '../../../../shared/components';
 import { RADIUS } from '../../../../shared/theme';
 import { formatKnockoutRound } from '../../../../shared/tournament';
-import type { TournamentViewProps } from '../../overlays';
-import { TabScrollView } from '../tabs/TabScrollView';
+import type { TournamentViewProps } from '../../model/overlays';
+import { QueryScrollView } from '../tabs/QueryScrollView';
 import { BracketColumns } from './BracketColumns';
 
 function BracketSkeleton(): ReactElement {
@@ -45,8 +45,8 @@ function Bracket(props: TournamentViewProps & { fixtures: Fixture[] }): ReactEle
 export function BracketTab(props: TournamentViewProps): ReactElement {
   const query = useGetBracketQuery({ id: props.tournament.id });
   return (
-    <TabScrollView query={query} skeleton={<BracketSkeleton />}>
+    <QueryScrollView query={query} skeleton={<BracketSkeleton />}>
       {({ fixtures }) => <Bracket {...props} fixtures={fixtures} />}
-    </TabScrollView>
+    </QueryScrollView>
   );
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRemoveEntrantMutation } from '../../../../../data/api/endpoints.generated';
 import { Button, CardList, EmptyState, IconButton } from '../../../../shared/components';
 import { useRunAction } from '../../hooks/useRunAction';
-import { getEntrantPressHandler, type TournamentViewProps } from '../../overlays';
+import { getEntrantPressHandler, type TournamentViewProps } from '../../model/overlays';
 import { EntrantRow } from '../EntrantRow';
 
 export function DraftEntrants(props: TournamentViewProps): ReactElement {

@@ -14,8 +14,8 @@ import {
 } from '../../../../shared/components';
 import { formatPlayerName, getErrorMessage } from '../../../../shared/i18n';
 import { useRunAction } from '../../hooks/useRunAction';
-import type { TournamentViewProps } from '../../overlays';
-import { formatPlan } from '../../tournamentText';
+import type { TournamentViewProps } from '../../model/overlays';
+import { formatPlan } from '../../model/tournamentText';
 import { TournamentHeader } from '../TournamentHeader';
 import { AddEntrantButtons } from './AddEntrantButtons';
 import { DraftEntrants } from './DraftEntrants';

@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useServerClock } from '../../../../../data/store/hooks';
 import { Card, DateTimeField, Field, SegmentedControl, Stepper, Toggle } from '../../../../shared/components';
 import { formatMatchFormat } from '../../../../shared/match';
-import { createDefaultSchedule } from '../../tournamentForm';
+import { createDefaultSchedule } from '../../model/tournamentForm';
 import type { FieldGroupProps } from './fieldGroup';
 
 export function MatchDayFields({ values, onChange }: FieldGroupProps): ReactElement {

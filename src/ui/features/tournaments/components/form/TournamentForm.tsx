@@ -24,8 +24,8 @@ import {
   getFormValues,
   validateTournamentName,
   type TournamentFormValues,
-} from '../../tournamentForm';
-import { formatPlan } from '../../tournamentText';
+} from '../../model/tournamentForm';
+import { formatPlan } from '../../model/tournamentText';
 import { MatchDayFields } from './MatchDayFields';
 import { StructureFields } from './StructureFields';
 

@@ -1,4 +1,4 @@
-import type { TournamentFormValues } from '../../tournamentForm';
+import type { TournamentFormValues } from '../../model/tournamentForm';
 
 export interface FieldGroupProps {
   values: TournamentFormValues;

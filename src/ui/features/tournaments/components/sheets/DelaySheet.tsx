@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDelayFixturesMutation } from '../../../../../data/api/endpoints.generated';
 import { Sheet, Stepper, useToast } from '../../../../shared/components';
-import type { TournamentSheetProps } from '../../overlays';
+import type { TournamentSheetProps } from '../../model/overlays';
 import { SubmitButton } from '../../../../shared/tournament';
 
 const STEP_MINUTES = 5;

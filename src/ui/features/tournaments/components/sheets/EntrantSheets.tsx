@@ -17,7 +17,7 @@ import {
 } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { useRunAction } from '../../hooks/useRunAction';
-import { getEntrantPressHandler, type TournamentSheetProps } from '../../overlays';
+import { getEntrantPressHandler, type TournamentSheetProps } from '../../model/overlays';
 import { EntrantRow } from '../EntrantRow';
 
 export function TeamsSheet(props: TournamentSheetProps): ReactElement {

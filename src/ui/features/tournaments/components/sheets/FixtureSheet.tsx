@@ -4,7 +4,7 @@ import { ActionSheet, Card } from '../../../../shared/components';
 import { joinDetails } from '../../../../shared/i18n';
 import { formatRound } from '../../../../shared/tournament';
 import { useFixtureActions } from '../../hooks/useFixtureActions';
-import type { TournamentSheetProps } from '../../overlays';
+import type { TournamentSheetProps } from '../../model/overlays';
 import { FixtureRow } from '../FixtureRow';
 
 export function FixtureSheet(props: TournamentSheetProps): ReactElement {

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useOrderTieMutation, useSeedEntrantsMutation } from '../../../../../data/api/endpoints.generated';
 import { Button, CardList, IconButton, Sheet, Text } from '../../../../shared/components';
 import { findEntrant, SubmitButton } from '../../../../shared/tournament';
-import type { TournamentSheetProps } from '../../overlays';
+import type { TournamentSheetProps } from '../../model/overlays';
 import { EntrantRow } from '../EntrantRow';
 
 function moveItem(items: string[], fromIndex: number, toIndex: number): string[] {

@@ -4,7 +4,7 @@ import { useDeleteFixturesMutation, useDeleteTournamentMutation } from '../../..
 import { ActionSheet, useConfirm } from '../../../../shared/components';
 import { useAppNavigation, useGoBack } from '../../../../shared/navigation';
 import { useRunAction } from '../../hooks/useRunAction';
-import type { TournamentSheetProps } from '../../overlays';
+import type { TournamentSheetProps } from '../../model/overlays';
 
 export function OrganiserMenu({ tournament, overlay, openOverlay, onClose }: TournamentSheetProps): ReactElement {
   const { t } = useTranslation(['tournaments', 'common']);

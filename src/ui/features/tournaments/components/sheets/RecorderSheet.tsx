@@ -17,7 +17,7 @@ import {
   useDebouncedValue,
 } from '../../../../shared/components';
 import { useRunAction } from '../../hooks/useRunAction';
-import type { TournamentSheetProps } from '../../overlays';
+import type { TournamentSheetProps } from '../../model/overlays';
 
 function RecorderPicker({ fixture, onClose }: { fixture: Fixture; onClose: () => void }): ReactElement {
   const { t } = useTranslation('tournaments');

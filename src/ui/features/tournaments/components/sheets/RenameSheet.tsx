@@ -3,8 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRenameTournamentMutation } from '../../../../../data/api/endpoints.generated';
 import { Sheet, TextField } from '../../../../shared/components';
-import type { TournamentSheetProps } from '../../overlays';
-import { validateTournamentName } from '../../tournamentForm';
+import type { TournamentSheetProps } from '../../model/overlays';
+import { validateTournamentName } from '../../model/tournamentForm';
 import { SubmitButton } from '../../../../shared/tournament';
 
 function RenameForm({ tournament, onClose }: TournamentSheetProps): ReactElement {

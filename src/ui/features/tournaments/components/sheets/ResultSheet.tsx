@@ -5,11 +5,15 @@ import { useEnterFixtureResultMutation, type Fixture } from '../../../../../data
 import { Card, Sheet, useToast } from '../../../../shared/components';
 import { ScoreSteppers, ShootoutFields } from '../../../../shared/recording';
 import { getFixtureSide, SubmitButton } from '../../../../shared/tournament';
-import type { TournamentSheetProps } from '../../overlays';
+import type { TournamentSheetProps } from '../../model/overlays';
 
 const NO_GOALS: Score = { home: 0, away: 0 };
 
-function ResultForm({ tournament, fixture, onClose }: TournamentSheetProps & { fixture: Fixture }): ReactElement {
+function FixtureResultForm({
+  tournament,
+  fixture,
+  onClose,
+}: TournamentSheetProps & { fixture: Fixture }): ReactElement {
   const { t } = useTranslation('tournaments');
   const showToast = useToast();
   const [score, setScore] = useState(fixture.score ?? NO_GOALS);
@@ -61,7 +65,7 @@ export function ResultSheet(props: TournamentSheetProps): ReactElement {
   const title = t(fixture?.outcome === 'played' ? 'fixtures.correctResult' : 'fixtures.enterResult');
   return (
     <Sheet visible={fixture !== undefined} title={title} onClose={props.onClose}>
-      {fixture && <ResultForm {...props} fixture={fixture} />}
+      {fixture && <FixtureResultForm {...props} fixture={fixture} />}
     </Sheet>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { TournamentSheetProps } from '../../overlays';
+import type { TournamentSheetProps } from '../../model/overlays';
 import { DelaySheet } from './DelaySheet';
 import { EntrantSheet, TeamsSheet, WithdrawalSheet } from './EntrantSheets';
 import { FixtureSheet } from './FixtureSheet';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, TabBar } from '../../../../shared/components';
-import type { TournamentViewProps } from '../../overlays';
+import type { TournamentViewProps } from '../../model/overlays';
 import { BracketTab } from '../bracket/BracketTab';
 import { ChampionBanner } from '../ChampionBanner';
 import { TournamentHeader } from '../TournamentHeader';

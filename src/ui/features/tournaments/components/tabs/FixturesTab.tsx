@@ -17,7 +17,7 @@ import { MatchListSkeleton } from '../../../../shared/match';
 import { SPACING } from '../../../../shared/theme';
 import { formatRound } from '../../../../shared/tournament';
 import { useFixturePressHandler } from '../../hooks/useFixturePressHandler';
-import type { TournamentViewProps } from '../../overlays';
+import type { TournamentViewProps } from '../../model/overlays';
 import { FixtureRow } from '../FixtureRow';
 
 const FILTERS = ['remaining', 'decided'] as const;

@@ -2,15 +2,15 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListTournamentScorersQuery } from '../../../../../data/api/endpoints.generated';
 import { CardList, EmptyState, ListSkeleton } from '../../../../shared/components';
-import type { TournamentViewProps } from '../../overlays';
+import type { TournamentViewProps } from '../../model/overlays';
 import { ScorerRow } from '../ScorerRow';
-import { TabScrollView } from './TabScrollView';
+import { QueryScrollView } from './QueryScrollView';
 
 export function ScorersTab({ tournament }: TournamentViewProps): ReactElement {
   const { t } = useTranslation('tournaments');
   const query = useListTournamentScorersQuery({ id: tournament.id });
   return (
-    <TabScrollView query={query} skeleton={<ListSkeleton />}>
+    <QueryScrollView query={query} skeleton={<ListSkeleton />}>
       {({ scorers }) =>
         scorers.length === 0 ? (
           <EmptyState illustration="soccer" title={t('scorers.emptyTitle')} message={t('scorers.emptyMessage')} />
@@ -27,6 +27,6 @@ export function ScorersTab({ tournament }: TournamentViewProps): ReactElement {
           </CardList>
         )
       }
-    </TabScrollView>
+    </QueryScrollView>
   );
 }

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { useGetStandingsQuery, type StandingsTable } from '../../../../../data/api/endpoints.generated';
 import { Banner, ListSkeleton, SegmentedControl } from '../../../../shared/components';
 import { StandingsCard, StandingsLegend, TABLE_MODES, type TableMode } from '../../../../shared/tournament';
-import { getEntrantPressHandler, type TournamentViewProps } from '../../overlays';
-import { TabScrollView } from './TabScrollView';
+import { getEntrantPressHandler, type TournamentViewProps } from '../../model/overlays';
+import { QueryScrollView } from './QueryScrollView';
 
 function TieBanners({
   tournament,
@@ -35,7 +35,7 @@ export function TableTab(props: TournamentViewProps): ReactElement {
   const query = useGetStandingsQuery({ id: tournament.id });
   const [mode, setMode] = useState<TableMode>('short');
   return (
-    <TabScrollView query={query} skeleton={<ListSkeleton />}>
+    <QueryScrollView query={query} skeleton={<ListSkeleton />}>
       {({ tables }) => (
         <>
           <SegmentedControl
@@ -58,6 +58,6 @@ export function TableTab(props: TournamentViewProps): ReactElement {
           <StandingsLegend tables={tables} />
         </>
       )}
-    </TabScrollView>
+    </QueryScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import { normalizeSingleLineText } from '@rondo/football-rules/input';
 import { getMaxGroupsCount, TOURNAMENT_NAME_LENGTH } from '@rondo/football-rules/tournament';
-import type { Tournament } from '../../../data/api/endpoints.generated';
-import { getStartOfDay, i18n } from '../../shared/i18n';
+import type { Tournament } from '../../../../data/api/endpoints.generated';
+import { getStartOfDay, i18n } from '../../../shared/i18n';
 
 export type TournamentFormValues = Pick<
   Tournament,

@@ -5,7 +5,7 @@ import { Card, RatingTrend, Row, Text } from '../../../shared/components';
 import { formatDate } from '../../../shared/i18n';
 import { RatingChart } from './RatingChart';
 
-export function RatingCard({ history }: { history: RatingPoint[] }): ReactElement {
+export function RatingHistoryCard({ history }: { history: RatingPoint[] }): ReactElement {
   const { t } = useTranslation('profile');
   // Index 0 is the rating before the first match of `history`.
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);

@@ -12,7 +12,7 @@ import { TeamMenu } from './TeamMenu';
 const BADGE_SIZE = 80;
 
 /** `children` is the tab bar, which shares the header's backdrop. */
-export function TeamHeader({ team, children }: { team: Team; children: ReactNode }): ReactElement {
+export function TeamHero({ team, children }: { team: Team; children: ReactNode }): ReactElement {
   const { t } = useTranslation('teams');
   const badgeUrl = useImageUrl({ kind: 'teamBadge', teamId: team.id }, team.badgeUrl);
   const { currentData: statistics } = useGetTeamStatisticsQuery({ id: team.id });
@@ -44,7 +44,7 @@ export function TeamHeader({ team, children }: { team: Team; children: ReactNode
   );
 }
 
-export function TeamHeaderSkeleton(): ReactElement {
+export function TeamHeroSkeleton(): ReactElement {
   return (
     <Row gap="md">
       <Skeleton width={BADGE_SIZE} height={BADGE_SIZE} radius={RADIUS.sheet} />

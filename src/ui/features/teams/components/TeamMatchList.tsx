@@ -5,13 +5,13 @@ import { useListTeamFixturesQuery, type Team } from '../../../../data/api/endpoi
 import { EmptyState, PagedList } from '../../../shared/components';
 import { MatchListSkeleton, MatchRow } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
-import { useTeamMatches } from '../hooks/useTeamMatches';
+import { useTeamMatchList } from '../hooks/useTeamMatchList';
 import { TournamentFixtures } from './TournamentFixtures';
 
-export function TeamMatchesTab({ team, scope }: { team: Team; scope: 'fixtures' | 'results' }): ReactElement {
+export function TeamMatchList({ team, scope }: { team: Team; scope: 'fixtures' | 'results' }): ReactElement {
   const { t } = useTranslation('teams');
   const navigation = useAppNavigation();
-  const list = useTeamMatches(team.id, scope);
+  const list = useTeamMatchList(team.id, scope);
   const fixturesQuery = useListTeamFixturesQuery(scope === 'fixtures' ? { id: team.id } : skipToken);
   const fixtures = fixturesQuery.currentData?.fixtures ?? [];
   const createMatch = (): void => navigation.navigate('MatchForm', { homeTeamId: team.id });

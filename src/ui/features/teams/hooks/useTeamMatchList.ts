@@ -10,6 +10,6 @@ const FILTERS = {
   results: { phase: 'ended', order: 'desc' },
 } as const;
 
-export function useTeamMatches(teamId: string, scope: TeamMatchScope): CursorListResult<MatchPage> {
+export function useTeamMatchList(teamId: string, scope: TeamMatchScope): CursorListResult<MatchPage> {
   return matchList.useList({ teamId, ...FILTERS[scope] });
 }

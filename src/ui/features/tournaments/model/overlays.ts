@@ -1,4 +1,4 @@
-import type { Entrant, Fixture, Tournament } from '../../../data/api/endpoints.generated';
+import type { Entrant, Fixture, Tournament } from '../../../../data/api/endpoints.generated';
 
 /** The sheet that is open over a tournament. */
 export type Overlay =

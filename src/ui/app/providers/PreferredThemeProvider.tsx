@@ -5,7 +5,7 @@ import { useAppSelector } from '../../../data/store/hooks';
 import { selectThemePreference } from '../../../data/store/preferencesSlice';
 import { darkTheme, lightTheme } from '../../shared/theme';
 
-export function AppThemeProvider({ children }: PropsWithChildren): ReactElement {
+export function PreferredThemeProvider({ children }: PropsWithChildren): ReactElement {
   const preference = useAppSelector(selectThemePreference);
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';

@@ -6,7 +6,7 @@ import { Card, Column, Divider, Icon, Row, Text } from '../../../shared/componen
 import { formatSignedNumber } from '../../../shared/i18n';
 import { getChangeColor, RatingBreakdownList } from '../../../shared/rating';
 
-export function RatingCard({ match, result }: { match: Match; result: MatchPlayerResult }): ReactElement | null {
+export function RatingChangeCard({ match, result }: { match: Match; result: MatchPlayerResult }): ReactElement | null {
   const { t } = useTranslation('fullTime');
   const { side, ratingBefore: before, ratingAfter: after, breakdown } = result;
   if (!breakdown) {

@@ -4,7 +4,7 @@ import styled from 'styled-components/native';
 import { Field, Icon, Pressable, Row } from '../../../shared/components';
 import { getReadableTextColor, KIT_COLORS, type KitColorName } from '../../../shared/theme';
 
-interface ColourPickerProps {
+interface ColorPickerProps {
   label: string;
   value: string;
   onChange: (colour: string) => void;
@@ -23,7 +23,7 @@ const Swatch = styled.View<{ $colour: string; $selected: boolean }>`
 
 const COLOUR_ENTRIES = Object.entries(KIT_COLORS) as [KitColorName, string][];
 
-export function ColourPicker({ label, value, onChange }: ColourPickerProps): ReactElement {
+export function ColorPicker({ label, value, onChange }: ColorPickerProps): ReactElement {
   const { t } = useTranslation('teams');
   return (
     <Field label={label}>

@@ -1,8 +1,8 @@
 import { previewTournament, type TournamentStructure } from '@rondo/football-rules/tournament';
-import type { Fixture, Tournament, TournamentSummary } from '../../../data/api/endpoints.generated';
-import { formatDateKey, formatDateTime, formatTime, i18n, joinDetails } from '../../shared/i18n';
-import { formatMatchFormat, formatScoreLabel } from '../../shared/match';
-import { formatFixtureTitle, formatOutcome, formatBookingCaption, getFixtureSide } from '../../shared/tournament';
+import type { Fixture, Tournament, TournamentSummary } from '../../../../data/api/endpoints.generated';
+import { formatDateKey, formatDateTime, formatTime, i18n, joinDetails } from '../../../shared/i18n';
+import { formatMatchFormat, formatScoreLabel } from '../../../shared/match';
+import { formatFixtureTitle, formatOutcome, formatBookingCaption, getFixtureSide } from '../../../shared/tournament';
 
 const t = i18n.getFixedT(null, 'tournaments');
 

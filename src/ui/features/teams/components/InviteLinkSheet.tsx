@@ -67,13 +67,13 @@ function InviteLink({ team }: { team: Team }): ReactElement {
   );
 }
 
-interface InviteSheetProps {
+interface InviteLinkSheetProps {
   team: Team;
   visible: boolean;
   onClose: () => void;
 }
 
-export function InviteSheet({ team, visible, onClose }: InviteSheetProps): ReactElement {
+export function InviteLinkSheet({ team, visible, onClose }: InviteLinkSheetProps): ReactElement {
   const { t } = useTranslation('teams');
   const confirm = useConfirm();
   const showToast = useToast();

@@ -3,7 +3,7 @@ import type { Match } from '../../../../data/api/endpoints.generated';
 import { Card, Column } from '../../../shared/components';
 import { MatchBackdrop, Scoreboard } from '../../../shared/match';
 
-interface ScoreCardProps {
+interface ConsoleScoreboardProps {
   match: Match;
   /** Replaces the line below the score. */
   status?: ReactNode;
@@ -12,7 +12,7 @@ interface ScoreCardProps {
   children?: ReactNode;
 }
 
-export function ScoreCard({ match, status, grow, children }: ScoreCardProps): ReactElement {
+export function ConsoleScoreboard({ match, status, grow, children }: ConsoleScoreboardProps): ReactElement {
   return (
     <Card gap="md" padding="md" style={grow && { flexGrow: 1 }}>
       <MatchBackdrop match={match} />

@@ -16,7 +16,7 @@ const SCREENS_BY_STATUS: Record<SessionStatus, FeatureScreens> = {
   signedIn: SIGNED_IN_SCREENS,
 };
 
-export function RootNavigator({ status }: { status: SessionStatus }): ReactElement {
+export function SessionNavigator({ status }: { status: SessionStatus }): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
       {status === 'signedIn' && <Stack.Screen name="Tabs" component={TabNavigator} />}

@@ -10,7 +10,7 @@ import { MatchListSkeleton, MatchSection } from '../../../shared/match';
 import { ImageUploadStatus } from '../../../shared/media';
 import { useAppNavigation } from '../../../shared/navigation';
 import { RADIUS } from '../../../shared/theme';
-import { useTeamMatches } from '../hooks/useTeamMatches';
+import { useTeamMatchList } from '../hooks/useTeamMatchList';
 import { RecordCard } from './RecordCard';
 import { TabScrollView } from './TabScrollView';
 import { TopScorers } from './TopScorers';
@@ -54,19 +54,19 @@ export function TeamOverviewSkeleton(): ReactElement {
   );
 }
 
-interface TeamOverviewTabProps {
+interface OverviewTabProps {
   team: Team;
   refetchTeam: () => unknown;
   onSelectTab: (tab: 'fixtures' | 'results') => void;
 }
 
-export function TeamOverviewTab({ team, refetchTeam, onSelectTab }: TeamOverviewTabProps): ReactElement {
+export function OverviewTab({ team, refetchTeam, onSelectTab }: OverviewTabProps): ReactElement {
   const { t } = useTranslation('teams');
   const statisticsQuery = useGetTeamStatisticsQuery({ id: team.id });
-  const live = useTeamMatches(team.id, 'live');
-  const fixtures = useTeamMatches(team.id, 'fixtures');
+  const live = useTeamMatchList(team.id, 'live');
+  const fixtures = useTeamMatchList(team.id, 'fixtures');
   const tournamentQuery = useListTeamFixturesQuery({ id: team.id });
-  const results = useTeamMatches(team.id, 'results');
+  const results = useTeamMatchList(team.id, 'results');
   const refetchAll = (): Promise<unknown> =>
     Promise.all([
       refetchTeam(),

@@ -1,6 +1,6 @@
-import type { Message } from '../../../data/api/endpoints.generated';
-import type { UnsentMessage } from '../../../data/chat/unsentMessagesSlice';
-import { formatDateKey } from '../../shared/i18n';
+import type { Message } from '../../../../data/api/endpoints.generated';
+import type { UnsentMessage } from '../../../../data/chat/unsentMessagesSlice';
+import { formatDateKey } from '../../../shared/i18n';
 
 export interface ThreadEntry {
   id: string;
