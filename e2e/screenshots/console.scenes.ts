@@ -68,6 +68,7 @@ defineScene('celebration-golazo', { ...RECORDER, reducedMotion: 'no-preference' 
   await openConsole(context);
   await pressButton(page, 'Goal, Hackney Wick');
   await chooseOption(page, 'Who scored?', 'Rafa Silva');
+  await page.clock.runFor(1000);
   await page.clock.pauseAt(Date.now() + 5000);
   await page.getByRole('switch', { name: 'Golazo' }).click();
   await page.clock.runFor(700);
@@ -99,7 +100,7 @@ defineScene('console-rejected', RECORDER, async context => {
   await openConsole(context);
   await phone.stubRequests(/commands$/, { code: 'MATCH_VOIDED', message: 'Injected by the test' }, 409);
   await recordCard(page, 'Hackney Wick', 'Tom Reid');
-  await expect(page.getByRole('button', { name: 'Discard' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
 });
 
 defineScene('console-taken-over', RECORDER, async context => {
@@ -151,7 +152,7 @@ defineScene('full-time', { ...RECORDER, main: true }, async context => {
   await phone.open(`${match.path}/console`);
   await expect(page.getByRole('heading', { name: 'Correct result' })).toBeVisible();
   await capture('correction');
-  await pressButton(page, 'Add an event');
+  await pressButton(page, /Add an event/);
   await capture('add-event');
   await pressButton(page, 'Close');
   await pressButton(page, /Dami Okafor/);

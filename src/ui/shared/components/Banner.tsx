@@ -29,9 +29,15 @@ const Container = styled(Row)<{ $background: ColorName }>`
 
 export function Banner({ message, title, tone = 'info', icon, actions = [] }: BannerProps): ReactElement {
   const { background, content, icon: toneIcon } = TONES[tone];
+  const hasActionRow = actions.length > 1;
   const actionButtons = actions.map(action => (
     <Pressable key={action.label} role="button" label={action.label} onPress={() => action.onPress()}>
-      <Text variant="label" color={content} align="center" style={{ textDecorationLine: 'underline' }}>
+      <Text
+        variant="label"
+        color={content}
+        align={hasActionRow ? 'left' : 'center'}
+        style={{ textDecorationLine: 'underline' }}
+      >
         {action.label}
       </Text>
     </Pressable>
@@ -44,7 +50,9 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
       paddingX="md"
       $background={background}
     >
-      <Icon name={icon ?? toneIcon} size={20} color={content} />
+      <Column paddingY="sm" style={(hasActionRow || title !== undefined) && { alignSelf: 'flex-start' }}>
+        <Icon name={icon ?? toneIcon} size={20} color={content} />
+      </Column>
       <Column flex paddingY="sm">
         {title ? (
           <Text variant="label" color={content}>
@@ -54,7 +62,7 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
         <Text variant="bodySmall" color={content}>
           {message}
         </Text>
-        {actions.length > 1 && <Row gap="lg">{actionButtons}</Row>}
+        {hasActionRow && <Row gap="lg">{actionButtons}</Row>}
       </Column>
       {actions.length === 1 && actionButtons}
     </Container>

@@ -2,17 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useUnreadCounts } from '../../../../data/notifications/unreadCounts';
-import {
-  Button,
-  Card,
-  Column,
-  CountBadge,
-  Icon,
-  Pressable,
-  Row,
-  Text,
-  type IconName,
-} from '../../../shared/components';
+import { CountBadge, Icon, Pressable, Row, Text, useIsNarrow, type IconName } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 
 interface ShortcutProps {
@@ -22,35 +12,45 @@ interface ShortcutProps {
   onPress: () => void;
 }
 
-const IconDisc = styled.View`
+const MIN_WIDTH_FOR_EQUAL_COLUMNS = 385;
+
+const IconTile = styled.View`
   align-items: center;
   justify-content: center;
-  width: 36px;
-  height: 36px;
-  border-radius: ${({ theme }) => theme.radius.control}px;
+  width: 52px;
+  height: 52px;
+  margin-bottom: 6px;
+  border-radius: ${({ theme }) => theme.radius.card}px;
   background-color: ${({ theme }) => theme.colors.primarySoft};
+`;
+
+const BadgeAnchor = styled.View`
+  position: absolute;
+  top: -5px;
+  right: -5px;
 `;
 
 function Shortcut({ icon, label, count = 0, onPress }: ShortcutProps): ReactElement {
   const { t } = useTranslation();
+  const flexBasis = useIsNarrow(MIN_WIDTH_FOR_EQUAL_COLUMNS) ? 'auto' : 0;
   return (
     <Pressable
       role="button"
       label={count > 0 ? t('unreadLabel', { label, count }) : label}
       onPress={onPress}
-      style={{ flex: 1 }}
+      style={{ flexBasis, flexGrow: 1, flexShrink: 1, alignItems: 'center' }}
     >
-      <Card padding="md" gap="sm">
-        <Row align="flex-start" justify="space-between">
-          <IconDisc>
-            <Icon name={icon} size={20} color="onPrimarySoft" />
-          </IconDisc>
-          {count > 0 && <CountBadge count={count} />}
-        </Row>
-        <Text variant="label" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </Text>
-      </Card>
+      <IconTile>
+        <Icon name={icon} size={24} color="onPrimarySoft" />
+        {count > 0 && (
+          <BadgeAnchor>
+            <CountBadge count={count} />
+          </BadgeAnchor>
+        )}
+      </IconTile>
+      <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.15} adjustsFontSizeToFit>
+        {label}
+      </Text>
     </Pressable>
   );
 }
@@ -60,40 +60,30 @@ export function CircleShortcuts(): ReactElement {
   const navigation = useAppNavigation();
   const { messageCount, requestCount } = useUnreadCounts();
   return (
-    <Column gap="sm">
-      <Row gap="sm">
-        <Shortcut
-          icon="message-text"
-          label={t('shortcuts.chats')}
-          count={messageCount}
-          onPress={() => navigation.navigate('ChatList')}
-        />
-        <Shortcut icon="shield-half-full" label={t('shortcuts.teams')} onPress={() => navigation.navigate('Teams')} />
-        <Shortcut
-          icon="account-plus"
-          label={t('shortcuts.requests')}
-          count={requestCount}
-          onPress={() => navigation.navigate('ConnectionRequests')}
-        />
-      </Row>
-      <Row gap="sm">
-        <Button
-          flex
-          compact
-          variant="secondary"
-          icon="soccer-field"
-          label={t('weeklyGame:games.title')}
-          onPress={() => navigation.navigate('OpenGames')}
-        />
-        <Button
-          flex
-          compact
-          variant="secondary"
-          icon="account-heart-outline"
-          label={t('weeklyGame:guests.title')}
-          onPress={() => navigation.navigate('Guests')}
-        />
-      </Row>
-    </Column>
+    <Row align="flex-start">
+      <Shortcut
+        icon="message-text"
+        label={t('shortcuts.chats')}
+        count={messageCount}
+        onPress={() => navigation.navigate('ChatList')}
+      />
+      <Shortcut
+        icon="account-plus"
+        label={t('shortcuts.requests')}
+        count={requestCount}
+        onPress={() => navigation.navigate('ConnectionRequests')}
+      />
+      <Shortcut icon="shield-half-full" label={t('shortcuts.teams')} onPress={() => navigation.navigate('Teams')} />
+      <Shortcut
+        icon="soccer-field"
+        label={t('weeklyGame:games.title')}
+        onPress={() => navigation.navigate('OpenGames')}
+      />
+      <Shortcut
+        icon="account-heart"
+        label={t('weeklyGame:guests.title')}
+        onPress={() => navigation.navigate('Guests')}
+      />
+    </Row>
   );
 }

@@ -1,6 +1,6 @@
 export const commonErrors = {
   UNKNOWN: 'Something went wrong. Try again.',
-  INTERNAL_ERROR: 'Something went wrong on our side. Give it a moment.',
+  INTERNAL_ERROR: 'Something went wrong on our side.',
   BAD_REQUEST: 'Rondo couldn’t do that. Check that the app is up to date.',
   COMMAND_ID_REUSED: 'This change has already been sent.',
   INVALID_CURSOR: 'This list is out of date. Pull down to refresh it.',
