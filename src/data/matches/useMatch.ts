@@ -10,7 +10,7 @@ import { getDisplayedMatch, getServerMatch } from './displayedMatch';
 import { selectCachedMatch } from './matchCacheSlice';
 import { useMatchRoom } from './useMatchRoom';
 
-export const RECONNECTING_POLL_INTERVAL_MS = 10_000;
+const RECONNECTING_POLL_INTERVAL_MS = 10_000;
 
 // The match cache holds the data. The query only fetches it.
 api.enhanceEndpoints({ endpoints: { getMatch: { keepUnusedDataFor: 0 } } });

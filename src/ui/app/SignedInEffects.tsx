@@ -6,7 +6,7 @@ import { useUpcomingMatchesPrefetch } from '../../data/matches';
 import { useImageQueueSender } from '../../data/media/useImageQueueSender';
 import { useOwnTeamsPrefetch } from '../../data/teams/useOwnTeamsPrefetch';
 import { useWeeklyGameSync } from '../../data/weeklyGame/useWeeklyGameSync';
-import { NotificationEffects } from '../features/notifications/NotificationEffects';
+import { NotificationEffects } from '../features/notifications/components/NotificationEffects';
 
 /** Runs the hooks that must stay active on every screen while a user is signed in. */
 export function SignedInEffects(): ReactElement {
