@@ -73,12 +73,7 @@ test('a reply without signal is undone and reported', async ({ openPhone }) => {
 
   await inButton.click();
 
-  await expect(
-    phone.page
-      .getByRole('alert')
-      .filter({ hasText: /connection|signal/i })
-      .first(),
-  ).toBeVisible();
+  await expect(phone.page.getByRole('status').filter({ hasText: 'Check your connection' }).first()).toBeVisible();
   await expect(inButton).not.toBeChecked();
 });
 
