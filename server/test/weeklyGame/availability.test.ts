@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { buildLineup } from '../matches/support';
+import { buildLineup, buildMatchBody } from '../matches/support';
 import { createPlayers } from '../support/social';
 import { setUpTestServer } from '../support/testServer';
 import { getStatuses, listNotificationKinds, moveToNewCity, organiseMatch, reply } from './support';
@@ -98,6 +98,19 @@ describe('the organiser', () => {
     await olga.post(`${path}/invitations`, { guestNames: [' zoe '] });
 
     expect(Object.keys(await getStatuses(olga, path))).toEqual(['Olga', 'Ana', 'Ben', 'Zoë']);
+  });
+
+  it('notifies the list by moving the match', async () => {
+    await olga.put(path, buildMatchBody({ scheduledAt: match.match.scheduledAt, venue: 'Victoria Park' }));
+
+    expect(await listNotificationKinds(ana)).toContain('match_moved');
+  });
+
+  it('notifies the list by cancelling the match', async () => {
+    await olga.delete(path);
+
+    const { items } = (await ana.get('/notifications')).body;
+    expect(items).toMatchObject([{ kind: 'match_cancelled', kickOffAt: match.match.scheduledAt }]);
   });
 
   it('is the only one who can change the list', async () => {

@@ -2689,6 +2689,8 @@ export type Notification = {
     | "connection_accepted"
     | "added_to_lineup"
     | "match_invitation"
+    | "match_moved"
+    | "match_cancelled"
     | "spot_opened"
     | "spot_confirmed"
     | "player_dropped_out"
@@ -2721,6 +2723,8 @@ export type Notification = {
     | "streak_master"
     | "elite_rating"
     | "top_100";
+  /** Of a cancelled match */
+  kickOffAt?: string;
   messageText?: string;
 };
 export type NotificationPage = {

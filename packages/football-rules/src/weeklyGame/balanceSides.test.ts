@@ -70,6 +70,12 @@ describe('balanceSides', () => {
     expect(balanceSides(players, 5).map(getGap)).toEqual([0, 100, 200]);
   });
 
+  it('does not offer an exchange of two guests as another split', () => {
+    const players = [null, null, 'a', 'b'].map(userId => ({ userId, rating: 1000, position: 'MID' as const }));
+
+    expect(balanceSides(players, 5)).toHaveLength(2);
+  });
+
   it('spreads the guests between equally close splits', () => {
     const players = [null, null, 'a', 'b'].map(userId => ({ userId, rating: 1000, position: 'MID' as const }));
 

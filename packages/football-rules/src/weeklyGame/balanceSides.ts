@@ -88,6 +88,17 @@ function listCandidateSplits<Player extends BalancedPlayer>(
   );
 }
 
+/** Keeps the first of the splits that divide `comparedPlayers` alike, with the sides in either order. */
+function listDistinctSplits<Player>(splits: Split<Player>[], comparedPlayers: readonly Player[]): Split<Player>[] {
+  const splitsByKey = new Map<string, Split<Player>>();
+  for (const split of splits) {
+    const homeFlags = comparedPlayers.map(player => split.home.includes(player));
+    const key = homeFlags.map(isHome => isHome === homeFlags[0]).join();
+    splitsByKey.set(key, splitsByKey.get(key) ?? split);
+  }
+  return [...splitsByKey.values()];
+}
+
 /**
  * Returns up to `splitCount` different splits of two or more players, closest average ratings first. Each side has a
  * goalkeeper where there are two, and home takes the odd player. Equal gaps are ordered by the spread of guests, then
@@ -100,12 +111,10 @@ export function balanceSides<Player extends BalancedPlayer>(
   const candidates = listCandidateSplits(players, splitCount)
     .filter(split => !split.lacksGoalkeeper)
     .sort(compareSplits);
-  const splits: Split<Player>[] = [];
-  for (const { home, away } of candidates) {
-    const isSameSide = (side: Player[]): boolean => home.every(player => side.includes(player));
-    if (splits.length < splitCount && !splits.some(split => isSameSide(split.home) || isSameSide(split.away))) {
-      splits.push({ home: players.filter(player => home.includes(player)), away });
-    }
-  }
-  return splits;
+  // Guests have one rating, so an exchange of two is no real alternative while registered players can move instead.
+  const registeredPlayers = players.filter(player => player.userId !== null);
+  const distinctSplits = listDistinctSplits(candidates, registeredPlayers);
+  return (distinctSplits.length > 1 ? distinctSplits : listDistinctSplits(candidates, players))
+    .slice(0, splitCount)
+    .map(({ home, away }) => ({ home, away }));
 }

@@ -45,6 +45,15 @@ export function listInviteeIds(invitations: readonly { userId?: string | null }[
   return invitations.flatMap(invitation => invitation.userId ?? []);
 }
 
+export function publishAvailabilityChange(
+  transaction: Database,
+  { id, recorderId }: Pick<MatchRecord, 'id' | 'recorderId'>,
+  invitations: readonly repository.InvitationRow[],
+): Promise<void> {
+  const rooms = [getRoom('match', id), ...[recorderId, ...listInviteeIds(invitations)].map(getUserRoom)];
+  return publishRoomEvent(transaction, { rooms, event: 'availability:changed', payload: { id } });
+}
+
 /** Gives each free spot to the player who has waited longest, and tells the viewers to refetch the list. */
 export async function settleInvitations(
   transaction: Database,
@@ -62,9 +71,7 @@ export async function settleInvitations(
   );
   const confirmation = { kind: 'spot_confirmed', matchId, actorId: recorderId } as const;
   await enqueueNotification(transaction, listInviteeIds(promoted), confirmation, now);
-
-  const rooms = [getRoom('match', matchId), ...[recorderId, ...listInviteeIds(invitations)].map(getUserRoom)];
-  await publishRoomEvent(transaction, { rooms, event: 'availability:changed', payload: { id: matchId } });
+  await publishAvailabilityChange(transaction, { id: matchId, recorderId }, invitations);
 }
 
 async function applyChange(

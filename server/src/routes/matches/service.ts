@@ -2,6 +2,7 @@ import { createMatchState } from '@rondo/football-rules/match';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ConflictError, ForbiddenError } from '../../http/errors';
+import { notifyMatchCancelled, notifyMatchMoved } from '../availability/scheduleNotices';
 import { findTeamSummaries } from '../teams/summaries';
 import { createRuleError } from './errors';
 import { listTeamIds, toStateColumns, type MatchRecord, type MatchRow } from './matchRecord';
@@ -98,14 +99,16 @@ export function editMatch(
       ...(await toDetailColumns(transaction, details)),
       ...toStateColumns({ ...match, lineups }),
     });
+    await notifyMatchMoved(transaction, match, editedMatch, clock.now());
     const addedTeamIds = listTeamIds(editedMatch).filter(teamId => !listTeamIds(match).includes(teamId));
     await notifyChosenTeams(transaction, matchId, addedTeamIds, { actorId: userId, now: clock.now() });
   });
 }
 
-export function cancelMatch({ database }: AppContext, matchId: string, userId: string): Promise<void> {
+export function cancelMatch({ database, clock }: AppContext, matchId: string, userId: string): Promise<void> {
   return database.transaction().execute(async transaction => {
-    await lockEditableMatch(transaction, matchId, userId);
+    const match = await lockEditableMatch(transaction, matchId, userId);
+    await notifyMatchCancelled(transaction, match, clock.now());
     await deleteMatch(transaction, matchId);
   });
 }

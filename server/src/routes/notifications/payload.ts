@@ -8,6 +8,8 @@ export interface NotificationSubjects {
   teamId?: string;
   tournamentId?: string;
   badgeKind?: BadgeKind;
+  /** The kick-off time of a cancelled match, in ISO 8601. */
+  kickOffAt?: string;
 }
 
 interface KindDefinition {
@@ -23,6 +25,8 @@ export const NOTIFICATION_KINDS = {
   connection_accepted: { category: 'connections', subjects: ['actorId'] },
   added_to_lineup: { category: 'selections', subjects: ['matchId', 'actorId'] },
   match_invitation: { category: 'selections', subjects: ['matchId', 'actorId'] },
+  match_moved: { category: 'selections', subjects: ['matchId'] },
+  match_cancelled: { category: 'selections', subjects: ['kickOffAt', 'actorId'] },
   spot_opened: { category: 'selections', subjects: ['matchId', 'actorId'] },
   spot_confirmed: { category: 'selections', subjects: ['matchId'] },
   player_dropped_out: { category: 'selections', subjects: ['matchId', 'actorId'] },

@@ -55,11 +55,12 @@ export async function resolveNotifications(
   const messageTexts = await findUnreadTexts(database, userId, listIds('actorId'));
 
   return rows.flatMap(({ id, payload, createdAt, readAt }) => {
-    const { kind, badgeKind, actorId = '', matchId = '', teamId = '', tournamentId = '' } = payload;
+    const { kind, badgeKind, kickOffAt, actorId = '', matchId = '', teamId = '', tournamentId = '' } = payload;
     const notification: Notification = {
       id,
       kind,
       badgeKind,
+      kickOffAt,
       createdAt: createdAt.toISOString(),
       isRead: readAt !== null,
       actor: actors.get(actorId),

@@ -18,6 +18,7 @@ export const notificationSchema = z
     team: teamSummarySchema.optional(),
     tournament: z.object({ id: idSchema, name: z.string() }).optional(),
     badgeKind: z.enum(BADGE_KINDS).optional(),
+    kickOffAt: timestampSchema.optional().describe('Of a cancelled match'),
     messageText: z.string().optional(),
   })
   .meta({ id: 'Notification' });

@@ -30,6 +30,9 @@ function getPath({ kind, actor, match, team, tournament }: Notification): string
   if (kind === 'guest_claim_requested') {
     return '/guests';
   }
+  if (kind === 'match_cancelled') {
+    return '/matches';
+  }
   if (match) {
     return `/matches/${match.id}`;
   }
@@ -53,6 +56,7 @@ function formatResultTitle(title: string, { status, ratingChange }: MatchSummary
 
 export function describeNotification(notification: Notification): NotificationDescription {
   const { kind, actor, match, team, tournament, badgeKind, messageText } = notification;
+  const kickOffAt = match?.scheduledAt ?? notification.kickOffAt;
   const values = {
     actor: formatPlayerName(actor?.displayName),
     team: team?.name ?? '',
@@ -60,7 +64,7 @@ export function describeNotification(notification: Notification): NotificationDe
     badge: badgeKind ? i18n.t(`profile:badges.name.${badgeKind}`) : '',
     fixture: match ? formatMatchTitle(match) : '',
     scoreline: match ? formatScoreline(match) : '',
-    kickOff: match ? formatDateTime(match.scheduledAt) : '',
+    kickOff: kickOffAt ? formatDateTime(kickOffAt) : '',
   };
   // A newer server can send a kind that this release has no text for.
   const textKey = i18n.exists(`notifications:kinds.${kind}.title`) ? kind : 'unknown';

@@ -1,10 +1,21 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '../../../data/api/endpoints.generated';
-import { Card, Column, ProgressBar, Row, Text } from '../components';
+import { Card, Column, Icon, ProgressBar, Row, Text } from '../components';
 import { formatMatchFormat, MatchBackdrop, MatchRow } from '../match';
 import { ReplyButtons } from './ReplyButtons';
-import { SpotTag, VenueLine } from './SpotParts';
+import { SpotTag } from './SpotTag';
+
+function VenueLine({ venue }: { venue: string | null }): ReactElement | null {
+  return venue === null ? null : (
+    <Row gap="xs">
+      <Icon name="map-marker-outline" size={16} color="textSecondary" />
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={2} style={{ flex: 1 }}>
+        {venue}
+      </Text>
+    </Row>
+  );
+}
 
 /** An invitation or an open game, which the player can answer without opening it. */
 export function GameCard({ game }: { game: Game }): ReactElement {

@@ -7,7 +7,7 @@ import { useCurrentUser } from '../../../data/auth/useCurrentUser';
 import { Avatar, Card, Column, Divider, Row, Text } from '../components';
 import { formatOrdinal } from '../i18n';
 import { ReplyButtons } from './ReplyButtons';
-import { SpotTag, VenueLine } from './SpotParts';
+import { SpotTag } from './SpotTag';
 
 const SPOT_SIZE = 38;
 const MAX_SPOTS_PER_ROW = 7;
@@ -57,24 +57,21 @@ export function SpotsCard({ match, availability }: { match: Match; availability:
   const ordinal = formatOrdinal(queue.findIndex(({ userId }) => userId === currentUser.id) + 1);
   return (
     <Card gap="md">
-      <Column gap="xxs">
-        <Row gap="sm" justify="space-between">
-          <Row
-            role="img"
-            accessible
-            aria-live="polite"
-            aria-label={t('spots.label', { inCount: players.length, playerLimit })}
-            align="baseline"
-          >
-            <Text variant="numberLarge">{players.length}</Text>
-            <Text variant="number" color="textSecondary">
-              {t('spots.limit', { playerLimit })}
-            </Text>
-          </Row>
-          <SpotTag freeCount={freeCount} waitingCount={queue.length} />
+      <Row gap="sm" justify="space-between">
+        <Row
+          role="img"
+          accessible
+          aria-live="polite"
+          aria-label={t('spots.label', { inCount: players.length, playerLimit })}
+          align="baseline"
+        >
+          <Text variant="numberLarge">{players.length}</Text>
+          <Text variant="number" color="textSecondary">
+            {t('spots.limit', { playerLimit })}
+          </Text>
         </Row>
-        <VenueLine venue={match.venue} />
-      </Column>
+        <SpotTag freeCount={freeCount} waitingCount={queue.length} />
+      </Row>
       <SpotGrid playerLimit={playerLimit} players={players} />
       <Divider />
       <Text variant="label" aria-live="polite">

@@ -13,6 +13,8 @@ const PICTURE_SIZE = 42;
 
 const KIND_ICONS: Partial<Record<Notification['kind'], IconName>> = {
   added_to_lineup: 'tshirt-crew',
+  match_moved: 'calendar-edit',
+  match_cancelled: 'calendar-remove',
   spot_opened: 'soccer-field',
   spot_confirmed: 'check-circle',
   recorder_assigned: 'clipboard-edit',

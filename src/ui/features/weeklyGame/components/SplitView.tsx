@@ -3,9 +3,12 @@ import { SIDES, type Side } from '@rondo/football-rules/lineup';
 import { INITIAL_RATING } from '@rondo/football-rules/rating';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import type { Invitation, Match, Split } from '../../../../data/api/endpoints.generated';
 import { Avatar, Card, Column, Icon, Row, Tag, TeamBadge, Text } from '../../../shared/components';
 import { MatchBackdrop, OddsBar } from '../../../shared/match';
+
+const MIN_WIDTH_WITH_AVATARS = 360;
 
 interface SplitViewProps {
   match: Match;
@@ -32,12 +35,13 @@ function SideSummary({ match, split, side }: Omit<SplitViewProps, 'previousSplit
 
 function PlayerLine({ player, hasMoved }: { player: Invitation; hasMoved: boolean }): ReactElement {
   const { t } = useTranslation('weeklyGame');
+  const { width } = useWindowDimensions();
   const { name, photoUrl, position, userId, rating } = player;
   const details = `${position} · ${userId === null ? t('guest') : rating}`;
   const label = [name, details, ...(hasMoved ? [t('balance.moved')] : [])].join(', ');
   return (
     <Row role="listitem" accessible aria-label={label} gap="sm">
-      <Avatar name={name} photoUrl={photoUrl} size={32} />
+      {width >= MIN_WIDTH_WITH_AVATARS && <Avatar name={name} photoUrl={photoUrl} size={32} />}
       <Column flex>
         <Text variant="label" numberOfLines={1}>
           {name}

@@ -48,11 +48,11 @@ function GuestRecord({ offer: { guest, recorderName, recentMatches } }: { offer:
             {t('claim.recordedBy', { recorderName })}
           </Text>
         </Column>
+        <Row gap="sm" style={{ alignSelf: 'stretch' }}>
+          <StatTile value={guest.matchCount} label={t('claim.matches', { count: guest.matchCount })} />
+          <StatTile value={guest.goalCount} label={t('claim.goals', { count: guest.goalCount })} />
+        </Row>
       </Card>
-      <Row gap="sm">
-        <StatTile value={guest.matchCount} label={t('claim.matches')} />
-        <StatTile value={guest.goalCount} label={t('claim.goals')} />
-      </Row>
       <Section title={t('claim.recent')}>
         <CardList>
           {recentMatches.map(match => (

@@ -15,6 +15,8 @@ export const notifications = {
     connection_accepted: { title: '{{actor}}', body: 'Is now in your circle' },
     added_to_lineup: { title: 'You’re in the line-up', body: '{{fixture}} · {{kickOff}}' },
     match_invitation: { title: '{{actor}} asks: are you in?', body: '{{fixture}} · {{kickOff}}' },
+    match_moved: { title: 'New time or venue', body: '{{fixture}} · {{kickOff}}' },
+    match_cancelled: { title: 'Game cancelled', body: '{{actor}} called off the game on {{kickOff}}' },
     spot_opened: { title: 'A game near you needs players', body: '{{fixture}} · {{kickOff}}' },
     spot_confirmed: { title: 'A spot opened up. You’re in', body: '{{fixture}} · {{kickOff}}' },
     player_dropped_out: { title: '{{actor}} is out', body: '{{fixture}} · {{kickOff}}' },
