@@ -54,8 +54,7 @@ test('a rated match is created from cached players and recorded offline, with a 
   await phone.open();
   await pressButton(page, 'Continue recording');
   await pressButton(page, 'Start 2nd half');
-  await pressButton(page, 'Goal, Blues');
-  await pressButton(page, 'Done');
+  await recordGoal(page, 'Blues', 'Not sure');
   await recordGoal(page, 'Reds', 'Rafa Silva');
   await pressButton(page, 'Full time');
   await pressButton(page, 'Finish match');
