@@ -41,11 +41,15 @@ defineScene('profile-own', { main: true }, async ({ phone, page }) => {
 
 defineScene('celebration-badge', { reducedMotion: 'no-preference' }, async ({ phone, page }) => {
   await page.clock.install();
-  await phone.open('/profile');
-  await expect(page.getByText('New badge')).toBeVisible();
+  await phone.open();
+  await expect(page.getByRole('heading', { name: 'Live now' })).toBeVisible();
   await page.clock.pauseAt(Date.now() + 5000);
-  await page.getByRole('button', { name: /^Dismiss/ }).click();
-  await page.clock.runFor(300);
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await expect(async () => {
+    await page.clock.runFor(50);
+    expect(await page.getByText('New badge').count()).toBe(1);
+  }).toPass({ intervals: [100] });
+  await page.clock.runFor(350);
 });
 
 defineScene(

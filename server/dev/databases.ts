@@ -9,7 +9,8 @@ export class DatabaseUnreachableError extends Error {}
 
 export interface TemporaryDatabase {
   url: string;
-  drop(): Promise<void>;
+  /** With `force: false`, it waits for connections that are closing, in place of terminating them. */
+  drop(options?: { force: boolean }): Promise<void>;
 }
 
 function replaceDatabaseName(databaseUrl: string, name: string): string {
@@ -65,8 +66,8 @@ export async function createTemporaryDatabase(templateUrl?: string): Promise<Tem
   }
   return {
     url,
-    async drop() {
-      await runAdminQuery(url, `DROP DATABASE ${name} WITH (FORCE)`);
+    async drop({ force } = { force: true }) {
+      await runAdminQuery(url, `DROP DATABASE ${name} ${force ? 'WITH (FORCE)' : ''}`);
     },
   };
 }

@@ -33,7 +33,8 @@ async function startIsolatedApi(templateUrl: string, port: number): Promise<() =
   const server = await startDevServer({ databaseUrl: database.url, port, shouldSeed: false });
   return async () => {
     await server.stop();
-    await database.drop();
+    // A pool ends before its sockets close, and terminating one of them raises an unhandled error in this process.
+    await database.drop({ force: false });
   };
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, StackHeader } from '../../../shared/components';
+import { EmptyState, ListSkeleton, Screen, StackHeader } from '../../../shared/components';
 import { MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
 import { FullTimeView } from '../components/FullTimeView';
@@ -10,7 +10,16 @@ export function FullTimeScreen(): ReactElement {
   const navigation = useAppNavigation();
   const { matchId } = useRouteParams<'FullTime'>();
   return (
-    <MatchLoader matchId={matchId} title={t('title')} skeleton={<ScoreboardSkeleton />}>
+    <MatchLoader
+      matchId={matchId}
+      title={t('title')}
+      skeleton={
+        <>
+          <ScoreboardSkeleton />
+          <ListSkeleton rowCount={5} />
+        </>
+      }
+    >
       {(match, query) =>
         match.status === 'finished' ? (
           <FullTimeView match={match} hasUnsentChanges={query.hasUnsentChanges} />

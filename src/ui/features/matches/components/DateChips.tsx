@@ -1,10 +1,10 @@
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import styled from 'styled-components/native';
 import { Pressable, Row, Text } from '../../../shared/components';
 import { formatDate, formatDateKey, formatWeekday, getStartOfDay } from '../../../shared/i18n';
-import { SPACING } from '../../../shared/theme';
+import { MIN_TOUCH_SIZE } from '../../../shared/theme';
 
 interface DateChipsProps {
   /** The day in the middle of the row. */
@@ -15,14 +15,19 @@ interface DateChipsProps {
 }
 
 const DAYS_EACH_WAY = 7;
-const CHIP_WIDTH = 50;
 const CHIP_GAP = 6;
 // Two earlier days are visible before the middle one.
-const INITIAL_OFFSET = (DAYS_EACH_WAY - 2) * (CHIP_WIDTH + CHIP_GAP);
+const FIRST_VISIBLE_INDEX = DAYS_EACH_WAY - 2;
+
+/** The distance between chips at which a whole number of them fills `rowWidth`. */
+function getChipInterval(rowWidth: number): number {
+  const minInterval = MIN_TOUCH_SIZE + CHIP_GAP;
+  const filledWidth = Math.max(rowWidth + CHIP_GAP, minInterval);
+  return filledWidth / Math.floor(filledWidth / minInterval);
+}
 
 const DayChip = styled(Pressable)<{ $selected: boolean }>`
   align-items: center;
-  width: ${CHIP_WIDTH}px;
   padding: 6px 0;
   border-radius: ${({ theme }) => theme.radius.control}px;
   border-width: 1px;
@@ -33,6 +38,7 @@ const DayChip = styled(Pressable)<{ $selected: boolean }>`
 export function DateChips({ centerDay, today, selectedDay, onSelect }: DateChipsProps): ReactElement {
   const { t } = useTranslation(['matches', 'common']);
   const scrollViewRef = useRef<ScrollView>(null);
+  const [chipInterval, setChipInterval] = useState(getChipInterval(0));
   const days = Array.from({ length: 2 * DAYS_EACH_WAY + 1 }, (_, index) =>
     getStartOfDay(centerDay, index - DAYS_EACH_WAY),
   );
@@ -42,10 +48,14 @@ export function DateChips({ centerDay, today, selectedDay, onSelect }: DateChips
       ref={scrollViewRef}
       horizontal
       showsHorizontalScrollIndicator={false}
-      onContentSizeChange={() => scrollViewRef.current?.scrollTo({ x: INITIAL_OFFSET, animated: false })}
-      style={{ flex: 1, marginLeft: -SPACING.lg }}
+      snapToInterval={chipInterval}
+      onLayout={event => setChipInterval(getChipInterval(event.nativeEvent.layout.width))}
+      onContentSizeChange={() =>
+        scrollViewRef.current?.scrollTo({ x: FIRST_VISIBLE_INDEX * chipInterval, animated: false })
+      }
+      style={{ flex: 1 }}
     >
-      <Row role="radiogroup" aria-label={t('days')} style={{ gap: CHIP_GAP, paddingLeft: SPACING.lg }}>
+      <Row role="radiogroup" aria-label={t('days')} style={{ gap: CHIP_GAP }}>
         {days.map(day => {
           const isSelected = day.getTime() === selectedDay?.getTime();
           const isToday = day.getTime() === today.getTime();
@@ -58,6 +68,7 @@ export function DateChips({ centerDay, today, selectedDay, onSelect }: DateChips
               aria-checked={isSelected}
               onPress={() => onSelect(day)}
               $selected={isSelected}
+              style={{ width: chipInterval - CHIP_GAP }}
             >
               <Text
                 variant="captionStrong"

@@ -1,7 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+<<<<<<< ours
 import { useWindowDimensions } from 'react-native';
 import { Button, Row, useDebouncedValue, type ButtonProps } from '../../components';
+=======
+import { Button, Row, useIsNarrow, type ButtonProps } from '../../components';
+>>>>>>> theirs
 import type { Recorder } from '../useRecorder';
 
 /** Below this width, three buttons have no room for their icons. */
@@ -13,7 +17,7 @@ const DOUBLE_TAP_INTERVAL_MS = 500;
 /** The clock and period actions that the match's status allows. */
 export function ClockControls({ recorder }: { recorder: Recorder }): ReactElement {
   const { t } = useTranslation('recording');
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow(MIN_WIDTH_WITH_ICONS);
   const { match, issue, setPeriodSheet } = recorder;
   const { startedAt, period, addedMinutes } = match.clockState;
   const isStatusNew = useDebouncedValue(match.status, DOUBLE_TAP_INTERVAL_MS) !== match.status;
@@ -63,7 +67,7 @@ export function ClockControls({ recorder }: { recorder: Recorder }): ReactElemen
   };
 
   const buttons = buttonsByStatus[match.status] ?? [];
-  const showsIcons = buttons.length === 1 || width / fontScale >= MIN_WIDTH_WITH_ICONS;
+  const showsIcons = buttons.length === 1 || !isNarrow;
   return (
     <Row gap="sm" align="stretch">
       {buttons.map(({ icon, ...button }) => (
