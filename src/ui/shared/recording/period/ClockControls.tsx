@@ -1,11 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-<<<<<<< ours
-import { useWindowDimensions } from 'react-native';
-import { Button, Row, useDebouncedValue, type ButtonProps } from '../../components';
-=======
-import { Button, Row, useIsNarrow, type ButtonProps } from '../../components';
->>>>>>> theirs
+import { Button, Row, useDebouncedValue, useIsNarrow, type ButtonProps } from '../../components';
 import type { Recorder } from '../useRecorder';
 
 /** Below this width, three buttons have no room for their icons. */
