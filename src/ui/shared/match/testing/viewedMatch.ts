@@ -15,7 +15,7 @@ export function buildViewedMatch({ state }, overrides = {}) {
       displayName: `Player ${userId.replace('user-', '').toUpperCase()}`,
       photoUrl: null,
     })),
-    permissions: { editableLineupSides: [] },
+    permissions: { canEdit: false, editableLineupSides: [] },
     ...overrides,
   });
 }
