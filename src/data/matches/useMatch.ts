@@ -29,7 +29,7 @@ export interface MatchResult {
   hasUnsentChanges: boolean;
 }
 
-/** Reads a match and keeps it live. The result can be passed to `QueryState`. */
+/** Reads a match and keeps it live. The result can be passed to `QueryView`. */
 export function useMatch(matchId: string | undefined): MatchResult {
   const dispatch = useAppDispatch();
   const outbox = useOutbox();

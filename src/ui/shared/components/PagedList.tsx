@@ -7,7 +7,7 @@ import { SPACING } from '../theme';
 import { Button } from './Button';
 import { GroupedRow } from './Card';
 import { Column } from './Layout';
-import { FreshnessBanner, getQueryData, QueryFallback, useIsStale, type QueryResult } from './QueryState';
+import { FreshnessBanner, getQueryData, QueryFallback, useIsStale, type QueryResult } from './QueryView';
 import { ListSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 

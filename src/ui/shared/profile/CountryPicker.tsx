@@ -6,7 +6,7 @@ import {
   Icon,
   ListRow,
   ListSkeleton,
-  QueryState,
+  QueryView,
   SearchField,
   SelectField,
   Sheet,
@@ -28,7 +28,7 @@ function CountryList({ value, onChange }: CountryPickerProps): ReactElement {
   return (
     <>
       <SearchField label={t('fields.countrySearch')} value={searchText} onChangeText={setSearchText} />
-      <QueryState query={query} skeleton={<ListSkeleton />}>
+      <QueryView query={query} skeleton={<ListSkeleton />}>
         {countries => {
           const matches = countries.filter(
             ({ code, name }) => normalizeSearchText(name).includes(search) || code.toLowerCase() === search,
@@ -49,7 +49,7 @@ function CountryList({ value, onChange }: CountryPickerProps): ReactElement {
             />
           );
         }}
-      </QueryState>
+      </QueryView>
     </>
   );
 }

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnsurePublicLinkMutation, useRevokePublicLinkMutation } from '../../../data/api/endpoints.generated';
-import { Banner, Button, Skeleton, useConfirm, useToast } from '../components';
-import { getErrorCode, getErrorMessage } from '../i18n';
+import { Banner, Button, Skeleton, useConfirm, useResultToast } from '../components';
+import { getErrorCode } from '../i18n';
 import { RADIUS } from '../theme';
 import { AudienceNote } from './AudienceNote';
 import { LinkButtons } from './LinkButtons';
@@ -18,7 +18,7 @@ interface PublicLinkPanelProps {
 export function PublicLinkPanel({ kind, id, message, onClose }: PublicLinkPanelProps): ReactElement {
   const { t } = useTranslation(['sharing', 'common']);
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [ensureLink, { data: link, error }] = useEnsurePublicLinkMutation();
   const [revokeLink] = useRevokePublicLinkMutation();
   useEffect(() => void ensureLink({ kind, id }), [ensureLink, kind, id]);
@@ -28,7 +28,7 @@ export function PublicLinkPanel({ kind, id, message, onClose }: PublicLinkPanelP
     const question = { title: t('revoke.title'), message: t('revoke.message'), confirmLabel: t('revoke.confirm') };
     if (await confirm({ ...question, destructive: true })) {
       const result = await revokeLink({ kind, id });
-      showToast(result.error ? getErrorMessage(result.error) : t('revoke.done'), result.error ? 'error' : 'success');
+      showResult(result.error, t('revoke.done'));
     }
   }
 

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useListOpenFixturesQuery, type OpenFixture } from '../../../data/api/endpoints.generated';
 import { useServerClock } from '../../../data/store/hooks';
 import { useOpenFixture } from '../../../data/tournaments/useOpenFixture';
-import { Card, DateTimeField, EmptyState, QueryState, Sheet, TextField } from '../components';
+import { Card, DateTimeField, EmptyState, QueryView, Sheet, TextField } from '../components';
 import { MatchListSkeleton } from '../match';
 import { useAppNavigation } from '../navigation';
 import { FixtureSections, FixtureSummary } from './FixtureSections';
@@ -78,11 +78,11 @@ export function OpenFixtures(): ReactElement {
 
   return (
     <>
-      <QueryState query={query} skeleton={<MatchListSkeleton />}>
+      <QueryView query={query} skeleton={<MatchListSkeleton />}>
         {({ fixtures }) =>
           fixtures.length === 0 ? emptyState : <FixtureSections fixtures={fixtures} onSelect={setSelectedFixture} />
         }
-      </QueryState>
+      </QueryView>
       <Sheet
         visible={selectedFixture !== null}
         title={selectedFixture?.tournamentName ?? ''}

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useGetFullTimeSummaryQuery, type Match } from '../../../../data/api/endpoints.generated';
 import { MatchProgress } from '../../../shared/badges';
-import { ListSkeleton, QueryState, Skeleton } from '../../../shared/components';
+import { ListSkeleton, QueryView, Skeleton } from '../../../shared/components';
 import { RADIUS } from '../../../shared/theme';
 import { PlayerResults } from './PlayerResults';
 import { RatingChangeCard } from './RatingChangeCard';
@@ -19,7 +19,7 @@ export function ResultSummary({ match }: { match: Match }): ReactElement {
   const queryArgs = { id: match.id, matchVersion: match.matchVersion };
   const query = useGetFullTimeSummaryQuery(queryArgs);
   return (
-    <QueryState query={query} skeleton={SKELETON}>
+    <QueryView query={query} skeleton={SKELETON}>
       {({ viewer, players }) => (
         <>
           {viewer && <RatingChangeCard match={match} result={viewer} />}
@@ -27,6 +27,6 @@ export function ResultSummary({ match }: { match: Match }): ReactElement {
           {players.length > 0 && <PlayerResults match={match} results={players} />}
         </>
       )}
-    </QueryState>
+    </QueryView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useGetHomeFeedQuery } from '../../../../data/api/endpoints.generated';
 import { useHomeFeedWithLocalChanges } from '../../../../data/matches';
-import { QueryState, Screen } from '../../../shared/components';
+import { QueryView, Screen } from '../../../shared/components';
 import { useFocusedPolling } from '../../../shared/match';
 import { HomeFeedSections } from '../components/HomeFeedSections';
 import { HomeHeader } from '../components/HomeHeader';
@@ -18,9 +18,9 @@ export function HomeScreen(): ReactElement {
   return (
     <Screen scroll header={<HomeHeader />} onRefresh={refetch}>
       <PausedSyncBanners />
-      <QueryState query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
+      <QueryView query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
         {loadedFeed => <HomeFeedSections feed={loadedFeed} games={games} onOutdated={query.refetch} />}
-      </QueryState>
+      </QueryView>
     </Screen>
   );
 }

@@ -2,14 +2,13 @@ import { SIDES } from '@rondo/football-rules/lineup';
 import { useTranslation } from 'react-i18next';
 import { useDetachTeamFromMatchMutation, type Match, type TeamSummary } from '../../../../data/api/endpoints.generated';
 import { ownTeamList } from '../../../../data/teams/teamLists';
-import { useConfirm, useToast, type SheetAction } from '../../../shared/components';
-import { getErrorMessage } from '../../../shared/i18n';
+import { useConfirm, useResultToast, type SheetAction } from '../../../shared/components';
 
 /** Lets a captain take their team out of a friendly that someone else has scheduled. */
 export function useDetachTeamActions(match: Match): SheetAction[] {
   const { t } = useTranslation('teams');
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const { items: ownTeams } = ownTeamList.useList({});
   const [detachTeam] = useDetachTeamFromMatchMutation();
 
@@ -22,7 +21,7 @@ export function useDetachTeamActions(match: Match): SheetAction[] {
     };
     if (await confirm({ ...question, destructive: true })) {
       const { error } = await detachTeam({ id: team.id, matchId: match.id });
-      showToast(error ? getErrorMessage(error) : t('detach.done', names), error ? 'error' : 'success');
+      showResult(error, t('detach.done', names));
     }
   }
 

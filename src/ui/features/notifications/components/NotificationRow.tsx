@@ -6,7 +6,7 @@ import { useAppDispatch } from '../../../../data/store/hooks';
 import { BadgeArtwork } from '../../../shared/badges/BadgeArtwork';
 import { Avatar, Column, Icon, Pressable, Row, TeamBadge, Text, type IconName } from '../../../shared/components';
 import { formatTimeAgo } from '../../../shared/i18n';
-import { describeNotification, openPath } from '../describeNotification';
+import { describeNotification, openPath } from '../model/describeNotification';
 import { InvitationReply } from './InvitationReply';
 
 const PICTURE_SIZE = 42;

@@ -12,7 +12,7 @@ import { useAppDispatch } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { formatTime, i18n } from '../../../shared/i18n';
 import { useClockValue } from '../../../shared/match';
-import { formatScoreline } from '../describeNotification';
+import { formatScoreline } from '../model/describeNotification';
 
 function formatStatus(match: PinnedMatch, now: number): string {
   if (match.status !== 'live') {

@@ -9,8 +9,8 @@ import { useRealtimeClient, useRealtimeEvent, useRealtimeRoom } from '../../../.
 import { useAppSelector, useAppStore, useIsForeground } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { useSendReply } from '../../../shared/weeklyGame';
-import { describeNotification, openPath } from '../describeNotification';
-import { listReplyActions, parseReplyPath } from '../replyActions';
+import { describeNotification, openPath } from '../model/describeNotification';
+import { listReplyActions, parseReplyPath } from '../model/replyActions';
 
 /** One notification for each chat and each match: a result replaces its kick-off. */
 function getTrayId({ id, kind, actor, match }: Notification): string {

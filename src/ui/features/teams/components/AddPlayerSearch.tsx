@@ -14,7 +14,7 @@ import {
   Icon,
   ListRow,
   ListSkeleton,
-  QueryState,
+  QueryView,
   SearchField,
   Tag,
   Text,
@@ -73,7 +73,7 @@ export function AddPlayerSearch({ team }: { team: Team }): ReactElement {
         maxLength={DISPLAY_NAME_LENGTH.max}
         autoCapitalize="words"
       />
-      <QueryState query={query} skeleton={<ListSkeleton />}>
+      <QueryView query={query} skeleton={<ListSkeleton />}>
         {({ items: players, nextCursor }) => (
           <>
             {players.length > 0 && <CardList>{players.map(renderPlayer)}</CardList>}
@@ -84,7 +84,7 @@ export function AddPlayerSearch({ team }: { team: Team }): ReactElement {
             )}
           </>
         )}
-      </QueryState>
+      </QueryView>
     </>
   );
 }

@@ -16,6 +16,7 @@ import {
   Skeleton,
   Text,
   useConfirm,
+  useResultToast,
   useToast,
 } from '../../../shared/components';
 import { formatDayMonth, getErrorMessage } from '../../../shared/i18n';
@@ -76,7 +77,7 @@ interface InviteLinkSheetProps {
 export function InviteLinkSheet({ team, visible, onClose }: InviteLinkSheetProps): ReactElement {
   const { t } = useTranslation('teams');
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [revokeInvites] = useRevokeTeamInvitesMutation();
 
   async function confirmRevocation(): Promise<void> {
@@ -88,7 +89,7 @@ export function InviteLinkSheet({ team, visible, onClose }: InviteLinkSheetProps
     };
     if (await confirm({ ...question, destructive: true })) {
       const { error } = await revokeInvites({ id: team.id });
-      showToast(error ? getErrorMessage(error) : t('invite.revoked'), error ? 'error' : 'success');
+      showResult(error, t('invite.revoked'));
     }
   }
 

@@ -5,7 +5,7 @@ import {
   useListTeamFixturesQuery,
   type Team,
 } from '../../../../data/api/endpoints.generated';
-import { Banner, Button, EmptyState, QueryState, Row, Skeleton } from '../../../shared/components';
+import { Banner, Button, EmptyState, QueryView, Row, Skeleton } from '../../../shared/components';
 import { MatchListSkeleton, MatchSection } from '../../../shared/match';
 import { ImageUploadStatus } from '../../../shared/media';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -82,7 +82,7 @@ export function OverviewTab({ team, refetchTeam, onSelectTab }: OverviewTabProps
       <ImageUploadStatus target={{ kind: 'teamBadge', teamId: team.id }} />
       {team.ownerId === null && <Banner message={t('detail.readOnly')} />}
       {team.viewerRole && <MemberActions team={team} />}
-      <QueryState query={statisticsQuery} skeleton={<TeamOverviewSkeleton />}>
+      <QueryView query={statisticsQuery} skeleton={<TeamOverviewSkeleton />}>
         {statistics => (
           <>
             {statistics.matchCount > 0 && <RecordCard statistics={statistics} />}
@@ -110,7 +110,7 @@ export function OverviewTab({ team, refetchTeam, onSelectTab }: OverviewTabProps
             )}
           </>
         )}
-      </QueryState>
+      </QueryView>
     </TabScrollView>
   );
 }

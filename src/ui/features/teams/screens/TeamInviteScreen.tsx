@@ -12,7 +12,7 @@ import {
   Card,
   Column,
   EmptyState,
-  QueryState,
+  QueryView,
   Screen,
   Skeleton,
   StackHeader,
@@ -91,9 +91,9 @@ export function TeamInviteScreen(): ReactElement {
           action={{ label: t('invite.viewOwnTeams'), onPress: () => navigation.replace('Teams') }}
         />
       ) : (
-        <QueryState query={query} skeleton={skeleton}>
+        <QueryView query={query} skeleton={skeleton}>
           {invite => <Invitation token={token} invite={invite} />}
-        </QueryState>
+        </QueryView>
       )}
     </Screen>
   );

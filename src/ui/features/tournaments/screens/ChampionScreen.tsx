@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListTournamentScorersQuery, type Entrant, type Tournament } from '../../../../data/api/endpoints.generated';
 import { fixtureList } from '../../../../data/tournaments/lists';
-import { CardList, EmptyState, QueryState, Screen, Section, StackHeader } from '../../../shared/components';
+import { CardList, EmptyState, QueryView, Screen, Section, StackHeader } from '../../../shared/components';
 import { MatchListSkeleton } from '../../../shared/match';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
 import { findEntrant } from '../../../shared/tournament';
@@ -25,7 +25,7 @@ function ChampionDetails({ tournament, champion }: { tournament: Tournament; cha
     <>
       <ChampionHero champion={champion} />
       <Section title={t('champion.results')}>
-        <QueryState query={resultsQuery} skeleton={<MatchListSkeleton rowCount={3} />}>
+        <QueryView query={resultsQuery} skeleton={<MatchListSkeleton rowCount={3} />}>
           {({ items }) => (
             <CardList>
               {items.map(fixture => (
@@ -38,7 +38,7 @@ function ChampionDetails({ tournament, champion }: { tournament: Tournament; cha
               ))}
             </CardList>
           )}
-        </QueryState>
+        </QueryView>
       </Section>
       {topScorers.length > 0 && (
         <Section title={t('champion.topScorer', { count: topScorers.length })}>

@@ -9,8 +9,16 @@ import {
 import { selectDeviceId } from '../../../../data/auth/sessionSlice';
 import { useAppSelector } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
-import { Button, Column, QueryState, Row, Screen, Skeleton, StackHeader, useToast } from '../../../shared/components';
-import { getErrorMessage } from '../../../shared/i18n';
+import {
+  Button,
+  Column,
+  QueryView,
+  Row,
+  Screen,
+  Skeleton,
+  StackHeader,
+  useResultToast,
+} from '../../../shared/components';
 import { MatchLoader } from '../../../shared/match';
 import { useGoBack, useRouteParams } from '../../../shared/navigation';
 import { RADIUS } from '../../../shared/theme';
@@ -26,7 +34,7 @@ const SKELETON = (
 function SplitChooser({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation('weeklyGame');
   const goBack = useGoBack();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const { haptics } = useDeviceServices();
   const deviceId = useAppSelector(selectDeviceId);
   const query = useListSplitsQuery({ id: match.id });
@@ -40,7 +48,7 @@ function SplitChooser({ match }: { match: Match }): ReactElement {
     const body = { home: home.players.map(({ id }) => id), away: away.players.map(({ id }) => id) };
     const { error } = await saveSplit({ id: match.id, deviceId, body });
     haptics.trigger(error ? 'error' : 'success');
-    showToast(error ? getErrorMessage(error) : t('balance.saved'), error ? 'error' : 'success');
+    showResult(error, t('balance.saved'));
     if (!error) {
       goBack();
     }
@@ -67,9 +75,9 @@ function SplitChooser({ match }: { match: Match }): ReactElement {
   const previousSplit = skipCount > 0 ? splits[(skipCount - 1) % splits.length] : undefined;
   return (
     <Screen scroll header={<StackHeader title={t('balance.title')} subtitle={subtitle} />} footer={footer}>
-      <QueryState query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={SKELETON}>
         {() => split && <SplitView match={match} split={split} previousSplit={previousSplit} />}
-      </QueryState>
+      </QueryView>
     </Screen>
   );
 }

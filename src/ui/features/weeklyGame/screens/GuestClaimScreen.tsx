@@ -13,7 +13,7 @@ import {
   CardList,
   Column,
   EmptyState,
-  QueryState,
+  QueryView,
   Row,
   Screen,
   Section,
@@ -108,9 +108,9 @@ export function GuestClaimScreen(): ReactElement {
       header={header}
       footer={query.currentData && <ClaimAction token={token} offer={query.currentData} />}
     >
-      <QueryState query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={SKELETON}>
         {offer => <GuestRecord offer={offer} />}
-      </QueryState>
+      </QueryView>
     </Screen>
   );
 }

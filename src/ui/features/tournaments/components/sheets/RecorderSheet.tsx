@@ -11,7 +11,7 @@ import {
   EmptyState,
   ListRow,
   ListSkeleton,
-  QueryState,
+  QueryView,
   SearchField,
   Sheet,
   useDebouncedValue,
@@ -43,7 +43,7 @@ function RecorderPicker({ fixture, onClose }: { fixture: Fixture; onClose: () =>
           />
         </CardList>
       )}
-      <QueryState query={query} skeleton={<ListSkeleton />}>
+      <QueryView query={query} skeleton={<ListSkeleton />}>
         {({ items }) =>
           items.length === 0 ? (
             <EmptyState
@@ -65,7 +65,7 @@ function RecorderPicker({ fixture, onClose }: { fixture: Fixture; onClose: () =>
             </CardList>
           )
         }
-      </QueryState>
+      </QueryView>
     </>
   );
 }

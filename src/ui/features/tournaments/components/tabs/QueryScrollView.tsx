@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, type ViewStyle } from 'react-native';
-import { QueryState, useRefreshControl, type QueryResult } from '../../../../shared/components';
+import { QueryView, useRefreshControl, type QueryResult } from '../../../../shared/components';
 import { SPACING } from '../../../../shared/theme';
 
 interface QueryScrollViewProps<Data> {
@@ -16,7 +16,7 @@ export function QueryScrollView<Data>(props: QueryScrollViewProps<Data>): ReactE
   const refreshControl = useRefreshControl(props.query.refetch);
   return (
     <ScrollView contentContainerStyle={CONTENT_STYLE} refreshControl={refreshControl}>
-      <QueryState {...props} />
+      <QueryView {...props} />
     </ScrollView>
   );
 }

@@ -63,14 +63,14 @@ export function QueryFallback({ query, skeleton }: { query: QueryResult<unknown>
   );
 }
 
-interface QueryStateProps<Data> {
+interface QueryViewProps<Data> {
   query: QueryResult<Data>;
   skeleton: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a skeleton, an error with retry, the offline state, or the data under its freshness label. */
-export function QueryState<Data>({ query, skeleton, children }: QueryStateProps<Data>): ReactElement {
+export function QueryView<Data>({ query, skeleton, children }: QueryViewProps<Data>): ReactElement {
   const data = getQueryData(query);
   if (data === undefined) {
     return <QueryFallback query={query} skeleton={skeleton} />;

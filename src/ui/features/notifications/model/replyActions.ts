@@ -1,7 +1,7 @@
 import { REPLIES, type Reply } from '@rondo/football-rules/weeklyGame';
-import type { Notification } from '../../../data/api/endpoints.generated';
-import type { NotificationAction } from '../../../device/notifications';
-import { i18n } from '../../shared/i18n';
+import type { Notification } from '../../../../data/api/endpoints.generated';
+import type { NotificationAction } from '../../../../device/notifications';
+import { i18n } from '../../../shared/i18n';
 
 // Only a notification press reads the query. A deep link ignores it, so a link cannot reply for the user.
 const REPLY_PATH = /^\/matches\/([\w-]+)\?reply=(in|out)$/;

@@ -1,7 +1,7 @@
-import type { MatchSummary, Notification } from '../../../data/api/endpoints.generated';
-import { linkReceived } from '../../../data/store/pendingLinkSlice';
-import { formatDateTime, formatPlayerName, formatSignedNumber, i18n } from '../../shared/i18n';
-import { formatMatchTitle, formatScore } from '../../shared/match';
+import type { MatchSummary, Notification } from '../../../../data/api/endpoints.generated';
+import { linkReceived } from '../../../../data/store/pendingLinkSlice';
+import { formatDateTime, formatPlayerName, formatSignedNumber, i18n } from '../../../shared/i18n';
+import { formatMatchTitle, formatScore } from '../../../shared/match';
 
 export interface NotificationDescription {
   title: string;

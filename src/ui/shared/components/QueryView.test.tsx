@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../../../../dev/testing/render';
-import { QueryState } from './QueryState';
+import { QueryView } from './QueryView';
 import { Text } from './Text';
 
 const NETWORK_ERROR = { status: 'FETCH_ERROR' };
@@ -8,9 +8,9 @@ const SERVER_ERROR = { status: 500, data: { code: 'INTERNAL_ERROR' } };
 
 function renderQuery(query) {
   return renderScreen(
-    <QueryState query={{ refetch: jest.fn(), ...query }} skeleton={null}>
+    <QueryView query={{ refetch: jest.fn(), ...query }} skeleton={null}>
       {data => <Text>{data}</Text>}
-    </QueryState>,
+    </QueryView>,
   );
 }
 
