@@ -18,6 +18,7 @@ CREATE TABLE teams (
 );
 CREATE INDEX teams_owner_index ON teams (owner_id);
 CREATE INDEX teams_search_index ON teams USING gin (to_tsvector('simple', search_name));
+CREATE INDEX teams_search_name_index ON teams (search_name, id);
 
 CREATE TABLE team_members (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -11,6 +11,8 @@ export type Database = Kysely<DB>;
 const CONNECTION_TIMEOUT_MS = 10_000;
 // PostgreSQL then ends the transaction, so a frozen or unreachable process cannot keep a match locked.
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
+// The defaults assume spinning disks and long queries: they scan a whole table to join a few hundred of its rows.
+const PLANNER_OPTIONS = '-c random_page_cost=1.1 -c jit=off';
 
 export function createPool(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_SIZE'>, logger: Logger): pg.Pool {
   // Counts and sequences stay far below 2^53, so bigint columns are read as numbers.
@@ -22,6 +24,7 @@ export function createPool(config: Pick<Config, 'DATABASE_URL' | 'DATABASE_POOL_
     max: config.DATABASE_POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+    options: PLANNER_OPTIONS,
     keepAlive: true,
     keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
     types,

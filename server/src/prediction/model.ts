@@ -77,8 +77,8 @@ function findSkill(model: Model, id: CompetitorId, date: Date): Skill | null {
   }
   const years = Math.max(0, date.getTime() - skill.updatedAt.getTime()) / YEAR_MS;
   return {
-    strength: { ...skill.strength, variance: skill.strength.variance + YEARLY_DRIFT.strength * years },
-    openness: { ...skill.openness, variance: skill.openness.variance + YEARLY_DRIFT.openness * years },
+    strength: { mean: skill.strength.mean, variance: skill.strength.variance + YEARLY_DRIFT.strength * years },
+    openness: { mean: skill.openness.mean, variance: skill.openness.variance + YEARLY_DRIFT.openness * years },
   };
 }
 
@@ -120,8 +120,11 @@ export function forecastMatch(model: Model, pairing: Pairing): Forecast {
   return {
     homeSkills,
     awaySkills,
-    strengthGap: addEstimates(averageEstimates(homeSkills, 'strength'), { ...awayStrength, mean: -awayStrength.mean }),
+    strengthGap: addEstimates(averageEstimates(homeSkills, 'strength'), {
+      mean: -awayStrength.mean,
+      variance: awayStrength.variance,
+    }),
     homeAdvantage: pairing.hasHomeAdvantage ? model.homeAdvantage : { mean: 0, variance: 0 },
-    level: { ...level, mean: level.mean + Math.log(priorGoals) },
+    level: { mean: level.mean + Math.log(priorGoals), variance: level.variance },
   };
 }

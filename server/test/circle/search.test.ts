@@ -1,4 +1,5 @@
-import { beforeAll, describe, expect, it } from 'vitest';
+import { sql } from 'kysely';
+import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
@@ -55,6 +56,19 @@ describe('player search', () => {
     } while (cursor);
 
     expect(names).toEqual(['Eli Stone', 'Liam O’Brien', 'Zoë Müller', 'Иван Петров']);
+  });
+
+  it('pages through matches that lie on both sides of 1,000 other names', async () => {
+    await sql`
+      INSERT INTO users (display_name, search_name, country, city_name, city_key, position)
+      SELECT name, name, 'FR', 'Lyon', 'FR:lyon', 'MID'
+      FROM unnest('{aa quill,ab quill,ac quill,zz quill}'::text[] || array_fill('mm'::text, '{1000}')) AS name
+    `.execute(server.database);
+    onTestFinished(() => server.database.deleteFrom('users').where('country', '=', 'FR').execute());
+    const { body } = await viewer.get('/players?query=quil&limit=2');
+
+    expect(body.items.map(player => player.displayName)).toEqual(['aa quill', 'ab quill']);
+    expect(await searchNames({ query: 'quil', limit: 2, cursor: body.nextCursor })).toEqual(['ac quill', 'zz quill']);
   });
 
   it('returns no email address or birth year', async () => {

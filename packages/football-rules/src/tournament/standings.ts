@@ -101,7 +101,8 @@ function splitByHeadToHead(
   const mutualResults = results.filter(
     result => entrantIds.has(result.homeEntrantId) && entrantIds.has(result.awayEntrantId),
   );
-  const getPoints = (row: EntrantTotals): number => computeTotals(row.entrantId, mutualResults, rule).points;
+  const pointsByRow = new Map(rows.map(row => [row, computeTotals(row.entrantId, mutualResults, rule).points]));
+  const getPoints = (row: EntrantTotals): number => pointsByRow.get(row) ?? 0;
   return partitionRows(rows, (first, second) => getPoints(second) - getPoints(first));
 }
 

@@ -62,24 +62,30 @@ export async function listGames(
   const after = decodeCursor(cursor, cursorSchema);
   const scopeCondition =
     scope === 'open'
-      ? sql`${isOpenTo(userId)} AND recorder_id <> ${userId} AND (in_count < player_limit OR own.id IS NOT NULL)`
+      ? sql`${isOpenTo(userId)} AND recorder_id <> ${userId}`
       : sql`own.user_id = ${userId} AND (
           own.status = 'invited'
           OR NOT EXISTS (SELECT FROM match_listings WHERE match_id = matches.id AND subject_id = ${userId})
         )`;
+  // The games are sorted before their players are counted, so that only one page's worth is counted.
   const { rows } = await sql<GameRow>`
-    SELECT matches.id, scheduled_at, venue, player_limit, in_count, own.status AS own_status,
+    SELECT id, scheduled_at, venue, player_limit, in_count, own_status,
       (SELECT display_name FROM users WHERE id = recorder_id) AS organiser_name
-    FROM match_availability
-    JOIN matches ON matches.id = match_availability.match_id
-    LEFT JOIN match_invitations AS own ON own.match_id = matches.id AND own.user_id = ${userId}
+    FROM (
+      SELECT matches.id, scheduled_at, venue, recorder_id, player_limit, own.status AS own_status
+      FROM match_availability
+      JOIN matches ON matches.id = match_availability.match_id
+      LEFT JOIN match_invitations AS own ON own.match_id = matches.id AND own.user_id = ${userId}
+      WHERE matches.status = 'scheduled' AND scheduled_at > ${addMilliseconds(clock.now(), -LATE_KICK_OFF_MS)}
+        AND ${scopeCondition}
+        AND ${after ? sql`(scheduled_at, matches.id) > (${after[0]}, ${after[1]})` : sql`true`}
+      ORDER BY scheduled_at, matches.id
+    ) AS games
     CROSS JOIN LATERAL (
-      SELECT count(*) AS in_count FROM match_invitations WHERE match_id = matches.id AND status = 'in'
+      SELECT count(*) AS in_count FROM match_invitations WHERE match_id = games.id AND status = 'in'
     ) AS counts
-    WHERE matches.status = 'scheduled' AND scheduled_at > ${addMilliseconds(clock.now(), -LATE_KICK_OFF_MS)}
-      AND ${scopeCondition}
-      AND ${after ? sql`(scheduled_at, matches.id) > (${after[0]}, ${after[1]})` : sql`true`}
-    ORDER BY scheduled_at, matches.id
+    WHERE in_count < player_limit OR own_status IS NOT NULL
+    ORDER BY scheduled_at, id
     LIMIT ${limit + 1}`.execute(database);
 
   const { items, nextCursor } = buildPage(rows, limit, row => [row.scheduledAt, row.id]);

@@ -1,6 +1,7 @@
 import { sql, type Expression, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
 import type { DB } from '../../database/tables.generated';
+import { isInPrefixSearchPage } from '../../database/textSearch';
 import { NotFoundError } from '../../http/errors';
 import type { CirclePlayer, Relationship } from './schemas';
 
@@ -32,20 +33,21 @@ function selectPlayers(database: Database, viewerId: string): SelectQueryBuilder
     .where('deletedAt', 'is', null);
 }
 
-/** Lists the unsuspended players who meet all `conditions`, by name. */
+/** Lists the unsuspended players who meet all `conditions`, and have a word with each of `prefixes`, by name. */
 export function listPlayersByName(
   database: Database,
   viewerId: string,
   conditions: Expression<SqlBool>[],
-  page: { after: NameSortKey | undefined; limit: number },
+  { after, limit, prefixes }: { after: NameSortKey | undefined; limit: number; prefixes?: string[] },
 ): Promise<CirclePlayerRow[]> {
+  const isAfterCursor = after ? sql`(search_name, id) > (${after[0]}, ${after[1]})` : sql`true`;
+  const allConditions = [sql`deleted_at IS NULL AND suspended_at IS NULL`, isAfterCursor, ...conditions];
+  const condition = sql<boolean>`${sql.join(allConditions, sql` AND `)}`;
   return selectPlayers(database, viewerId)
-    .where('suspendedAt', 'is', null)
-    .where(eb => eb.and(conditions))
-    .where(page.after ? sql<boolean>`(search_name, id) > (${page.after[0]}, ${page.after[1]})` : sql.lit(true))
+    .where(prefixes ? isInPrefixSearchPage({ table: 'users', prefixes, condition, limit }) : condition)
     .orderBy('searchName')
     .orderBy('id')
-    .limit(page.limit)
+    .limit(limit)
     .execute();
 }
 
@@ -69,6 +71,7 @@ export async function getCirclePlayer(database: Database, viewerId: string, user
   return player;
 }
 
+/** The array makes the planner look up the few connections by id, instead of scanning everyone who meets a filter. */
 export function isConnectedTo(viewerId: string): RawBuilder<boolean> {
-  return sql`users.id IN (SELECT other_user_id FROM accepted_connections WHERE user_id = ${viewerId})`;
+  return sql`users.id = ANY(ARRAY(SELECT other_user_id FROM accepted_connections WHERE user_id = ${viewerId}))`;
 }

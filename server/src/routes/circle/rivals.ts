@@ -19,9 +19,9 @@ export async function listRivals(database: Database, viewerId: string): Promise<
       WHERE user_id = ${viewerId} ORDER BY played_at DESC LIMIT ${RECENT_MATCH_COUNT}
     ) AS own
     JOIN match_results AS opponent ON opponent.match_id = own.match_id AND opponent.side <> own.side
-    JOIN users ON users.id = opponent.user_id AND users.deleted_at IS NULL AND users.suspended_at IS NULL
-    WHERE NOT ${hasBlockWith(viewerId, 'users.id')}
+    WHERE NOT ${hasBlockWith(viewerId, 'opponent.user_id')}
     GROUP BY opponent.user_id
+    HAVING (SELECT deleted_at IS NULL AND suspended_at IS NULL FROM users WHERE id = opponent.user_id)
     ORDER BY count(*) DESC, max(own.played_at) DESC, opponent.user_id
     LIMIT ${RIVAL_COUNT}`.execute(database);
 

@@ -3,7 +3,6 @@ import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import type { Database } from '../../database/database';
 import { buildPage, decodeCursor, type Page } from '../../database/pagination';
-import { matchesWordPrefixes } from '../../database/textSearch';
 import { idSchema } from '../../http/schemas';
 import { getUser, type UserRow } from '../account/repository';
 import { resolveCity } from '../cities/service';
@@ -13,13 +12,12 @@ import type { CirclePlayer, PlayerSearch } from './schemas';
 
 const cursorSchema = z.tuple([z.int().min(0), z.tuple([z.string(), idSchema])]);
 
-async function buildFilters(viewer: UserRow, search: PlayerSearch): Promise<RawBuilder<boolean>[]> {
-  const { query = '', city, cityId, country = viewer.country, position, lookingForGame } = search;
-  const searchText = normalizeSearchText(query);
-  const filters = [
-    sql<boolean>`NOT ${hasBlockWith(viewer.id, 'users.id')}`,
-    searchText === '' ? sql<boolean>`users.id <> ${viewer.id}` : matchesWordPrefixes(searchText.split(' ')),
-  ];
+async function buildFilters(viewer: UserRow, search: PlayerSearch, hasQuery: boolean): Promise<RawBuilder<boolean>[]> {
+  const { city, cityId, country = viewer.country, position, lookingForGame } = search;
+  const filters = [sql<boolean>`NOT ${hasBlockWith(viewer.id, 'users.id')}`];
+  if (!hasQuery) {
+    filters.push(sql`users.id <> ${viewer.id}`);
+  }
   if (city) {
     filters.push(sql`city_key = ${(await resolveCity({ country, city, cityId })).cityKey}`);
   }
@@ -39,7 +37,9 @@ export async function searchPlayers(
   search: PlayerSearch,
 ): Promise<Page<CirclePlayer>> {
   const viewer = await getUser(database, viewerId);
-  const filters = await buildFilters(viewer, search);
+  const searchText = normalizeSearchText(search.query ?? '');
+  const prefixes = searchText === '' ? undefined : searchText.split(' ');
+  const filters = await buildFilters(viewer, search, prefixes !== undefined);
   const isConnection = isConnectedTo(viewerId);
   const tiers = [
     isConnection,
@@ -52,7 +52,7 @@ export async function searchPlayers(
   for (const [tierIndex, tier] of tiers.entries()) {
     if (tierIndex >= firstTierIndex && rows.length <= search.limit) {
       const page = { after: tierIndex === firstTierIndex ? sortKey : undefined, limit: search.limit + 1 - rows.length };
-      const players = await listPlayersByName(database, viewerId, [tier, ...filters], page);
+      const players = await listPlayersByName(database, viewerId, [tier, ...filters], { ...page, prefixes });
       rows.push(...players.map(player => ({ ...player, tierIndex })));
     }
   }

@@ -1,9 +1,8 @@
-import { listParticipants } from '@rondo/football-rules/lineup';
-import { computePlayerStatistics } from '@rondo/football-rules/match';
+import { listParticipants, type Lineups } from '@rondo/football-rules/lineup';
+import { computePlayerStatistics, type MatchEvent } from '@rondo/football-rules/match';
 import { getGuestKey } from '@rondo/football-rules/weeklyGame';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
-import { toMatchRecord } from '../matches/matchRecord';
 import type { Guest } from './schemas';
 
 const MAX_HISTORY_MATCH_COUNT = 300;
@@ -15,10 +14,10 @@ export interface GuestHistory extends Guest {
 
 /** Derives the named guests from the recorder's finished matches. The map is by guest key, most recent first. */
 export async function findGuestHistories(database: Database, recorderId: string): Promise<Map<string, GuestHistory>> {
-  const rows = await database
+  const matches = await database
     .selectFrom('matchListings')
     .innerJoin('matches', 'matches.id', 'matchListings.matchId')
-    .selectAll('matches')
+    .select(['id', 'matches.startsAt', sql<Lineups>`lineups`.as('lineups'), sql<MatchEvent[]>`events`.as('events')])
     .where(eb => eb.and({ subjectId: recorderId, phase: 'ended', recorderId, status: 'finished' }))
     .where(sql<boolean>`jsonb_path_exists(lineups::jsonb, '$.*.participants[*].guestName ? (@ != null)')`)
     .orderBy('matchListings.startsAt', 'desc')
@@ -26,7 +25,7 @@ export async function findGuestHistories(database: Database, recorderId: string)
     .execute();
 
   const histories = new Map<string, GuestHistory>();
-  for (const match of rows.map(toMatchRecord)) {
+  for (const match of matches) {
     const statistics = computePlayerStatistics(match);
     for (const { participantId, guestName: name } of listParticipants(match.lineups)) {
       if (name === null) {
@@ -40,7 +39,9 @@ export async function findGuestHistories(database: Database, recorderId: string)
         goalCount: 0,
         matchIds: [],
       };
-      history.matchIds = [...new Set([...history.matchIds, match.id])];
+      if (history.matchIds.at(-1) !== match.id) {
+        history.matchIds.push(match.id);
+      }
       history.matchCount = history.matchIds.length;
       history.goalCount += statistics.find(row => row.participantId === participantId)?.goals ?? 0;
       histories.set(getGuestKey(name), history);

@@ -5,7 +5,13 @@ import { learnResult } from '../../prediction/learnResult';
 import { createModel, type CompetitorId, type Model } from '../../prediction/model';
 import { roundToPercentages, type OutcomePercentages } from '../../prediction/percentages';
 import { predictOutcome, type PlayerRating } from '../../prediction/predictOutcome';
-import { findPlayerProfiles, listRecentMatches, type FinishedMatchRow, type PlayerProfile } from './historyRepository';
+import {
+  findPlayerProfiles,
+  listRecentMatches,
+  listRecentTeamIds,
+  type FinishedMatchRow,
+  type PlayerProfile,
+} from './historyRepository';
 
 export interface OddsSide {
   teamId: string | null;
@@ -56,8 +62,7 @@ function trainModel(matches: FinishedMatchRow[]): Model {
 
 /** A result means little without the opponents' strength, so the matches of the teams that they met are read too. */
 async function listTrainingMatches(database: Database, subjectIds: string[]): Promise<FinishedMatchRow[]> {
-  const ownMatches = await listRecentMatches(database, subjectIds);
-  const teamIds = ownMatches.flatMap(match => [match.homeTeamId, match.awayTeamId]).filter(id => id !== null);
+  const teamIds = await listRecentTeamIds(database, subjectIds);
   return listRecentMatches(database, [...new Set([...subjectIds, ...teamIds])]);
 }
 

@@ -1,6 +1,7 @@
 import { RANKING_SCOPES, type RankingScope } from '@rondo/football-rules/ranking';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import { isConnectedTo } from '../circle/players';
 import type { Ranks } from './schemas';
 
 /** A point in the ranking order: rating descending, then attainment sequence ascending. */
@@ -27,9 +28,7 @@ export function buildScopeCondition(scope: RankingScope, owner: ScopeOwner): Raw
     global: sql`true`,
     country: sql`users.country = ${owner.country}`,
     city: sql`users.city_key = ${owner.cityKey}`,
-    friends: sql`users.id IN (
-      SELECT other_user_id FROM accepted_connections WHERE user_id = ${owner.id} UNION ALL SELECT ${owner.id}::uuid
-    )`,
+    friends: sql`(${isConnectedTo(owner.id)} OR users.id = ${owner.id})`,
   };
   return sql<SqlBool>`(${IS_RANKED} AND ${conditions[scope]})`;
 }

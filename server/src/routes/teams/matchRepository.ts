@@ -2,6 +2,7 @@ import type { Lineup, Lineups, Side } from '@rondo/football-rules/lineup';
 import type { MatchEvent } from '@rondo/football-rules/match';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
+import { listSubjectMatches } from '../matches/listRepository';
 
 /** A finished match from one team's point of view. */
 export interface TeamResult {
@@ -16,6 +17,8 @@ export interface DetailedTeamResult extends TeamResult {
   lineups: Lineups;
   events: MatchEvent[];
 }
+
+const LINEUP_LOOKBACK_MATCH_COUNT = 20;
 
 function selectBySide<Value>(homeValue: string, awayValue: string) {
   return sql<Value>`CASE WHEN home_team_id = subject_id THEN ${sql.raw(homeValue)} ELSE ${sql.raw(awayValue)} END`;
@@ -59,12 +62,18 @@ export function listDetailedTeamResults(
     .execute();
 }
 
-/** Returns the line-up of the team's most recent match that has one and has kicked off. */
+/** Returns the team's latest line-up among its last `LINEUP_LOOKBACK_MATCH_COUNT` matches that have kicked off. */
 export async function findLastPlayedLineup(database: Database, teamId: string): Promise<Lineup | undefined> {
+  const positions = await listSubjectMatches(database, {
+    subjectIds: [teamId],
+    phases: ['live', 'ended'],
+    order: 'desc',
+    limit: LINEUP_LOOKBACK_MATCH_COUNT,
+  });
   const lineup = selectBySide<Lineup>("lineups -> 'home'", "lineups -> 'away'");
   const row = await selectTeamMatches(database, teamId)
     .select(lineup.as('lineup'))
-    .where('phase', '!=', 'upcoming')
+    .where(sql<boolean>`match_id = ANY(${positions.map(position => position.matchId)})`)
     .where(sql<boolean>`json_typeof(${lineup}) = 'object'`)
     .limit(1)
     .executeTakeFirst();

@@ -1,8 +1,8 @@
 import type { TeamRole } from '@rondo/football-rules/team';
-import { sql, type Insertable, type Selectable, type Updateable } from 'kysely';
+import { sql, type Insertable, type RawBuilder, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Teams } from '../../database/tables.generated';
-import { matchesWordPrefixes } from '../../database/textSearch';
+import { isInPrefixSearchPage } from '../../database/textSearch';
 import { TEAM_SUMMARY_COLUMNS, type TeamSummary } from './summaries';
 
 export type TeamRow = Selectable<Teams>;
@@ -38,11 +38,15 @@ export async function countOwnedTeams(database: Database, userId: string): Promi
   return teamCount;
 }
 
+function isAfter(sortKey: TeamSortKey | undefined): RawBuilder<boolean> {
+  return sortKey ? sql`(teams.search_name, teams.id) > (${sortKey[0]}, ${sortKey[1]})` : sql`true`;
+}
+
 function selectTeamPage(database: Database, after: TeamSortKey | undefined, limit: number) {
   return database
     .selectFrom('teams')
     .select([...TEAM_SUMMARY_COLUMNS, 'teams.searchName'])
-    .where(after ? sql<boolean>`(teams.search_name, teams.id) > (${after[0]}, ${after[1]})` : sql<boolean>`true`)
+    .where(isAfter(after))
     .orderBy('teams.searchName')
     .orderBy('teams.id')
     .limit(limit);
@@ -71,8 +75,8 @@ export function listTeamsByPrefixes(
   after: TeamSortKey | undefined,
   limit: number,
 ): Promise<SortableTeam[]> {
+  const condition = sql<boolean>`owner_id IS NOT NULL AND ${isAfter(after)}`;
   return selectTeamPage(database, after, limit)
-    .where(matchesWordPrefixes(prefixes))
-    .where('ownerId', 'is not', null)
+    .where(isInPrefixSearchPage({ table: 'teams', prefixes, condition, limit }))
     .execute();
 }

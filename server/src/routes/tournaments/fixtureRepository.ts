@@ -2,12 +2,17 @@ import type { MatchStatus } from '@rondo/football-rules/match';
 import type { Fixture, FixtureBooking, FixtureDraft } from '@rondo/football-rules/tournament';
 import { sql, type Selectable, type Updateable } from 'kysely';
 import type { Database } from '../../database/database';
-import type { Fixtures } from '../../database/tables.generated';
+import type { Fixtures, Matches } from '../../database/tables.generated';
 import { NotFoundError } from '../../http/errors';
 
 export type FixtureRow = Selectable<Fixtures>;
 
 export const STARTED_MATCH_STATUSES: MatchStatus[] = ['live', 'halftime', 'finished'];
+
+/** For a lateral join to a tournament's fixtures. The limit keeps the planner from scanning every tournament's matches. */
+export const MATCH_OF_FIXTURE = sql<Selectable<Matches>>`(
+  SELECT * FROM matches WHERE tournament_fixture_id = fixtures.id LIMIT 1
+)`;
 
 export interface FixtureWithMatch extends FixtureRow {
   matchId: string | null;
@@ -115,7 +120,7 @@ export function listUnplayedMatchFixtures(
 ): Promise<(FixtureRow & { matchId: string })[]> {
   return database
     .selectFrom('fixtures')
-    .innerJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
+    .crossJoinLateral(MATCH_OF_FIXTURE.as('matches'))
     .selectAll('fixtures')
     .select('matches.id as matchId')
     .where('tournamentId', '=', tournamentId)
@@ -131,7 +136,7 @@ export async function getStartedState(
   const { rows } = await sql<{ entrantId: string; hasPlayed: boolean }>`
     SELECT entrant_id, bool_or(matches.id IS NOT NULL) AS has_played
     FROM fixtures
-    LEFT JOIN matches ON matches.tournament_fixture_id = fixtures.id AND matches.status = ANY(${STARTED_MATCH_STATUSES})
+    LEFT JOIN LATERAL ${MATCH_OF_FIXTURE} AS matches ON matches.status = ANY(${STARTED_MATCH_STATUSES})
     CROSS JOIN unnest(ARRAY[home_entrant_id, away_entrant_id]) AS entrant_id
     WHERE tournament_id = ${tournamentId} AND (matches.id IS NOT NULL OR ruling IS NOT NULL)
     GROUP BY entrant_id`.execute(database);

@@ -31,7 +31,8 @@ export async function listScorerRows(database: Database, tournamentId: string): 
       coalesce(min(guest_name), CASE WHEN users.deleted_at IS NULL THEN users.display_name END) AS name,
       users.photo_url, sum(goals) AS goals, sum(assists) AS assists
     FROM fixtures
-    JOIN fixture_scorers ON fixture_scorers.fixture_id = fixtures.id
+    -- OFFSET keeps the planner from scanning every tournament's scorers.
+    CROSS JOIN LATERAL (SELECT * FROM fixture_scorers WHERE fixture_id = fixtures.id OFFSET 0) AS fixture_scorers
     LEFT JOIN users ON users.id = fixture_scorers.user_id
     WHERE tournament_id = ${tournamentId} AND (outcome IS NULL OR outcome = 'played')
     GROUP BY entrant_id, users.id, lower(guest_name)

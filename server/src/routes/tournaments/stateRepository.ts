@@ -3,7 +3,7 @@ import type { Entrant, Fixture, FixtureMatch, TournamentState } from '@rondo/foo
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
 import type { EntrantRow } from './entrantRepository';
-import { STARTED_MATCH_STATUSES } from './fixtureRepository';
+import { MATCH_OF_FIXTURE, STARTED_MATCH_STATUSES } from './fixtureRepository';
 import type { TournamentRow } from './repository';
 
 function selectScore(column: 'score' | 'shootout'): RawBuilder<Score | null> {
@@ -20,7 +20,7 @@ export const selectFixtureMatch = sql<FixtureMatch | null>`
 function listFixtures(database: Database, tournamentId: string): Promise<Fixture[]> {
   return database
     .selectFrom('fixtures')
-    .leftJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
+    .leftJoinLateral(MATCH_OF_FIXTURE.as('matches'), join => join.onTrue())
     .select(['fixtures.id', 'stage', 'round', 'indexInRound', 'groupName as group', 'ruling'])
     .select(['homeEntrantId', 'awayEntrantId', 'outcome', 'winnerEntrantId', selectFixtureMatch.as('match')])
     .where('tournamentId', '=', tournamentId)
