@@ -14,7 +14,7 @@ const OWN_DATA_ROUTES = [
   ...['listNotifications', 'markNotificationsRead', 'getUnreadCounts'],
   ...['getNotificationPreferences', 'setNotificationPreference'],
   ...['getHomeFeed', 'createMatch', 'getMatchProgress', 'getListingDispute', 'listGames', 'listGuests'],
-  ...['listTeams', 'createTeam', 'createTournament', 'listOpenFixtures'],
+  ...['listTeams', 'createTeam', 'createTournament', 'listOpenFixtures', 'listOwnFixtures'],
 ];
 
 /** These show any player what others have created, without the private details. */

@@ -84,3 +84,16 @@ it('lists a team’s fixtures that have no match yet', async () => {
 
   expect(fixtures.map(({ home, away }) => [home.name, away.name].sort())).toEqual([['D', 'Reds']]);
 });
+
+it('lists the fixtures of a player’s own teams only', async () => {
+  const reds = await createTeam(server, { name: 'Reds', playerCount: 1 });
+  const blues = await createTeam(server, { name: 'Blues' });
+  await startTournament(server, [reds, blues, 'C']);
+
+  const { fixtures } = (await reds.players[0].get('/me/fixtures')).body;
+
+  expect(fixtures.map(({ home, away }) => [home.name, away.name].sort().join('-')).sort()).toEqual([
+    'Blues-Reds',
+    'C-Reds',
+  ]);
+});

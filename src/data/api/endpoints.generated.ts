@@ -1103,6 +1103,13 @@ const injectedRtkApi = api
         }),
         providesTags: ["Tournaments"],
       }),
+      listOwnFixtures: build.query<
+        ListOwnFixturesApiResponse,
+        ListOwnFixturesApiArg
+      >({
+        query: () => ({ url: `/me/fixtures` }),
+        providesTags: ["Tournaments"],
+      }),
       openFixture: build.mutation<OpenFixtureApiResponse, OpenFixtureApiArg>({
         query: (queryArg) => ({
           url: `/fixtures/${encodeURIComponent(String(queryArg.id))}/match`,
@@ -1982,6 +1989,10 @@ export type ListTeamFixturesApiResponse = /** status 200 Default Response */ {
 export type ListTeamFixturesApiArg = {
   id: string;
 };
+export type ListOwnFixturesApiResponse = /** status 200 Default Response */ {
+  fixtures: OpenFixture[];
+};
+export type ListOwnFixturesApiArg = void;
 export type OpenFixtureApiResponse = /** status 200 Default Response */ {
   matchId: string;
 };
@@ -3429,6 +3440,8 @@ export const {
   useLazyListOpenFixturesQuery,
   useListTeamFixturesQuery,
   useLazyListTeamFixturesQuery,
+  useListOwnFixturesQuery,
+  useLazyListOwnFixturesQuery,
   useOpenFixtureMutation,
   useStoreOfflineFixtureMatchMutation,
   useEnterFixtureResultMutation,

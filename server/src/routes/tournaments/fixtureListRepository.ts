@@ -103,12 +103,19 @@ export function listOpenFixtureRows(database: Database, userId: string): Promise
   return selectOpenFixtures(database).where('fixtures.id', 'in', fixtureIds).execute();
 }
 
-export function listTeamFixtureRows(database: Database, teamId: string): Promise<OpenFixtureRow[]> {
+/** One team, or every team that a player belongs to. */
+export type TeamSelection = { teamId: string } | { memberId: string };
+
+export function listTeamFixtureRows(database: Database, teams: TeamSelection): Promise<OpenFixtureRow[]> {
+  const teamIds =
+    'teamId' in teams
+      ? [teams.teamId]
+      : database.selectFrom('teamMembers').select('teamMembers.teamId').where('userId', '=', teams.memberId);
   const fixtureIds = database
     .selectFrom('entrants')
     .innerJoin('fixtures', 'fixtures.tournamentId', 'entrants.tournamentId')
     .select('fixtures.id')
-    .where('teamId', '=', teamId)
+    .where('teamId', 'in', teamIds)
     .where(sql<boolean>`entrants.id IN (home_entrant_id, away_entrant_id)`);
   return selectOpenFixtures(database).where('fixtures.id', 'in', fixtureIds).execute();
 }

@@ -63,7 +63,13 @@ export function registerFixtureRoutes(app: ApiApp, context: AppContext): void {
   app.get(
     '/teams/:id/fixtures',
     { schema: { ...READ_SCHEMA, operationId: 'listTeamFixtures', response: { 200: schemas.openFixturesSchema } } },
-    async request => ({ fixtures: await listTeamFixtures(database, request.params.id) }),
+    async request => ({ fixtures: await listTeamFixtures(database, { teamId: request.params.id }) }),
+  );
+
+  app.get(
+    '/me/fixtures',
+    { schema: { operationId: 'listOwnFixtures', tags: TAGS, response: { 200: schemas.openFixturesSchema } } },
+    async request => ({ fixtures: await listTeamFixtures(database, { memberId: request.userId }) }),
   );
 
   app.post(

@@ -12,6 +12,7 @@ import {
   listTeamFixtureRows,
   type FixtureListRow,
   type OpenFixtureRow,
+  type TeamSelection,
 } from './fixtureListRepository';
 import type { FixtureListQuery, FixtureView, OpenFixture } from './fixtureSchemas';
 import { getTournamentRow, type TournamentRow } from './repository';
@@ -69,9 +70,9 @@ export async function listOpenFixtures(database: Database, userId: string): Prom
   return toOpenFixtures(database, await listOpenFixtureRows(database, userId));
 }
 
-/** Returns the team's next fixtures that have no match yet. Its match list has the others. */
-export async function listTeamFixtures(database: Database, teamId: string): Promise<OpenFixture[]> {
-  const rows = await listTeamFixtureRows(database, teamId);
+/** Returns the teams' next fixtures that have no match yet. The match lists have the others. */
+export async function listTeamFixtures(database: Database, teams: TeamSelection): Promise<OpenFixture[]> {
+  const rows = await listTeamFixtureRows(database, teams);
   return toOpenFixtures(
     database,
     rows.filter(row => row.matchId === null),

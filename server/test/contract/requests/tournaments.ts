@@ -61,6 +61,7 @@ export const TOURNAMENT_REQUESTS: RequestBuilders = {
   delayFixtures: buildRunningRequest({ minutes: 15 }),
   listFixtures: buildRunningRequest(),
   listOpenFixtures: buildEmptyRequest,
+  listOwnFixtures: buildEmptyRequest,
   listTeamFixtures: async scenario => ({ params: { id: (await scenario.createTeam()).id } }),
   openFixture: buildFixtureRequest({}),
   async storeOfflineFixtureMatch(scenario) {

@@ -2,19 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OpenFixture } from '../../../data/api/endpoints.generated';
 import { CardList, Pressable, Section, Text } from '../components';
-import { formatTime } from '../i18n';
+import { formatDate, formatTime } from '../i18n';
 import { formatMatchTitle, MatchRowLayout } from '../match';
-import { formatBookingCaption } from './fixtureText';
 
 export function FixtureSummary({ fixture }: { fixture: OpenFixture }): ReactElement {
   const { t } = useTranslation('tournaments');
-  const { scheduledAt } = fixture;
+  const { scheduledAt, pitch } = fixture;
   return (
     <MatchRowLayout home={fixture.home} away={fixture.away}>
       <Text variant="number">{scheduledAt ? formatTime(scheduledAt) : t('fixtureStatus.versus')}</Text>
       {scheduledAt && (
         <Text variant="caption" color="textSecondary">
-          {formatBookingCaption(fixture)}
+          {formatDate(scheduledAt)}
+        </Text>
+      )}
+      {pitch !== null && (
+        <Text variant="caption" color="textSecondary">
+          {t('pitch', { pitch })}
         </Text>
       )}
     </MatchRowLayout>

@@ -4,4 +4,5 @@ export * from './OpenFixtures';
 export * from './OptionalButton';
 export * from './StandingsCard';
 export * from './SubmitButton';
+export * from './TournamentFixtures';
 export * from './fixtureText';

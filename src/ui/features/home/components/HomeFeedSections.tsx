@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { HomeFeed, MatchSummary } from '../../../../data/api/endpoints.generated';
+import type { HomeFeed, MatchSummary, OpenFixture } from '../../../../data/api/endpoints.generated';
 import { EmptyState, Section } from '../../../shared/components';
 import { MatchSection } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
+import { TournamentFixtures } from '../../../shared/tournament';
 import type { HomeGames } from '../hooks/useHomeGames';
 import { GameSections } from './GameSections';
 import { HomeLiveCard } from './HomeLiveCard';
@@ -38,16 +39,18 @@ function EmptyHome(): ReactElement {
 interface HomeFeedSectionsProps {
   feed: HomeFeed;
   games: HomeGames;
+  /** Tournament fixtures of the user's teams that have no match yet. */
+  fixtures: OpenFixture[];
   onOutdated: () => unknown;
 }
 
-export function HomeFeedSections({ feed, games, onOutdated }: HomeFeedSectionsProps): ReactElement {
+export function HomeFeedSections({ feed, games, fixtures, onOutdated }: HomeFeedSectionsProps): ReactElement {
   const { t } = useTranslation('home');
   const { results } = feed;
   // A stream can start before kick-off.
   const live = [...feed.live, ...feed.upcoming.filter(match => match.stream?.status === 'live')];
   const upcoming = feed.upcoming.filter(match => !live.includes(match));
-  if (live.length + upcoming.length + results.length + games.invitations.length + games.openGames.length === 0) {
+  if ([live, upcoming, results, fixtures, games.invitations, games.openGames].every(items => items.length === 0)) {
     return <EmptyHome />;
   }
   return (
@@ -61,6 +64,7 @@ export function HomeFeedSections({ feed, games, onOutdated }: HomeFeedSectionsPr
       )}
       <GameSections games={games} />
       <FeedSection title={t('comingUp')} matches={upcoming} filter="upcoming" />
+      <TournamentFixtures fixtures={fixtures} />
       <FeedSection title={t('results')} matches={results} filter="history" />
     </>
   );

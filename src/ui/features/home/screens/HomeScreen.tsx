@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useGetHomeFeedQuery } from '../../../../data/api/endpoints.generated';
+import { useGetHomeFeedQuery, useListOwnFixturesQuery } from '../../../../data/api/endpoints.generated';
 import { useHomeFeedWithLocalChanges } from '../../../../data/matches';
 import { QueryView, Screen } from '../../../shared/components';
 import { useFocusedPolling } from '../../../shared/match';
@@ -9,17 +9,23 @@ import { HomeSkeleton } from '../components/HomeSkeleton';
 import { PausedSyncBanners } from '../components/PausedSyncBanners';
 import { useHomeGames } from '../hooks/useHomeGames';
 
+const SHOWN_FIXTURE_COUNT = 3;
+
 export function HomeScreen(): ReactElement {
   const query = useGetHomeFeedQuery();
   const feed = useHomeFeedWithLocalChanges(query.data, query.fulfilledTimeStamp);
   const games = useHomeGames();
-  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), games.refetch()]);
+  const fixturesQuery = useListOwnFixturesQuery();
+  const fixtures = fixturesQuery.data?.fixtures.slice(0, SHOWN_FIXTURE_COUNT) ?? [];
+  const refetch = (): Promise<unknown> => Promise.all([query.refetch(), games.refetch(), fixturesQuery.refetch()]);
   useFocusedPolling(query.refetch);
   return (
     <Screen scroll header={<HomeHeader />} onRefresh={refetch}>
       <PausedSyncBanners />
       <QueryView query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
-        {loadedFeed => <HomeFeedSections feed={loadedFeed} games={games} onOutdated={query.refetch} />}
+        {loadedFeed => (
+          <HomeFeedSections feed={loadedFeed} games={games} fixtures={fixtures} onOutdated={query.refetch} />
+        )}
       </QueryView>
     </Screen>
   );

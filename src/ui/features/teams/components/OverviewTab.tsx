@@ -9,12 +9,12 @@ import { Banner, Button, EmptyState, QueryView, Row, Skeleton } from '../../../s
 import { MatchListSkeleton, MatchSection } from '../../../shared/match';
 import { ImageUploadStatus } from '../../../shared/media';
 import { useAppNavigation } from '../../../shared/navigation';
+import { TournamentFixtures } from '../../../shared/tournament';
 import { RADIUS } from '../../../shared/theme';
 import { useTeamMatchList } from '../hooks/useTeamMatchList';
 import { RecordCard } from './RecordCard';
 import { TabScrollView } from './TabScrollView';
 import { TopScorers } from './TopScorers';
-import { TournamentFixtures } from './TournamentFixtures';
 
 const LATEST_RESULT_COUNT = 3;
 

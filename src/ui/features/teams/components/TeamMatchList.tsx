@@ -5,8 +5,8 @@ import { useListTeamFixturesQuery, type Team } from '../../../../data/api/endpoi
 import { EmptyState, PagedList } from '../../../shared/components';
 import { MatchListSkeleton, MatchRow } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
+import { TournamentFixtures } from '../../../shared/tournament';
 import { useTeamMatchList } from '../hooks/useTeamMatchList';
-import { TournamentFixtures } from './TournamentFixtures';
 
 export function TeamMatchList({ team, scope }: { team: Team; scope: 'fixtures' | 'results' }): ReactElement {
   const { t } = useTranslation('teams');

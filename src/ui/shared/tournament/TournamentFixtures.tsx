@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import type { OpenFixture } from '../../../../data/api/endpoints.generated';
-import { useAppNavigation } from '../../../shared/navigation';
-import { FixtureSections } from '../../../shared/tournament';
+import type { OpenFixture } from '../../../data/api/endpoints.generated';
+import { useAppNavigation } from '../navigation';
+import { FixtureSections } from './FixtureSections';
 
 /** Fixtures that have no match yet, so each opens its tournament. */
 export function TournamentFixtures({ fixtures }: { fixtures: OpenFixture[] }): ReactElement {
