@@ -86,6 +86,14 @@ describe('recording events', () => {
     expect(findNewestActiveEvent(match.state.events)?.id).toBe(eventId);
   });
 
+  it('rejects a minute that the running clock has not reached', () => {
+    const occurredAt = { minute: 10, addedMinute: 0 };
+
+    const error = startMatch().tryApply({ kind: 'recordEvent', details: buildGoalDetails('home', 'h5'), occurredAt });
+
+    expect(error).toEqual({ code: 'MINUTE_INVALID' });
+  });
+
   it.each([
     { minute: 50, addedMinute: 0 },
     { minute: 10, addedMinute: 2 },

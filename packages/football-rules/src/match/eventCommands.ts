@@ -1,7 +1,7 @@
 import { getMatchMinute } from './clock';
 import { acceptCommand, rejectCommand } from './commandResult';
 import type { CommandOfKind, CommandResult } from './commands';
-import { getInsertionIndex, getInsertionIndexAt, insertEvent, markUndone } from './eventOrder';
+import { getInsertionIndex, getInsertionIndexAt, insertEvent, isLaterMinute, markUndone } from './eventOrder';
 import { undoPeriodEvent } from './periodCommands';
 import { replayEvents } from './replay';
 import { isOwnGoal } from './score';
@@ -42,9 +42,15 @@ function getCommandMinute(
   return getMatchMinute({ ...state.clockState, elapsedSec: command.elapsedSec }, state.halfMinutes);
 }
 
-function insertEventAt(state: MatchState, event: PlayEvent, occurredAt: MatchMinute): CommandResult {
+function insertEventAt(
+  state: MatchState,
+  event: PlayEvent,
+  occurredAt: MatchMinute,
+  elapsedSec: number,
+): CommandResult {
+  const currentMinute = getMatchMinute({ ...state.clockState, elapsedSec }, state.halfMinutes);
   const index = getInsertionIndexAt(state, occurredAt);
-  if (index === null) {
+  if (index === null || (state.status === 'live' && isLaterMinute(occurredAt, currentMinute))) {
     return rejectCommand({ code: 'MINUTE_INVALID' });
   }
   return replaceEvents(state, insertEvent(state.events, index, { ...event, ...occurredAt }), event.id);
@@ -60,7 +66,7 @@ export function recordEvent(state: MatchState, command: CommandOfKind<'recordEve
     ...normalizeDetails(command.details),
   };
   if (command.occurredAt) {
-    return insertEventAt(state, event, command.occurredAt);
+    return insertEventAt(state, event, command.occurredAt, command.elapsedSec);
   }
   return replaceEvents(state, insertEvent(state.events, getInsertionIndex(state, event.type), event), event.id);
 }
@@ -88,7 +94,7 @@ export function editEvent(state: MatchState, command: CommandOfKind<'editEvent'>
     const { occurredAt } = command;
     if (occurredAt && (occurredAt.minute !== minute || occurredAt.addedMinute !== addedMinute)) {
       const otherEvents = state.events.filter(event => event !== target);
-      return insertEventAt({ ...state, events: otherEvents }, editedEvent, occurredAt);
+      return insertEventAt({ ...state, events: otherEvents }, editedEvent, occurredAt, command.elapsedSec);
     }
     const events = state.events.map(event => (event === target ? editedEvent : event));
     return replaceEvents(state, events, id);

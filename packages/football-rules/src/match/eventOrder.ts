@@ -30,6 +30,10 @@ function getSortKey({ minute, addedMinute }: MatchMinute): number {
   return minute * (MAX_ADDED_MINUTE + 1) + addedMinute;
 }
 
+export function isLaterMinute(first: MatchMinute, second: MatchMinute): boolean {
+  return getSortKey(first) > getSortKey(second);
+}
+
 /** Returns the timeline index for `occurredAt`, or null when that minute is not in a period that has started. */
 export function getInsertionIndexAt({ events, halfMinutes }: MatchState, occurredAt: MatchMinute): number | null {
   const { minute, addedMinute } = occurredAt;
@@ -51,9 +55,7 @@ export function getInsertionIndexAt({ events, halfMinutes }: MatchState, occurre
   );
   const laterEventOffset = events
     .slice(startIndex, endIndex)
-    .findIndex(
-      event => event.minute === null || getSortKey({ ...event, minute: event.minute }) > getSortKey(occurredAt),
-    );
+    .findIndex(event => event.minute === null || isLaterMinute({ ...event, minute: event.minute }, occurredAt));
   return laterEventOffset === -1 ? endIndex : startIndex + laterEventOffset;
 }
 
