@@ -50,6 +50,7 @@ defineScene('tournament-draft', { main: true, player: {} }, async ({ phone, page
   await capture('teams');
   await pressButton(page, 'Close');
   await pressButton(page, 'Type names');
+  await expect(page.getByLabel('Team names')).toBeInViewport({ ratio: 1 });
   await page.getByLabel('Team names').fill([...LONG_NAMES, 'Old Street Stars'].join('\n'));
   await capture('names');
   await pressButton(page, 'Add 5 teams');

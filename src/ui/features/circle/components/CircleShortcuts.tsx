@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import { useUnreadCounts } from '../../../../data/notifications/unreadCounts';
-import { CountBadge, Icon, Pressable, Row, Text, useIsNarrow, type IconName } from '../../../shared/components';
+import { CountBadge, Icon, Pressable, Row, Text, type IconName } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 
 interface ShortcutProps {
   icon: IconName;
   label: string;
+  /** Replaces `label` on screen, where that is wider than a fifth of the row. */
+  shortLabel?: string;
   count?: number;
   onPress: () => void;
 }
 
-const MIN_WIDTH_FOR_EQUAL_COLUMNS = 385;
-
 const IconTile = styled.View`
   align-items: center;
   justify-content: center;
-  width: 52px;
-  height: 52px;
+  width: 48px;
+  height: 48px;
   margin-bottom: 6px;
   border-radius: ${({ theme }) => theme.radius.card}px;
   background-color: ${({ theme }) => theme.colors.primarySoft};
@@ -30,15 +30,14 @@ const BadgeAnchor = styled.View`
   right: -5px;
 `;
 
-function Shortcut({ icon, label, count = 0, onPress }: ShortcutProps): ReactElement {
+function Shortcut({ icon, label, shortLabel = label, count = 0, onPress }: ShortcutProps): ReactElement {
   const { t } = useTranslation();
-  const flexBasis = useIsNarrow(MIN_WIDTH_FOR_EQUAL_COLUMNS) ? 'auto' : 0;
   return (
     <Pressable
       role="button"
       label={count > 0 ? t('unreadLabel', { label, count }) : label}
       onPress={onPress}
-      style={{ flexBasis, flexGrow: 1, flexShrink: 1, alignItems: 'center' }}
+      style={{ flex: 1, alignItems: 'center' }}
     >
       <IconTile>
         <Icon name={icon} size={24} color="onPrimarySoft" />
@@ -49,7 +48,7 @@ function Shortcut({ icon, label, count = 0, onPress }: ShortcutProps): ReactElem
         )}
       </IconTile>
       <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.15} adjustsFontSizeToFit>
-        {label}
+        {shortLabel}
       </Text>
     </Pressable>
   );
@@ -77,6 +76,7 @@ export function CircleShortcuts(): ReactElement {
       <Shortcut
         icon="soccer-field"
         label={t('weeklyGame:games.title')}
+        shortLabel={t('shortcuts.games')}
         onPress={() => navigation.navigate('OpenGames')}
       />
       <Shortcut

@@ -1,7 +1,7 @@
 export const circle = {
   title: 'Circle',
   findPlayers: 'Find players',
-  shortcuts: { chats: 'Chats', teams: 'Teams', requests: 'Requests' },
+  shortcuts: { games: 'Games', chats: 'Chats', teams: 'Teams', requests: 'Requests' },
   groupsLabel: 'Who to show',
   groups: { connections: 'Connections', teammates: 'Teammates', rivals: 'Rivals', nearby: 'Looking for a game' },
   lookingForGame: 'Looking for a game',
