@@ -1,4 +1,4 @@
-import { api, type SignInResult } from '../api/endpoints.generated';
+import type { Account, SignInResult } from '../api/endpoints.generated';
 import { sendApiRequest } from '../api/sendApiRequest';
 import type { AppThunk } from '../store/store';
 import { accountReceived } from './accountSlice';
@@ -6,12 +6,25 @@ import { loadCredentials, TOKEN_KEY } from './credentials';
 import { credentialsLoaded, sessionEnded, sessionStarted } from './sessionSlice';
 import { selectSessionStatus } from './sessionStatus';
 
-/** Reads the credentials at launch. It makes a request only when there is a token but no stored account. */
+/** The status of `GET /me` for a valid session whose user has not created a profile. */
+const PROFILE_REQUIRED_STATUS = 403;
+
+/**
+ * Reads the credentials at launch. It makes a request only when there is a token but no stored account, which means an
+ * unfinished sign-up or, because the iOS keychain outlasts the app, a reinstall. Without the server's answer as to which,
+ * it ends the session.
+ */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, deviceServices) => {
     dispatch(credentialsLoaded(await loadCredentials(deviceServices)));
-    if (selectSessionStatus(getState()) === 'needsProfile') {
-      await dispatch(api.endpoints.getAccount.initiate(undefined, { subscribe: false, forceRefetch: true }));
+    if (selectSessionStatus(getState()) !== 'needsProfile') {
+      return;
+    }
+    const { data, error } = await dispatch(sendApiRequest({ url: '/me' }));
+    if (error === undefined) {
+      dispatch(accountReceived(data as Account));
+    } else if (error.status !== PROFILE_REQUIRED_STATUS) {
+      dispatch(sessionEnded());
     }
   };
 }

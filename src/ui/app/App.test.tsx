@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 import { buildMatch } from '../../../dev/testing/matchFixtures';
-import { advanceTime, buildErrorResponse, renderApp } from '../../../dev/testing/render';
+import { advanceTime, buildErrorResponse, renderApp, TEST_ACCOUNT } from '../../../dev/testing/render';
 import { TOKEN_KEY } from '../../data/auth/credentials';
 
 it('opens the sign-in screen on a fresh install', async () => {
@@ -43,6 +43,32 @@ it('offers a restart and reports the error when secure storage fails', async () 
 
   expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
   expect(services.device.reportedErrors).toEqual([error]);
+});
+
+describe('with a token in the keychain and no stored profile', () => {
+  const setUpServices = ({ secureStorage }) => void secureStorage.setItem(TOKEN_KEY, 'earlier-token');
+
+  it('opens the tabs when the server returns the profile', async () => {
+    await renderApp({ account: null, setUpServices, api: { 'GET /me': TEST_ACCOUNT } });
+
+    expect(screen.getByLabelText('Rankings')).toBeOnTheScreen();
+  });
+
+  it('opens profile set-up when the server has no profile', async () => {
+    await renderApp({ account: null, setUpServices, api: { 'GET /me': buildErrorResponse(403, 'PROFILE_REQUIRED') } });
+
+    expect(screen.getByText('Your profile')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['is unreachable', {}],
+    ['fails', { 'GET /me': buildErrorResponse(500, 'INTERNAL_ERROR') }],
+  ])('opens sign-in and forgets the token when the server %s', async (_condition, api) => {
+    const { services } = await renderApp({ account: null, setUpServices, api });
+
+    expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+    expect(await services.secureStorage.getItem(TOKEN_KEY)).toBeNull();
+  });
 });
 
 describe('with a cached Home', () => {
