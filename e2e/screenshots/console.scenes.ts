@@ -67,7 +67,7 @@ defineScene('celebration-golazo', { ...RECORDER, reducedMotion: 'no-preference' 
   await page.clock.install();
   await openConsole(context);
   await pressButton(page, 'Goal, Hackney Wick');
-  await expect(page.getByRole('button', { name: 'Done' })).toBeInViewport({ ratio: 1 });
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
   await chooseOption(page, 'Who scored?', 'Rafa Silva');
   await page.clock.pauseAt(Date.now() + 5000);
   await page.getByRole('switch', { name: 'Golazo' }).click();
