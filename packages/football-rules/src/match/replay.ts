@@ -1,4 +1,4 @@
-import { listParticipants, type Lineups, type Side } from '../lineup';
+import { SIDES, type Lineups, type Side } from '../lineup';
 import type { MatchError } from './commands';
 import type { CardDetails, MatchEvent, PlayEvent, SubDetails } from './types';
 
@@ -111,9 +111,11 @@ function applySubstitution(replay: Replay, event: SubDetails): void {
 /** Applies the active events in timeline order to the kick-off line-ups, and validates each one. */
 export function replayEvents(lineups: Lineups, events: readonly MatchEvent[]): Replay {
   const replay: Replay = { players: new Map(), secondYellowEventIds: new Set(), failure: null };
-  for (const { participantId, side, slot } of listParticipants(lineups)) {
-    const playedSlots = slot === null ? [] : [slot];
-    replay.players.set(participantId, { side, slot, playedSlots, yellowCardCount: 0, sentOff: false });
+  for (const side of SIDES) {
+    for (const { participantId, slot } of lineups[side]?.participants ?? []) {
+      const playedSlots = slot === null ? [] : [slot];
+      replay.players.set(participantId, { side, slot, playedSlots, yellowCardCount: 0, sentOff: false });
+    }
   }
 
   for (const event of events) {
