@@ -12,10 +12,11 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { Icon, Text } from '../components';
+import { applyAlpha } from '../theme';
 
 const DURATION_MS = 1400;
 const STAR_COUNT = 10;
-const STAR_TRAVEL = 170;
+const STAR_TRAVEL = 210;
 
 const styles = StyleSheet.create({
   overlay: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
@@ -47,7 +48,7 @@ function Burst(): ReactElement {
     transform: [{ scale: interpolate(progress.value, [0, 0.15, 1], [0.4, 1, 1.1]) }, { rotate: '-6deg' }],
   }));
   return (
-    <Animated.View aria-hidden style={[styles.overlay, { backgroundColor: colors.scrim }, fade]}>
+    <Animated.View aria-hidden style={[styles.overlay, { backgroundColor: applyAlpha(colors.black, 0.88) }, fade]}>
       {Array.from({ length: STAR_COUNT }, (_, index) => (
         <Star key={index} index={index} progress={progress} />
       ))}
