@@ -45,7 +45,7 @@ export function namePreparedStatements(pool: pg.Pool): PostgresPool {
       const client = await pool.connect();
       const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
         client.query({ name: statementNamesBySql.get(text), text, values });
-      return { query, release: client.release } as unknown as PostgresPoolClient;
+      return { query, release: (isBroken?: boolean) => client.release(isBroken) } as unknown as PostgresPoolClient;
     },
     end: () => pool.end(),
   };
