@@ -1,6 +1,7 @@
 import { RANKING_SCOPES, type RankingScope } from '@rondo/football-rules/ranking';
 import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import type { Database } from '../../database/database';
+import { prepareQuery, type Bind } from '../../database/preparedQuery';
 import { isConnectedTo } from '../circle/players';
 import type { Ranks } from './schemas';
 
@@ -38,6 +39,10 @@ export function buildPositionCondition(direction: 'above' | 'below', position: R
   return sql<SqlBool>`(-users.rating, users.rating_sequence) ${operator} (${-position.rating}, ${position.ratingSequence})`;
 }
 
+function getScopeKey(scope: Exclude<RankingScope, 'friends'>, owner: ScopeOwner): string {
+  return { global: 'global', country: `country:${owner.country}`, city: `city:${owner.cityKey}` }[scope];
+}
+
 /** Friends are few and are counted directly. The other scopes sum the bucket counts. */
 export function buildRank(scope: RankingScope, owner: ScopeOwner, position: RankingPosition): RawBuilder<number> {
   if (scope === 'friends') {
@@ -46,8 +51,35 @@ export function buildRank(scope: RankingScope, owner: ScopeOwner, position: Rank
       WHERE ${buildScopeCondition(scope, owner)} AND ${buildPositionCondition('above', position)}
     )`;
   }
-  const scopeKeys = { global: 'global', country: `country:${owner.country}`, city: `city:${owner.cityKey}` };
-  return sql<number>`get_rank(${scopeKeys[scope]}, ${position.rating}, ${position.ratingSequence})`;
+  return sql<number>`get_rank(${getScopeKey(scope, owner)}, ${position.rating}, ${position.ratingSequence})`;
+}
+
+const selectBucketedRanks = prepareQuery(
+  (database, bind: Bind<{ scopeKey: string; ratings: number[]; sequences: number[] }>) =>
+    sql<{ rank: number }>`
+      SELECT get_rank(${bind('scopeKey')}, unnest(${bind('ratings')}::integer[]), unnest(${bind('sequences')}::bigint[])) AS rank
+    `.compile(database),
+);
+
+/** Returns the rank of each of `positions`, in one query. */
+export async function listRanks(
+  database: Database,
+  scope: RankingScope,
+  owner: ScopeOwner,
+  positions: RankingPosition[],
+): Promise<number[]> {
+  if (scope === 'friends') {
+    const ranks = sql<
+      number[]
+    >`json_build_array(${sql.join(positions.map(position => buildRank(scope, owner, position)))})`;
+    return (await database.selectNoFrom(ranks.as('ranks')).executeTakeFirstOrThrow()).ranks;
+  }
+  const rows = await selectBucketedRanks(database, {
+    scopeKey: getScopeKey(scope, owner),
+    ratings: positions.map(position => position.rating),
+    sequences: positions.map(position => position.ratingSequence),
+  });
+  return rows.map(row => row.rank);
 }
 
 export function selectRanks(

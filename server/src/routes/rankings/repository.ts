@@ -5,9 +5,9 @@ import type { Database } from '../../database/database';
 import {
   BOTTOM_POSITION,
   buildPositionCondition,
-  buildRank,
   buildScopeCondition,
   IS_RANKED,
+  listRanks,
   type RankingPosition,
   type ScopeOwner,
 } from './ranks';
@@ -81,17 +81,13 @@ export async function listRankedPlayers(
   return direction === 'below' ? players : players.reverse();
 }
 
-export function getPageRanks(
+export async function getPageRanks(
   database: Database,
   scope: RankingScope,
   viewer: RankedPlayer,
   firstPlayer: RankingPosition,
 ): Promise<{ ownRank: number; firstRank: number; playerCount: number }> {
-  return database
-    .selectNoFrom([
-      buildRank(scope, viewer, viewer).as('ownRank'),
-      buildRank(scope, viewer, firstPlayer).as('firstRank'),
-      sql<number>`${buildRank(scope, viewer, BOTTOM_POSITION)} - 1`.as('playerCount'),
-    ])
-    .executeTakeFirstOrThrow();
+  const positions = [viewer, firstPlayer, BOTTOM_POSITION];
+  const [ownRank = 1, firstRank = 1, bottomRank = 1] = await listRanks(database, scope, viewer, positions);
+  return { ownRank, firstRank, playerCount: bottomRank - 1 };
 }
