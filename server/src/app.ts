@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import Fastify, { type FastifyBaseLogger, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serializerCompiler, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from './context';
 import type { ApiApp } from './http/apiApp';
@@ -51,7 +51,9 @@ export async function createApiApp(context: AppContext): Promise<ApiApp> {
   });
 
   registerConnectionDraining(app);
-  await app.register(helmet);
+  // @fastify/helmet would build this middleware again for every request.
+  const setSecurityHeaders = helmet();
+  app.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   await registerOpenApi(app);
   registerAuthentication(app, context);
   await registerRateLimit(app, context.config);

@@ -38,14 +38,23 @@ export function prepareQuery<Values, Row>(
   };
 }
 
+function wrapClient(client: pg.PoolClient): PostgresPoolClient {
+  const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
+    client.query({ name: statementNamesBySql.get(text), text, values });
+  // The cast drops the overload for cursors, which nothing here uses.
+  return { query, release: (isBroken?: boolean) => client.release(isBroken) } as unknown as PostgresPoolClient;
+}
+
 /** Kysely sends only text and values, and `pg` prepares a statement only when it also has a name. */
 export function namePreparedStatements(pool: pg.Pool): PostgresPool {
+  // Kysely keeps its state for a connection by the client's identity.
+  const wrappers = new WeakMap<pg.PoolClient, PostgresPoolClient>();
   return {
     async connect() {
       const client = await pool.connect();
-      const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-        client.query({ name: statementNamesBySql.get(text), text, values });
-      return { query, release: (isBroken?: boolean) => client.release(isBroken) } as unknown as PostgresPoolClient;
+      const wrapper = wrappers.get(client) ?? wrapClient(client);
+      wrappers.set(client, wrapper);
+      return wrapper;
     },
     end: () => pool.end(),
   };

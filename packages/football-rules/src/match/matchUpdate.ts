@@ -14,7 +14,7 @@ export type PlayStateUpdate<State extends PlayState = PlayState> = State & {
 };
 
 function isSameEvent(first: MatchEvent, second: MatchEvent | undefined): boolean {
-  return first === second || JSON.stringify(first) === JSON.stringify(second);
+  return first === second || (second !== undefined && JSON.stringify(first) === JSON.stringify(second));
 }
 
 export function createPlayStateUpdate<State extends PlayState>(
@@ -24,9 +24,9 @@ export function createPlayStateUpdate<State extends PlayState>(
   const changedIndex = current.events.findIndex((event, index) => !isSameEvent(event, previous.events[index]));
   const firstEventIndex = changedIndex === -1 ? current.events.length : changedIndex;
   return {
-    ...current,
     previousVersion: previous.matchVersion,
     firstEventIndex,
+    ...current,
     events: current.events.slice(firstEventIndex),
   };
 }

@@ -1,11 +1,18 @@
-import { applyMatchCommand, computeScore, type MatchCommand, type MatchState } from '@rondo/football-rules/match';
+import {
+  applyMatchCommand,
+  computeScore,
+  createPlayStateUpdate,
+  type MatchCommand,
+  type MatchState,
+} from '@rondo/football-rules/match';
 import { LruMap } from 'toad-cache';
 import type { Database } from '../../database/database';
 import { findIndependentMatch, storePlay, type PlayedMatch, type PlayRecord } from './playRepository';
+import { toSnapshot } from './realtime/snapshot';
 import {
-  createRecorderUpdate,
   getRecorderColumns,
   isPlayOnly,
+  selectApplicableUpdate,
   translateReusedIdError,
   validateSequence,
   type BatchOutcome,
@@ -58,11 +65,12 @@ export class PlayStore {
     }
 
     const playedMatch = buildPlayedMatch(match, state, submission);
-    if (!(await storePlay(this.database, playedMatch, batch.commands).catch(translateReusedIdError))) {
+    const update = createPlayStateUpdate(match, toSnapshot(playedMatch));
+    if (!(await storePlay(this.database, playedMatch, update, batch.commands).catch(translateReusedIdError))) {
       return null;
     }
     this.cachedMatches.set(matchId, playedMatch);
-    return { rejection: null, update: createRecorderUpdate(match, playedMatch, batch) };
+    return { rejection: null, update: selectApplicableUpdate(update, batch) };
   }
 
   /** Removes the match's entry, and returns it if it has the version that the recorder holds. */

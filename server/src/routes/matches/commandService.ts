@@ -1,4 +1,4 @@
-import { hasEnded, type MatchCommand } from '@rondo/football-rules/match';
+import { createPlayStateUpdate, hasEnded, type MatchCommand } from '@rondo/football-rules/match';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ApiError, ConflictError } from '../../http/errors';
@@ -6,11 +6,12 @@ import { CommandLog } from './commandLog';
 import type { CommandBatch, CommandRejection } from './commandSchemas';
 import type { MatchRecord } from './matchRecord';
 import { isCorrectionAllowed } from './permissions';
+import { toSnapshot } from './realtime/snapshot';
 import { findStoredCommandIds, lockMatch } from './repository';
 import {
-  createRecorderUpdate,
   getRecorderColumns,
   isPlayOnly,
+  selectApplicableUpdate,
   translateReusedIdError,
   validateSequence,
   type BatchOutcome,
@@ -81,7 +82,8 @@ async function storeValidPrefix(transaction: Database, submission: Submission): 
   }
 
   const savedMatch = await log.save(now, getRecorderColumns(match, submission, log)).catch(translateSaveError);
-  return { rejection, update: isPlayOnly(match, log.state) ? createRecorderUpdate(match, savedMatch, batch) : null };
+  const update = isPlayOnly(match, log.state) ? createPlayStateUpdate(match, toSnapshot(savedMatch)) : null;
+  return { rejection, update: update && selectApplicableUpdate(update, batch) };
 }
 
 /** Stores the batch's valid prefix, skipping commands that are already stored, and returns the first refusal. */

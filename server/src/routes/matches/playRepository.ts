@@ -4,6 +4,7 @@ import type { Database } from '../../database/database';
 import { prepareQuery, type Bind } from '../../database/preparedQuery';
 import { buildPublishExpression, serializeMessage } from '../../realtime/topics';
 import { toMatchRecord, type MatchRecord } from './matchRecord';
+import type { MatchUpdate } from './realtime/schemas';
 import { MATCH_CHANGED_TOPIC } from './repository';
 
 const PLAY_COLUMNS = [
@@ -40,7 +41,7 @@ export type RecorderColumns = Pick<
 export type PlayedMatch = PlayRecord & RecorderColumns & Pick<MatchRecord, 'homeScore' | 'awayScore'>;
 
 type PlayValues = Omit<PlayedMatch, 'clockState' | 'events'> &
-  Record<'clockState' | 'events' | 'commands' | 'message', string>;
+  Record<'clockState' | 'events' | 'commands' | 'message', string> & { firstEventIndex: number };
 
 // Play in a fixture changes its tournament, and play in a pinned match enqueues a push.
 const HAS_NO_DEPENDENTS = sql<SqlBool>`
@@ -56,7 +57,10 @@ const updatePlayRow = prepareQuery((database, bind: Bind<PlayValues>) =>
       UPDATE matches SET
         match_version = match_version + 1,
         clock_state = ${bind('clockState')},
-        events = ${bind('events')},
+        events = array_to_json(
+          (ARRAY(SELECT json_array_elements(events)))[:${bind('firstEventIndex')}]
+            || ARRAY(SELECT json_array_elements(${bind('events')}))
+        ),
         home_score = ${bind('homeScore')},
         away_score = ${bind('awayScore')},
         home_shootout = ${bind('homeShootout')},
@@ -84,15 +88,21 @@ export async function findIndependentMatch(database: Database, matchId: string):
 
 /**
  * Stores `match`, logs `commands` and notifies the viewers, in one atomic statement. Returns false, and stores nothing,
- * unless `match.matchVersion` directly follows the stored version.
+ * unless `match.matchVersion` directly follows the stored version. Only the events of `update` are sent.
  */
-export async function storePlay(database: Database, match: PlayedMatch, commands: MatchCommand[]): Promise<boolean> {
+export async function storePlay(
+  database: Database,
+  match: PlayedMatch,
+  update: MatchUpdate,
+  commands: MatchCommand[],
+): Promise<boolean> {
   const rows = await updatePlayRow(database, {
-    ...match,
-    clockState: JSON.stringify(match.clockState),
-    events: JSON.stringify(match.events),
     commands: JSON.stringify(commands),
     message: serializeMessage(MATCH_CHANGED_TOPIC, { matchId: match.id }),
+    firstEventIndex: update.firstEventIndex,
+    ...match,
+    clockState: JSON.stringify(match.clockState),
+    events: JSON.stringify(update.events),
   });
   return rows.length > 0;
 }

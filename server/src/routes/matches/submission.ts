@@ -1,11 +1,10 @@
-import { createPlayStateUpdate, isInProgress, type MatchState } from '@rondo/football-rules/match';
+import { isInProgress, type MatchState } from '@rondo/football-rules/match';
 import pg from 'pg';
 import { ConflictError, type ApiError } from '../../http/errors';
 import type { CommandBatch, CommandRejection } from './commandSchemas';
 import { isRecordingDevice } from './permissions';
-import type { PlayedMatch, PlayRecord, RecorderColumns } from './playRepository';
+import type { PlayRecord, RecorderColumns } from './playRepository';
 import type { MatchUpdate } from './realtime/schemas';
-import { toSnapshot } from './realtime/snapshot';
 
 export interface Submission {
   matchId: string;
@@ -74,11 +73,7 @@ export function getRecorderColumns(
   };
 }
 
-/** Returns the change that play made, or null when the recorder does not hold the version that it applies to. */
-export function createRecorderUpdate(
-  match: PlayRecord,
-  savedMatch: PlayedMatch,
-  batch: CommandBatch,
-): MatchUpdate | null {
-  return batch.baseVersion === match.matchVersion ? createPlayStateUpdate(match, toSnapshot(savedMatch)) : null;
+/** Returns `update`, or null when the recorder does not hold the version that it applies to. */
+export function selectApplicableUpdate(update: MatchUpdate, batch: CommandBatch): MatchUpdate | null {
+  return batch.baseVersion === update.previousVersion ? update : null;
 }
