@@ -71,7 +71,7 @@ test('a denied camera permission shows a settings prompt', async ({ openPhone })
   const { page } = await openPhone({ ...phoneOptions, device: { permissionAnswer: 'blocked' } });
 
   await pressButton(page, 'Open camera');
-  await pressButton(page, 'Open Settings');
+  await pressButton(page, 'Open settings');
 
   expect(await page.evaluate(() => window.fakes.device.settingsOpenCount)).toBe(1);
   expect(await getCamera(page)).toBeNull();

@@ -96,10 +96,15 @@ defineScene('console-long-names', { ...RECORDER, main: true }, context =>
 );
 
 defineScene('console-rejected', RECORDER, async context => {
-  const { phone, page } = context;
-  await openConsole(context);
+  const { phone, page, capture } = context;
+  const match = await openConsole(context);
   await phone.stubRequests(/commands$/, { code: 'MATCH_VOIDED', message: 'Injected by the test' }, 409);
   await recordCard(page, 'Hackney Wick', 'Tom Reid');
+  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+  await phone.open('/');
+  await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await capture('home');
+  await phone.open(`${match.path}/console`);
   await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
 });
 

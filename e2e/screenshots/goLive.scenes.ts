@@ -76,7 +76,7 @@ defineScene('go-live-account', RECORDER, async ({ phone, page, player, capture }
 defineScene('go-live-permission', { ...RECORDER, device: { permissionAnswer: 'blocked' } }, async context => {
   await openSetup(context);
   await pressButton(context.page, 'Open camera');
-  await expect(context.page.getByRole('button', { name: 'Open Settings' })).toBeVisible();
+  await expect(context.page.getByRole('button', { name: 'Open settings' })).toBeVisible();
 });
 
 defineScene('go-live-camera', RECORDER, async context => {

@@ -1,5 +1,7 @@
 import { defineScene, expect } from '../support/scenes';
 import { LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
+import { createTeam } from '../support/teams';
+import { startTournament } from '../support/tournaments';
 
 defineScene('home', { main: true }, async ({ phone, page }) => {
   await phone.open();
@@ -39,4 +41,20 @@ defineScene('home-long-names', { main: true, player: {} }, async ({ phone, page,
   });
   await phone.open();
   await expect(page.getByRole('heading', { name: 'Live now' })).toBeVisible();
+});
+
+defineScene('home-fixtures', { player: {} }, async ({ phone, page, player }) => {
+  const schedule = { startsAt: new Date(Date.now() + 86_400_000).toISOString(), pitchCount: 2, slotMinutes: 20 };
+  const team = await createTeam(player, 'Clapton Casuals');
+  await startTournament(player, [team, 'Office FC', 'Mile End Stars', 'Old Boys'], { schedule });
+  await phone.open();
+  await expect(page.getByRole('heading', { name: 'Summer Sixes' })).toBeVisible();
+});
+
+defineScene('crash', { player: {} }, async ({ phone, page }) => {
+  await phone.stubRequests('/matches/home', { live: [{}], upcoming: [{}], results: [{}] });
+  await phone.open('/');
+  await expect(page.getByText('Rondo hit a problem')).toBeVisible();
+  // The error is intended, and a reported error would fail the scene.
+  await page.evaluate(() => window.fakes?.device.reportedErrors.splice(0).length);
 });

@@ -19,6 +19,10 @@ const PATHS_BY_SCREEN = {
   'team-roster': `/teams/${randomUUID()}/roster`,
   'team-invite': '/invites/sample-token',
   tournaments: '/tournaments',
+  balance: `/matches/${randomUUID()}/balance`,
+  'open-games': '/games',
+  guests: '/guests',
+  'guest-claim': '/claims/sample-token',
 };
 
 for (const [screen, path] of Object.entries(PATHS_BY_SCREEN)) {

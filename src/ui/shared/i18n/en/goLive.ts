@@ -59,7 +59,7 @@ export const goLive = {
   permission: {
     title: 'Allow the camera and microphone',
     message: 'Rondo needs both to film the match. Switch them on in Settings, then come back.',
-    openSettings: 'Open Settings',
+    openSettings: 'Open settings',
     notNow: 'Not now',
   },
   camera: {
