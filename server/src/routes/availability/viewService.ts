@@ -63,26 +63,28 @@ export async function listGames(
   const scopeCondition =
     scope === 'open'
       ? sql`${isOpenTo(userId)} AND recorder_id <> ${userId}`
-      : sql`own.user_id = ${userId} AND (
-          own.status = 'invited'
-          OR NOT EXISTS (SELECT FROM match_listings WHERE match_id = matches.id AND subject_id = ${userId})
-        )`;
-  // The games are sorted before their players are counted, so that only one page's worth is counted.
+      : sql`matches.id = ANY(ARRAY(
+          SELECT match_id FROM match_invitations AS own WHERE user_id = ${userId} AND (
+            status = 'invited'
+            OR NOT EXISTS (SELECT FROM match_listings WHERE match_id = own.match_id AND subject_id = ${userId})
+          )
+        ))`;
+  // The games are sorted first, so that the invitations of only one page are read.
   const { rows } = await sql<GameRow>`
     SELECT id, scheduled_at, venue, player_limit, in_count, own_status,
       (SELECT display_name FROM users WHERE id = recorder_id) AS organiser_name
     FROM (
-      SELECT matches.id, scheduled_at, venue, recorder_id, player_limit, own.status AS own_status
+      SELECT matches.id, scheduled_at, venue, recorder_id, player_limit
       FROM match_availability
       JOIN matches ON matches.id = match_availability.match_id
-      LEFT JOIN match_invitations AS own ON own.match_id = matches.id AND own.user_id = ${userId}
       WHERE matches.status = 'scheduled' AND scheduled_at > ${addMilliseconds(clock.now(), -LATE_KICK_OFF_MS)}
         AND ${scopeCondition}
         AND ${after ? sql`(scheduled_at, matches.id) > (${after[0]}, ${after[1]})` : sql`true`}
       ORDER BY scheduled_at, matches.id
     ) AS games
     CROSS JOIN LATERAL (
-      SELECT count(*) AS in_count FROM match_invitations WHERE match_id = games.id AND status = 'in'
+      SELECT count(*) FILTER (WHERE status = 'in') AS in_count, min(status) FILTER (WHERE user_id = ${userId}) AS own_status
+      FROM match_invitations WHERE match_id = games.id
     ) AS counts
     WHERE in_count < player_limit OR own_status IS NOT NULL
     ORDER BY scheduled_at, id
