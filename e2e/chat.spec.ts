@@ -82,7 +82,7 @@ test('earlier messages load as the thread is scrolled', async ({ openPhone }) =>
   await sendMessages(ana, ben, ...buildTexts('Old'));
   await sendMessages(ben, ana, ...buildTexts('New'));
   const { page } = await openPhone({ player: ana, path: `/chats/${ben.id}` });
-  await page.getByText('New 20').hover();
+  await page.getByText('New 20', { exact: true }).hover();
 
   await expect(async () => {
     await page.mouse.wheel(0, -2000);

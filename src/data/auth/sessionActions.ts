@@ -12,11 +12,12 @@ const PROFILE_REQUIRED_STATUS = 403;
 /**
  * Reads the credentials at launch. It makes a request only when there is a token but no stored account, which means an
  * unfinished sign-up or, because the iOS keychain outlasts the app, a reinstall. Without the server's answer as to which,
- * it ends the session.
+ * it opens sign-in, and leaves the token in the keychain for the next launch.
  */
 export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, deviceServices) => {
-    dispatch(credentialsLoaded(await loadCredentials(deviceServices)));
+    const credentials = await loadCredentials(deviceServices);
+    dispatch(credentialsLoaded(credentials));
     if (selectSessionStatus(getState()) !== 'needsProfile') {
       return;
     }
@@ -24,7 +25,7 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (error === undefined) {
       dispatch(accountReceived(data as Account));
     } else if (error.status !== PROFILE_REQUIRED_STATUS) {
-      dispatch(sessionEnded());
+      dispatch(credentialsLoaded({ ...credentials, token: null }));
     }
   };
 }

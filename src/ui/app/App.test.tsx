@@ -63,11 +63,11 @@ describe('with a token in the keychain and no stored profile', () => {
   it.each([
     ['is unreachable', {}],
     ['fails', { 'GET /me': buildErrorResponse(500, 'INTERNAL_ERROR') }],
-  ])('opens sign-in and forgets the token when the server %s', async (_condition, api) => {
+  ])('opens sign-in and keeps the token for the next launch when the server %s', async (_condition, api) => {
     const { services } = await renderApp({ account: null, setUpServices, api });
 
     expect(screen.getByRole('button', { name: 'Send code' })).toBeOnTheScreen();
-    expect(await services.secureStorage.getItem(TOKEN_KEY)).toBeNull();
+    expect(await services.secureStorage.getItem(TOKEN_KEY)).toBe('earlier-token');
   });
 });
 
