@@ -35,7 +35,13 @@ export default defineConfig(({ command }) => ({
   define: { __DEV__: String(command === 'serve'), global: 'globalThis' },
   resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions: EXTENSIONS },
   oxc: { jsx: { runtime: 'automatic' } },
-  optimizeDeps: { rolldownOptions: { plugins: [createWorkletsPlugin()], resolve: { extensions: EXTENSIONS }, moduleTypes: MODULE_TYPES } },
+  optimizeDeps: {
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin()],
+      resolve: { extensions: EXTENSIONS },
+      moduleTypes: MODULE_TYPES,
+    },
+  },
   build: {
     minify: false,
     emptyOutDir: true,

@@ -10,7 +10,8 @@ CREATE INDEX users_city_ranking_index ON users (city_key, (-rating), rating_sequ
   WHERE deleted_at IS NULL AND suspended_at IS NULL;
 
 -- The number of players in a bucket is its player_count plus its rows in ranking_count_deltas.
--- ranking_scope is 'global', 'country:<country>' or 'city:<city_key>'.
+-- ranking_scope is 'global', 'country:<country>' or 'city:<city_key>'. Each has a second, coarser set of rows under
+-- 'bands:<scope>', whose rating is the lowest of a band.
 CREATE TABLE ranking_counts (
   ranking_scope text COLLATE "C" NOT NULL,
   rating integer NOT NULL,
@@ -28,21 +29,30 @@ CREATE TABLE ranking_count_deltas (
 ) WITH (vacuum_truncate = false);
 CREATE INDEX ranking_count_deltas_bucket_index ON ranking_count_deltas (ranking_scope, rating, sequence_bucket);
 
--- Every new player ties at 1000, so that rating alone is split into buckets of 4096 sequence values.
+-- Every new player ties at 1000, so that rating alone is split into buckets of 2048 sequence values.
 CREATE FUNCTION get_sequence_bucket(rating integer, rating_sequence bigint) RETURNS integer
   LANGUAGE sql IMMUTABLE
-  RETURN CASE WHEN rating = 1000 THEN (rating_sequence / 4096)::integer ELSE 0 END;
+  RETURN CASE WHEN rating = 1000 THEN (rating_sequence / 2048)::integer ELSE 0 END;
 
 CREATE FUNCTION get_bucket_start(rating integer, rating_sequence bigint) RETURNS bigint
   LANGUAGE sql IMMUTABLE
-  RETURN get_sequence_bucket(rating, rating_sequence)::bigint * 4096;
+  RETURN get_sequence_bucket(rating, rating_sequence)::bigint * 2048;
 
--- The buckets in which a user counts: one for each scope, or none when deleted or suspended.
+-- A band is 32 consecutive ratings. 1000 is the lowest of its band, so no other rating has to sum its many buckets.
+CREATE FUNCTION get_band_start(rating integer) RETURNS integer
+  LANGUAGE sql IMMUTABLE
+  RETURN 1000 + 32 * floor((rating - 1000) / 32.0)::integer;
+
+-- The buckets in which a user counts: two for each scope, or none when deleted or suspended.
 CREATE FUNCTION list_ranking_buckets(player users)
   RETURNS TABLE (ranking_scope text, rating integer, sequence_bucket integer)
   LANGUAGE sql IMMUTABLE AS $$
-  SELECT scope, player.rating, get_sequence_bucket(player.rating, player.rating_sequence)
-  FROM unnest(ARRAY['global', 'country:' || player.country, 'city:' || player.city_key]) AS scope
+  SELECT bucket.*
+  FROM unnest(ARRAY['global', 'country:' || player.country, 'city:' || player.city_key]) AS scope,
+    LATERAL (VALUES
+      (scope, player.rating, get_sequence_bucket(player.rating, player.rating_sequence)),
+      ('bands:' || scope, get_band_start(player.rating), 0)
+    ) AS bucket
   WHERE player.deleted_at IS NULL AND player.suspended_at IS NULL
 $$;
 
@@ -91,12 +101,17 @@ CREATE FUNCTION get_rank(target_scope text, target_rating integer, target_sequen
 DECLARE
   target_bucket integer := get_sequence_bucket(target_rating, target_sequence);
   bucket_start bigint := get_bucket_start(target_rating, target_sequence);
+  next_band_start integer := get_band_start(target_rating) + 32;
   scope_value text := substr(target_scope, strpos(target_scope, ':') + 1);
   count_above_bucket integer;
   count_within_bucket integer;
 BEGIN
   SELECT coalesce(sum(player_count), 0) INTO count_above_bucket FROM (
-    SELECT player_count FROM ranking_buckets WHERE ranking_scope = target_scope AND rating > target_rating
+    SELECT player_count FROM ranking_buckets
+    WHERE ranking_scope = 'bands:' || target_scope AND rating >= next_band_start
+    UNION ALL
+    SELECT player_count FROM ranking_buckets
+    WHERE ranking_scope = target_scope AND rating > target_rating AND rating < next_band_start
     UNION ALL
     SELECT player_count FROM ranking_buckets
     WHERE ranking_scope = target_scope AND rating = target_rating AND sequence_bucket < target_bucket
@@ -140,7 +155,8 @@ CREATE TABLE badges (
 
 DROP TABLE badges;
 DROP TYPE badge_kind;
-DROP FUNCTION get_rank, append_ranking_count_deltas, list_ranking_buckets, get_bucket_start, get_sequence_bucket CASCADE;
+DROP FUNCTION get_rank, append_ranking_count_deltas, list_ranking_buckets, get_band_start, get_bucket_start,
+  get_sequence_bucket CASCADE;
 DROP VIEW ranking_buckets;
 DROP TABLE ranking_count_deltas, ranking_counts;
 DROP INDEX users_global_ranking_index, users_country_ranking_index, users_city_ranking_index;

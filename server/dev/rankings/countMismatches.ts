@@ -8,8 +8,12 @@ export async function countMismatchedBuckets(database: Database): Promise<number
       SELECT FROM (
         SELECT * FROM ranking_buckets
         UNION ALL
-        SELECT scope, rating, CASE WHEN rating = 1000 THEN rating_sequence / 4096 ELSE 0 END, -1
-        FROM users, unnest(ARRAY['global', 'country:' || country, 'city:' || city_key]) AS scope
+        SELECT bucket.*, -1
+        FROM users, unnest(ARRAY['global', 'country:' || country, 'city:' || city_key]) AS scope,
+          LATERAL (VALUES
+            (scope, rating, CASE WHEN rating = 1000 THEN rating_sequence / 2048 ELSE 0 END),
+            ('bands:' || scope, rating - ((rating - 1000) % 32 + 32) % 32, 0)
+          ) AS bucket
         WHERE deleted_at IS NULL AND suspended_at IS NULL
       ) AS differences
       GROUP BY ranking_scope, rating, sequence_bucket HAVING sum(player_count) <> 0
