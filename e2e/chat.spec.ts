@@ -1,6 +1,12 @@
 import { createPlayer, expect, test } from './support/fixtures';
 import { pressButton } from './support/recording';
-import { launchFromNotification, listTrayNotifications, sendMessages, typeAndSend } from './support/social';
+import {
+  launchFromNotification,
+  listTrayNotifications,
+  sendMessages,
+  typeAndSend,
+  waitForPushRegistration,
+} from './support/social';
 
 const createPair = () => Promise.all(['Ana Ferreira', 'Ben Adler'].map(displayName => createPlayer({ displayName })));
 
@@ -8,6 +14,7 @@ test('a message to an unconnected player reaches them as a push and a thread', a
   const [ana, ben] = await createPair();
   const benPhone = await openPhone({ player: ben, device: { permissionAnswer: 'granted' }, path: '/chats' });
   await pressButton(benPhone.page, 'Turn on');
+  await waitForPushRegistration(ben);
   const anaPhone = await openPhone({ player: ana, path: `/players/${ben.id}` });
 
   await pressButton(anaPhone.page, 'Message');

@@ -9,7 +9,7 @@ import {
   startMatch,
 } from './support/recording';
 import { buildGoal } from './support/scheduledMatch';
-import { listTrayNotifications, sendMessages } from './support/social';
+import { listTrayNotifications, sendMessages, waitForPushRegistration } from './support/social';
 
 /** Rafa records, and scores the only goal. */
 async function playRatedMatch() {
@@ -92,6 +92,7 @@ test('signing out clears the notification tray', async ({ openPhone }) => {
   const [ana, ben] = await Promise.all([createPlayer(), createPlayer()]);
   const phone = await openPhone({ player: ana, path: '/settings' });
   await expect(phone.page.getByRole('switch', { name: 'Messages' })).toBeVisible();
+  await waitForPushRegistration(ana);
   await sendMessages(ben, ana, 'Private');
   await expect.poll(() => listTrayNotifications(phone)).toHaveLength(1);
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { expect } from '@playwright/test';
 import { io } from 'socket.io-client';
 import { getApiUrl, type Player } from './api';
 import type { Phone } from './phone';
@@ -15,6 +16,11 @@ export async function sendMessages(sender: Player, recipient: { id: string }, ..
 export async function typeAndSend({ page }: Pick<Phone, 'page'>, text: string) {
   await page.getByRole('textbox', { name: 'Message' }).fill(text);
   await page.getByRole('button', { name: 'Send', exact: true }).click();
+}
+
+/** A push that is sent before the app's first launch has registered it reaches only the in-app list. */
+export function waitForPushRegistration(player: Player) {
+  return expect.poll(() => player.get('/dev/push-installations')).toHaveLength(1);
 }
 
 export function listTrayNotifications({ page }: Phone) {

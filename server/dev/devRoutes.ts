@@ -34,6 +34,10 @@ export function registerDevRoutes(app: ApiApp, context: DevContext, inbox: MailI
     },
   );
 
+  app.get('/dev/push-installations', request =>
+    context.database.selectFrom('pushInstallations').select('sessionId').where('userId', '=', request.userId).execute(),
+  );
+
   app.get('/dev/inbox', { config, schema: { querystring: z.object({ email: z.string() }) } }, request => ({
     code: inbox.getLatestCode(request.query.email) ?? null,
   }));
