@@ -26,7 +26,7 @@ export function createFakeDeviceServices(apiBaseUrl: string): FakeDeviceServices
     haptics: { trigger: effect => void device.hapticEffects.push(effect) },
     imagePicker: {
       pickImage: () => Promise.resolve(device.pickedImage),
-      createFormDataPart: async image => (await fetch(image.uri)).blob(),
+      appendImage: async (form, fieldName, image) => form.append(fieldName, await (await fetch(image.uri)).blob()),
     },
     keepAwake: {
       acquire() {

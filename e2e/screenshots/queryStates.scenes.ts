@@ -3,6 +3,7 @@ import { pressButton } from '../support/recording';
 import { defineScene, expect } from '../support/scenes';
 
 const EVERY_PATH_EXCEPT_ACCOUNT = /^\/(?!me$)/;
+const PLAYER_LOOKING_FOR_GAME = { email: 'eli.stone@rondo.example' };
 
 /** The screens whose loading, error and offline states are not part of their feature's scenes. */
 const PATHS_BY_SCREEN = {
@@ -26,7 +27,7 @@ const PATHS_BY_SCREEN = {
 };
 
 for (const [screen, path] of Object.entries(PATHS_BY_SCREEN)) {
-  defineScene(`${screen}-no-data`, {}, async ({ phone, page, capture }) => {
+  defineScene(`${screen}-no-data`, { player: PLAYER_LOOKING_FOR_GAME }, async ({ phone, page, capture }) => {
     await phone.stallRequests(EVERY_PATH_EXCEPT_ACCOUNT);
     await phone.open(path);
     await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();

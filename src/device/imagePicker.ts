@@ -8,12 +8,6 @@ export interface PickedImage {
 export interface ImagePicker {
   /** Opens the photo library and returns an image of at most 512 pixels a side, or null when the user cancels. */
   pickImage(): Promise<PickedImage | null>;
-  /** Returns the value that this platform's `FormData.append` takes for the image. */
-  createFormDataPart(image: PickedImage): Promise<Blob | FormDataFilePart>;
-}
-
-export interface FormDataFilePart {
-  uri: string;
-  type: string;
-  name: string;
+  /** Appends the image as a file field, in the form that this platform's `FormData` takes. */
+  appendImage(form: FormData, fieldName: string, image: PickedImage): Promise<void>;
 }

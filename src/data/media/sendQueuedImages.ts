@@ -19,7 +19,7 @@ const uploadApi = api.injectEndpoints({
 function uploadImage(image: PickedImage): AppThunk<Promise<string>> {
   return async (dispatch, _getState, { imagePicker }) => {
     const form = new FormData();
-    form.append('file', await imagePicker.createFormDataPart(image));
+    await imagePicker.appendImage(form, 'file', image);
     const { url } = await dispatch(uploadApi.endpoints.uploadMediaForm.initiate(form, { track: false })).unwrap();
     return url;
   };

@@ -17,7 +17,8 @@ async function renderSender(respondToUpload) {
   }
   const { api } = await renderScreen(<Sender />, {
     api: { 'POST /media': respondToUpload, 'PUT /me/photo': TEST_ACCOUNT },
-    setUpServices: services => (services.imagePicker.createFormDataPart = async () => 'image'),
+    setUpServices: services =>
+      (services.imagePicker.appendImage = async (form, fieldName) => form.append(fieldName, 'image')),
   });
   const listBodies = route => api.requests.filter(request => request.route === route).map(request => request.body);
   return {

@@ -25,5 +25,8 @@ export const imagePicker: ImagePicker = {
     const mimeType = asset.type ?? 'image/jpeg';
     return { uri: `data:${mimeType};base64,${asset.base64}`, mimeType, fileName: asset.fileName ?? 'image.jpg' };
   },
-  createFormDataPart: image => Promise.resolve({ uri: image.uri, type: image.mimeType, name: image.fileName }),
+  appendImage(form, fieldName, image) {
+    form.append(fieldName, { uri: image.uri, type: image.mimeType, name: image.fileName });
+    return Promise.resolve();
+  },
 };
