@@ -11,7 +11,8 @@ CREATE INDEX users_city_ranking_index ON users (city_key, (-rating), rating_sequ
 
 -- The number of players in a bucket is its player_count plus its rows in ranking_count_deltas.
 -- ranking_scope is 'global', 'country:<country>' or 'city:<city_key>'. Each has a second, coarser set of rows under
--- 'bands:<scope>', whose rating is the lowest of a band.
+-- 'bands:<scope>', whose rating is the lowest of a band. The global scope, whose buckets are the largest, also has a
+-- finer set under 'slices:global', whose sequence_bucket is the index of a slice.
 CREATE TABLE ranking_counts (
   ranking_scope text COLLATE "C" NOT NULL,
   rating integer NOT NULL,
@@ -29,21 +30,26 @@ CREATE TABLE ranking_count_deltas (
 ) WITH (vacuum_truncate = false);
 CREATE INDEX ranking_count_deltas_bucket_index ON ranking_count_deltas (ranking_scope, rating, sequence_bucket);
 
--- Every new player ties at 1000, so that rating alone is split into buckets of 2048 sequence values.
+-- Every new player ties at 1000, so that rating alone is split into buckets of 16384 sequence values.
 CREATE FUNCTION get_sequence_bucket(rating integer, rating_sequence bigint) RETURNS integer
   LANGUAGE sql IMMUTABLE
-  RETURN CASE WHEN rating = 1000 THEN (rating_sequence / 2048)::integer ELSE 0 END;
+  RETURN CASE WHEN rating = 1000 THEN (rating_sequence / 16384)::integer ELSE 0 END;
 
 CREATE FUNCTION get_bucket_start(rating integer, rating_sequence bigint) RETURNS bigint
   LANGUAGE sql IMMUTABLE
-  RETURN get_sequence_bucket(rating, rating_sequence)::bigint * 2048;
+  RETURN get_sequence_bucket(rating, rating_sequence)::bigint * 16384;
 
 -- A band is 32 consecutive ratings. 1000 is the lowest of its band, so no other rating has to sum its many buckets.
 CREATE FUNCTION get_band_start(rating integer) RETURNS integer
   LANGUAGE sql IMMUTABLE
-  RETURN 1000 + 32 * floor((rating - 1000) / 32.0)::integer;
+  RETURN 1000 + ((rating - 1000) >> 5) * 32;
 
--- The buckets in which a user counts: two for each scope, or none when deleted or suspended.
+-- The number of sequence values in a slice. Players are far denser at 1000 than at any other rating.
+CREATE FUNCTION get_slice_size(rating integer) RETURNS integer
+  LANGUAGE sql IMMUTABLE
+  RETURN CASE WHEN rating = 1000 THEN 512 ELSE 32768 END;
+
+-- The rows in which a user counts: a bucket and a band for each scope, and a slice. None when deleted or suspended.
 CREATE FUNCTION list_ranking_buckets(player users)
   RETURNS TABLE (ranking_scope text, rating integer, sequence_bucket integer)
   LANGUAGE sql IMMUTABLE AS $$
@@ -53,6 +59,9 @@ CREATE FUNCTION list_ranking_buckets(player users)
       (scope, player.rating, get_sequence_bucket(player.rating, player.rating_sequence)),
       ('bands:' || scope, get_band_start(player.rating), 0)
     ) AS bucket
+  WHERE player.deleted_at IS NULL AND player.suspended_at IS NULL
+  UNION ALL
+  SELECT 'slices:global', player.rating, (player.rating_sequence / get_slice_size(player.rating))::integer
   WHERE player.deleted_at IS NULL AND player.suspended_at IS NULL
 $$;
 
@@ -101,25 +110,37 @@ CREATE FUNCTION get_rank(target_scope text, target_rating integer, target_sequen
 DECLARE
   target_bucket integer := get_sequence_bucket(target_rating, target_sequence);
   bucket_start bigint := get_bucket_start(target_rating, target_sequence);
+  slice_size integer := get_slice_size(target_rating);
+  target_slice integer := target_sequence / slice_size;
   next_band_start integer := get_band_start(target_rating) + 32;
   scope_value text := substr(target_scope, strpos(target_scope, ':') + 1);
   count_above_bucket integer;
   count_within_bucket integer;
 BEGIN
   SELECT coalesce(sum(player_count), 0) INTO count_above_bucket FROM (
-    SELECT player_count FROM ranking_buckets
+    SELECT player_count FROM ranking_counts
     WHERE ranking_scope = 'bands:' || target_scope AND rating >= next_band_start
     UNION ALL
-    SELECT player_count FROM ranking_buckets
+    SELECT player_count FROM ranking_counts
     WHERE ranking_scope = target_scope AND rating > target_rating AND rating < next_band_start
     UNION ALL
-    SELECT player_count FROM ranking_buckets
+    SELECT player_count FROM ranking_counts
     WHERE ranking_scope = target_scope AND rating = target_rating AND sequence_bucket < target_bucket
+    UNION ALL
+    -- Deltas are few, so one scan without bands costs less than three scans.
+    SELECT player_count FROM ranking_count_deltas
+    WHERE ranking_scope = target_scope AND rating >= target_rating
+      AND (rating > target_rating OR sequence_bucket < target_bucket)
   ) AS buckets_above;
 
   IF target_scope = 'global' THEN
-    SELECT count(*) INTO count_within_bucket FROM users
-    WHERE -rating = -target_rating AND rating_sequence >= bucket_start AND rating_sequence < target_sequence
+    SELECT count(*) + (
+      SELECT coalesce(sum(player_count), 0) FROM ranking_buckets
+      WHERE ranking_scope = 'slices:global' AND rating = target_rating
+        AND sequence_bucket >= bucket_start / slice_size AND sequence_bucket < target_slice
+    ) INTO count_within_bucket FROM users
+    WHERE -rating = -target_rating
+      AND rating_sequence >= target_slice::bigint * slice_size AND rating_sequence < target_sequence
       AND deleted_at IS NULL AND suspended_at IS NULL;
   ELSIF starts_with(target_scope, 'country:') THEN
     SELECT count(*) INTO count_within_bucket FROM users
@@ -155,8 +176,8 @@ CREATE TABLE badges (
 
 DROP TABLE badges;
 DROP TYPE badge_kind;
-DROP FUNCTION get_rank, append_ranking_count_deltas, list_ranking_buckets, get_band_start, get_bucket_start,
-  get_sequence_bucket CASCADE;
+DROP FUNCTION get_rank, append_ranking_count_deltas, list_ranking_buckets, get_slice_size, get_band_start,
+  get_bucket_start, get_sequence_bucket CASCADE;
 DROP VIEW ranking_buckets;
 DROP TABLE ranking_count_deltas, ranking_counts;
 DROP INDEX users_global_ranking_index, users_country_ranking_index, users_city_ranking_index;

@@ -39,9 +39,10 @@ const operationArbitrary = fc.oneof(
   buildOperation('compact'),
 );
 
-/** Skips part of the attainment sequence first, so that tied players fall into different buckets. */
+/** Skips part of the attainment sequence first, so that tied players share some slices and buckets and not others. */
 async function createPlayer(index: number) {
-  await sql`SELECT setval('rating_attainment_sequence', nextval('rating_attainment_sequence') + 1500)`.execute(
+  const gap = [100, 700, 20_000][index % 3];
+  await sql`SELECT setval('rating_attainment_sequence', nextval('rating_attainment_sequence') + ${gap})`.execute(
     server.database,
   );
   return server.createPlayer(LOCATIONS[index % LOCATIONS.length]);
