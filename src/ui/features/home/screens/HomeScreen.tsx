@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useGetHomeFeedQuery, useListOwnFixturesQuery } from '../../../../data/api/endpoints.generated';
+import { useQueuedRefetch } from '../../../../data/api/useQueuedRefetch';
 import { useHomeFeedWithLocalChanges } from '../../../../data/matches';
 import { QueryView, Screen } from '../../../shared/components';
 import { useFocusedPolling } from '../../../shared/match';
@@ -18,13 +19,14 @@ export function HomeScreen(): ReactElement {
   const fixturesQuery = useListOwnFixturesQuery();
   const fixtures = fixturesQuery.data?.fixtures.slice(0, SHOWN_FIXTURE_COUNT) ?? [];
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), games.refetch(), fixturesQuery.refetch()]);
+  const refetchFeed = useQueuedRefetch(query);
   useFocusedPolling(query.refetch);
   return (
     <Screen scroll header={<HomeHeader />} onRefresh={refetch}>
       <PausedSyncBanners />
       <QueryView query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
         {loadedFeed => (
-          <HomeFeedSections feed={loadedFeed} games={games} fixtures={fixtures} onOutdated={query.refetch} />
+          <HomeFeedSections feed={loadedFeed} games={games} fixtures={fixtures} onOutdated={refetchFeed} />
         )}
       </QueryView>
     </Screen>
