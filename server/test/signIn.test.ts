@@ -1,6 +1,6 @@
+import { DAY_MS, MINUTE_MS, SECOND_MS } from '@rondo/football-rules/time';
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, MINUTE_MS, SECOND_MS } from '../src/clock';
 import { waitForEvent } from './support/sockets';
 import { setUpTestServer } from './support/testServer';
 

@@ -1,5 +1,5 @@
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/clock';
 import { updateAccount } from '../../src/routes/account/service';
 import { markChatRead, sendMessage } from '../../src/routes/chats/service';
 import { acceptConnection, requestConnection } from '../../src/routes/circle/connections';

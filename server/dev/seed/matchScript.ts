@@ -7,8 +7,8 @@ import {
   type MatchCommand,
   type MatchState,
 } from '@rondo/football-rules/match';
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import { randomUUID } from 'node:crypto';
-import { MINUTE_MS } from '../../src/clock';
 import { submitCommands } from '../../src/routes/matches/commandService';
 import type { MatchRecord } from '../../src/routes/matches/matchRecord';
 import type { DevContext } from '../devContext';

@@ -1,7 +1,7 @@
 import { SIDES, type Side } from '@rondo/football-rules/lineup';
 import type { EventDetails } from '@rondo/football-rules/match';
+import { addMilliseconds, MINUTE_MS } from '@rondo/football-rules/time';
 import { randomUUID } from 'node:crypto';
-import { addMilliseconds, MINUTE_MS } from '../../src/clock';
 import { saveLineup } from '../../src/routes/matches/actionService';
 import type { MatchRecord } from '../../src/routes/matches/matchRecord';
 import { createMatch } from '../../src/routes/matches/service';

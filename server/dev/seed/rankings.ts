@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/clock';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import type { Account } from '../../src/routes/account/schemas';
 import { createAccount } from '../../src/routes/account/service';
 import type { DevContext } from '../devContext';

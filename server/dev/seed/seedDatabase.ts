@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../src/clock';
+import { DAY_MS } from '@rondo/football-rules/time';
 import { runDueJobs } from '../../src/jobs/worker';
 import type { DevContext } from '../devContext';
 import { seedCircle } from './circle';

@@ -1,4 +1,4 @@
-import { addMilliseconds, HOUR_MS } from '../../src/clock';
+import { addMilliseconds, HOUR_MS } from '@rondo/football-rules/time';
 import { updateLastActiveAt } from '../../src/routes/streams/sessionRepository';
 import { recordHeartbeat, startStream } from '../../src/routes/streams/streamService';
 import type { DevContext } from '../devContext';

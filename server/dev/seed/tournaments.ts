@@ -1,5 +1,5 @@
 import type { Side } from '@rondo/football-rules/lineup';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../src/clock';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import { lockMatch } from '../../src/routes/matches/repository';
 import type { Target } from '../../src/routes/tournaments/access';
 import { delayFixtures, generateFixtures } from '../../src/routes/tournaments/drawService';

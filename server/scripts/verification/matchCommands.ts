@@ -1,8 +1,8 @@
 import { PLAYER_POSITIONS } from '@rondo/football-rules/input';
 import { getDefaultFormation, GUEST_NAME_LENGTH, type Lineup, type Side } from '@rondo/football-rules/lineup';
 import type { EventDetails, MatchAction, MatchCommand, Period } from '@rondo/football-rules/match';
+import { HOUR_MS, SECOND_MS } from '@rondo/football-rules/time';
 import { randomUUID } from 'node:crypto';
-import { HOUR_MS, SECOND_MS } from '../../src/clock';
 import type { SourceEvent, SourceMatch } from './matchesFile';
 
 const PERIOD_INTERVAL_MS = 1.5 * HOUR_MS;

@@ -1,7 +1,7 @@
 import { buildTimeline, computePlayerStatistics, formatMinute, type TimelineEntry } from '@rondo/football-rules/match';
+import { DAY_MS } from '@rondo/football-rules/time';
 import { deepStrictEqual } from 'node:assert';
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '../../src/clock';
 import type { CommandRejection } from '../../src/routes/matches/commandSchemas';
 import type { Match } from '../../src/routes/matches/schemas';
 import { buildMatchCommands, getParticipantId } from './matchCommands';

@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit';
-import { MINUTE_MS } from '../clock';
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { Config } from '../config';
 import type { ApiApp } from './apiApp';
 import { TooManyRequestsError } from './errors';

@@ -1,6 +1,6 @@
 import { computeMean } from '@rondo/football-rules/arithmetic';
 import type { MatchFormat } from '@rondo/football-rules/lineup';
-import { DAY_MS } from '../clock';
+import { DAY_MS } from '@rondo/football-rules/time';
 import {
   NEWCOMER,
   PRIOR_GOAL_LEVEL,

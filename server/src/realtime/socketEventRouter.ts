@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { Socket } from 'socket.io';
 import type { z } from 'zod';
-import { MINUTE_MS } from '../clock';
 import { toErrorResponse } from '../http/errorResponse';
 import { createValidationError, NotFoundError, TooManyRequestsError } from '../http/errors';
 import type { Logger } from '../logger';

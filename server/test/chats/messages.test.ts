@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it, onTestFinished } from 'vitest';
-import { MINUTE_MS } from '../../src/clock';
 import { createPlayers, sendMessage } from '../support/social';
 import { collectEvents, waitForEvent } from '../support/sockets';
 import { setUpTestServer, startTestServer } from '../support/testServer';

@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS } from '@rondo/football-rules/time';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS, HOUR_MS } from '../../src/clock';
 import { setUpTestServer } from '../support/testServer';
 import { createTeam } from '../teams/support';
 import { buildLineup, createPlayers, playMatch, scheduleMatch, startMatch } from './support';

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import { describe, expect, it } from 'vitest';
-import { MINUTE_MS } from '../../src/clock';
 import { setUpTestServer } from '../support/testServer';
 import { createTeam } from '../teams/support';
 import { buildGoal, createPlayers, scheduleMatch, startMatch, TestRecorder } from './support';

@@ -1,6 +1,6 @@
+import { HOUR_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import { sql } from 'kysely';
 import { describe, expect, it } from 'vitest';
-import { HOUR_MS, MINUTE_MS } from '../../src/clock';
 import { anonymizeParticipant, enterMatchResult, voidMatch } from '../../src/routes/matches/actionService';
 import { lockMatch } from '../../src/routes/matches/repository';
 import { recomputeMatchResults } from '../../src/routes/matches/results/recomputeMatchResults';

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import sharp from 'sharp';
 import { describe, expect, it, vi } from 'vitest';
-import { MINUTE_MS } from '../../src/clock';
 import { buildGoal, startMatch } from '../matches/support';
 import { setUpTestServer } from '../support/testServer';
 import { startCup, startLeague, startTournament } from '../tournaments/support';

@@ -1,5 +1,5 @@
+import { HOUR_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import { afterEach, describe, expect, it, vi } from 'vitest';
-import { HOUR_MS, MINUTE_MS } from '../../src/clock';
 import { createLogger } from '../../src/logger';
 import { GENERATION_TIMEOUT_MS } from '../../src/routes/previews/service';
 import { buildResult, createPlayers } from '../matches/support';

@@ -1,8 +1,8 @@
 import { IMAGE_MAX_BYTES } from '@rondo/football-rules/media';
+import { DAY_MS } from '@rondo/football-rules/time';
 import { randomBytes } from 'node:crypto';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/clock';
 import { deleteUnusedMedia } from '../../src/routes/media/service';
 import { createImage, uploadImage } from '../support/media';
 import { setUpTestServer } from '../support/testServer';

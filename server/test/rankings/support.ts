@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import { sql } from 'kysely';
 import { afterEach, beforeEach } from 'vitest';
-import { MINUTE_MS } from '../../src/clock';
 import { createPlayers, playMatch } from '../matches/support';
 import { startTestServer, type TestPlayer, type TestServer } from '../support/testServer';
 

@@ -1,5 +1,5 @@
+import { DAY_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DAY_MS, MINUTE_MS } from '../../src/clock';
 import { buildResult, getRating, playMatch, startMatch } from '../matches/support';
 import { connectPlayers, createPlayers } from '../support/social';
 import { setUpTestServer } from '../support/testServer';

@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import { describe, expect, it } from 'vitest';
 import { connectFakeChannel, setYouTubeRefusal } from '../../dev/youtubeAccounts';
-import { MINUTE_MS } from '../../src/clock';
 import { closeAbandonedSessions } from '../../src/routes/streams/cleanUp';
 import { MAX_BROADCASTS_PER_DAY } from '../../src/routes/streams/streamService';
 import { scheduleMatch } from '../matches/support';

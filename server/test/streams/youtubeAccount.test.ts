@@ -1,6 +1,6 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import { sql } from 'kysely';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { MINUTE_MS } from '../../src/clock';
 import { scheduleMatch } from '../matches/support';
 import { createLogCapture } from '../support/logCapture';
 import { setUpTestServer } from '../support/testServer';

@@ -1,5 +1,5 @@
+import { DAY_MS } from '@rondo/football-rules/time';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/clock';
 import { setUpTestServer } from '../support/testServer';
 import { createTeam } from './support';
 

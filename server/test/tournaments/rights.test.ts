@@ -1,5 +1,5 @@
+import { DAY_MS } from '@rondo/football-rules/time';
 import { describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/clock';
 import { removeUserFromTournaments } from '../../src/routes/tournaments/tournamentService';
 import { buildGoal, buildLineup, TestRecorder } from '../matches/support';
 import { setUpTestServer } from '../support/testServer';

@@ -1,5 +1,5 @@
+import { DAY_MS } from '@rondo/football-rules/time';
 import { beforeEach, describe, expect, it } from 'vitest';
-import { DAY_MS } from '../../src/clock';
 import { buildGoal, buildLineup, buildResult, getRating, playMatch, startMatch } from '../matches/support';
 import { createPlayers } from '../support/social';
 import { setUpTestServer } from '../support/testServer';

@@ -1,5 +1,5 @@
+import { DAY_MS } from '@rondo/football-rules/time';
 import { randomUUID } from 'node:crypto';
-import { DAY_MS } from '../../src/clock';
 import { scheduleMatch } from '../matches/support';
 import type { TestPlayer, TestServer } from '../support/testServer';
 

@@ -1,5 +1,5 @@
+import { HOUR_MS } from '@rondo/football-rules/time';
 import type { ApiModule } from '../../apiModule';
-import { HOUR_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import type { ApiApp } from '../../http/apiApp';
 import { noContentSchema } from '../../http/schemas';

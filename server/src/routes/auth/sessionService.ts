@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS } from '../../clock';
+import { addMilliseconds, DAY_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ForbiddenError, UnauthorizedError } from '../../http/errors';

@@ -1,7 +1,7 @@
 import { SIGN_IN_CODE_LENGTH, SIGN_IN_CODE_RESEND_SECONDS } from '@rondo/football-rules/input';
+import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from '@rondo/football-rules/time';
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
-import { addMilliseconds, DAY_MS, MINUTE_MS, SECOND_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ApiError, BadRequestError, ForbiddenError, TooManyRequestsError } from '../../http/errors';

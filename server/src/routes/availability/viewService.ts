@@ -1,7 +1,7 @@
 import { getFirstName } from '@rondo/football-rules/team';
+import { addMilliseconds, HOUR_MS } from '@rondo/football-rules/time';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { addMilliseconds, HOUR_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { buildPage, decodeCursor, type Page } from '../../database/pagination';

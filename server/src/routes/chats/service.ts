@@ -1,5 +1,5 @@
 import { MESSAGES_PER_MINUTE } from '@rondo/football-rules/social';
-import { addMilliseconds, MINUTE_MS } from '../../clock';
+import { addMilliseconds, MINUTE_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { acquireTransactionLock } from '../../database/locks';

@@ -1,6 +1,6 @@
 import { LIVE_LISTING_TIMEOUT_MS } from '@rondo/football-rules/match';
+import { addMilliseconds, DAY_MS } from '@rondo/football-rules/time';
 import { z } from 'zod';
-import { addMilliseconds, DAY_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import { buildPage, decodeCursor, type Page } from '../../database/pagination';
 import { idSchema } from '../../http/schemas';

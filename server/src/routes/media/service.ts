@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../clock';
+import { DAY_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import { updateUser } from '../account/repository';
 import type { Account } from '../account/schemas';

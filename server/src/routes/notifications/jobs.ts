@@ -1,4 +1,4 @@
-import { addMilliseconds, DAY_MS } from '../../clock';
+import { addMilliseconds, DAY_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import { createJobHandler, type JobHandler } from '../../jobs/jobs';
 import { PUSH_NOTIFICATIONS_JOB, PUSH_SCORE_JOB } from './enqueue';

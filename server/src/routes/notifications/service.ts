@@ -1,7 +1,7 @@
 import { SCORE_PIN_DURATION_MS } from '@rondo/football-rules/social';
+import { addMilliseconds } from '@rondo/football-rules/time';
 import { sql } from 'kysely';
 import { z } from 'zod';
-import { addMilliseconds } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { buildPage, decodeCursor, type PageQuery } from '../../database/pagination';

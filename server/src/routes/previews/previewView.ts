@@ -1,5 +1,5 @@
 import { getFirstName } from '@rondo/football-rules/team';
-import { addMilliseconds, HOUR_MS } from '../../clock';
+import { addMilliseconds, HOUR_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import type { MatchRecord } from '../matches/matchRecord';
 import { findPermissions } from '../matches/permissions';

@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { ApiModule } from '../../apiModule';
-import { MINUTE_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import type { ApiApp } from '../../http/apiApp';
 import { idParamsSchema } from '../../http/schemas';

@@ -1,5 +1,5 @@
 import { SIDES } from '@rondo/football-rules/lineup';
-import { addMilliseconds, SECOND_MS } from '../../clock';
+import { addMilliseconds, SECOND_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import type { GeneratedPreview, PreviewInput } from '../../gateways/previewGenerator';
 import { ConflictError, ServiceUnavailableError, TooManyRequestsError } from '../../http/errors';

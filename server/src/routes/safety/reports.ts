@@ -5,8 +5,8 @@ import {
   REPORT_TARGET_TYPES,
   REPORTS_PER_DAY,
 } from '@rondo/football-rules/social';
+import { addMilliseconds, DAY_MS } from '@rondo/football-rules/time';
 import { z } from 'zod';
-import { addMilliseconds, DAY_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { NotFoundError, TooManyRequestsError } from '../../http/errors';

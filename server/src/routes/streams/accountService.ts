@@ -1,4 +1,4 @@
-import { addMilliseconds, MINUTE_MS } from '../../clock';
+import { addMilliseconds, MINUTE_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import { StreamGatewayError } from '../../gateways/streamGateway';
 import { ConflictError } from '../../http/errors';

@@ -1,5 +1,5 @@
+import { addMilliseconds, MINUTE_MS } from '@rondo/football-rules/time';
 import { z } from 'zod';
-import { addMilliseconds, MINUTE_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { StreamGatewayError } from '../../gateways/streamGateway';

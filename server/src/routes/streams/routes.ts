@@ -1,5 +1,5 @@
+import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { ApiModule } from '../../apiModule';
-import { MINUTE_MS } from '../../clock';
 import type { AppContext } from '../../context';
 import { OAUTH_CALLBACK_PATH } from '../../gateways/streamGateway';
 import type { ApiApp } from '../../http/apiApp';

@@ -1,5 +1,5 @@
 import { isStreamActive } from '@rondo/football-rules/stream';
-import { addMilliseconds, DAY_MS, MINUTE_MS } from '../../clock';
+import { addMilliseconds, DAY_MS, MINUTE_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import { StreamGatewayError } from '../../gateways/streamGateway';
 import { ConflictError, ForbiddenError, TooManyRequestsError } from '../../http/errors';

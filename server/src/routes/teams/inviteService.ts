@@ -1,5 +1,5 @@
 import { TEAM_INVITE_VALIDITY_DAYS } from '@rondo/football-rules/team';
-import { addMilliseconds, DAY_MS } from '../../clock';
+import { addMilliseconds, DAY_MS } from '@rondo/football-rules/time';
 import type { AppContext } from '../../context';
 import { NotFoundError } from '../../http/errors';
 import { generateToken, hashToken } from '../../tokens';
