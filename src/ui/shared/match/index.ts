@@ -6,6 +6,7 @@ export * from './MatchClock';
 export * from './MatchLoader';
 export * from './MatchRow';
 export * from './MatchSection';
+export * from './NewMatchButton';
 export * from './OddsBar';
 export * from './Pitch';
 export * from './PlayerToken';

@@ -18,7 +18,8 @@ export type StackParamList = {
   VerifyCode: { email: string };
   CreateProfile: undefined;
 
-  MatchForm: { matchId?: string; homeTeamId?: string } | undefined;
+  /** `day` is an ISO 8601 timestamp on the local day of a new match. */
+  MatchForm: { matchId?: string; homeTeamId?: string; day?: string } | undefined;
   MatchDetail: { matchId: string };
   Lineup: { matchId: string; side?: 'home' | 'away' };
   LiveConsole: { matchId: string };

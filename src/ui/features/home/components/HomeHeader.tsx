@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, TabHeader } from '../../../shared/components';
+import { NewMatchButton } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { NotificationBell } from '../../../shared/notifications/NotificationBell';
 
@@ -19,12 +20,7 @@ export function HomeHeader(): ReactElement {
             onPress={() => navigation.navigate('PlayerSearch')}
           />
           <NotificationBell />
-          <IconButton
-            variant="outlined"
-            icon="plus"
-            label={t('newMatch')}
-            onPress={() => navigation.navigate('MatchForm')}
-          />
+          <NewMatchButton />
         </>
       }
     />

@@ -1,14 +1,12 @@
 import { createMatchState } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { Card } from '../../../shared/components';
 import { MatchBackdrop, Scoreboard, type MatchOverview } from '../../../shared/match';
-import type { MatchFormValues } from '../model/matchFormValues';
+import { toDisplayedSide, type MatchFormValues } from '../model/matchFormValues';
 
 /** Shows the match as it will appear, while the form is filled in. */
 export function MatchPreviewCard({ control }: { control: Control<MatchFormValues> }): ReactElement {
-  const { t } = useTranslation('matchForm');
   const [format, halfMinutes, home, away, scheduledAt] = useWatch({
     control,
     name: ['format', 'halfMinutes', 'home', 'away', 'scheduledAt'],
@@ -18,8 +16,8 @@ export function MatchPreviewCard({ control }: { control: Control<MatchFormValues
     id: 'preview',
     score: { home: 0, away: 0 },
     startsAt: scheduledAt.toISOString(),
-    home: { ...home, name: home.name.trim() || t('unnamedSide.home') },
-    away: { ...away, name: away.name.trim() || t('unnamedSide.away') },
+    home: toDisplayedSide(home, 'home'),
+    away: toDisplayedSide(away, 'away'),
   };
   return (
     <Card aria-hidden padding="md">

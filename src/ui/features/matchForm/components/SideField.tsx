@@ -2,9 +2,15 @@ import { getOpposingSide, type Side } from '@rondo/football-rules/lineup';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, IconButton, Pressable, TeamBadge, TextField } from '../../../shared/components';
+import { Button, Icon, IconButton, Pressable, TeamBadge, TextField } from '../../../shared/components';
 import { TeamPickerSheet } from '../../../shared/team/TeamPickerSheet';
-import { createTeamSide, EMPTY_SIDES, validateSide, type MatchFormValues } from '../model/matchFormValues';
+import {
+  createTeamSide,
+  EMPTY_SIDES,
+  toDisplayedSide,
+  validateSide,
+  type MatchFormValues,
+} from '../model/matchFormValues';
 import { KitSheet } from './KitSheet';
 
 interface SideFieldProps {
@@ -21,12 +27,13 @@ export function SideField({ control, side }: SideFieldProps): ReactElement {
   const { field, fieldState } = useController({
     control,
     name: side,
-    rules: { validate: (value, values) => validateSide(value, values[opposingSide]) },
+    rules: { deps: opposingSide, validate: (value, values) => validateSide(value, values[opposingSide]) },
   });
   const { value } = field;
   const isTeam = value.teamId !== null;
   const closeSheet = (): void => setOpenSheet(null);
-  const badge = <TeamBadge team={value} size={30} />;
+  const displayedSide = toDisplayedSide(value, side);
+  const badge = <TeamBadge team={displayedSide} size={30} />;
 
   return (
     <>
@@ -49,9 +56,10 @@ export function SideField({ control, side }: SideFieldProps): ReactElement {
               role="button"
               label={t(`kit.${side}`)}
               onPress={() => setOpenSheet('kit')}
-              style={{ alignItems: 'center', marginHorizontal: -7 }}
+              style={{ flexDirection: 'row', alignItems: 'center', marginRight: -4 }}
             >
               {badge}
+              <Icon name="menu-down" size={18} color="textSecondary" />
             </Pressable>
           )
         }
@@ -77,7 +85,7 @@ export function SideField({ control, side }: SideFieldProps): ReactElement {
       <KitSheet
         visible={openSheet === 'kit'}
         title={t(`kit.${side}`)}
-        side={value}
+        side={displayedSide}
         onSelect={colours => field.onChange({ ...value, colours })}
         onClose={closeSheet}
       />

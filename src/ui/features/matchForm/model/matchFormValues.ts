@@ -1,10 +1,10 @@
 import { normalizeSingleLineText } from '@rondo/football-rules/input';
-import type { MatchFormat } from '@rondo/football-rules/lineup';
+import type { MatchFormat, Side } from '@rondo/football-rules/lineup';
 import { SIDE_NAME_LENGTH, VENUE_MAX_LENGTH } from '@rondo/football-rules/match';
 import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { Match, TeamSummary } from '../../../../data/api/endpoints.generated';
 import type { MatchDetails, SideDetails } from '../../../../data/matches';
-import { i18n } from '../../../shared/i18n';
+import { formatDateKey, i18n } from '../../../shared/i18n';
 import { KIT_COLORS } from '../../../shared/theme';
 
 export interface MatchFormValues {
@@ -26,12 +26,20 @@ export const EMPTY_SIDES = {
   away: { ...AD_HOC_SIDE, colours: [KIT_COLORS.blue, KIT_COLORS.yellow] },
 } satisfies Record<string, SideDetails>;
 
-/** A 5v5 match at the next quarter hour. */
-export function createDefaultValues(now: number): MatchFormValues {
+/** Returns the next quarter hour, or its time of day on `day`. */
+function getDefaultKickOff(now: number, day: string | undefined): Date {
+  const nextQuarterHour = new Date(Math.ceil(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS);
+  if (day === undefined || formatDateKey(day) === formatDateKey(now)) {
+    return nextQuarterHour;
+  }
+  return new Date(new Date(day).setHours(nextQuarterHour.getHours(), nextQuarterHour.getMinutes(), 0, 0));
+}
+
+export function createDefaultValues(now: number, day?: string): MatchFormValues {
   return {
     format: 5,
     ...EMPTY_SIDES,
-    scheduledAt: new Date(Math.ceil(now / QUARTER_HOUR_MS) * QUARTER_HOUR_MS),
+    scheduledAt: getDefaultKickOff(now, day),
     venue: '',
     halfMinutes: DEFAULT_HALF_MINUTES[5],
   };
@@ -39,6 +47,13 @@ export function createDefaultValues(now: number): MatchFormValues {
 
 export function createTeamSide({ id, name, shortName, colours, badgeUrl }: TeamSummary): SideDetails {
   return { teamId: id, name, shortName, colours, badgeUrl };
+}
+
+/** Names a side "Home" or "Away" for its badge and the scoreboard, until it has a name of its own. */
+export function toDisplayedSide(details: SideDetails, side: Side): SideDetails {
+  const name = normalizeSingleLineText(details.name);
+  const placeholder = i18n.t(`matchForm:unnamedSide.${side}`);
+  return name === '' ? { ...details, name: placeholder, shortName: placeholder.toUpperCase() } : { ...details, name };
 }
 
 // The short name of an ad-hoc side derives from its name, which the form can change.

@@ -8,20 +8,22 @@ import { useRouteParams } from '../../../shared/navigation';
 import { MatchForm } from '../components/MatchForm';
 import { createDefaultValues, createTeamSide, toFormValues } from '../model/matchFormValues';
 
-function NewMatchForm({ homeTeamId }: { homeTeamId: string | undefined }): ReactElement {
+function NewMatchForm({ homeTeamId, day }: { homeTeamId?: string; day?: string }): ReactElement {
   const { clock } = useDeviceServices();
   // The team's own screen opens this one, so the team is in the cache on the first render.
   const { team } = useTeamRoster(homeTeamId);
   return (
-    <MatchForm initialValues={{ ...createDefaultValues(clock.now()), ...(team && { home: createTeamSide(team) }) }} />
+    <MatchForm
+      initialValues={{ ...createDefaultValues(clock.now(), day), ...(team && { home: createTeamSide(team) }) }}
+    />
   );
 }
 
 export function MatchFormScreen(): ReactElement {
   const { t } = useTranslation('matchForm');
-  const { matchId, homeTeamId } = useRouteParams<'MatchForm'>() ?? {};
+  const { matchId, homeTeamId, day } = useRouteParams<'MatchForm'>() ?? {};
   if (matchId === undefined) {
-    return <NewMatchForm homeTeamId={homeTeamId} />;
+    return <NewMatchForm homeTeamId={homeTeamId} day={day} />;
   }
   return (
     <MatchLoader matchId={matchId} title={t('editTitle')} skeleton={<ScoreboardSkeleton />}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Screen, TabHeader } from '../../../shared/components';
+import { NewMatchButton } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { FilteredMatchList } from '../components/FilteredMatchList';
 import { MatchFilterBar } from '../components/MatchFilterBar';
@@ -18,12 +19,7 @@ export function MatchesScreen(): ReactElement {
         label={t('tournaments')}
         onPress={() => navigation.navigate('Tournaments')}
       />
-      <IconButton
-        variant="outlined"
-        icon="plus"
-        label={t('newMatch')}
-        onPress={() => navigation.navigate('MatchForm')}
-      />
+      <NewMatchButton day={filter instanceof Date ? filter : undefined} />
     </>
   );
   return (

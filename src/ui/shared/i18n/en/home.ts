@@ -1,7 +1,6 @@
 export const home = {
   title: 'Home',
   createMatch: 'Create match',
-  newMatch: 'New match',
   findPlayers: 'Find players',
   liveNow: 'Live now',
   comingUp: 'Coming up',

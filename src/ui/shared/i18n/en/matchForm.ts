@@ -1,4 +1,5 @@
 export const matchForm = {
+  newMatch: 'New match',
   createTitle: 'Create match',
   editTitle: 'Edit match',
   saveChanges: 'Save changes',

@@ -1,7 +1,6 @@
 export const matches = {
   title: 'Matches',
   createMatch: 'Create match',
-  newMatch: 'New match',
   tournaments: 'Tournaments',
   filter: 'Show',
   filters: { history: 'Results', upcoming: 'Upcoming', live: 'All live' },
