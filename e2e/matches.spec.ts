@@ -54,6 +54,16 @@ test('the match form shows an error beside the field and keeps its values', asyn
   await expect(page.getByLabel('Home side')).toHaveValue('Reds');
 });
 
+test('renaming one of two sides with the same name clears both errors', async ({ openPhone }) => {
+  const { page } = await openPhone({ player: await createPlayer(), path: '/matches/new' });
+  await submitNewMatch(page, 'Reds', 'reds');
+  await expect(page.getByText('The two sides need different names.')).toHaveCount(2);
+
+  await page.getByLabel('Away side').fill('Blues');
+
+  await expect(page.getByRole('alert')).toHaveCount(0);
+});
+
 test('leaving the match form asks before discarding typed text', async ({ openPhone }) => {
   const { page } = await openPhone({ player: await createPlayer(), path: '/matches/new' });
   await page.getByLabel('Home side').fill('Reds');
@@ -143,6 +153,17 @@ test('a date chip lists only that day’s matches', async ({ openPhone }) => {
   await page.getByRole('radio', { name: 'Today' }).click();
 
   await expect(page.getByRole('button', { name: / v Blues/ })).toHaveText([/^Now/]);
+});
+
+test('Create match on an empty day presets that day', async ({ openPhone }) => {
+  const { page } = await openPhone({ player: await createPlayer(), path: '/matches' });
+  const dayChip = page.getByRole('radiogroup', { name: 'Day' }).getByRole('radio').last();
+  const dayLabel = await dayChip.getAttribute('aria-label');
+  await dayChip.click();
+
+  await page.getByRole('button', { name: 'Create match' }).click();
+
+  await expect(page.getByRole('button', { name: `Kick-off: ${dayLabel},` })).toBeVisible();
 });
 
 test('the history loads older pages on scroll', async ({ openPhone }) => {

@@ -1,7 +1,7 @@
 import { isInProgress } from '@rondo/football-rules/match';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { CardList, Column, Pressable, Row, Skeleton, TeamBadge, Text } from '../components';
+import { CardList, Column, Icon, Pressable, Row, Skeleton, TeamBadge, Text } from '../components';
 import { formatDate, formatDayMonth, formatSignedNumber, formatTime } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { RADIUS } from '../theme';
@@ -34,11 +34,20 @@ interface MatchRowProps {
   showDate?: boolean;
 }
 
+function isStreaming({ stream }: MatchOverview): boolean {
+  return stream?.status === 'live';
+}
+
 function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
   const { t } = useTranslation('match');
   const { status, startsAt, shootout, ratingChange } = match;
   if (isInProgress(status)) {
-    return <MatchClock match={match} compact />;
+    return (
+      <Row gap="xxs">
+        <MatchClock match={match} compact />
+        {isStreaming(match) && <Icon name="play-circle" size={18} color="primary" />}
+      </Row>
+    );
   }
   const getCaption = (): string => {
     if (status !== 'finished') {
@@ -64,12 +73,14 @@ function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
 
 /** A row for a `CardList` or a grouped `PagedList`. It opens the match. */
 export const MatchRow = memo(function MatchRow({ match, showDate }: MatchRowProps): ReactElement {
+  const { t } = useTranslation('goLive');
   const navigation = useAppNavigation();
   const { score } = match;
   return (
     <Pressable
       role="button"
       label={formatMatchLabel(match)}
+      accessibilityHint={isStreaming(match) ? t('watchLive') : undefined}
       onPress={() => navigation.push('MatchDetail', { matchId: match.id })}
     >
       <MatchRowLayout home={match.home} away={match.away}>

@@ -21,6 +21,7 @@ export interface MatchOverview extends MatchSides {
   lastHeartbeatAt?: number | null;
   fixture?: { tournamentName: string } | null;
   ratingChange?: number | null;
+  stream?: { status: string } | null;
 }
 
 export interface ListedPlayer {

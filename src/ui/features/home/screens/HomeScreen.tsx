@@ -20,7 +20,7 @@ export function HomeScreen(): ReactElement {
   const fixtures = fixturesQuery.data?.fixtures.slice(0, SHOWN_FIXTURE_COUNT) ?? [];
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), games.refetch(), fixturesQuery.refetch()]);
   const refetchFeed = useQueuedRefetch(query);
-  useFocusedPolling(query.refetch);
+  useFocusedPolling(refetch);
   return (
     <Screen scroll header={<HomeHeader />} onRefresh={refetch}>
       <PausedSyncBanners />

@@ -1,6 +1,7 @@
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MatchSummary } from '../../../../data/api/endpoints.generated';
+import { useQueuedRefetch } from '../../../../data/api/useQueuedRefetch';
 import { useMatchesWithLocalChanges } from '../../../../data/matches';
 import { matchList } from '../../../../data/matchLists/matchList';
 import { EmptyState, PagedList, useCurrentTime } from '../../../shared/components';
@@ -21,6 +22,7 @@ function EmptyMatchList({ filter }: { filter: MatchFilter }): ReactElement {
   const { t } = useTranslation('matches');
   const navigation = useAppNavigation();
   const kind = filter instanceof Date ? 'day' : filter;
+  const day = filter instanceof Date ? filter.toISOString() : undefined;
   return (
     <EmptyState
       illustration={EMPTY_ILLUSTRATIONS[kind]}
@@ -28,7 +30,7 @@ function EmptyMatchList({ filter }: { filter: MatchFilter }): ReactElement {
       message={
         filter instanceof Date ? t('empty.day.message', { date: formatDate(filter) }) : t(`empty.${filter}.message`)
       }
-      action={{ label: t('createMatch'), icon: 'plus', onPress: () => navigation.navigate('MatchForm') }}
+      action={{ label: t('createMatch'), icon: 'plus', onPress: () => navigation.navigate('MatchForm', { day }) }}
     />
   );
 }
@@ -37,6 +39,7 @@ export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactEle
   const now = useCurrentTime();
   const args = getListArgs(filter);
   const list = matchList.useList(args);
+  const queueRefetch = useQueuedRefetch(list);
   const isIncluded = useCallback((match: MatchSummary) => isMatchIncluded(filter, match), [filter]);
   const matches = useMatchesWithLocalChanges(list.items, {
     fetchedAt: list.fulfilledTimeStamp,
@@ -60,7 +63,7 @@ export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactEle
           index={index}
           getHeading={getHeading}
           showDate={isHistory}
-          onOutdated={list.refetch}
+          onOutdated={queueRefetch}
         />
       )}
       skeleton={<MatchListSkeleton rowCount={6} />}
