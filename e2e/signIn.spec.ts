@@ -55,6 +55,40 @@ test('a wrong code is refused, and the right one still works', async ({ openPhon
   await expect(page.getByText('No matches yet')).toBeVisible();
 });
 
+test('going back and sending again at once returns to the code, which still works', async ({ openPhone }) => {
+  const player = await createPlayer();
+  const { page } = await openPhone();
+  const code = await requestCode(page, player.email);
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Send code');
+  await page.getByLabel('Sign-in code').fill(code);
+
+  await expect(page.getByText('No matches yet')).toBeVisible();
+});
+
+test('Back on the profile form asks first, and keeps the form when declined', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await signIn(page);
+  await fillProfile(page);
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+
+  await expect(page.getByLabel('Name', { exact: true })).toHaveValue(/Zoë/);
+});
+
+test('leaving the profile form returns to sign-in', async ({ openPhone }) => {
+  const { page } = await openPhone();
+  await signIn(page);
+  await expect(page.getByRole('heading', { name: 'Your profile' })).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Leave');
+
+  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+});
+
 test('a link opens after sign-up, although the app restarted in between', async ({ openPhone }) => {
   const match = await scheduleMatch(await createPlayer());
   const phone = await openPhone({ path: match.path });

@@ -1,7 +1,7 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useEffect, useEffectEvent, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
@@ -11,6 +11,7 @@ import { Column, Row } from './Layout';
 import { useScreenReaderTrap } from './SheetHost';
 import { Text } from './Text';
 import { TextInputComponentContext, type TextInputProps } from './TextInput';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface SheetProps {
   visible: boolean;
@@ -34,21 +35,6 @@ const ANIMATION_CONFIG = { duration: SHEET_ANIMATION_MS };
 const MAX_WIDTH = 600;
 const FULL_HEIGHT_SNAP_POINTS = ['100%'];
 const SheetTextInput = BottomSheetTextInput as ComponentType<TextInputProps>;
-
-function useHardwareBack(isEnabled: boolean, onBack: () => void): void {
-  // The newest subscription gets the event, so it must not be renewed while another sheet is on top.
-  const handleBack = useEffectEvent(onBack);
-  useEffect(() => {
-    if (!isEnabled) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      handleBack();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isEnabled]);
-}
 
 export function SheetPanel(props: SheetProps): ReactElement {
   const {

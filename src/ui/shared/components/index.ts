@@ -46,6 +46,7 @@ export * from './selection';
 export * from './useCurrentTime';
 export * from './useDebouncedValue';
 export * from './useDiscardGuard';
+export * from './useHardwareBack';
 export * from './useIsNarrow';
 export * from './useRefreshControl';
 export * from './useResultToast';

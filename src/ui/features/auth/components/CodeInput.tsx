@@ -1,7 +1,8 @@
-import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@rondo/football-rules/input';
+import { SIGN_IN_CODE_LENGTH } from '@rondo/football-rules/input';
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { FieldBox, Row, Text } from '../../../shared/components';
+import { parseCodeInput } from '../model/parseCodeInput';
 
 interface CodeInputProps {
   label: string;
@@ -30,7 +31,7 @@ export function CodeInput({ label, value, hasError, onChange }: CodeInputProps):
       <TextInput
         aria-label={label}
         value={value}
-        onChangeText={text => onChange(normalizeSignInCode(text).replace(/\D/g, '').slice(0, SIGN_IN_CODE_LENGTH))}
+        onChangeText={text => onChange(parseCodeInput(text, value))}
         inputMode="numeric"
         autoComplete="one-time-code"
         autoFocus

@@ -4,19 +4,22 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useCreateAccountMutation, useGetAccountQuery } from '../../../../data/api/endpoints.generated';
-import { signOut } from '../../../../data/auth/sessionActions';
-import { useAppDispatch, useServerClock } from '../../../../data/store/hooks';
+import { useServerClock } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Button, InlineError, Screen, StackHeader, Text } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 import { createProfileSchema, ProfileFields } from '../../../shared/profile';
 import { TermsField } from '../components/TermsField';
+import { useLeaveSignUp } from '../hooks/useLeaveSignUp';
+
+// Submitting focuses an invalid text field. These fields take no focus, so their errors can be scrolled out of view.
+const CHOICE_FIELD_NAMES = ['location', 'position', 'acceptsTerms'] as const;
 
 export function CreateProfileScreen(): ReactElement {
   const { t } = useTranslation('auth');
   const { locale } = useDeviceServices();
   const clock = useServerClock();
-  const dispatch = useAppDispatch();
+  const leaveSignUp = useLeaveSignUp();
   const [createAccount, { error }] = useCreateAccountMutation();
   // The profile can exist already, when the response to an earlier attempt was lost. Each failed attempt refetches this.
   useGetAccountQuery();
@@ -40,15 +43,20 @@ export function CreateProfileScreen(): ReactElement {
     },
   });
   const submit = form.handleSubmit(body => createAccount({ body }));
+  const { errors, isSubmitted, isSubmitting } = form.formState;
+  const missingChoices = CHOICE_FIELD_NAMES.filter(name => errors[name]).map(name => t(`setup.choice.${name}`));
 
   return (
     <Screen
       scroll
-      header={<StackHeader title={t('setup.title')} onBack={() => dispatch(signOut())} />}
+      header={<StackHeader title={t('setup.title')} onBack={leaveSignUp} />}
       footer={
         <>
           {error && <InlineError message={getErrorMessage(error)} />}
-          <Button label={t('setup.submit')} loading={form.formState.isSubmitting} onPress={() => void submit()} />
+          {isSubmitted && missingChoices.length > 0 && (
+            <InlineError message={t('setup.missingChoices', { choices: missingChoices.join(', ') })} />
+          )}
+          <Button label={t('setup.submit')} loading={isSubmitting} onPress={() => void submit()} />
         </>
       }
     >

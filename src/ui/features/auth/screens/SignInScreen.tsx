@@ -6,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useRequestSignInCodeMutation } from '../../../../data/api/endpoints.generated';
 import { Button, FormTextField, Screen } from '../../../shared/components';
-import { getErrorMessage, i18n } from '../../../shared/i18n';
+import { getErrorCode, getErrorMessage, i18n } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import { WelcomeHero } from '../components/WelcomeHero';
 
@@ -29,7 +29,8 @@ export function SignInScreen(): ReactElement {
 
   const submit = handleSubmit(async ({ email }) => {
     const { error } = await requestCode({ body: { email } });
-    if (error) {
+    // CODE_RESEND_TOO_SOON means that this address has just been sent a code, which is still valid.
+    if (error && getErrorCode(error) !== 'CODE_RESEND_TOO_SOON') {
       setError('email', { message: getErrorMessage(error) });
     } else {
       navigation.navigate('VerifyCode', { email });

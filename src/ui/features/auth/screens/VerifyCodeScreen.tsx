@@ -51,11 +51,20 @@ export function VerifyCodeScreen(): ReactElement {
         <Text role="heading" variant="title">
           {t('code.title')}
         </Text>
-        <Text color="textSecondary">{t('code.message', { email })}</Text>
+        <Column accessible>
+          <Text color="textSecondary">{t('code.message')}</Text>
+          <Text variant="bodyStrong">{email}</Text>
+        </Column>
       </Column>
       <Column gap="sm" paddingY="sm">
         <CodeInput label={t('code.label')} value={code} hasError={errorMessage !== null} onChange={changeCode} />
-        {errorMessage !== null && <InlineError message={errorMessage} />}
+        {errorMessage === null ? (
+          <Text variant="caption" color="textSecondary">
+            {t('code.hint')}
+          </Text>
+        ) : (
+          <InlineError message={errorMessage} />
+        )}
       </Column>
       <ResendButton email={email} onResent={() => changeCode('')} />
     </Screen>

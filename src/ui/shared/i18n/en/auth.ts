@@ -12,7 +12,8 @@ export const auth = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a 6-digit code to {{email}}. It works for 10 minutes.',
+    message: 'Enter the 6-digit code that we sent to',
+    hint: 'It works for 10 minutes. Can’t find it? Check your spam folder.',
     label: 'Sign-in code',
     incomplete: 'Enter all 6 digits',
     submit: 'Continue',
@@ -28,6 +29,13 @@ export const auth = {
     readTerms: 'Terms of use',
     readPrivacy: 'Privacy policy',
     submit: 'Start playing',
+    missingChoices: 'Still needed: {{choices}}',
+    choice: { location: 'city', position: 'position', acceptsTerms: 'terms' },
+    leave: {
+      title: 'Leave sign-up?',
+      message: 'Your profile isn’t saved, and you’ll need a new email code to come back.',
+      confirm: 'Leave',
+    },
   },
   fields: {
     displayName: 'Name',
