@@ -85,6 +85,16 @@ test('tapping assigns a position without dragging', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: 'Fay, Goalkeeper' })).toBeVisible();
 });
 
+test('clearing a line-up asks first', async ({ openPhone }) => {
+  const { page } = await openEditor(openPhone, { commands: [SET_LINEUP] });
+
+  await clickButton(page, 'Clear line-up');
+  await expect(page.getByText('5 of 5 starters')).toBeVisible();
+  await page.getByRole('dialog', { name: 'Clear this line-up?' }).getByRole('button', { name: 'Clear' }).click();
+
+  await expect(page.getByText('0 of 5 starters')).toBeVisible();
+});
+
 test('one save stores both sides, filled with guests', async ({ openPhone }) => {
   const { page, getParticipants } = await openEditor(openPhone);
 

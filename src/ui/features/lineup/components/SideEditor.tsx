@@ -10,6 +10,7 @@ import { getSideColors } from '../../../shared/theme';
 import { toListedPlayers, useSquad } from '../../../shared/playerPicker';
 import type { LineupDraft } from '../hooks/useLineupDraft';
 import { moveParticipant } from '../model/lineupEdits';
+import { ClearLineupButton } from './ClearLineupButton';
 import { LineupBoard } from './LineupBoard';
 import { ParticipantSheet } from './ParticipantSheet';
 import { PlayerPickerSheet, type PickerTarget } from './PlayerPickerSheet';
@@ -31,6 +32,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
   const setLineup = (newLineup: Lineup): void => draft.setLineup(side, newLineup);
   const arePositionsLocked = match.status !== 'scheduled' && match.lineups[side] !== null;
   const isEmpty = lineup.participants.length === 0;
+  const editingHint = isEmpty ? 'emptyHint' : 'dragHint';
   const hasFreeSlot = lineup.participants.filter(participant => participant.slot !== null).length < match.format;
   const applySquad = (): void =>
     draft.setLineup(
@@ -84,15 +86,10 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
       {hasFreeSlot && !isEmpty && fillButtons}
       <RatedNotice match={{ ...match, lineups: draft.lineups }} />
       <Text variant="caption" color="textSecondary" align="center">
-        {t(arePositionsLocked ? 'liveHint' : 'dragHint')}
+        {t(arePositionsLocked ? 'liveHint' : editingHint)}
       </Text>
       {!isEmpty && !arePositionsLocked && (
-        <Button
-          compact
-          variant="dangerText"
-          label={t('clear')}
-          onPress={() => setLineup({ ...lineup, participants: [] })}
-        />
+        <ClearLineupButton sideName={match[side].name} onClear={() => setLineup({ ...lineup, participants: [] })} />
       )}
       <ParticipantSheet
         participantId={selectedId}

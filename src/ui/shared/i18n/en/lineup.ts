@@ -11,7 +11,13 @@ export const lineup = {
   addToSlot: 'Add {{position}}',
   fillWithGuests: 'Fill with guests',
   useSquad: 'Use the squad',
-  clear: 'Clear line-up',
+  clear: {
+    action: 'Clear line-up',
+    title: 'Clear this line-up?',
+    message: 'Everyone comes off the pitch and the bench for {{sideName}}.',
+    confirm: 'Clear',
+  },
+  emptyHint: 'Tap a position to choose who plays there.',
   dragHint: 'Drag players between the pitch and the bench, or tap one.',
   liveHint: 'The match has kicked off. Add late arrivals to the bench, or tap a no-show to remove them.',
   notEditable: {
