@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
+import { OptionLabel } from './OptionLabel';
 import { Pressable } from './Pressable';
 import type { SelectionProps } from './selection';
-import { Text } from './Text';
 
 const Track = styled.View`
   flex-direction: row;
@@ -37,15 +37,7 @@ export function SegmentedControl<Value>({ label, options, value, onChange }: Sel
             style={{ flex: 1 }}
           >
             <Thumb $selected={isSelected}>
-              <Text
-                variant="label"
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {option.label}
-              </Text>
+              <OptionLabel label={option.label} isSelected={isSelected} />
             </Thumb>
           </Pressable>
         );

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import styled from 'styled-components/native';
+import { OptionLabel } from './OptionLabel';
 import { Pressable } from './Pressable';
 import type { SelectionProps } from './selection';
-import { Text } from './Text';
 
 const Bar = styled.View`
   flex-direction: row;
@@ -51,15 +51,7 @@ export function TabBar<Value>({ label, options, value, onChange }: SelectionProp
               onPress={() => onChange(option.value)}
               style={styles.tab}
             >
-              <Text
-                variant="label"
-                color={isSelected ? 'text' : 'textSecondary'}
-                align="center"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
-              >
-                {option.label}
-              </Text>
+              <OptionLabel label={option.label} isSelected={isSelected} />
               {isSelected && <Underline />}
             </Pressable>
           );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { TEXT_VARIANTS, type ColorName, type TextVariant } from '../theme';
+import { MAX_FONT_SCALE, TEXT_VARIANTS, type ColorName, type TextVariant } from '../theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,7 +11,6 @@ export interface TextProps extends NativeTextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-const MAX_FONT_SCALE = 1.6;
 const SHRINKABLE = { flexShrink: 1, minWidth: 0 };
 
 export function Text({ variant = 'body', color = 'text', tint, align, style, ...textProps }: TextProps): ReactElement {

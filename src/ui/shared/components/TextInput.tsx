@@ -1,7 +1,7 @@
 import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
 import { Platform, TextInput as NativeTextInput, type TextInputProps as NativeTextInputProps } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import { FONTS, MIN_TOUCH_SIZE } from '../theme';
+import { FONTS, MAX_FONT_SCALE, MIN_TOUCH_SIZE } from '../theme';
 
 export type TextInputProps = NativeTextInputProps & { ref?: Ref<NativeTextInput> };
 
@@ -31,7 +31,7 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactElemen
       // Android would paint this colour opaquely behind selected text, so it keeps the native theme's accent.
       selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       keyboardAppearance={isDark ? 'dark' : 'light'}
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...inputProps}
       style={[INPUT_STYLE, { color: colors.text }, style]}
     />

@@ -2,10 +2,9 @@ import type { ReactElement } from 'react';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import styled, { useTheme } from 'styled-components/native';
 import { SPACING, type ColorName } from '../theme';
+import { ControlLabel } from './ControlLabel';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
 import { Pressable } from './Pressable';
-import { Text } from './Text';
 
 interface ToggleProps {
   label: string;
@@ -49,14 +48,7 @@ export function Toggle(props: ToggleProps): ReactElement {
       style={{ flexDirection: 'row', alignItems: 'center', gap: SPACING.md, padding: inset ? SPACING.md : 0 }}
     >
       {icon && <Icon name={icon} color={color ?? 'textSecondary'} />}
-      <Column flex gap="xxs">
-        <Text variant="bodyStrong">{label}</Text>
-        {description ? (
-          <Text variant="caption" color="textSecondary">
-            {description}
-          </Text>
-        ) : null}
-      </Column>
+      <ControlLabel label={label} description={description} />
       <Track $color={value ? (color ?? 'primary') : 'borderStrong'}>
         <Animated.View style={[thumb, thumbPosition]} />
       </Track>

@@ -7,6 +7,8 @@ export const FONTS = {
   numeric: 'BarlowCondensed-Bold',
 } as const;
 
+export const MAX_FONT_SCALE = 1.6;
+
 export const TEXT_VARIANTS = {
   title: { fontFamily: FONTS.extraBold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6 },
   heading: { fontFamily: FONTS.bold, fontSize: 21, lineHeight: 27, letterSpacing: -0.3 },
