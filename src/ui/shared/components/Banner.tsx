@@ -5,6 +5,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 const TONES = {
   info: { background: 'raised', content: 'text', icon: 'information-outline' },
@@ -29,6 +30,8 @@ const Container = styled(Row)<{ $background: ColorName }>`
 
 export function Banner({ message, title, tone = 'info', icon, actions = [] }: BannerProps): ReactElement {
   const { background, content, icon: toneIcon } = TONES[tone];
+  const isError = tone === 'error';
+  useAnnouncement(isError ? [title, message].filter(Boolean).join('. ') : null);
   const hasActionRow = actions.length > 1;
   const actionButtons = actions.map(action => (
     <Pressable key={action.label} role="button" label={action.label} onPress={() => action.onPress()}>
@@ -44,8 +47,8 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
   ));
   return (
     <Container
-      role={tone === 'error' ? 'alert' : 'status'}
-      aria-live="polite"
+      role={isError ? 'alert' : 'status'}
+      aria-live={isError ? 'off' : 'polite'}
       gap="sm"
       paddingX="md"
       $background={background}

@@ -4,6 +4,7 @@ import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldProps {
   label: string;
@@ -30,8 +31,9 @@ export function Field({ label, hint, error, children }: FieldProps & { children:
 }
 
 export function InlineError({ message }: { message: string }): ReactElement {
+  useAnnouncement(message);
   return (
-    <Row role="alert" aria-live="polite" accessible gap="xs" align="flex-start">
+    <Row role="alert" accessible gap="xs" align="flex-start">
       <Icon name="alert-circle" size={17} color="danger" />
       <Text variant="bodySmall" color="danger">
         {message}
@@ -72,6 +74,7 @@ export function SelectField(props: SelectFieldProps): ReactElement {
       <Pressable
         role="button"
         label={`${props.label}: ${value ?? placeholder}`}
+        accessibilityHint={props.error ?? props.hint}
         disabled={disabled}
         onPress={() => onPress()}
       >

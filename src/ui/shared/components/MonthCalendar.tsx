@@ -9,6 +9,7 @@ import { Column, Row } from './Layout';
 import { getStartOfMonth, listMonthWeeks } from './monthGrid';
 import { Pressable } from './Pressable';
 import { Text } from './Text';
+import { useChangeAnnouncement } from './useAnnouncement';
 import { useCurrentTime } from './useCurrentTime';
 
 export interface MonthCalendarProps {
@@ -51,14 +52,14 @@ export default function MonthCalendar(props: MonthCalendarProps): ReactElement {
   const now = useCurrentTime();
   const [month, setMonth] = useState(() => getStartOfMonth(props.value));
   const weeks = listMonthWeeks(month);
+  const monthName = formatMonthYear(month);
+  useChangeAnnouncement(monthName);
   const shiftMonth = (monthOffset: number): void => setMonth(getStartOfMonth(month, monthOffset));
   return (
     <Column gap="xs">
       <Row justify="space-between">
         <IconButton icon="chevron-left" label={t('date.previousMonth')} onPress={() => shiftMonth(-1)} />
-        <Text variant="section" aria-live="polite">
-          {formatMonthYear(month)}
-        </Text>
+        <Text variant="section">{monthName}</Text>
         <IconButton icon="chevron-right" label={t('date.nextMonth')} onPress={() => shiftMonth(1)} />
       </Row>
       <Row aria-hidden>
@@ -68,7 +69,7 @@ export default function MonthCalendar(props: MonthCalendarProps): ReactElement {
           </Text>
         ))}
       </Row>
-      <View role="radiogroup" aria-label={formatMonthYear(month)}>
+      <View role="radiogroup" aria-label={monthName}>
         {weeks.map((week, weekIndex) => (
           <Row key={weekIndex} style={{ minHeight: MIN_TOUCH_SIZE }}>
             {week.map(day => (

@@ -21,6 +21,7 @@ export function ProgressBar({ progress, label, color = 'primary' }: ProgressBarP
   const percentage = Math.round(clampNumber(progress, 0, 1) * 100);
   return (
     <Bar
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

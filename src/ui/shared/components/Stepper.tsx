@@ -1,8 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ControlLabel } from './ControlLabel';
 import { IconButton } from './IconButton';
-import { Column, Row } from './Layout';
+import { Row } from './Layout';
 import { Text } from './Text';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   label: string;
@@ -19,18 +21,10 @@ interface StepperProps {
 export function Stepper(props: StepperProps): ReactElement {
   const { label, value, min, max, onChange, step = 1, description, hideLabel } = props;
   const { t } = useTranslation();
+  useChangeAnnouncement(`${label}: ${value}`);
   return (
     <Row gap={hideLabel ? undefined : 'xs'}>
-      {!hideLabel && (
-        <Column flex gap="xxs">
-          <Text variant="bodyStrong">{label}</Text>
-          {description ? (
-            <Text variant="caption" color="textSecondary">
-              {description}
-            </Text>
-          ) : null}
-        </Column>
-      )}
+      {!hideLabel && <ControlLabel label={label} description={description} />}
       <IconButton
         icon="minus"
         variant="outlined"
@@ -38,7 +32,7 @@ export function Stepper(props: StepperProps): ReactElement {
         disabled={value <= min}
         onPress={() => onChange(Math.max(min, value - step))}
       />
-      <Text variant="numberMedium" align="center" aria-live="polite" style={{ minWidth: hideLabel ? 36 : 40 }}>
+      <Text variant="numberMedium" align="center" style={{ minWidth: hideLabel ? 36 : 40 }}>
         {value}
       </Text>
       <IconButton
