@@ -87,8 +87,8 @@ test('a day of 10 teams on two pitches survives a withdrawal, a wrong score and 
 
   await test.step('a wrong score sends the Eagles through', async () => {
     await enterResults(organiser, path, ({ home, away }) => {
-      const isMistake = [home, away].sort().join() === 'Dynamos,Eagles';
-      return home < away !== isMistake ? [1, 0] : [0, 1];
+      const isResultReversed = [home, away].sort().join() === 'Dynamos,Eagles';
+      return home < away !== isResultReversed ? [1, 0] : [0, 1];
     });
     await openTab(spectatorPage, 'Bracket');
     await expect(spectatorPage.getByLabel('Badgers v Eagles, 12:45 · Pitch 1')).toBeVisible();

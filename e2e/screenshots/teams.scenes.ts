@@ -90,8 +90,8 @@ defineScene(
 
 defineScene('team-roster', { main: true }, async ({ phone, page, player, capture }) => {
   await phone.open(`${await getOwnTeamPath(player)}/roster`);
-  const openers = { player: 'Add player', guest: 'Add guest', invite: 'Invite link', member: /^Sam Patel/ };
-  for (const [suffix, name] of Object.entries(openers)) {
+  const buttonNamesBySuffix = { player: 'Add player', guest: 'Add guest', invite: 'Invite link', member: /^Sam Patel/ };
+  for (const [suffix, name] of Object.entries(buttonNamesBySuffix)) {
     await clickButton(page, name);
     await expect(page.getByRole('progressbar')).toHaveCount(0);
     await capture(suffix);

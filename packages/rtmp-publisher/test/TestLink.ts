@@ -40,7 +40,7 @@ export class TestLink {
     };
   };
 
-  cut() {
+  dropConnection() {
     this.socket.destroy();
   }
 }

@@ -111,7 +111,7 @@ it('resumes at the next keyframe after the connection is cut', async () => {
   const session = startPublisher(await startNginxServer(directory));
   await session.sendLossless(source.packets.filter(packet => packet.timestampUs < 3e6));
 
-  session.link.cut();
+  session.link.dropConnection();
   await session.waitForStatus('reconnecting');
   await session.sendLossless(source.packets.filter(packet => packet.timestampUs >= 3e6));
 

@@ -90,13 +90,13 @@ async function seedLiveMatch(context: DevContext, pairing: Pairing): Promise<voi
   script.addGoal(5.5, 'home', { playerId: getPlayerId('home', 6), assistId: getPlayerId('home', 4) });
   addEvent(12.2, { type: 'card', side: 'home', playerId: getPlayerId('home', 1), cardColour: 'yellow' });
   addEvent(13.4, { type: 'penalty', side: 'away', playerId: getPlayerId('away', 6), penaltyResult: 'scored' });
-  const mistakeId = addEvent(17.1, {
+  const undoneEventId = addEvent(17.1, {
     type: 'card',
     side: 'home',
     playerId: getPlayerId('home', 5),
     cardColour: 'yellow',
   });
-  script.addAction(17.3, { kind: 'undoEvent', targetEventId: mistakeId });
+  script.addAction(17.3, { kind: 'undoEvent', targetEventId: undoneEventId });
   addEvent(20.5, { type: 'sub', side: 'away', offId: getPlayerId('away', 3), onId: getPlayerId('away', 7) });
   script.addGoal(25.4, 'home', { playerId: getPlayerId('home', 4), tags: ['long_range'], golazo: true });
   script.addAction(26.5, { kind: 'setAddedTime', addedMinutes: 2 });

@@ -61,10 +61,10 @@ export async function seedRankings(context: DevContext, teams: SeedTeam[]): Prom
     await playSeries(context, { players, scores, startDaysAgo: 5 * scores.length, intervalMs: 5 * DAY_MS });
   }
 
-  const londoners = teams.flatMap(team => team.players);
+  const squadPlayers = teams.flatMap(team => team.players);
   const names = ['Nils Berg', 'Tom Reid', 'Rafa Silva', 'Gus Hale', 'Leah Cohen', 'Diego Peña'];
   await playSeries(context, {
-    players: names.flatMap(name => londoners.filter(player => player.displayName === name)),
+    players: names.flatMap(name => squadPlayers.filter(player => player.displayName === name)),
     scores: [2, 3, 1, 2, 4].map(goalCount => [goalCount, 0]),
     startDaysAgo: 18,
     intervalMs: 15 * MINUTE_MS,
@@ -72,7 +72,7 @@ export async function seedRankings(context: DevContext, teams: SeedTeam[]): Prom
   context.clock.reset();
 
   // Only the sample player has a celebration waiting.
-  const samplePlayerId = londoners.find(player => player.email === SAMPLE_PLAYER_EMAIL)?.id;
+  const samplePlayerId = squadPlayers.find(player => player.email === SAMPLE_PLAYER_EMAIL)?.id;
   await context.database
     .updateTable('badges')
     .set({ isSeen: true })

@@ -84,9 +84,9 @@ describe('connection requests', () => {
 describe('circle', () => {
   it('lists players in the same city who are looking for a game', async () => {
     const viewer = await server.createPlayer({ city: 'Leeds' });
-    const neighbour = await server.createPlayer({ displayName: 'Cal', city: 'Leeds' });
+    const sameCityPlayer = await server.createPlayer({ displayName: 'Cal', city: 'Leeds' });
     await server.createPlayer({ displayName: 'Dev', city: 'Leeds' });
-    await Promise.all([viewer, neighbour, ana].map(player => player.patch('/me', { lookingForGame: true })));
+    await Promise.all([viewer, sameCityPlayer, ana].map(player => player.patch('/me', { lookingForGame: true })));
 
     expect(await listCircleNames(viewer, 'nearby')).toEqual(['Cal']);
   });

@@ -90,7 +90,7 @@ it('sends email again after an outage that interrupted a job', async () => {
   await faults.acceptConnections();
   await server.createClient().post('/auth/codes', { email: 'rafa@rondo.example' });
 
-  await expect.poll(() => inbox.getLatestCode('rafa@rondo.example')).toBeDefined();
+  await expect.poll(() => inbox.getLatestCode('rafa@rondo.example')).toMatch(/^\d{6}$/);
 });
 
 it('exits with code 0 on SIGTERM during an outage', async () => {

@@ -5,34 +5,36 @@ import { setUpRelease } from './support/release';
 
 const release = setUpRelease();
 
-/** A live 5v5 of four players, recorded through `victim`. `failOver` moves the recorder to a second process. */
+/** A live 5v5 of four players, recorded through `primaryProcess`. `failOver` moves the recorder to a second process. */
 async function startRecording() {
   const deployment = await createDeployment(release);
-  const [victim, survivor] = await Promise.all([deployment.startProcess(), deployment.startProcess()]);
-  const players = deployment.logins.map(victim.createClient);
+  const [primaryProcess, standbyProcess] = await Promise.all([deployment.startProcess(), deployment.startProcess()]);
+  const players = deployment.logins.map(primaryProcess.createClient);
   const recorder = await startMatch(deployment, { home: players.slice(0, 2), away: players.slice(2) });
   return {
     ...deployment,
-    victim,
+    primaryProcess,
     recorder,
-    failOver: () => Object.assign(recorder.player, survivor.createClient(deployment.logins[0])),
+    failOver: () => Object.assign(recorder.player, standbyProcess.createClient(deployment.logins[0])),
     async listGoalIds() {
       const { events } = await recorder.refresh();
       return events.filter(event => event.type === 'goal').map(event => event.id);
     },
     async listRatings() {
-      const responses = await Promise.all(deployment.logins.map(login => survivor.createClient(login).get('/me')));
+      const responses = await Promise.all(
+        deployment.logins.map(login => standbyProcess.createClient(login).get('/me')),
+      );
       return responses.map(response => response.body.rating);
     },
   };
 }
 
 /** Kills the process while its handling of `commands` waits at a statement on `table`. */
-async function killAtTable({ faults, victim, recorder }, commands, table: string) {
+async function killAtTable({ faults, primaryProcess, recorder }, commands, table: string) {
   const lock = await faults.holdLock(`LOCK TABLE ${table}`);
   const failure = expect(recorder.submit(commands)).rejects.toThrow('fetch failed');
   await faults.waitForBlockedQuery(table);
-  await victim.stop('SIGKILL');
+  await primaryProcess.stop('SIGKILL');
   await failure;
   await lock.release();
 }
@@ -50,7 +52,7 @@ const FINISH_KILL_POINTS = [
 
 it.each(BATCH_KILL_POINTS)(
   'stores each command once when a batch is resent after SIGKILL %s',
-  async (_moment, point) => {
+  async (_description, point) => {
     const recording = await startRecording();
     const { recorder } = recording;
     const acknowledgedId = await recorder.record(buildGoal('home'));
@@ -65,26 +67,29 @@ it.each(BATCH_KILL_POINTS)(
 );
 
 it('keeps a batch that was acknowledged just before SIGKILL', async () => {
-  const { recorder, victim, failOver, listGoalIds } = await startRecording();
+  const { recorder, primaryProcess, failOver, listGoalIds } = await startRecording();
   const commands = recorder.buildCommands(...Array.from({ length: 50 }, () => buildGoal('home')));
 
   await recorder.submit(commands);
-  await victim.stop('SIGKILL');
+  await primaryProcess.stop('SIGKILL');
   failOver();
 
   expect(await listGoalIds()).toEqual(commands.map(command => command.id));
 });
 
-it.each(FINISH_KILL_POINTS)('applies ratings once when a finish is resent after SIGKILL %s', async (_moment, point) => {
-  const recording = await startRecording();
-  const { recorder } = recording;
-  await recorder.record(buildGoal('home'));
-  const commands = recorder.buildCommands({ kind: 'finish' });
+it.each(FINISH_KILL_POINTS)(
+  'applies ratings once when a finish is resent after SIGKILL %s',
+  async (_description, point) => {
+    const recording = await startRecording();
+    const { recorder } = recording;
+    await recorder.record(buildGoal('home'));
+    const commands = recorder.buildCommands({ kind: 'finish' });
 
-  await killAtTable(recording, commands, point.table);
-  const ratingsAfterKill = await recording.listRatings();
-  recording.failOver();
-  await recorder.submit(commands);
+    await killAtTable(recording, commands, point.table);
+    const ratingsAfterKill = await recording.listRatings();
+    recording.failOver();
+    await recorder.submit(commands);
 
-  expect([ratingsAfterKill, await recording.listRatings()]).toEqual([point.ratings, [1012, 1012, 988, 988]]);
-});
+    expect([ratingsAfterKill, await recording.listRatings()]).toEqual([point.ratings, [1012, 1012, 988, 988]]);
+  },
+);

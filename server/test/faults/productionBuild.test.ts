@@ -46,7 +46,7 @@ it('migrates an empty database, starts, and signs a user up with a code sent by 
   const server = await startServerProcess(release.directory, { DATABASE_URL, SMTP_URL: inbox.smtpUrl });
 
   await server.createClient().post('/auth/codes', { email: EMAIL });
-  await expect.poll(() => inbox.getLatestCode(EMAIL)).toBeDefined();
+  await expect.poll(() => inbox.getLatestCode(EMAIL)).toMatch(/^\d{6}$/);
   const session = await server.createClient().post('/auth/session', { email: EMAIL, code: inbox.getLatestCode(EMAIL) });
 
   expect(await server.createClient(session.body).post('/me', PROFILE)).toMatchObject({ body: { email: EMAIL } });

@@ -31,13 +31,13 @@ describe('Home', () => {
   it("sorts the player's matches into sections, with the next match first", async () => {
     const home = await createPlayers(server, 1);
     const later = await scheduleMatch(server, home[0], { scheduledAt: getTime(7) });
-    const sooner = await scheduleMatch(server, home[0], { scheduledAt: getTime(1) });
+    const earlier = await scheduleMatch(server, home[0], { scheduledAt: getTime(1) });
     const finished = await playMatch(server, { home, away: [], score: [1, 0] });
     const live = await startMatch(server, { home, away: [] });
 
     expect(await getHomeIds(home[0])).toEqual({
       live: [live.match.id],
-      upcoming: [sooner.match.id, later.match.id],
+      upcoming: [earlier.match.id, later.match.id],
       results: [finished.match.id],
     });
   });

@@ -55,7 +55,7 @@ async function recordMatch(phone: UnreliablePhone, players, { id, deviceId: _, .
       phone.deliverDelayedRequests();
     }
   }
-  await phone.settle();
+  await phone.drainAndStop();
   return { expectedState, commandIds };
 }
 

@@ -76,12 +76,12 @@ describe('editing and cancelling', () => {
   it.each([
     [5, true],
     [7, false],
-  ])('keeps a 5v5 line-up after an edit to format %i: %s', async (format, isKept) => {
+  ])('keeps a 5v5 line-up after an edit to format %i: %s', async (format, isLineupRetained) => {
     const recorder = await scheduleMatch(server, await server.createPlayer());
     await recorder.record({ kind: 'changeLineup', side: 'home', lineup: buildLineup([]) });
     const { body } = await recorder.player.put(recorder.path, buildMatchBody({ format, venue: 'Mile End' }));
 
-    expect([body.format, body.venue, body.lineups.home !== null]).toEqual([format, 'Mile End', isKept]);
+    expect([body.format, body.venue, body.lineups.home !== null]).toEqual([format, 'Mile End', isLineupRetained]);
   });
 
   it('removes a cancelled match', async () => {

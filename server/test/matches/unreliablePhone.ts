@@ -49,7 +49,7 @@ export class UnreliablePhone {
   }
 
   /** Syncs over a reliable network, then delivers the delayed duplicates and stops. */
-  async settle() {
+  async drainAndStop() {
     this.faults.length = 0;
     // The first call may only join an attempt that has already met its fault.
     await this.outbox.sync();

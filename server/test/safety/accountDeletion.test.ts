@@ -12,7 +12,7 @@ import { SETTINGS } from '../tournaments/support';
 const EMAIL = 'zephyrine.q@rondo.example';
 
 const server = setUpTestServer();
-let leaver, friend, opponent, recorder, disconnection, team, tournament, nextMatch;
+let deletedPlayer, friend, opponent, recorder, disconnection, team, tournament, nextMatch;
 
 /** Returns the tables, in every schema, that have a row containing `text`. */
 async function findTablesContaining(text: string) {
@@ -34,38 +34,38 @@ async function findTablesContaining(text: string) {
 
 /** A team with `friend` in it, a tournament that it has entered, and a streamed match with a preview. */
 async function createOwnedData() {
-  team = (await leaver.post('/teams', TEAM_INPUT)).body;
-  await leaver.post(`/teams/${team.id}/members`, { userId: friend.id });
-  tournament = (await leaver.post('/tournaments', SETTINGS)).body;
-  await leaver.post(`/tournaments/${tournament.id}/entrants`, { entrants: [{ teamId: team.id }] });
-  nextMatch = await scheduleMatch(server, leaver);
-  await nextMatch.record({ kind: 'changeLineup', side: 'home', lineup: buildLineup([leaver]) });
-  await leaver.post(`${nextMatch.path}/preview`);
-  await connectFakeChannel(server.context, leaver.id);
-  await leaver.post(`${nextMatch.path}/stream`, STREAM_INPUT);
+  team = (await deletedPlayer.post('/teams', TEAM_INPUT)).body;
+  await deletedPlayer.post(`/teams/${team.id}/members`, { userId: friend.id });
+  tournament = (await deletedPlayer.post('/tournaments', SETTINGS)).body;
+  await deletedPlayer.post(`/tournaments/${tournament.id}/entrants`, { entrants: [{ teamId: team.id }] });
+  nextMatch = await scheduleMatch(server, deletedPlayer);
+  await nextMatch.record({ kind: 'changeLineup', side: 'home', lineup: buildLineup([deletedPlayer]) });
+  await deletedPlayer.post(`${nextMatch.path}/preview`);
+  await connectFakeChannel(server.context, deletedPlayer.id);
+  await deletedPlayer.post(`${nextMatch.path}/stream`, STREAM_INPUT);
 }
 
 beforeAll(async () => {
-  leaver = await server.createPlayer({ displayName: 'Zephyrine Quillfeather', email: EMAIL });
+  deletedPlayer = await server.createPlayer({ displayName: 'Zephyrine Quillfeather', email: EMAIL });
   let secondOpponent;
   [friend, opponent, secondOpponent] = await createPlayers(server, 'Ben', 'Cal', 'Dev');
-  await connectPlayers(leaver, friend);
-  await leaver.post(`/circle/players/${opponent.id}/request`);
+  await connectPlayers(deletedPlayer, friend);
+  await deletedPlayer.post(`/circle/players/${opponent.id}/request`);
 
-  recorder = await startMatch(server, { home: [leaver, friend], away: [opponent, secondOpponent] });
-  await recorder.record(buildGoal('home', leaver.id), buildResult(2, 1));
+  recorder = await startMatch(server, { home: [deletedPlayer, friend], away: [opponent, secondOpponent] });
+  await recorder.record(buildGoal('home', deletedPlayer.id), buildResult(2, 1));
   await createOwnedData();
 
-  const socket = await leaver.connect();
+  const socket = await deletedPlayer.connect();
   const { data: message } = await sendMessage(socket, friend, `It's Zephyrine Quillfeather, ${EMAIL}`);
-  await sendMessage(await friend.connect(), leaver, 'Good game');
+  await sendMessage(await friend.connect(), deletedPlayer, 'Good game');
   await friend.post('/reports', {
     targetType: 'message',
     targetId: message.id,
     reason: 'spam',
     details: 'Zephyrine again',
   });
-  await leaver.post('/reports', {
+  await deletedPlayer.post('/reports', {
     targetType: 'user',
     targetId: opponent.id,
     reason: 'abuse',
@@ -77,7 +77,7 @@ beforeAll(async () => {
   );
 
   disconnection = waitForEvent(socket, 'disconnect');
-  await leaver.delete('/me');
+  await deletedPlayer.delete('/me');
 });
 
 describe('after account deletion', () => {
@@ -89,7 +89,7 @@ describe('after account deletion', () => {
     const { body: match } = await friend.get(recorder.path);
 
     expect(match.score).toEqual({ home: 2, away: 1 });
-    expect(match.players).toContainEqual({ userId: leaver.id, displayName: null, photoUrl: null });
+    expect(match.players).toContainEqual({ userId: deletedPlayer.id, displayName: null, photoUrl: null });
   });
 
   it('the other players keep their ratings', async () => {
@@ -97,12 +97,12 @@ describe('after account deletion', () => {
   });
 
   it('the token is refused and its socket is disconnected', async () => {
-    expect((await leaver.get('/me')).status).toBe(401);
+    expect((await deletedPlayer.get('/me')).status).toBe(401);
     expect(await disconnection).toBe('io server disconnect');
   });
 
   it('the other member of a chat keeps only their own messages', async () => {
-    const { body: thread } = await friend.get(`/chats/with/${leaver.id}`);
+    const { body: thread } = await friend.get(`/chats/with/${deletedPlayer.id}`);
 
     expect(thread).toMatchObject({ canSend: false, items: [{ text: 'Good game' }] });
     expect(thread.player).toBeUndefined();
@@ -123,7 +123,7 @@ describe('after account deletion', () => {
   it('a preview has a nameless spotlight', async () => {
     const { preview } = (await friend.get(`${nextMatch.path}/preview`)).body;
 
-    expect(preview.spotlights).toContainEqual(expect.objectContaining({ userId: leaver.id, name: null }));
+    expect(preview.spotlights).toContainEqual(expect.objectContaining({ userId: deletedPlayer.id, name: null }));
   });
 
   it('the stream has ended', async () => {
@@ -138,6 +138,6 @@ describe('after account deletion', () => {
   });
 
   it('the address can start a new account', async () => {
-    expect((await server.createPlayer({ email: EMAIL })).id).not.toBe(leaver.id);
+    expect((await server.createPlayer({ email: EMAIL })).id).not.toBe(deletedPlayer.id);
   });
 });

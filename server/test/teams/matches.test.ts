@@ -5,12 +5,18 @@ import { createTeam } from './support';
 
 const server = setUpTestServer();
 
-const asAwaySide = team => ({ away: { teamId: team.id, name: 'Away' } });
+const buildAwayDetails = team => ({ away: { teamId: team.id, name: 'Away' } });
 
 describe('team statistics', () => {
   it("count an away match from the team's point of view", async () => {
     const team = await createTeam(server);
-    await playMatch(server, { recorder: team.owner, home: [], away: [], score: [1, 3], details: asAwaySide(team) });
+    await playMatch(server, {
+      recorder: team.owner,
+      home: [],
+      away: [],
+      score: [1, 3],
+      details: buildAwayDetails(team),
+    });
 
     const { body } = await team.owner.get(`${team.path}/statistics`);
 
@@ -19,7 +25,7 @@ describe('team statistics', () => {
 
   it('leave out a live match', async () => {
     const team = await createTeam(server);
-    await startMatch(server, { recorder: team.owner, home: [], away: [], details: asAwaySide(team) });
+    await startMatch(server, { recorder: team.owner, home: [], away: [], details: buildAwayDetails(team) });
 
     expect((await team.owner.get(`${team.path}/statistics`)).body.matchCount).toBe(0);
   });
@@ -27,16 +33,16 @@ describe('team statistics', () => {
   it("rank the roster's scorers, guests included, without goals scored against the team", async () => {
     const team = await createTeam(server, { playerCount: 1 });
     const { members } = (await team.owner.post(`${team.path}/members`, { guestName: 'Leo' })).body;
-    const [defector] = team.players;
+    const [opposingMember] = team.players;
     const recorder = await startMatch(server, {
-      home: [defector],
+      home: [opposingMember],
       away: ['Leo', team.owner],
-      details: asAwaySide(team),
+      details: buildAwayDetails(team),
     });
     const guestId = recorder.match.lineups.away.participants[0].participantId;
     await recorder.record(
       ...[guestId, guestId, team.owner.id].map(playerId => buildGoal('away', playerId)),
-      buildGoal('home', defector.id),
+      buildGoal('home', opposingMember.id),
       buildResult(1, 3),
     );
 
@@ -52,13 +58,13 @@ describe('team statistics', () => {
 describe("a team's last line-up", () => {
   it('keeps the slots of current members only', async () => {
     const team = await createTeam(server);
-    const ringer = await server.createPlayer();
+    const nonMember = await server.createPlayer();
     await playMatch(server, {
       recorder: team.owner,
       home: [],
-      away: [ringer, team.owner],
+      away: [nonMember, team.owner],
       score: [0, 0],
-      details: asAwaySide(team),
+      details: buildAwayDetails(team),
     });
 
     const { lastLineup, members } = (await team.owner.get(team.path)).body;
@@ -68,7 +74,7 @@ describe("a team's last line-up", () => {
 
   it('is null after a result without line-ups', async () => {
     const team = await createTeam(server);
-    await (await scheduleMatch(server, team.owner, asAwaySide(team))).record(buildResult(1, 0));
+    await (await scheduleMatch(server, team.owner, buildAwayDetails(team))).record(buildResult(1, 0));
 
     expect((await team.owner.get(team.path)).body.lastLineup).toBeNull();
   });
@@ -77,7 +83,7 @@ describe("a team's last line-up", () => {
 describe('detaching a team from a match', () => {
   async function scheduleAgainstTeam() {
     const team = await createTeam(server, { playerCount: 1 });
-    const recorder = await scheduleMatch(server, await server.createPlayer(), asAwaySide(team));
+    const recorder = await scheduleMatch(server, await server.createPlayer(), buildAwayDetails(team));
     return { team, recorder, path: `${team.path}/matches/${recorder.match.id}` };
   }
 

@@ -104,13 +104,13 @@ describe('a claim', () => {
   });
 
   it('declines the other claimants and ends the link', async () => {
-    const impostor = await server.createPlayer();
-    await requestClaim(impostor);
+    const otherClaimant = await server.createPlayer();
+    await requestClaim(otherClaimant);
 
     await approveClaim();
 
-    expect(await listNotificationKinds(impostor)).toEqual(['guest_claim_declined']);
-    expect((await impostor.get(linkPath)).body.code).toBe('CLAIM_LINK_INVALID');
+    expect(await listNotificationKinds(otherClaimant)).toEqual(['guest_claim_declined']);
+    expect((await otherClaimant.get(linkPath)).body.code).toBe('CLAIM_LINK_INVALID');
   });
 
   it('expires with its link after 30 days', async () => {

@@ -44,10 +44,10 @@ function validateTiming({ status, clockState }: MatchState, command: MatchComman
   if (!ALLOWED_STATUSES[command.kind].includes(status)) {
     return { code: 'MATCH_STATUS_INVALID', status };
   }
-  const isWrongPeriod =
+  const isPeriodInvalid =
     (command.kind === 'endFirstHalf' && clockState.period !== 1) ||
     (command.kind === 'recordEvent' && status === 'live' && command.period !== clockState.period);
-  return isWrongPeriod ? { code: 'PERIOD_INVALID' } : null;
+  return isPeriodInvalid ? { code: 'PERIOD_INVALID' } : null;
 }
 
 function dispatchCommand(state: MatchState, command: MatchCommand): CommandResult {

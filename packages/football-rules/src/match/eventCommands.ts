@@ -71,7 +71,7 @@ export function recordEvent(state: MatchState, command: CommandOfKind<'recordEve
   return replaceEvents(state, insertEvent(state.events, getInsertionIndex(state, event.type), event), event.id);
 }
 
-function withActiveEvent(
+function applyToActiveEvent(
   state: MatchState,
   eventId: string,
   applyToEvent: (event: MatchEvent) => CommandResult,
@@ -84,7 +84,7 @@ function withActiveEvent(
 }
 
 export function editEvent(state: MatchState, command: CommandOfKind<'editEvent'>): CommandResult {
-  return withActiveEvent(state, command.targetEventId, target => {
+  return applyToActiveEvent(state, command.targetEventId, target => {
     if (target.type === 'period') {
       return rejectCommand({ code: 'EVENT_NOT_EDITABLE' });
     }
@@ -102,7 +102,7 @@ export function editEvent(state: MatchState, command: CommandOfKind<'editEvent'>
 }
 
 export function undoEvent(state: MatchState, command: CommandOfKind<'undoEvent'>): CommandResult {
-  return withActiveEvent(state, command.targetEventId, target => {
+  return applyToActiveEvent(state, command.targetEventId, target => {
     if (target.type === 'period') {
       return undoPeriodEvent(state, target, command);
     }

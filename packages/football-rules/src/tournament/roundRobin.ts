@@ -7,10 +7,12 @@ export interface Pairing<Team> {
 function pairCircleIndexes(circleSize: number, roundIndex: number): Pairing<number>[] {
   return Array.from({ length: (circleSize - 1) / 2 }, (_, pairIndex) => {
     const distance = pairIndex + 1;
-    const ahead = (roundIndex + distance) % circleSize;
-    const behind = (roundIndex - distance + circleSize) % circleSize;
+    const forwardIndex = (roundIndex + distance) % circleSize;
+    const backwardIndex = (roundIndex - distance + circleSize) % circleSize;
     // Alternating by distance makes each team alternate between home and away.
-    return distance % 2 === 1 ? { home: ahead, away: behind } : { home: behind, away: ahead };
+    return distance % 2 === 1
+      ? { home: forwardIndex, away: backwardIndex }
+      : { home: backwardIndex, away: forwardIndex };
   });
 }
 

@@ -24,7 +24,7 @@ function registerRoutes(app: ApiApp, context: AppContext): void {
         await sql`SELECT 1`.execute(context.database);
       } catch (err) {
         request.log.warn({ err }, 'Readiness query failed');
-        throw new ServiceUnavailableError('SERVICE_UNAVAILABLE', 'The database does not answer');
+        throw new ServiceUnavailableError('SERVICE_UNAVAILABLE', 'The database query of the readiness check failed');
       }
       return { status: 'ok' as const };
     },

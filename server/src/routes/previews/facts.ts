@@ -83,13 +83,13 @@ function listRatingFacts({ home, away }: Histories): PreviewFact[] {
     : [];
 }
 
-function hasLittleHistory({ results, profiles }: SideHistory): boolean {
+function hasInsufficientHistory({ results, profiles }: SideHistory): boolean {
   const meanMatchCount = computeMean(profiles.map(profile => profile.history.length));
   return Math.max(results.length, meanMatchCount) < MIN_TREND_MATCH_COUNT;
 }
 
 export function listFacts(histories: Histories): PreviewFact[] {
-  const isUncertain = SIDES.some(side => hasLittleHistory(histories[side]));
+  const isUncertain = SIDES.some(side => hasInsufficientHistory(histories[side]));
   return [
     ...SIDES.flatMap(side => listTrendFacts(side, histories[side].results)),
     ...listMeetingFacts(histories),

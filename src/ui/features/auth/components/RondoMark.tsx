@@ -22,8 +22,8 @@ export function RondoMark({ size }: { size: number }): ReactElement {
       <Path d={PASSES} fill="none" stroke={colors.white} strokeWidth={3} strokeLinecap="round" />
       <Path d={BALL} fill={colors.white} stroke={colors.white} strokeWidth={2} strokeLinejoin="round" />
       <Circle cx={54} cy={30} r={5.4} fill={medal.gold} />
-      {PLAYERS.map(centre => (
-        <Circle key={centre.cx} {...centre} r={5.4} fill={colors.white} />
+      {PLAYERS.map(center => (
+        <Circle key={center.cx} {...center} r={5.4} fill={colors.white} />
       ))}
     </Svg>
   );

@@ -22,7 +22,7 @@ export function getCardKind({ yellowCards, sentOff }: PlayerRecord): EventKind |
   return yellowCards > 0 ? 'yellow' : null;
 }
 
-function GoalTally({ goals, size }: { goals: number; size: number }): ReactElement {
+function GoalCount({ goals, size }: { goals: number; size: number }): ReactElement {
   return (
     <>
       <EventIcon kind="goal" size={size} />
@@ -42,7 +42,7 @@ export function TokenMarks({ record }: { record: PlayerRecord }): ReactElement {
     <>
       {record.goals > 0 && (
         <Mark style={{ left: 29, top: 24 }}>
-          <GoalTally goals={record.goals} size={14} />
+          <GoalCount goals={record.goals} size={14} />
         </Mark>
       )}
       {cardKind && (
@@ -64,7 +64,7 @@ export function RowMarks({ record }: { record: PlayerRecord }): ReactElement {
   const cardKind = getCardKind(record);
   return (
     <Row gap="xs">
-      {record.goals > 0 && <GoalTally goals={record.goals} size={18} />}
+      {record.goals > 0 && <GoalCount goals={record.goals} size={18} />}
       {cardKind && <EventIcon kind={cardKind} size={18} />}
       {record.wasSubstituted && <EventIcon kind="sub" size={18} />}
     </Row>

@@ -14,10 +14,10 @@ interface DateChipsProps {
   onSelect: (day: Date) => void;
 }
 
-const DAYS_EACH_WAY = 7;
+const MAX_DAY_OFFSET = 7;
 const CHIP_GAP = 6;
 // Two earlier days are visible before the middle one.
-const FIRST_VISIBLE_INDEX = DAYS_EACH_WAY - 2;
+const FIRST_VISIBLE_INDEX = MAX_DAY_OFFSET - 2;
 
 /** The distance between chips at which a whole number of them fills `rowWidth`. */
 function getChipInterval(rowWidth: number): number {
@@ -39,8 +39,8 @@ export function DateChips({ centerDay, today, selectedDay, onSelect }: DateChips
   const { t } = useTranslation(['matches', 'common']);
   const scrollViewRef = useRef<ScrollView>(null);
   const [chipInterval, setChipInterval] = useState(getChipInterval(0));
-  const days = Array.from({ length: 2 * DAYS_EACH_WAY + 1 }, (_, index) =>
-    getStartOfDay(centerDay, index - DAYS_EACH_WAY),
+  const days = Array.from({ length: 2 * MAX_DAY_OFFSET + 1 }, (_, index) =>
+    getStartOfDay(centerDay, index - MAX_DAY_OFFSET),
   );
   return (
     <ScrollView

@@ -59,9 +59,9 @@ export function usePushReceiver(): void {
 
   useEffect(() => {
     const unsubscribe = notifications.subscribeToPresses(path => {
-      const answer = parseReplyPath(path);
-      if (answer) {
-        sendReply(answer.matchId, answer.reply);
+      const replyAction = parseReplyPath(path);
+      if (replyAction) {
+        sendReply(replyAction.matchId, replyAction.reply);
       }
       store.dispatch(openPath(path));
     });

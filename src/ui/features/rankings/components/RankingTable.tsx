@@ -36,7 +36,7 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
   const isOwnEntry = (entry: RankingEntry): boolean => entry.userId === summary?.ownEntry.userId;
   const ownRowIndex = rowEntries.findIndex(isOwnEntry);
   const isAnchored = anchorRank !== null;
-  const isAlone = summary?.playerCount === 1;
+  const hasSinglePlayer = summary?.playerCount === 1;
 
   function jumpToOwnEntry(ownEntry: RankingEntry): void {
     if (podiumEntries.some(isOwnEntry)) {
@@ -70,11 +70,11 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
             summary && podiumEntries.length > 0 ? (
               <>
                 {!isAnchored && <RankingSummary scope={scope} summary={summary} />}
-                {!isAlone && <Podium entries={podiumEntries} />}
+                {!hasSinglePlayer && <Podium entries={podiumEntries} />}
               </>
             ) : null
           }
-          empty={isAlone ? <NoRivalsState scope={scope} /> : null}
+          empty={hasSinglePlayer ? <NoRivalsState scope={scope} /> : null}
           skeleton={<RankingSkeleton hasPodium={!isAnchored} />}
           initialScrollIndex={
             isAnchored && ownRowIndex > ROW_COUNT_ABOVE_OWN_ROW ? ownRowIndex - ROW_COUNT_ABOVE_OWN_ROW : undefined

@@ -18,7 +18,7 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
   const location = useController({ control, name: 'location' });
 
   // The short name follows the name until the user types one of their own.
-  const followName = (newName: string): void => {
+  const syncShortName = (newName: string): void => {
     if (shortName === '' || shortName === suggestShortName(name)) {
       form.setValue('shortName', suggestShortName(newName), { shouldValidate: formState.isSubmitted });
     }
@@ -58,7 +58,7 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
             placeholder={t('form.namePlaceholder')}
             autoCapitalize="words"
             autoCorrect={false}
-            onChangeText={followName}
+            onChangeText={syncShortName}
           />
         </Column>
         <Column style={{ width: 104 }}>

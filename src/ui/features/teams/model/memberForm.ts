@@ -21,9 +21,9 @@ function createShirtNumberSchema(otherMembers: readonly TeamMember[]): z.ZodType
       context.addIssue(i18n.t('teams:roster.shirtNumberRange', SHIRT_NUMBER_RANGE));
       return z.NEVER;
     }
-    const wearer = otherMembers.find(member => member.shirtNumber === shirtNumber);
-    if (wearer && shirtNumber !== null) {
-      context.addIssue(i18n.t('teams:roster.shirtNumberTaken', { name: wearer.name, shirtNumber }));
+    const conflictingMember = otherMembers.find(member => member.shirtNumber === shirtNumber);
+    if (conflictingMember && shirtNumber !== null) {
+      context.addIssue(i18n.t('teams:roster.shirtNumberTaken', { name: conflictingMember.name, shirtNumber }));
     }
     return shirtNumber;
   });

@@ -9,7 +9,7 @@ import { Column, Icon, Row, TeamBadge, Text } from '../../../shared/components';
 import { getKit } from '../../../shared/theme';
 
 const ARTWORK_SIZE = { width: 288, height: 220 };
-const CENTRE = { x: ARTWORK_SIZE.width / 2, y: ARTWORK_SIZE.height / 2 };
+const CENTER = { x: ARTWORK_SIZE.width / 2, y: ARTWORK_SIZE.height / 2 };
 const RAY_COUNT = 12;
 const CONFETTI_COUNT = 34;
 // Successive multiples of the golden angle scatter points evenly without a random source.
@@ -20,20 +20,20 @@ function Celebration({ champion }: { champion: Entrant }): ReactElement {
   const confettiColors = [medal.gold, ...getKit(champion)];
   return (
     <Svg {...ARTWORK_SIZE} style={StyleSheet.absoluteFill}>
-      <Circle cx={CENTRE.x} cy={CENTRE.y} r={84} fill={medal.gold} opacity={0.14} />
+      <Circle cx={CENTER.x} cy={CENTER.y} r={84} fill={medal.gold} opacity={0.14} />
       {Array.from({ length: RAY_COUNT }, (_, index) => (
         <Path
           key={index}
-          d={`M${CENTRE.x} ${CENTRE.y}l-13 -104q13 -3 26 0z`}
-          transform={`rotate(${(index * 360) / RAY_COUNT} ${CENTRE.x} ${CENTRE.y})`}
+          d={`M${CENTER.x} ${CENTER.y}l-13 -104q13 -3 26 0z`}
+          transform={`rotate(${(index * 360) / RAY_COUNT} ${CENTER.x} ${CENTER.y})`}
           fill={medal.gold}
           opacity={0.2}
         />
       ))}
       {Array.from({ length: CONFETTI_COUNT }, (_, index) => {
         const distance = 0.68 + (0.3 * index) / CONFETTI_COUNT;
-        const x = CENTRE.x + Math.cos(index * GOLDEN_ANGLE) * distance * (CENTRE.x - 8);
-        const y = CENTRE.y + Math.sin(index * GOLDEN_ANGLE) * distance * (CENTRE.y - 8);
+        const x = CENTER.x + Math.cos(index * GOLDEN_ANGLE) * distance * (CENTER.x - 8);
+        const y = CENTER.y + Math.sin(index * GOLDEN_ANGLE) * distance * (CENTER.y - 8);
         const fill = confettiColors[index % confettiColors.length];
         return (
           <Rect

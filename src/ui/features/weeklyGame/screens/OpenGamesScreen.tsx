@@ -50,7 +50,7 @@ function LookingPrompt({ city }: { city: string }): ReactElement {
   const showToast = useToast();
   const [updateAccount] = useUpdateAccountMutation();
 
-  async function startLooking(): Promise<void> {
+  async function enableLookingForGame(): Promise<void> {
     const { error } = await updateAccount({ body: { lookingForGame: true } });
     if (error) {
       showToast(getErrorMessage(error), 'error');
@@ -62,7 +62,7 @@ function LookingPrompt({ city }: { city: string }): ReactElement {
       illustration="pitch"
       title={t('games.notLookingTitle')}
       message={t('games.notLookingMessage', { city })}
-      action={{ label: t('games.startLooking'), icon: 'hand-wave', onPress: () => void startLooking() }}
+      action={{ label: t('games.startLooking'), icon: 'hand-wave', onPress: () => void enableLookingForGame() }}
     />
   );
 }

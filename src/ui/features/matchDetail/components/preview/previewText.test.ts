@@ -15,7 +15,7 @@ describe('describeSpotlight', () => {
 });
 
 describe('describeFact', () => {
-  const headToHead = (homeWinCount, drawCount, awayWinCount) => ({
+  const buildHeadToHeadFact = (homeWinCount, drawCount, awayWinCount) => ({
     kind: 'headToHead',
     homeWinCount,
     drawCount,
@@ -23,10 +23,10 @@ describe('describeFact', () => {
   });
 
   it.each([
-    [headToHead(1, 1, 3), 'Rovers have won 3 of the 5 meetings, and Wick 1.'],
-    [headToHead(1, 1, 0), 'Wick are unbeaten against Rovers, with 1 won out of 2.'],
-    [headToHead(1, 0, 1), 'The sides have one win each from 2 meetings.'],
-    [headToHead(0, 2, 0), 'The 2 meetings so far were draws.'],
+    [buildHeadToHeadFact(1, 1, 3), 'Rovers have won 3 of the 5 meetings, and Wick 1.'],
+    [buildHeadToHeadFact(1, 1, 0), 'Wick are unbeaten against Rovers, with 1 won out of 2.'],
+    [buildHeadToHeadFact(1, 0, 1), 'The sides have one win each from 2 meetings.'],
+    [buildHeadToHeadFact(0, 2, 0), 'The 2 meetings so far were draws.'],
     [{ kind: 'lastMeeting', home: 1, away: 4 }, 'Rovers won the last meeting 4–1.'],
     [{ kind: 'lastMeeting', home: 2, away: 2 }, 'The last meeting ended 2–2.'],
     [{ kind: 'goalsScored', side: 'away', count: 0, matchCount: 3 }, 'Rovers haven’t scored in their last 3 matches.'],
