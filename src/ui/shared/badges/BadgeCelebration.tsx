@@ -11,7 +11,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useTheme } from 'styled-components/native';
 import { useDeviceServices } from '../../../device/useDeviceServices';
-import { Card, Column, IconButton, Row, Text } from '../components';
+import { Card, Column, IconButton, Row, Text, useAnnouncement } from '../components';
 import { mixColors } from '../theme';
 import { BadgeArtwork } from './BadgeArtwork';
 import { formatBadgeAchievement, formatBadgeName } from './badgeText';
@@ -49,6 +49,7 @@ export function BadgeCelebration({ kind, onDismiss }: BadgeCelebrationProps): Re
   const burst = useSharedValue(0);
   const entrance = useAnimatedStyle(() => ({ transform: [{ scale: scale.value }] }));
   const name = formatBadgeName(kind);
+  useAnnouncement(`${t('badges.celebration')}: ${name}`);
 
   useEffect(() => {
     scale.set(withSpring(1, { dampingRatio: 0.45 }));
@@ -67,7 +68,7 @@ export function BadgeCelebration({ kind, onDismiss }: BadgeCelebrationProps): Re
             <BadgeArtwork kind={kind} size={ARTWORK_SIZE} />
           </Animated.View>
         </Column>
-        <Column role="status" aria-live="polite" accessible flex>
+        <Column role="status" accessible flex>
           <Text variant="captionStrong" color="textSecondary">
             {t('badges.celebration')}
           </Text>

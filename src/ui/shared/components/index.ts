@@ -43,6 +43,7 @@ export * from './TextInput';
 export * from './ToastProvider';
 export * from './Toggle';
 export * from './selection';
+export * from './useAnnouncement';
 export * from './useCurrentTime';
 export * from './useDebouncedValue';
 export * from './useDiscardGuard';

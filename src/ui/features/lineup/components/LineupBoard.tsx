@@ -9,7 +9,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import styled, { useTheme } from 'styled-components/native';
-import { Pressable, Row, SectionHeader, Text } from '../../../shared/components';
+import { Pressable, Row, SectionHeader, Text, useChangeAnnouncement } from '../../../shared/components';
 import { formatInitials } from '../../../shared/i18n';
 import {
   getParticipantName,
@@ -60,6 +60,8 @@ export function LineupBoard(props: LineupBoardProps): ReactElement {
   const substitutes = listSubstitutes(lineup);
   const unassignedStarters = listUnassignedStarters(lineup);
   const starterCount = countStarters(lineup);
+  const starterCountText = t('starterCount', { count: starterCount, format });
+  useChangeAnnouncement(starterCountText);
   const draggedParticipant = lineup.participants.find(
     ({ participantId }) => participantId === drag.active?.participantId,
   );
@@ -124,8 +126,8 @@ export function LineupBoard(props: LineupBoardProps): ReactElement {
         <SectionHeader
           title={t('benchCount', { count: substitutes.length, format })}
           trailing={
-            <Text variant="label" color={starterCount > format ? 'danger' : 'primary'} aria-live="polite">
-              {t('starterCount', { count: starterCount, format })}
+            <Text variant="label" color={starterCount > format ? 'danger' : 'primary'}>
+              {starterCountText}
             </Text>
           }
         />

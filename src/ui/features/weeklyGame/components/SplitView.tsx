@@ -5,7 +5,17 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { Invitation, Match, Split } from '../../../../data/api/endpoints.generated';
-import { Avatar, Card, Column, Icon, Row, Tag, TeamBadge, Text } from '../../../shared/components';
+import {
+  Avatar,
+  Card,
+  Column,
+  Icon,
+  Row,
+  Tag,
+  TeamBadge,
+  Text,
+  useChangeAnnouncement,
+} from '../../../shared/components';
 import { MatchBackdrop, OddsBar } from '../../../shared/match';
 
 const MIN_WIDTH_WITH_AVATARS = 360;
@@ -64,6 +74,8 @@ function sortByPosition(players: readonly Invitation[]): Invitation[] {
 export function SplitView({ match, split, previousSplit }: SplitViewProps): ReactElement {
   const { t } = useTranslation('weeklyGame');
   const gap = Math.abs(Math.round(split.home.averageRating) - Math.round(split.away.averageRating));
+  const gapText = t('balance.gap', { count: gap });
+  useChangeAnnouncement(gapText);
   const hasGuest = SIDES.some(side => split[side].players.some(({ userId }) => userId === null));
   const isShort = SIDES.some(side => split[side].players.length < match.format);
   const notes = [hasGuest && t('balance.guestNote', { rating: INITIAL_RATING }), isShort && t('balance.shortNote')];
@@ -77,8 +89,8 @@ export function SplitView({ match, split, previousSplit }: SplitViewProps): Reac
           <SideSummary match={match} split={split} side="home" />
           <SideSummary match={match} split={split} side="away" />
         </Row>
-        <Column align="center" aria-live="polite">
-          <Tag tone="success" icon="scale-balance" label={t('balance.gap', { count: gap })} />
+        <Column align="center">
+          <Tag tone="success" icon="scale-balance" label={gapText} />
         </Column>
         <OddsBar match={match} odds={split.odds} />
       </Card>
