@@ -41,6 +41,20 @@ export function formatDayMonth(input: DateInput): string {
   return `${date.getDate()} ${monthFormat.format(date)}`;
 }
 
+/** "12 Jan 2027" */
+export function formatDayMonthYear(input: DateInput): string {
+  return `${formatDayMonth(input)} ${new Date(input).getFullYear()}`;
+}
+
+function isSameYear(first: DateInput, second: DateInput): boolean {
+  return new Date(first).getFullYear() === new Date(second).getFullYear();
+}
+
+/** "12 Jan", or "12 Jan 2026" in another year than `now`. */
+export function formatShortDate(input: DateInput, now: DateInput): string {
+  return isSameYear(input, now) ? formatDayMonth(input) : formatDayMonthYear(input);
+}
+
 /** "January 2027" */
 export function formatMonthYear(input: DateInput): string {
   return monthYearFormat.format(new Date(input));
@@ -64,8 +78,7 @@ export function formatRelativeDay(input: DateInput, now: DateInput): string {
   if (nearbyDay) {
     return i18n.t(`date.${nearbyDay}`);
   }
-  const year = new Date(input).getFullYear();
-  return year === new Date(now).getFullYear() ? formatDate(input) : `${formatDayMonth(input)} ${year}`;
+  return isSameYear(input, now) ? formatDate(input) : formatDayMonthYear(input);
 }
 
 /** "just now", "4 min ago", "3 h ago" or "2 days ago". */

@@ -1,4 +1,4 @@
-import { formatDateTime, formatRelativeDay, formatTimeAgo } from './dateFormat';
+import { formatDateTime, formatRelativeDay, formatShortDate, formatTimeAgo } from './dateFormat';
 import { formatInitials, formatSurname } from './nameFormat';
 import { formatOrdinal, formatSignedNumber } from './numberFormat';
 
@@ -16,6 +16,13 @@ it.each([
   [new Date(2026, 11, 30), '30 Dec 2026'],
 ])('names the calendar day of %s as %s', (date, expected) => {
   expect(formatRelativeDay(date, NOW)).toBe(expected);
+});
+
+it.each([
+  [new Date(2027, 0, 3), '3 Jan'],
+  [new Date(2026, 0, 3), '3 Jan 2026'],
+])('shortens %s to %s, with the year only when it is not the current one', (date, expected) => {
+  expect(formatShortDate(date, NOW)).toBe(expected);
 });
 
 it.each([

@@ -1,8 +1,9 @@
 import { isInProgress } from '@rondo/football-rules/match';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useDeviceServices } from '../../../device/useDeviceServices';
 import { CardList, Column, Icon, Pressable, Row, Skeleton, TeamBadge, Text } from '../components';
-import { formatDate, formatDayMonth, formatSignedNumber, formatTime } from '../i18n';
+import { formatDate, formatShortDate, formatSignedNumber, formatTime } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { RADIUS } from '../theme';
 import { MatchClock } from './MatchClock';
@@ -40,6 +41,7 @@ function isStreaming({ stream }: MatchOverview): boolean {
 
 function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
   const { t } = useTranslation('match');
+  const { clock } = useDeviceServices();
   const { status, startsAt, shootout, ratingChange } = match;
   if (isInProgress(status)) {
     return (
@@ -56,7 +58,7 @@ function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
     if (shootout) {
       return t('shootoutShort', { score: formatScore(shootout) });
     }
-    return showDate ? formatDayMonth(startsAt) : t('fullTimeShort');
+    return showDate ? formatShortDate(startsAt, clock.now()) : t('fullTimeShort');
   };
   return (
     <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>

@@ -8,19 +8,19 @@ import {
   formatBadgeName,
   formatBadgeProgress,
 } from '../../../shared/badges';
-import { CardList, Column, ProgressBar, Row, Tag, Text } from '../../../shared/components';
-import { formatDayMonth } from '../../../shared/i18n';
+import { CardList, Column, ProgressBar, Row, Tag, Text, useCurrentTime } from '../../../shared/components';
+import { formatShortDate } from '../../../shared/i18n';
 
-function BadgeRow({ badge }: { badge: Badge }): ReactElement {
+function BadgeRow({ badge, now }: { badge: Badge; now: number }): ReactElement {
   const { t } = useTranslation('profile');
   const { kind, active, earnedAt } = badge;
   const achievement = formatBadgeAchievement(kind);
-  const activeText = earnedAt ? t('badges.earned', { achievement, date: formatDayMonth(earnedAt) }) : achievement;
+  const activeText = earnedAt ? t('badges.earned', { achievement, date: formatShortDate(earnedAt, now) }) : achievement;
   return (
     <Row accessible gap="md" padding="md">
       <BadgeArtwork kind={kind} size={60} locked={!active} />
       <Column flex gap="xs">
-        <Row gap="sm" justify="space-between">
+        <Row wrap justify="space-between">
           <Text variant="bodyStrong">{formatBadgeName(kind)}</Text>
           {!active && earnedAt !== null && <Tag label={t('badges.lost')} />}
         </Row>
@@ -35,11 +35,12 @@ function BadgeRow({ badge }: { badge: Badge }): ReactElement {
 
 /** Active badges come first. */
 export function BadgeList({ badges }: { badges: Badge[] }): ReactElement {
+  const now = useCurrentTime();
   const sortedBadges = [...badges.filter(badge => badge.active), ...badges.filter(badge => !badge.active)];
   return (
     <CardList>
       {sortedBadges.map(badge => (
-        <BadgeRow key={badge.kind} badge={badge} />
+        <BadgeRow key={badge.kind} badge={badge} now={now} />
       ))}
     </CardList>
   );

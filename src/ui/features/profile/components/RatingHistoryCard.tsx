@@ -1,12 +1,13 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RatingPoint } from '../../../../data/api/endpoints.generated';
-import { Card, RatingTrend, Row, Text } from '../../../shared/components';
-import { formatDate } from '../../../shared/i18n';
+import { Card, RatingTrend, Row, Text, useCurrentTime } from '../../../shared/components';
+import { formatShortDate } from '../../../shared/i18n';
 import { RatingChart } from './RatingChart';
 
 export function RatingHistoryCard({ history }: { history: RatingPoint[] }): ReactElement {
   const { t } = useTranslation('profile');
+  const now = useCurrentTime();
   // Index 0 is the rating before the first match of `history`.
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const firstPoint = history[0];
@@ -25,8 +26,8 @@ export function RatingHistoryCard({ history }: { history: RatingPoint[] }): Reac
   const index = Math.min(selectedIndex ?? Infinity, history.length);
   const point = history[index - 1];
   const dateText = point
-    ? formatDate(point.playedAt)
-    : t('insights.ratingStart', { date: formatDate(firstPoint.playedAt) });
+    ? formatShortDate(point.playedAt, now)
+    : t('insights.ratingStart', { date: formatShortDate(firstPoint.playedAt, now) });
   return (
     <Card gap="sm">
       <Row gap="sm" style={{ minHeight: 26 }}>
