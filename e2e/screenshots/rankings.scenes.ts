@@ -1,3 +1,4 @@
+import { createPlayer } from '../support/api';
 import { defineScene, expect } from '../support/scenes';
 
 const RANKING_PATH = /^\/rankings\//;
@@ -43,6 +44,17 @@ defineScene('rankings-empty', { player: {} }, async ({ phone, page }) => {
   await expect(page.getByText('No one to chase yet')).toBeVisible();
 });
 
+defineScene('rankings-two-players', { main: true, player: { city: 'York' } }, async ({ phone, page, capture }) => {
+  await phone.open('/rankings');
+  await page.getByRole('radio', { name: 'City' }).click();
+  await expect(page.getByText(/first player here/)).toBeVisible();
+  await capture('alone');
+  await createPlayer({ displayName: 'Maximiliano Alexandros Featherstonehaugh', city: 'York' });
+  await phone.open('/rankings');
+  await page.getByRole('radio', { name: 'City' }).click();
+  await expect(page.getByText('York · 2 players')).toBeVisible();
+});
+
 defineScene('rankings-offline', {}, async ({ phone, page, capture }) => {
   await phone.stallRequests(RANKING_PATH);
   await phone.open('/rankings');
@@ -58,4 +70,8 @@ defineScene('rankings-offline', {}, async ({ phone, page, capture }) => {
   await page.getByRole('radio', { name: 'Country' }).click();
   await expect(page.getByRole('button', { name: /^Your rank/ })).toBeVisible();
   await phone.setOnline(false);
+  await capture('cached');
+
+  await page.getByRole('radio', { name: 'Friends' }).click();
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
 });

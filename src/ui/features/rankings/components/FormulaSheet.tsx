@@ -5,17 +5,24 @@ import {
   RATING_CHANGE_CAP,
   RATING_K_FACTOR,
 } from '@rondo/football-rules/rating';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import { CardList, Column, ListRow, Sheet, Text, type SheetProps } from '../../../shared/components';
 import { RATING_PART_ICONS } from '../../../shared/rating';
 
-function Paragraph({ title, text }: { title: string; text: string }): ReactElement {
+const FormulaBox = styled(Column)`
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme }) => theme.colors.raised};
+`;
+
+function Paragraph({ title, text, children }: { title: string; text: string; children?: ReactNode }): ReactElement {
   return (
     <Column gap="xs">
       <Text role="heading" variant="label">
         {title}
       </Text>
+      {children}
       <Text variant="bodySmall" color="textSecondary">
         {text}
       </Text>
@@ -50,7 +57,12 @@ export function FormulaSheet(sheetProps: Pick<SheetProps, 'visible' | 'onClose'>
           />
         ))}
       </CardList>
-      <Paragraph title={t('formula.mathsTitle')} text={t('formula.maths', { factor: RATING_K_FACTOR })} />
+      <Paragraph title={t('formula.mathsTitle')} text={t('formula.maths')}>
+        <FormulaBox padding="md" gap="xs">
+          <Text variant="bodySmall">{t('formula.points', { factor: RATING_K_FACTOR })}</Text>
+          <Text variant="bodySmall">{t('formula.expected')}</Text>
+        </FormulaBox>
+      </Paragraph>
       <Paragraph title={t('formula.rulesTitle')} text={t('formula.rules', { minimum: MIN_REGISTERED_PLAYER_COUNT })} />
     </Sheet>
   );

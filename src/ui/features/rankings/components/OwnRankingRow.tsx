@@ -29,8 +29,8 @@ export function OwnRankingRow({ summary, onPress }: { summary: RankingPage; onPr
 
   const label = t('ownRow.label', { rank: formatOrdinal(ownEntry.rank), rating: ownEntry.rating });
   return (
-    <PinnedRow role="button" label={label} onPress={onPress}>
-      <RankingRowContent entry={ownEntry} subtitle={getSubtitle()} />
+    <PinnedRow role="button" label={label} accessibilityHint={getSubtitle()} onPress={onPress}>
+      <RankingRowContent entry={ownEntry} subtitle={getSubtitle()} subtitleLineCount={2} />
     </PinnedRow>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import styled, { useTheme } from 'styled-components/native';
 import type { RankingEntry } from '../../../../data/api/endpoints.generated';
-import { Avatar, Column, Icon, Pressable, RatingTrend, Row, Text } from '../../../shared/components';
+import { Avatar, Column, Icon, Pressable, RatingTrend, Row, Text, useIsNarrow } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { formatEntryLabel } from './RankingRow';
 
@@ -11,6 +11,10 @@ export const PODIUM_STEPS = [
   { rank: 1, medal: 'gold', ratingColor: 'golazo', avatarSize: 76 },
   { rank: 3, medal: 'bronze', ratingColor: 'bronze', avatarSize: 60 },
 ] as const;
+
+const CROWN_SIZE = 24;
+const MAX_AVATAR_SIZE = Math.max(...PODIUM_STEPS.map(step => step.avatarSize));
+const NARROW_AVATAR_SCALE = 0.75;
 
 const Ring = styled.View<{ $color: string }>`
   padding: 3px;
@@ -32,6 +36,8 @@ const Medal = styled.View<{ $color: string }>`
 function PodiumStep({ entry, step }: { entry: RankingEntry; step: (typeof PODIUM_STEPS)[number] }): ReactElement {
   const navigation = useAppNavigation();
   const medalColor = useTheme().medal[step.medal];
+  const avatarScale = useIsNarrow() ? NARROW_AVATAR_SCALE : 1;
+  const topOffset = (MAX_AVATAR_SIZE - step.avatarSize) * avatarScale + CROWN_SIZE;
   return (
     <Pressable
       role="button"
@@ -39,20 +45,22 @@ function PodiumStep({ entry, step }: { entry: RankingEntry; step: (typeof PODIUM
       onPress={() => navigation.navigate('PlayerProfile', { userId: entry.userId })}
       style={{ flex: 1, alignItems: 'center' }}
     >
-      {step.rank === 1 && <Icon name="crown" size={24} tint={medalColor} />}
+      <Column style={{ height: topOffset }}>
+        {step.rank === 1 && <Icon name="crown" size={CROWN_SIZE} tint={medalColor} />}
+      </Column>
       <Ring $color={medalColor}>
-        <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={step.avatarSize} />
+        <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={step.avatarSize * avatarScale} />
       </Ring>
       <Medal $color={medalColor}>
         <Text variant="numberSmall" color="black" allowFontScaling={false}>
           {step.rank}
         </Text>
       </Medal>
-      <Text variant="label" numberOfLines={1} style={{ maxWidth: '100%' }}>
+      <Text variant="label" align="center" numberOfLines={2} style={{ flexGrow: 1, maxWidth: '100%' }}>
         {entry.displayName}
       </Text>
       <Row gap="xs">
-        <Text variant="number" color={step.ratingColor}>
+        <Text variant="number" color={step.ratingColor} maxFontSizeMultiplier={1.2}>
           {entry.rating}
         </Text>
         <RatingTrend change={entry.trend} />
@@ -64,7 +72,7 @@ function PodiumStep({ entry, step }: { entry: RankingEntry; step: (typeof PODIUM
 /** `entries` holds up to three players, best first. */
 export function Podium({ entries }: { entries: RankingEntry[] }): ReactElement {
   return (
-    <Row align="flex-end" gap="sm">
+    <Row align="stretch" gap="sm">
       {PODIUM_STEPS.map(step => {
         const entry = entries[step.rank - 1];
         return entry ? <PodiumStep key={step.rank} entry={entry} step={step} /> : <Column key={step.rank} flex />;

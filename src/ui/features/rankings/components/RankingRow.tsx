@@ -13,15 +13,24 @@ const RANK_STYLE: TextStyle = { minWidth: 24, flexShrink: 0, fontVariant: ['tabu
 const INLINE_RATING_STYLE: ViewStyle = { gap: SPACING.sm };
 const STACKED_RATING_STYLE: ViewStyle = { flexDirection: 'column-reverse', alignItems: 'flex-end' };
 
-export function formatEntryLabel({ rank, displayName, rating }: RankingEntry): string {
-  return i18n.t('rankings:rowLabel', { rank: formatOrdinal(rank), name: displayName, rating });
+export function formatEntryLabel({ rank, displayName, rating, trend }: RankingEntry): string {
+  const label = i18n.t('rankings:rowLabel', { rank: formatOrdinal(rank), name: displayName, rating });
+  return trend === 0
+    ? label
+    : `${label}, ${i18n.t(trend > 0 ? 'trend.up' : 'trend.down', { points: Math.abs(trend) })}`;
 }
 
-export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; subtitle: string }): ReactElement {
+interface RankingRowContentProps {
+  entry: RankingEntry;
+  subtitle: string;
+  subtitleLineCount?: number;
+}
+
+export function RankingRowContent({ entry, subtitle, subtitleLineCount = 1 }: RankingRowContentProps): ReactElement {
   const isNarrow = useIsNarrow();
   return (
     <Row gap="sm" paddingX="md" paddingY="sm" style={{ minHeight: 58 }}>
-      <Text variant="numberSmall" color="textSecondary" align="center" style={RANK_STYLE}>
+      <Text variant="numberSmall" color="textSecondary" align="center" maxFontSizeMultiplier={1.1} style={RANK_STYLE}>
         {formatNumber(entry.rank)}
       </Text>
       <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={isNarrow ? 32 : 38} />
@@ -29,13 +38,13 @@ export function RankingRowContent({ entry, subtitle }: { entry: RankingEntry; su
         <Text variant="bodyStrong" numberOfLines={1}>
           {entry.displayName}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary" numberOfLines={subtitleLineCount}>
           {subtitle}
         </Text>
       </Column>
       <Row style={isNarrow ? STACKED_RATING_STYLE : INLINE_RATING_STYLE}>
         <RatingTrend change={entry.trend} />
-        <Text variant="number" align="right" style={{ minWidth: 40, flexShrink: 0 }}>
+        <Text variant="number" align="right" maxFontSizeMultiplier={1.2} style={{ minWidth: 40, flexShrink: 0 }}>
           {entry.rating}
         </Text>
       </Row>

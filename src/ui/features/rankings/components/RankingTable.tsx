@@ -52,7 +52,7 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
     <>
       {summary && isAnchored && (
         <Row justify="space-between" style={{ paddingLeft: SPACING.lg, paddingRight: SPACING.xs }}>
-          <RankingSummary scope={scope} summary={summary} />
+          <RankingSummary scope={scope} summary={summary} align="left" />
           <Button variant="text" compact icon="arrow-up" label={t('backToTop')} onPress={() => setAnchorRank(null)} />
         </Row>
       )}
@@ -69,7 +69,7 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
           header={
             summary && podiumEntries.length > 0 ? (
               <>
-                {!isAnchored && <RankingSummary scope={scope} summary={summary} />}
+                {!isAnchored && <RankingSummary scope={scope} summary={summary} align="center" />}
                 {!hasSinglePlayer && <Podium entries={podiumEntries} />}
               </>
             ) : null

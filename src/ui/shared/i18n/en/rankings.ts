@@ -34,8 +34,9 @@ export const rankings = {
     cleanSheetDetail: 'In goal or in defence',
     cap: 'Limit for one match',
     mathsTitle: 'The maths',
-    maths:
-      'Points = {{factor}} × (result − expected), rounded\nExpected = 1 ÷ (1 + 10^(gap ÷ 400))\nA win counts 1, a draw ½ and a loss 0. The gap is their average rating minus your side’s.',
+    points: 'Points = {{factor}} × (result − expected), rounded',
+    expected: 'Expected = 1 ÷ (1 + 10^(gap ÷ 400))',
+    maths: 'A win counts 1, a draw ½ and a loss 0. The gap is their average rating minus your side’s.',
     rulesTitle: 'Good to know',
     rules:
       'A match is rated when each side has at least {{minimum}} Rondo players. When ratings are level, whoever got there first ranks higher.',
