@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createPlayer, expect, test } from './support/fixtures';
 import { createNeighbours, kickOffRatedMatch } from './support/ratedMatch';
+import { pressButton } from './support/recording';
 import { SAMPLE_IMAGE } from './support/sampleImage';
 import { buildGoal } from './support/scheduledMatch';
 
@@ -47,6 +48,18 @@ test('a new badge is celebrated until it is dismissed', async ({ openPhone }) =>
     .toMatchObject({ kind: 'goal_hunter', isNew: false });
 });
 
+test('an open profile shows the rating and the badge of a match when it finishes', async ({ openPhone }) => {
+  const players = await createNeighbours(['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan']);
+  const match = await kickOffRatedMatch(players);
+  const { page } = await openPhone({ player: players[2], path: '/profile' });
+  await expect(page.getByText('No results yet')).toBeVisible();
+
+  await match.sendCommands(...Array(10).fill(buildGoal('home', players[2].id)), { kind: 'finish' });
+
+  await expect(page.getByRole('img', { name: 'Rating 1032' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Dismiss Goal Hunter' })).toBeVisible();
+});
+
 test('editing the city moves the player to its ranking', async ({ openPhone }) => {
   const [, player] = await createNeighbours(['Nils', 'Sam']);
   const city = `Village ${randomUUID().slice(0, 8)}`;
@@ -87,6 +100,23 @@ test('a photo chosen offline shows at once, survives a restart and uploads later
 
   await expect(page.locator('img[src*="/media/"]')).toBeAttached();
   expect((await player.get('/me')).photoUrl).toMatch(/^\/media\//);
+});
+
+test('removing the photo asks first, and is not called an upload', async ({ openPhone }) => {
+  const player = await createPlayer();
+  const phone = await openPhone({ player, path: '/profile', device: { pickedImage: SAMPLE_IMAGE } });
+  const { page } = phone;
+  await pressButton(page, 'Edit profile');
+  await pressButton(page, 'Add picture');
+  await expect(page.locator('img[src*="/media/"]').first()).toBeAttached();
+  await phone.setOnline(false);
+
+  await pressButton(page, 'Remove picture');
+  await page.getByRole('dialog', { name: 'Remove your picture?' }).getByRole('button', { name: 'Remove' }).click();
+
+  await expect(page.getByText('Others see the old picture until you have signal.').last()).toBeVisible();
+  await phone.setOnline(true);
+  await expect.poll(() => player.get('/me')).toMatchObject({ photoUrl: null });
 });
 
 test('a refused picture says why', async ({ openPhone }) => {

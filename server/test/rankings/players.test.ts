@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { buildGoal, buildResult, playMatch, startMatch } from '../matches/support';
+import { createTeam } from '../teams/support';
 import { createSides, getProfile, insertFillers, playMatches, setRating, setUpIsolatedServer } from './support';
 
 const server = setUpIsolatedServer();
@@ -17,6 +18,12 @@ describe('a profile', () => {
 
     expect(profile).not.toHaveProperty('email');
     expect(profile).not.toHaveProperty('birthYear');
+  });
+
+  it("names the player's team", async () => {
+    const { id, owner } = await createTeam(server, { name: 'Bow United' });
+
+    expect((await getProfile(owner)).team).toMatchObject({ id, name: 'Bow United' });
   });
 
   it('gives the last five outcomes, oldest first', async () => {
@@ -107,6 +114,14 @@ describe('insights', () => {
       golazos: 1,
       recentGoals: [1, 0],
     });
+  });
+
+  it('count a goalless draw as a draw and a clean sheet for the goalkeeper', async () => {
+    const { player, teammate: goalkeeper, sides } = await createSides(server);
+
+    await playMatches(server, { ...sides, home: [player, 'Ann', 'Bo', 'Cy', goalkeeper] }, [[0, 0]]);
+
+    expect(await getInsights(goalkeeper)).toMatchObject({ drawCount: 1, cleanSheets: 1 });
   });
 
   it('name the partner with the most goals together, in either role', async () => {

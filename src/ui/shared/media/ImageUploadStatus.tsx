@@ -15,6 +15,9 @@ export function ImageUploadStatus({ target }: { target: ImageTarget }): ReactEle
   if (entry === undefined) {
     return null;
   }
+  if (entry.rejection === null && entry.image === null) {
+    return isOnline ? null : <Banner icon="cloud-off-outline" message={t('image.waitingRemoval')} />;
+  }
   if (entry.rejection === null) {
     return <Banner icon="cloud-upload-outline" message={t(isOnline ? 'image.uploading' : 'image.waiting')} />;
   }

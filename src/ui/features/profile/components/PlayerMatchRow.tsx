@@ -1,12 +1,19 @@
 import { useRecyclingState } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import styled from 'styled-components/native';
 import type { PlayerMatch } from '../../../../data/api/endpoints.generated';
 import { Column, FormStrip, Icon, Pressable, Row, Tag, Text } from '../../../shared/components';
 import { formatSignedNumber, i18n, joinDetails } from '../../../shared/i18n';
 import { formatMatchFormat, MatchRow } from '../../../shared/match';
 import { getChangeColor, RatingBreakdownList } from '../../../shared/rating';
 import { MIN_TOUCH_SIZE, SPACING } from '../../../shared/theme';
+
+const BreakdownPanel = styled(Column)`
+  margin: 0 ${SPACING.md}px ${SPACING.md}px;
+  border-radius: ${({ theme }) => theme.radius.control}px;
+  background-color: ${({ theme }) => theme.colors.background};
+`;
 
 /** "5v5 · 2 goals · 1 assist" */
 function formatContribution({ match, goals, assists, cleanSheet }: PlayerMatch): string {
@@ -50,9 +57,9 @@ export function PlayerMatchRow({ playerMatch }: { playerMatch: PlayerMatch }): R
         )}
       </Row>
       {breakdown && isExpanded && (
-        <Column paddingX="md" style={{ paddingBottom: SPACING.md }}>
+        <BreakdownPanel padding="md">
           <RatingBreakdownList breakdown={breakdown} />
-        </Column>
+        </BreakdownPanel>
       )}
     </Column>
   );

@@ -20,7 +20,7 @@ import {
 import { ImageUploadStatus } from '../../../shared/media';
 import { useAppNavigation } from '../../../shared/navigation';
 import { RankTiles } from '../../../shared/rating';
-import { applyAlpha } from '../../../shared/theme';
+import { applyAlpha, SPACING, type TextVariant } from '../../../shared/theme';
 
 export const HERO_AVATAR_SIZE = 72;
 const NARROW_AVATAR_SIZE = 52;
@@ -41,7 +41,7 @@ const TrendPill = styled.View`
 
 const InlineButton = styled(Pressable)`
   flex-direction: row;
-  flex-shrink: 1;
+  max-width: 100%;
   align-items: center;
   gap: ${({ theme }) => theme.spacing.xs}px;
 `;
@@ -73,6 +73,13 @@ function NoTeamLabel(): ReactElement {
   );
 }
 
+function selectNameVariant(name: string, isNarrow: boolean): TextVariant {
+  if (name.length <= MAX_LARGE_NAME_LENGTH) {
+    return isNarrow ? 'section' : 'heading';
+  }
+  return isNarrow ? 'label' : 'section';
+}
+
 interface ProfileHeroProps {
   player: PlayerProfile;
   isOwn: boolean;
@@ -83,7 +90,6 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
   const { t } = useTranslation(['profile', 'common']);
   const photoUrl = useImageUrl(isOwn ? PROFILE_PHOTO_TARGET : null, player.photoUrl);
   const isNarrow = useIsNarrow();
-  const nameVariant = player.displayName.length > MAX_LARGE_NAME_LENGTH ? 'section' : 'heading';
   const activeKinds = player.badges.filter(badge => badge.active).map(badge => badge.kind);
   const badgesLabel = t('badges.activeLabel', { names: activeKinds.map(formatBadgeName).join(', ') });
   return (
@@ -97,7 +103,7 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
           />
         </AvatarRing>
         <Column flex align="flex-start" gap="xs">
-          <Text role="heading" variant={nameVariant} numberOfLines={3}>
+          <Text role="heading" variant={selectNameVariant(player.displayName, isNarrow)}>
             {player.displayName}
           </Text>
           <Text variant="caption" numberOfLines={2}>
@@ -118,10 +124,18 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
           )}
         </Column>
       </Row>
-      <Row gap="sm" justify="space-between">
-        {player.team ? <TeamLink team={player.team} /> : <NoTeamLabel />}
+      <Row gap="sm" align="flex-start">
+        <Row flex wrap style={{ columnGap: SPACING.sm }}>
+          {player.team ? <TeamLink team={player.team} /> : <NoTeamLabel />}
+          {player.lookingForGame && <Tag tone="success" icon="run-fast" label={t('lookingForGame')} />}
+        </Row>
         {activeKinds.length > 0 && (
-          <InlineButton role="button" label={badgesLabel} onPress={onBadgesPress} style={{ flexShrink: 0 }}>
+          <InlineButton
+            role="button"
+            label={badgesLabel}
+            onPress={onBadgesPress}
+            style={{ justifyContent: 'flex-end' }}
+          >
             {activeKinds.map(kind => (
               <BadgeArtwork key={kind} kind={kind} size={28} />
             ))}
@@ -129,11 +143,6 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
         )}
       </Row>
       <RankTiles ranks={player.ranks} />
-      {player.lookingForGame && (
-        <Row justify="center">
-          <Tag tone="success" icon="run-fast" label={t('lookingForGame')} />
-        </Row>
-      )}
       {isOwn && <ImageUploadStatus target={PROFILE_PHOTO_TARGET} />}
     </Column>
   );

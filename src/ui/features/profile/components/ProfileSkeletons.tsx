@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Column, Row, Skeleton } from '../../../shared/components';
 import { MatchListSkeleton } from '../../../shared/match';
 import { RADIUS } from '../../../shared/theme';
+import { PROFILE_TABS } from '../hooks/useProfile';
 import { HERO_AVATAR_SIZE } from './ProfileHero';
 
 export function ProfileSkeleton(): ReactElement {
@@ -19,6 +20,11 @@ export function ProfileSkeleton(): ReactElement {
       <Row justify="space-around" paddingY="xl">
         {RANKING_SCOPES.map(scope => (
           <Skeleton key={scope} width={52} height={44} />
+        ))}
+      </Row>
+      <Row justify="space-around" paddingY="sm">
+        {PROFILE_TABS.map(tab => (
+          <Skeleton key={tab} width={64} height={14} />
         ))}
       </Row>
       <MatchListSkeleton />

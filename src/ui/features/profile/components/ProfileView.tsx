@@ -33,7 +33,7 @@ export function ProfileView({ userId, header, actions }: ProfileViewProps): Reac
   const { GradientView } = useDeviceServices();
   const goBack = useGoBack();
   const isOwn = useCurrentUser().id === userId;
-  const { player, isUnavailable, tab, setTab, query, matches, insights } = useProfile(userId);
+  const { player, isUnavailable, tab, setTab, query, matches, insights } = useProfile(userId, isOwn);
   const tabOptions = PROFILE_TABS.map(value => ({ value, label: t(`tabs.${value}`) }));
   const tabSkeleton = tab === 'insights' ? <InsightsSkeleton /> : <MatchListSkeleton />;
 

@@ -1,4 +1,4 @@
-import { useFocusEffect } from '@react-navigation/native';
+import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useState } from 'react';
 import {
@@ -8,7 +8,9 @@ import {
   type PlayerMatch,
   type PlayerProfile,
 } from '../../../../data/api/endpoints.generated';
+import { useQueuedRefetch } from '../../../../data/api/useQueuedRefetch';
 import { playerMatchList } from '../../../../data/players/playerQueries';
+import { useRealtimeEvent } from '../../../../data/realtime/hooks';
 import type { PagedQueryResult } from '../../../shared/components';
 import { getErrorCode } from '../../../shared/i18n';
 
@@ -28,7 +30,7 @@ interface ProfileModel {
   insights: PlayerInsights | undefined;
 }
 
-export function useProfile(userId: string): ProfileModel {
+export function useProfile(userId: string, isOwn: boolean): ProfileModel {
   const [tab, setTab] = useState<ProfileTab>('matches');
   const playerQuery = useGetPlayerQuery({ id: userId });
   const matchesQuery = playerMatchList.useList(tab === 'matches' ? { id: userId } : skipToken);
@@ -41,6 +43,10 @@ export function useProfile(userId: string): ProfileModel {
   const refetch = useCallback(() => Promise.all([refetchPlayer(), refetchTab()]), [refetchPlayer, refetchTab]);
   // The Profile tab stays mounted while matches finish elsewhere.
   useFocusEffect(useCallback(() => void refetch(), [refetch]));
+  // The user is notified of each result, correction and badge of their own.
+  const isFocused = useIsFocused();
+  const queueRefetch = useQueuedRefetch({ isFetching: playerQuery.isFetching || tabQuery.isFetching, refetch });
+  useRealtimeEvent('notifications:changed', () => isOwn && isFocused && queueRefetch());
 
   return {
     player,

@@ -73,8 +73,9 @@ export const profile = {
   },
   edit: {
     photo: 'Profile photo',
-    lookingForGameDetail: 'Sides that are a player short can find you in search.',
+    lookingForGameDetail: 'Sides that are a player short can find you.',
     moveNote: 'Your country and city decide which rankings you appear in. Your rating moves with you.',
+    removePhoto: { title: 'Remove your picture?', message: 'Other players will see your initials instead.' },
     saved: 'Profile saved',
   },
   image: {
@@ -85,5 +86,6 @@ export const profile = {
     uploading: 'Uploading your picture…',
     rejected: 'Your picture wasn’t saved',
     waiting: 'Your picture is saved on this phone. It uploads when you have signal.',
+    waitingRemoval: 'Others see the old picture until you have signal.',
   },
 } as const;
