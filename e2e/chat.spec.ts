@@ -1,4 +1,5 @@
 import { createPlayer, expect, test } from './support/fixtures';
+import { createNeighbours } from './support/ratedMatch';
 import { pressButton } from './support/recording';
 import {
   launchFromNotification,
@@ -107,4 +108,45 @@ test('a draft is kept after leaving the thread', async ({ openPhone }) => {
   await pressButton(page, 'Message');
 
   await expect(page.getByRole('textbox', { name: 'Message' })).toHaveValue('Half a thought');
+});
+
+test('the chat list shows a draft', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  await sendMessages(ana, ben, 'Rematch?');
+  const { page } = await openPhone({ player: ana, path: '/chats' });
+  await pressButton(page, /^Ben Adler/);
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('Half a thought');
+  await pressButton(page, 'Back');
+
+  await expect(page.getByRole('button', { name: 'Ben Adler, Draft: Half a thought' })).toBeVisible();
+});
+
+test('New chat opens the thread of the chosen player, and Back returns to the chat list', async ({ openPhone }) => {
+  const [ana] = await createNeighbours(['Ana Ferreira', 'Quentin Yardley']);
+  const phone = await openPhone({ player: ana, path: '/chats' });
+
+  await pressButton(phone.page, 'New chat');
+  await pressButton(phone.page, /^Quentin Yardley/);
+  await typeAndSend(phone, 'Know a keeper?');
+  await pressButton(phone.page, 'Back');
+
+  await expect(phone.page.getByRole('button', { name: 'Quentin Yardley, You: Know a keeper?' })).toBeVisible();
+});
+
+test('messages written without signal share one Retry and arrive in order', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  const phone = await openPhone({ player: ana, path: `/chats/${ben.id}` });
+  await expect(phone.page.getByText('Say hello')).toBeVisible();
+  await phone.setOnline(false);
+
+  await typeAndSend(phone, 'First');
+  await typeAndSend(phone, 'Second');
+  await expect(phone.page.getByRole('button', { name: /Not sent$/ })).toHaveCount(2);
+  await pressButton(phone.page, 'Retry');
+  await phone.setOnline(true);
+
+  await expect
+    .poll(() => ben.get(`/chats/with/${ana.id}`))
+    .toMatchObject({ items: [{ text: 'Second' }, { text: 'First' }] });
 });

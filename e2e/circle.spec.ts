@@ -38,6 +38,25 @@ test('a request that fails is reverted and explained', async ({ openPhone }) => 
   await expect(phone.page.getByRole('button', { name: 'Connect' })).toBeVisible();
 });
 
+test('a request can be declined from the sender’s profile', async ({ openPhone }) => {
+  const [ana, ben] = await createNeighbours(['Ana Ferreira', 'Ben Adler']);
+  await ben.post(`/circle/players/${ana.id}/request`);
+  const { page } = await openPhone({ player: ana, path: `/players/${ben.id}` });
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Decline request');
+
+  await expect(page.getByRole('button', { name: 'Connect', exact: true })).toBeVisible();
+});
+
+test('selecting a group scrolls the next one into view', async ({ openPhone }) => {
+  const { page } = await openPhone({ player: await createPlayer(), path: '/circle' });
+
+  await page.getByRole('radio', { name: 'Rivals' }).click();
+
+  await expect(page.getByRole('radio', { name: 'Looking for a game' })).toBeInViewport({ ratio: 1 });
+});
+
 test('Home shows the live match of a connection', async ({ openPhone }) => {
   const [ana, ben] = await Promise.all([createPlayer(), createPlayer()]);
   await ana.post(`/circle/players/${ben.id}/request`);

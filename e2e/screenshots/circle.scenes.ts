@@ -9,6 +9,36 @@ defineScene('circle', { main: true }, async ({ phone, page }) => {
   await expect(page.getByText('Ana Ferreira')).toBeVisible();
 });
 
+defineScene('circle-offline', {}, async ({ phone, page, capture }) => {
+  await phone.open('/circle');
+  await expect(page.getByText('Ana Ferreira')).toBeVisible();
+  await phone.setOnline(false);
+  await capture('cached');
+  await page.getByRole('radio', { name: 'Rivals' }).click();
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+});
+
+defineScene('circle-long-names', { main: true, player: {} }, async ({ phone, page, player }) => {
+  const other = await createPlayer({ displayName: LONG_NAME, city: 'Newcastle upon Tyne' });
+  await other.patch('/me', { lookingForGame: true });
+  await other.post(`/circle/players/${player.id}/request`);
+  await player.post(`/circle/players/${other.id}/accept`);
+  await phone.open('/circle');
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+});
+
+defineScene('circle-empty-groups', { player: { city: 'York' } }, async ({ phone, page, capture }) => {
+  await phone.open('/circle');
+  await page.getByRole('radio', { name: 'Teammates' }).click();
+  await expect(page.getByText('No teammates yet')).toBeVisible();
+  await capture('teammates');
+  await page.getByRole('radio', { name: 'Rivals' }).click();
+  await expect(page.getByText('No rivals yet')).toBeVisible();
+  await capture('rivals');
+  await page.getByRole('radio', { name: 'Looking for a game' }).click();
+  await expect(page.getByText('Nobody right now')).toBeVisible();
+});
+
 defineScene('circle-groups', {}, async ({ phone, page, capture }) => {
   await phone.open('/circle');
   await page.getByRole('radio', { name: 'Rivals' }).click();
@@ -42,9 +72,22 @@ defineScene('circle-requests', { main: true, player: {} }, async ({ phone, page,
   await expect(page.getByText('Leah Barnes')).toBeVisible();
 });
 
+defineScene('circle-requests-sent', { player: {} }, async ({ phone, page, player, capture }) => {
+  await phone.open('/circle/requests');
+  await page.getByRole('radio', { name: 'Sent' }).click();
+  await expect(page.getByText('No requests sent')).toBeVisible();
+  await capture('empty');
+  await player.post(`/circle/players/${(await createPlayer({ displayName: LONG_NAME })).id}/request`);
+  await expect(page.getByText(LONG_NAME)).toBeVisible();
+  await capture('list');
+  await pressButton(page, /^Withdraw your request/);
+  await expect(page.getByText('Withdraw your request?')).toBeVisible();
+});
+
 defineScene('player-search', { main: true }, async ({ phone, page, capture }) => {
   await phone.open('/players');
   await page.getByRole('checkbox', { name: 'Any city' }).click();
+  await page.getByLabel('Type your city').click();
   await page.getByLabel('Type your city').fill('lon');
   await expect(page.getByRole('button', { name: /^London/ }).first()).toBeVisible();
   await capture('city');
@@ -65,4 +108,28 @@ defineScene('player-actions', {}, async ({ phone, page, player, capture }) => {
   await capture('menu');
   await pressButton(page, 'Report player');
   await page.getByRole('radio', { name: 'Offensive content' }).click();
+});
+
+defineScene('player-request', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
+  const other = await createPlayer({ displayName: LONG_NAME });
+  await other.post(`/circle/players/${player.id}/request`);
+  await phone.open(`/players/${other.id}`);
+  await pressButton(page, 'More options');
+  await capture('menu');
+  await pressButton(page, 'Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+defineScene('player-connection', { player: {} }, async ({ phone, page, player, capture }) => {
+  const other = await createPlayer({ displayName: LONG_NAME });
+  await phone.open(`/players/${other.id}`);
+  await pressButton(page, 'Connect');
+  await expect.poll(() => other.get('/me/unread-counts')).toMatchObject({ requestCount: 1 });
+  await capture('requested');
+  await other.post(`/circle/players/${player.id}/accept`);
+  await pressButton(page, 'Connected');
+  await capture('remove');
+  await pressButton(page, 'Cancel');
+  await player.put(`/blocks/${other.id}`);
+  await expect(page.getByRole('button', { name: 'Unblock' })).toBeVisible();
 });

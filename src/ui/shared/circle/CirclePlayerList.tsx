@@ -10,6 +10,7 @@ interface CirclePlayerListProps {
   header?: ReactNode;
 }
 
+/** Players who share one relationship with the user. */
 export function CirclePlayerList({ query, ...listProps }: CirclePlayerListProps): ReactElement {
   return (
     <PagedList
@@ -18,7 +19,7 @@ export function CirclePlayerList({ query, ...listProps }: CirclePlayerListProps)
       query={query}
       items={query.items}
       getKey={player => player.id}
-      renderItem={player => <CirclePlayerRow player={player} />}
+      renderItem={player => <CirclePlayerRow player={player} showStatus={false} />}
     />
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CirclePlayer } from '../../../data/api/endpoints.generated';
+import type { CirclePlayer, Relationship } from '../../../data/api/endpoints.generated';
 import { Avatar, Button, IconButton, ListRow, Text } from '../components';
+import { i18n, joinDetails } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { useRelationshipActions, type RelationshipActions } from './useRelationshipActions';
 
@@ -69,19 +70,45 @@ function RowActions({ player, actions }: { player: CirclePlayer; actions: Relati
   }
 }
 
+/** An unanswered request comes first, because it explains the row's buttons. */
+function formatStatus(relationship: Relationship, isLookingForGame: boolean): string | false {
+  if (relationship === 'request_received' || relationship === 'request_sent') {
+    return i18n.t(`circle:status.${relationship}`);
+  }
+  return isLookingForGame && i18n.t('circle:status.wantsGame');
+}
+
+interface CirclePlayerRowProps {
+  player: CirclePlayer;
+  /** Replaces the position and the city. */
+  details?: string;
+  /** False in a list whose players all have the same status. */
+  showStatus?: boolean;
+}
+
 /** Opens the player's profile, and offers the next step of the relationship. */
-export function CirclePlayerRow({ player, subtitle }: { player: CirclePlayer; subtitle?: string }): ReactElement {
+export function CirclePlayerRow({ player, details, showStatus = true }: CirclePlayerRowProps): ReactElement {
   const { t } = useTranslation('circle');
   const navigation = useAppNavigation();
   const actions = useRelationshipActions(player);
   const hasWideActions = actions.relationship === 'request_received' || actions.relationship === 'blocked';
-  const details = [player.position, player.city, ...(player.lookingForGame ? [t('wantsGame')] : [])];
+  const subtitle = joinDetails(
+    details ?? joinDetails(player.position, player.city),
+    showStatus && formatStatus(actions.relationship, details === undefined && player.lookingForGame),
+  );
   return (
     <ListRow
       title={player.displayName}
-      subtitle={subtitle ?? details.join(' · ')}
+      subtitle={subtitle}
+      accessibilityLabel={t('rowLabel', { name: player.displayName, details: subtitle, rating: player.rating })}
       leading={<Avatar name={player.displayName} photoUrl={player.photoUrl} />}
-      trailing={!hasWideActions && <Text variant="number">{player.rating}</Text>}
+      trailing={
+        !hasWideActions && (
+          <Text variant="number" maxFontSizeMultiplier={1.2}>
+            {player.rating}
+          </Text>
+        )
+      }
       actions={<RowActions player={player} actions={actions} />}
       onPress={() => navigation.navigate('PlayerProfile', { userId: player.id })}
     />

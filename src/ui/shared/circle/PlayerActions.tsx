@@ -24,7 +24,7 @@ function ConnectButton({ player }: { player: CirclePlayer }): ReactElement | nul
     connected: { label: t('actions.connected'), icon: 'check', variant: 'secondary', onPress: actions.disconnect },
     blocked: { label: t('safety:unblock.action'), icon: 'cancel', variant: 'secondary', onPress: actions.unblock },
   };
-  return <Button {...buttons[relationship]} />;
+  return <Button flex {...buttons[relationship]} />;
 }
 
 /** Connect and Message, for another player's profile. */
@@ -33,20 +33,20 @@ export function PlayerActions({ userId }: { userId: string }): ReactElement {
   const navigation = useAppNavigation();
   const { currentData: player, isError } = useGetCirclePlayerQuery({ id: userId });
   return (
-    <Row gap="sm">
-      {(player ?? !isError) && (
+    <Row gap="sm" align="stretch">
+      {player && <ConnectButton player={player} />}
+      {!player && !isError && (
         <Column flex>
-          {player ? <ConnectButton player={player} /> : <Skeleton height={50} radius={RADIUS.control} />}
+          <Skeleton height={50} radius={RADIUS.control} />
         </Column>
       )}
-      <Column flex>
-        <Button
-          variant="secondary"
-          icon="message-outline"
-          label={t('actions.message')}
-          onPress={() => navigation.navigate('ChatThread', { userId })}
-        />
-      </Column>
+      <Button
+        flex
+        variant="secondary"
+        icon="message-outline"
+        label={t('actions.message')}
+        onPress={() => navigation.navigate('ChatThread', { userId })}
+      />
     </Row>
   );
 }

@@ -9,7 +9,7 @@ interface ChipGroupProps<Value> extends SelectionProps<Value> {
   scroll?: boolean;
 }
 
-// The width left visible before the initially selected chip, to show that the row scrolls.
+// The width left visible before the selected chip, to show that the row scrolls.
 const SCROLL_LEAD = 130;
 
 const styles = StyleSheet.create({
@@ -20,14 +20,19 @@ const styles = StyleSheet.create({
 
 export function ChipGroup<Value>({ label, options, value, onChange, scroll }: ChipGroupProps<Value>): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
-  const selectedOffset = useRef(0);
-  const scrollToSelected = (): void => {
-    scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedOffset.current - SCROLL_LEAD), animated: false });
+  const chipOffsets = useRef(new Map<typeof value, number>());
+  const scrollToChip = (chipValue: typeof value, animated: boolean): void => {
+    const offset = chipOffsets.current.get(chipValue) ?? 0;
+    scrollViewRef.current?.scrollTo({ x: Math.max(0, offset - SCROLL_LEAD), animated });
+  };
+  const selectChip = (chipValue: Value): void => {
+    scrollToChip(chipValue, true);
+    onChange(chipValue);
   };
   const handleChipLayout = (chipValue: Value, event: LayoutChangeEvent): void => {
+    chipOffsets.current.set(chipValue, event.nativeEvent.layout.x);
     if (chipValue === value) {
-      selectedOffset.current = event.nativeEvent.layout.x;
-      scrollToSelected();
+      scrollToChip(value, false);
     }
   };
   const chips = (
@@ -38,7 +43,7 @@ export function ChipGroup<Value>({ label, options, value, onChange, scroll }: Ch
           role="radio"
           label={option.label}
           selected={option.value === value}
-          onPress={() => onChange(option.value)}
+          onPress={() => selectChip(option.value)}
           onLayout={event => handleChipLayout(option.value, event)}
         />
       ))}
@@ -53,7 +58,7 @@ export function ChipGroup<Value>({ label, options, value, onChange, scroll }: Ch
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      onContentSizeChange={scrollToSelected}
+      onContentSizeChange={() => scrollToChip(value, false)}
       style={styles.scroller}
     >
       {chips}

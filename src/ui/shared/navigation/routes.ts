@@ -35,7 +35,7 @@ export type StackParamList = {
   PlayerProfile: { userId: string };
   EditProfile: undefined;
 
-  PlayerSearch: undefined;
+  PlayerSearch: { purpose?: 'newChat' } | undefined;
   ConnectionRequests: undefined;
   ChatList: undefined;
   ChatThread: { userId: string };

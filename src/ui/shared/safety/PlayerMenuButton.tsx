@@ -6,9 +6,9 @@ import { ActionSheet, IconButton } from '../components';
 import { useReportAction } from './useReportAction';
 
 function PlayerMenu({ player }: { player: CirclePlayer }): ReactElement {
-  const { t } = useTranslation(['safety', 'common']);
+  const { t } = useTranslation(['safety', 'circle', 'common']);
   const [isOpen, setIsOpen] = useState(false);
-  const { relationship, block, unblock } = useRelationshipActions(player);
+  const { relationship, decline, block, unblock } = useRelationshipActions(player);
   const { reportAction, reportSheet } = useReportAction('user', player.id);
   return (
     <>
@@ -18,6 +18,11 @@ function PlayerMenu({ player }: { player: CirclePlayer }): ReactElement {
         title={player.displayName}
         onClose={() => setIsOpen(false)}
         actions={[
+          relationship === 'request_received' && {
+            label: t('circle:actions.decline'),
+            icon: 'account-remove-outline',
+            onPress: decline,
+          },
           reportAction,
           relationship === 'blocked'
             ? { label: t('unblock.action'), icon: 'cancel', onPress: unblock }
@@ -29,7 +34,7 @@ function PlayerMenu({ player }: { player: CirclePlayer }): ReactElement {
   );
 }
 
-/** The header button with Report and Block. It is absent for the user's own id and for a deleted account. */
+/** The header button with Decline, Report and Block. It is absent for the user's own id and for a deleted account. */
 export function PlayerMenuButton({ userId }: { userId: string }): ReactElement | null {
   const { currentData: player } = useGetCirclePlayerQuery({ id: userId });
   return player && player.relationship !== 'self' ? <PlayerMenu player={player} /> : null;

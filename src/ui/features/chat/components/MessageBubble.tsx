@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
+import { NO_CONNECTION_CODE } from '../../../../data/chat/unsentMessagesSlice';
 import { Icon, Pressable, Row, Text, type IconName } from '../../../shared/components';
 import { formatTime } from '../../../shared/i18n';
 import type { ThreadEntry } from '../model/threadEntries';
@@ -34,6 +35,7 @@ export function MessageBubble({ entry, onOpenMenu }: { entry: ThreadEntry; onOpe
   const { t } = useTranslation(['chat', 'common']);
   const { text, status } = entry;
   const isOwn = status !== 'received';
+  const isWaiting = entry.errorCode === NO_CONNECTION_CODE;
   const time = formatTime(entry.time);
   const label = isOwn ? `${t('ownPreview', { text })}, ${time}, ${t(`status.${status}`)}` : `${text}, ${time}`;
   return (
@@ -45,7 +47,7 @@ export function MessageBubble({ entry, onOpenMenu }: { entry: ThreadEntry; onOpe
         <Text variant="caption" color={isOwn ? 'white' : 'textSecondary'}>
           {time}
         </Text>
-        {isOwn && <Icon name={STATUS_ICONS[status]} size={15} color="white" />}
+        {isOwn && <Icon name={STATUS_ICONS[isWaiting ? 'sending' : status]} size={15} color="white" />}
       </Row>
     </Bubble>
   );

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import { NO_CONNECTION_CODE } from '../../../../data/chat/unsentMessagesSlice';
 import { Button, Column, Text, useCurrentTime, type PagedQueryResult } from '../../../shared/components';
 import { formatRelativeDay } from '../../../shared/i18n';
 import { SPACING } from '../../../shared/theme';
@@ -32,6 +33,11 @@ export function MessageList({ entries, query }: { entries: ThreadEntry[]; query:
   const [menu, setMenu] = useState<{ entry: ThreadEntry; visible: boolean } | null>(null);
   const loadEarlier = (): void => void query.fetchNextPage?.();
 
+  // Messages that wait for a connection share one notice, under the newest.
+  const newestWaitingEntry = entries.find(entry => entry.errorCode === NO_CONNECTION_CODE);
+  const hasOwnNotice = (entry: ThreadEntry): boolean =>
+    entry.errorCode !== NO_CONNECTION_CODE || entry === newestWaitingEntry;
+
   const sendingId = entries[0]?.status === 'sending' ? entries[0].id : null;
   useEffect(() => {
     if (sendingId) {
@@ -49,7 +55,9 @@ export function MessageList({ entries, query }: { entries: ThreadEntry[]; query:
           <Column paddingY="xxs">
             {entry.isFirstOfDay && <DayLabel time={entry.time} />}
             <MessageBubble entry={entry} onOpenMenu={() => setMenu({ entry, visible: true })} />
-            {entry.errorCode !== null && <SendFailure messageId={entry.id} errorCode={entry.errorCode} />}
+            {entry.errorCode !== null && hasOwnNotice(entry) && (
+              <SendFailure messageId={entry.id} errorCode={entry.errorCode} />
+            )}
           </Column>
         )}
         ListFooterComponent={

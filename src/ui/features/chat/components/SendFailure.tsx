@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { messageErrorChanged, NO_CONNECTION_CODE } from '../../../../data/chat/unsentMessagesSlice';
+import { connectionRestored, messageErrorChanged, NO_CONNECTION_CODE } from '../../../../data/chat/unsentMessagesSlice';
 import { useRealtimeClient } from '../../../../data/realtime/hooks';
 import { useAppDispatch } from '../../../../data/store/hooks';
 import { Button, Row, Text } from '../../../shared/components';
@@ -14,7 +14,8 @@ export function SendFailure({ messageId, errorCode }: { messageId: string; error
 
   function retrySend(): void {
     client.connect();
-    dispatch(messageErrorChanged({ id: messageId, errorCode: null }));
+    // Waiting messages are retried together, which keeps their order.
+    dispatch(isWaiting ? connectionRestored() : messageErrorChanged({ id: messageId, errorCode: null }));
   }
 
   return (

@@ -1,22 +1,30 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useQueuedRefetch } from '../../../../data/api/useQueuedRefetch';
 import { chatList } from '../../../../data/chat/chatLists';
+import { selectUnsentMessages } from '../../../../data/chat/unsentMessagesSlice';
 import { useNotificationPermission } from '../../../../data/notifications/notificationPermission';
 import { useRealtimeEvent } from '../../../../data/realtime/hooks';
+import { useAppSelector } from '../../../../data/store/hooks';
 import { EmptyState, IconButton, PagedList, Screen, StackHeader, useCurrentTime } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { NotificationPermissionBanner } from '../../../shared/notifications/NotificationPermissionBanner';
 import { ChatRow } from '../components/ChatRow';
+import { buildChatSummaries } from '../model/chatSummaries';
 
 export function ChatListScreen(): ReactElement {
-  const { t } = useTranslation(['chat', 'circle']);
+  const { t } = useTranslation('chat');
   const navigation = useAppNavigation();
   const now = useCurrentTime();
   const permission = useNotificationPermission();
   const chats = chatList.useList({});
   useRealtimeEvent('chats:changed', useQueuedRefetch(chats));
-  const openSearch = (): void => navigation.navigate('PlayerSearch');
+  const unsentMessages = useAppSelector(selectUnsentMessages);
+  const summaries = useMemo(
+    () => (chats.data ? buildChatSummaries(chats.items, unsentMessages) : []),
+    [chats.data, chats.items, unsentMessages],
+  );
+  const openSearch = (): void => navigation.navigate('PlayerSearch', { purpose: 'newChat' });
 
   return (
     <Screen
@@ -30,16 +38,16 @@ export function ChatListScreen(): ReactElement {
       <PagedList
         grouped
         query={chats}
-        items={chats.items}
-        getKey={chat => chat.id}
-        renderItem={chat => <ChatRow chat={chat} now={now} />}
+        items={summaries}
+        getKey={summary => summary.otherUserId}
+        renderItem={summary => <ChatRow summary={summary} now={now} />}
         header={permission === 'requestable' && <NotificationPermissionBanner status={permission} />}
         empty={
           <EmptyState
             illustration="message-text-outline"
             title={t('emptyList.title')}
             message={t('emptyList.message')}
-            action={{ label: t('circle:findPlayers'), onPress: openSearch }}
+            action={{ label: t('emptyList.action'), onPress: openSearch }}
           />
         }
       />

@@ -53,6 +53,7 @@ export function ChatThreadScreen(): ReactElement {
               message={t('emptyThread.message', { name: formatPlayerName(player?.displayName) })}
             />
           )}
+          {!canSend && <EmptyState illustration="message-off-outline" title={t('closedThread.title')} />}
         </ScrollView>
       )}
     </Screen>

@@ -31,7 +31,11 @@ export function CircleScreen(): ReactElement {
         items={entries}
         getKey={entry => entry.player.id}
         renderItem={({ player, ...record }) => (
-          <CirclePlayerRow player={player} subtitle={'winCount' in record ? t('record', record) : undefined} />
+          <CirclePlayerRow
+            player={player}
+            details={'winCount' in record ? t('record', record) : undefined}
+            showStatus={group !== 'nearby'}
+          />
         )}
         empty={<EmptyGroup group={group} />}
         header={

@@ -2,12 +2,23 @@ import { DISPLAY_NAME_LENGTH, normalizeSearchText } from '@rondo/football-rules/
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { playerSearchList } from '../../../../data/circle/circleLists';
-import { CirclePlayerList } from '../../../shared/circle/CirclePlayerList';
-import { Column, EmptyState, Screen, SearchField, StackHeader, useDebouncedValue } from '../../../shared/components';
+import { CirclePlayerRow } from '../../../shared/circle/CirclePlayerRow';
+import {
+  Column,
+  EmptyState,
+  PagedList,
+  Screen,
+  SearchField,
+  StackHeader,
+  useDebouncedValue,
+} from '../../../shared/components';
+import { useRouteParams } from '../../../shared/navigation';
+import { RecipientRow } from '../components/RecipientRow';
 import { SearchFilters, type PlayerFilters } from '../components/SearchFilters';
 
 export function PlayerSearchScreen(): ReactElement {
-  const { t } = useTranslation('circle');
+  const { t } = useTranslation(['circle', 'chat']);
+  const isNewChat = useRouteParams<'PlayerSearch'>()?.purpose === 'newChat';
   const [text, setText] = useState('');
   const [filters, setFilters] = useState<PlayerFilters>({});
   const { location, position, isLookingForGame } = filters;
@@ -26,7 +37,7 @@ export function PlayerSearchScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<StackHeader title={t('findPlayers')} />}>
+    <Screen header={<StackHeader title={t(isNewChat ? 'chat:newChat' : 'findPlayers')} />}>
       <Column paddingX="lg">
         <SearchField
           label={t('search.label')}
@@ -36,8 +47,12 @@ export function PlayerSearchScreen(): ReactElement {
           autoCapitalize="words"
         />
       </Column>
-      <CirclePlayerList
+      <PagedList
+        grouped
         query={results}
+        items={isNewChat ? results.items.filter(player => player.relationship !== 'self') : results.items}
+        getKey={player => player.id}
+        renderItem={player => (isNewChat ? <RecipientRow player={player} /> : <CirclePlayerRow player={player} />)}
         header={<SearchFilters filters={filters} onChange={setFilters} />}
         empty={
           <EmptyState

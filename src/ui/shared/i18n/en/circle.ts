@@ -5,7 +5,8 @@ export const circle = {
   groupsLabel: 'Who to show',
   groups: { connections: 'Connections', teammates: 'Teammates', rivals: 'Rivals', nearby: 'Looking for a game' },
   lookingForGame: 'Looking for a game',
-  wantsGame: 'Wants a game',
+  status: { wantsGame: 'Wants a game', request_received: 'Wants to connect', request_sent: 'Requested' },
+  rowLabel: '{{name}}, {{details}}, rating {{rating}}',
   availability: {
     label: 'I’m looking for a game',
     description: 'Let players in {{city}} know that you’re free.',
@@ -23,7 +24,8 @@ export const circle = {
   actions: {
     connect: 'Connect',
     connectWith: 'Connect with {{name}}',
-    accept: 'Accept',
+    accept: 'Accept request',
+    decline: 'Decline request',
     acceptFrom: 'Accept {{name}}’s request',
     declineFrom: 'Decline {{name}}’s request',
     requested: 'Requested',
