@@ -7,6 +7,23 @@ defineScene('settings', { main: true }, async ({ phone, page }) => {
   await expect(page.getByRole('switch', { name: 'Messages' })).toBeVisible();
 });
 
+defineScene('settings-states', { device: { permissionAnswer: 'blocked' } }, async ({ phone, page, capture }) => {
+  await phone.stallRequests(/^\/me\/./);
+  await phone.open('/settings');
+  await expect(page.getByRole('button', { name: 'Turn on' })).toBeVisible();
+  await capture('loading');
+
+  await phone.restoreRequests();
+  await phone.open('/settings');
+  await pressButton(page, 'Turn on');
+  await expect(page.getByRole('switch', { name: 'Messages' })).toBeVisible();
+  await capture('denied');
+
+  await phone.setOnline(false);
+  await page.getByRole('switch', { name: 'Messages' }).click();
+  await expect(page.getByText(/^Rondo can’t be reached/)).toBeVisible();
+});
+
 defineScene('settings-account', {}, async ({ phone, page, capture }) => {
   await phone.failRequests('/me/notification-preferences');
   await phone.open('/settings');
@@ -18,12 +35,25 @@ defineScene('settings-account', {}, async ({ phone, page, capture }) => {
   await pressButton(page, 'Delete account');
 });
 
-defineScene('blocked-players', { player: {} }, async ({ phone, page, player, capture }) => {
+defineScene('blocked-players', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
+  await phone.stallRequests('/circle');
   await phone.open('/settings');
   await pressButton(page, 'Blocked players');
+  await capture('loading');
+
+  await phone.failRequests('/circle');
+  await phone.open('/settings');
+  await pressButton(page, 'Blocked players');
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture('error');
+
+  await phone.restoreRequests();
+  await pressButton(page, 'Try again');
   await expect(page.getByText('Nobody is blocked')).toBeVisible();
   await capture('empty');
-  await player.put(`/blocks/${(await createPlayer({ displayName: 'Vince Mallory', city: 'Leeds' })).id}`);
+  for (const displayName of ['Maximilian Featherstonehaugh-Cholmondely', 'Vince Mallory']) {
+    await player.put(`/blocks/${(await createPlayer({ displayName, city: 'Leeds' })).id}`);
+  }
   await expect(page.getByText('Vince Mallory')).toBeVisible();
 });
 

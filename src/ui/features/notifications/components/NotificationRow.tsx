@@ -82,19 +82,25 @@ export function NotificationRow({
         label={[title, body, age, ...(isNew ? [t('unread')] : [])].join(', ')}
         onPress={() => dispatch(openPath(path))}
       >
-        <Row gap="md" padding="md">
+        <Row gap="md" padding="md" align="flex-start">
           <NotificationPicture notification={notification} />
           <Column flex gap="xxs">
-            <Row gap="sm">
-              <Text variant="bodyStrong" numberOfLines={2} style={{ flex: 1 }}>
+            <Row gap="sm" align="flex-start">
+              <Text variant="bodyStrong" numberOfLines={3} style={{ flex: 1 }}>
                 {title}
               </Text>
-              <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'}>
-                {age}
-              </Text>
-              {isNew && <UnreadDot />}
+              <Row gap="sm" paddingY="xxs">
+                <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
+                  {age}
+                </Text>
+                {isNew && <UnreadDot />}
+              </Row>
             </Row>
-            <Text variant="bodySmall" color={isNew ? 'text' : 'textSecondary'} numberOfLines={2}>
+            <Text
+              variant="bodySmall"
+              color={isNew ? 'text' : 'textSecondary'}
+              numberOfLines={notification.kind === 'message' ? 2 : undefined}
+            >
               {body}
             </Text>
           </Column>

@@ -2,11 +2,15 @@ import { LEGAL_DOCUMENTS, type LegalSection } from '@rondo/legal-documents';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { Card, Column, Icon, Pressable, Row, Screen, StackHeader, Text } from '../../../shared/components';
-import { formatDayMonth } from '../../../shared/i18n';
+import { Card, Column, Icon, Pressable, Row, Screen, StackHeader, Text, useToast } from '../../../shared/components';
+import { formatDayMonthYear } from '../../../shared/i18n';
 import { useRouteParams } from '../../../shared/navigation';
 
 function DocumentSection({ heading, paragraphs, listItems, links }: LegalSection): ReactElement {
+  const { t } = useTranslation('settings');
+  const showToast = useToast();
+  const openLink = (url: string): void =>
+    void Linking.openURL(url).catch(() => showToast(t('about.linkFailed'), 'error'));
   return (
     <Column gap="sm" paddingY="xs">
       <Text role="heading" variant="section">
@@ -28,7 +32,7 @@ function DocumentSection({ heading, paragraphs, listItems, links }: LegalSection
       {links && (
         <Column>
           {links.map(({ label, url }) => (
-            <Pressable key={url} role="link" label={label} onPress={() => void Linking.openURL(url)}>
+            <Pressable key={url} role="link" label={label} onPress={() => openLink(url)}>
               <Row gap="sm">
                 <Text variant="label" color="primary">
                   {label}
@@ -53,7 +57,7 @@ export function LegalDocumentScreen(): ReactElement {
       <Card gap="sm">
         <Text variant="bodyStrong">{summary}</Text>
         <Text variant="caption" color="textSecondary">
-          {t('about.updatedOn', { date: `${formatDayMonth(updateDate)} ${updateDate.getFullYear()}` })}
+          {t('about.updatedOn', { date: formatDayMonthYear(updateDate) })}
         </Text>
       </Card>
       {sections.map(section => (

@@ -11,7 +11,11 @@ export const settings = {
     unavailable: 'Your notification choices didn’t load.',
   },
   theme: { title: 'Theme', system: 'Automatic', light: 'Light', dark: 'Dark' },
-  about: { title: 'Safety and privacy', updatedOn: 'Last updated {{date}}' },
+  about: {
+    title: 'Safety and privacy',
+    updatedOn: 'Last updated {{date}}',
+    linkFailed: 'That link couldn’t be opened.',
+  },
   blocked: {
     title: 'Blocked players',
     emptyTitle: 'Nobody is blocked',
