@@ -3,9 +3,16 @@ import { listParticipants, listUserIds, mapParticipants, type Lineups, type Part
 
 export const CLAIM_LINK_VALIDITY_DAYS = 30;
 
-/** Identifies a guest among one recorder's matches, whatever the case and accents of the name. */
+export type Person = Pick<Participant, 'userId' | 'guestName'>;
+
+/** Identifies a guest among the matches of one recorder or team, whatever the case and accents of the name. */
 export function getGuestKey(guestName: string): string {
   return normalizeSearchText(guestName) || guestName;
+}
+
+/** Identifies a player by id and a guest by name. An anonymous guest has no key. */
+export function getPersonKey({ userId, guestName }: Person): string | null {
+  return userId ?? (guestName === null ? null : `guest:${getGuestKey(guestName)}`);
 }
 
 /** Returns the guest's entry, or undefined when the line-ups have no guest of that name or more than one. */

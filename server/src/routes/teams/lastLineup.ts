@@ -1,6 +1,6 @@
 import type { Database } from '../../database/database';
 import { findLastPlayedLineup } from './matchRepository';
-import { getPersonKey } from './personKey';
+import { createMemberLookup } from './memberLookup';
 import type { Team, TeamMember } from './schemas';
 
 /** Returns the team's last line-up, reduced to the current `members`. */
@@ -13,10 +13,10 @@ export async function findLastLineup(
   if (!lineup) {
     return null;
   }
-  const memberIds = new Map(members.map(member => [getPersonKey(member), member.id]));
+  const findMember = createMemberLookup(members);
   const entries = lineup.participants.flatMap(participant => {
-    const memberId = memberIds.get(getPersonKey(participant));
-    return memberId === undefined ? [] : [{ memberId, slot: participant.slot }];
+    const member = findMember(participant);
+    return member ? [{ memberId: member.id, slot: participant.slot }] : [];
   });
   return { formation: lineup.formation, entries };
 }

@@ -1,4 +1,5 @@
 import { MAX_ROSTER_SIZE } from '@rondo/football-rules/team';
+import { getPersonKey } from '@rondo/football-rules/weeklyGame';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors';
@@ -6,7 +7,6 @@ import { enqueueNotification } from '../notifications/enqueue';
 import { findBlockedUserIds } from '../safety/blocks';
 import * as memberRepository from './memberRepository';
 import type { MemberRow } from './memberRepository';
-import { getPersonKey } from './personKey';
 import { assertCaptain, lockRoster, runAsCaptain, type Roster } from './rosterAccess';
 import type { MemberChanges, NewMember } from './schemas';
 import { updateTeam } from './teamRepository';
@@ -104,7 +104,9 @@ export function changeMember(
     }
     const otherMembers = roster.members.filter(other => other !== member);
     assertShirtNumberFree(otherMembers, shirtNumber);
-    assertGuestNameFree(otherMembers, guestName);
+    if (guestName !== member.guestName) {
+      assertGuestNameFree(otherMembers, guestName);
+    }
     await memberRepository.updateMember(transaction, memberId, { position, shirtNumber, role, guestName });
   });
 }

@@ -4,8 +4,8 @@ import { computePlayerStatistics, getOutcome, type MatchOutcome } from '@rondo/f
 import { TEAM_FORM_MATCH_COUNT, TOP_SCORER_MATCH_COUNT } from '@rondo/football-rules/team';
 import type { AppContext } from '../../context';
 import { listDetailedTeamResults, listTeamResults, type DetailedTeamResult, type TeamResult } from './matchRepository';
+import { createMemberLookup } from './memberLookup';
 import { listMembers } from './memberRepository';
-import { getPersonKey } from './personKey';
 import { requireTeam } from './rosterAccess';
 import type { TeamMember, TeamStatistics } from './schemas';
 import { findTeam } from './teamRepository';
@@ -26,15 +26,14 @@ export function getForm(results: readonly TeamResult[]): MatchOutcome[] {
 }
 
 function listTopScorers(results: DetailedTeamResult[], members: TeamMember[]): TeamStatistics['topScorers'] {
-  const totals = new Map(
-    members.map(member => [getPersonKey(member), { memberId: member.id, goals: 0, assists: 0, matchCount: 0 }]),
-  );
+  const findMember = createMemberLookup(members);
+  const totals = new Map(members.map(({ id }) => [id, { memberId: id, goals: 0, assists: 0, matchCount: 0 }]));
   for (const result of results) {
-    const personKeys = new Map(
-      listParticipants(result.lineups).map(entry => [entry.participantId, getPersonKey(entry)]),
+    const memberIds = new Map(
+      listParticipants(result.lineups).map(entry => [entry.participantId, findMember(entry)?.id]),
     );
     for (const player of computePlayerStatistics(result)) {
-      const total = totals.get(personKeys.get(player.participantId) ?? null);
+      const total = totals.get(memberIds.get(player.participantId) ?? '');
       if (total && player.side === result.side && player.appeared) {
         total.goals += player.goals;
         total.assists += player.assists;
