@@ -1,7 +1,9 @@
-import { parseCronItems, run, runOnce, type Runner, type RunnerOptions } from 'graphile-worker';
+import { parseCronItems, run, runOnce, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import type { AppContext } from '../context';
 import { API_MODULES } from '../routes';
+import { runHeartbeat } from './poolHeartbeat';
 import { createWorkerLogger } from './workerLogger';
 
 export interface Worker {
@@ -26,10 +28,14 @@ function buildRunnerOptions(context: AppContext): RunnerOptions {
   };
 }
 
-function startRunner(context: AppContext): Promise<Runner> {
+/** The runner's heartbeat continues until `exitSignal` aborts. */
+function startRunner(context: AppContext, exitSignal: AbortSignal): Promise<Runner> {
+  const events: WorkerEvents = new EventEmitter();
+  events.on('pool:create', ({ workerPool }) => void runHeartbeat(context, workerPool.id, exitSignal));
   const cronItems = JOB_HANDLERS.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : []));
   return run({
     ...buildRunnerOptions(context),
+    events,
     concurrency: WORKER_CONCURRENCY,
     parsedCronItems: parseCronItems(cronItems),
     // Without batching, a failure to store a job's outcome is an unhandled rejection, which ends the process.
@@ -41,8 +47,8 @@ function startRunner(context: AppContext): Promise<Runner> {
 export function startWorker(context: AppContext): Worker {
   const stopRequest = new AbortController();
 
-  async function runUntilExit(): Promise<void> {
-    const runner = await startRunner(context);
+  async function runUntilExit(exitSignal: AbortSignal): Promise<void> {
+    const runner = await startRunner(context, exitSignal);
     const stopRunner = (): void =>
       void runner.stop().catch((err: unknown) => context.logger.debug({ err }, 'Job runner had already stopped'));
     if (stopRequest.signal.aborted) {
@@ -54,7 +60,9 @@ export function startWorker(context: AppContext): Worker {
 
   async function runUntilStopped(): Promise<void> {
     while (!stopRequest.signal.aborted) {
-      await runUntilExit().catch((err: unknown) => context.logger.warn({ err }, 'Job runner failed'));
+      const runnerExit = new AbortController();
+      await runUntilExit(runnerExit.signal).catch((err: unknown) => context.logger.warn({ err }, 'Job runner failed'));
+      runnerExit.abort();
       if (!stopRequest.signal.aborted) {
         context.logger.warn('Job runner exited and will be restarted');
         await setTimeout(RESTART_DELAY_MS);
