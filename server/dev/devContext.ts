@@ -31,6 +31,7 @@ export const DEV_ENVIRONMENT: Environment = {
   LOG_LEVEL: 'warn',
   REQUESTS_PER_MINUTE: '1000000',
   SIGN_IN_REQUESTS_PER_HOUR: '1000000',
+  SOCKET_HANDSHAKES_PER_MINUTE: '1000000',
 };
 
 /** The context of the dev server, tests and benchmarks: real PostgreSQL, and fakes for other services. */

@@ -34,6 +34,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   REQUESTS_PER_MINUTE: positiveIntegerSchema.default(600),
   SIGN_IN_REQUESTS_PER_HOUR: positiveIntegerSchema.default(120),
+  SOCKET_HANDSHAKES_PER_MINUTE: positiveIntegerSchema.default(6000),
 });
 
 export type Config = z.infer<typeof environmentSchema>;

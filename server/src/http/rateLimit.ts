@@ -1,4 +1,4 @@
-import rateLimit from '@fastify/rate-limit';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
 import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { Config } from '../config';
 import type { ApiApp } from './apiApp';
@@ -9,8 +9,8 @@ export async function registerRateLimit(app: ApiApp, config: Config): Promise<vo
   await app.register(rateLimit, {
     max: config.REQUESTS_PER_MINUTE,
     timeWindow: MINUTE_MS,
-    // Players at one ground often share an IP address.
-    keyGenerator: request => request.session?.userId ?? request.ip,
+    // Players at one ground often share an IP address. An IPv6 address counts as its /64 network.
+    keyGenerator: request => request.session?.userId ?? normalizeIP(request.ip),
     errorResponseBuilder: (_request, limit) =>
       new TooManyRequestsError('RATE_LIMITED', `The limit of ${limit.max} requests is exceeded`, {
         retryAfterSeconds: Math.ceil(limit.ttl / 1000),

@@ -1,9 +1,8 @@
 import { Server } from 'socket.io';
 import type { AppContext } from '../context';
 import type { ApiApp } from '../http/apiApp';
-import { toErrorResponse } from '../http/errorResponse';
-import { authenticateToken, requireSession, requireUserId } from '../routes/auth/sessionService';
 import { ChangeListener } from './changeListener';
+import { HandshakeGuard } from './HandshakeGuard';
 import { SocketEventRouter } from './socketEventRouter';
 import type { PlayerSocket, SocketServer } from './socketTypes';
 import { getUserRoom, ROOM_EVENT_TOPIC } from './topics';
@@ -24,29 +23,22 @@ declare module 'fastify' {
 }
 
 const MAX_PACKET_BYTES = 32 * 1024;
-
-async function authenticateSocket(context: AppContext, socket: PlayerSocket): Promise<Error | undefined> {
-  try {
-    const token: unknown = socket.handshake.auth.token;
-    const session = requireSession(typeof token === 'string' ? await authenticateToken(context, token) : null);
-    socket.data = { sessionId: session.id, userId: requireUserId(session) };
-    return undefined;
-  } catch (error) {
-    const { body } = toErrorResponse(error, context.logger);
-    return Object.assign(new Error(body.message), { data: body });
-  }
-}
+const HANDSHAKE_TIMEOUT_MS = 20_000;
 
 export function attachRealtime(app: ApiApp, context: AppContext): Realtime {
+  const handshakeGuard = new HandshakeGuard(context);
   const io: SocketServer = new Server(app.server, {
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_PACKET_BYTES,
+    connectTimeout: HANDSHAKE_TIMEOUT_MS,
+    // The message is sent only with a refusal.
+    allowRequest: (request, callback) => callback('RATE_LIMITED', handshakeGuard.admitUpgrade(request)),
   });
   const events = new SocketEventRouter<PlayerSocket>(context.logger);
   const changes = new ChangeListener(context.config.DATABASE_URL, context.logger);
 
-  io.use((socket, next) => void authenticateSocket(context, socket).then(next));
+  io.use((socket, next) => void handshakeGuard.admitSocket(socket).then(next));
   io.on('connection', socket => {
     void socket.join(getUserRoom(socket.data.userId));
     events.attachSocket(socket);

@@ -1,9 +1,9 @@
-import { MINUTE_MS } from '@rondo/football-rules/time';
 import type { Socket } from 'socket.io';
 import type { z } from 'zod';
 import { toErrorResponse } from '../http/errorResponse';
-import { createValidationError, NotFoundError, TooManyRequestsError } from '../http/errors';
+import { createValidationError, NotFoundError } from '../http/errors';
 import type { Logger } from '../logger';
+import { RateLimiter } from './RateLimiter';
 import type { SocketAck } from './socketTypes';
 
 type EventHandler<ClientSocket, Payload> = (socket: ClientSocket, payload: Payload) => unknown;
@@ -37,28 +37,21 @@ export class SocketEventRouter<ClientSocket extends Socket> {
   }
 
   attachSocket(socket: ClientSocket): void {
-    let windowStartMs = Date.now();
-    let eventCount = 0;
-
+    const limiter = new RateLimiter(MAX_EVENT_COUNT_PER_MINUTE);
     socket.onAny((event: string, ...args: unknown[]) => {
-      if (Date.now() - windowStartMs >= MINUTE_MS) {
-        windowStartMs = Date.now();
-        eventCount = 0;
-      }
-      eventCount += 1;
       const sendAck = typeof args.at(-1) === 'function' ? (args.pop() as (ack: SocketAck) => void) : undefined;
-      void this.handleEvent(socket, event, args[0], eventCount).then(sendAck);
+      void this.handleEvent(socket, event, args[0], limiter).then(sendAck);
     });
   }
 
-  private async handleEvent(socket: ClientSocket, event: string, payload: unknown, count: number): Promise<SocketAck> {
+  private async handleEvent(
+    socket: ClientSocket,
+    event: string,
+    payload: unknown,
+    limiter: RateLimiter,
+  ): Promise<SocketAck> {
     try {
-      if (count > MAX_EVENT_COUNT_PER_MINUTE) {
-        throw new TooManyRequestsError(
-          'RATE_LIMITED',
-          `A socket can send ${MAX_EVENT_COUNT_PER_MINUTE} events a minute`,
-        );
-      }
+      limiter.requireAdmission('events');
       const handler = this.handlers.get(event);
       if (!handler) {
         throw new NotFoundError('NOT_FOUND', 'No handler exists for this event name');

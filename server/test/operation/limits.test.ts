@@ -51,6 +51,14 @@ describe('rate limits', () => {
     expect(response.statusCode).toBe(204);
   });
 
+  it('counts the addresses of one IPv6 /64 network together', async () => {
+    await requestCodeThrough(server, { remoteAddress: '127.0.0.2', forwardedFor: '2001:db8::1' });
+
+    const response = await requestCodeThrough(server, { remoteAddress: '127.0.0.2', forwardedFor: '2001:db8::2' });
+
+    expect(response.statusCode).toBe(429);
+  });
+
   it('ignores X-Forwarded-For from any other address', async () => {
     await requestCodeThrough(server, { remoteAddress: '127.0.0.3', forwardedFor: '127.0.1.3' });
 

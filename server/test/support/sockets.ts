@@ -1,8 +1,14 @@
 import { io, type Socket } from 'socket.io-client';
 
 /** Rejects with the handshake error, whose `data` is the standard error body. */
-export function connectSocket(url: string, token?: string): Promise<Socket> {
-  const socket = io(url, { transports: ['websocket'], auth: { token }, forceNew: true, reconnection: false });
+export function connectSocket(url: string, token?: string, extraHeaders: Record<string, string> = {}): Promise<Socket> {
+  const socket = io(url, {
+    transports: ['websocket'],
+    auth: { token },
+    extraHeaders,
+    forceNew: true,
+    reconnection: false,
+  });
   return new Promise((resolve, reject) => {
     socket.once('connect', () => resolve(socket));
     socket.once('connect_error', reject);

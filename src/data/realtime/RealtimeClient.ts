@@ -1,8 +1,10 @@
+import { SECOND_MS } from '@rondo/football-rules/time';
 import { io, type Socket } from 'socket.io-client';
 import type { ErrorBody } from '../api/endpoints.generated';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 const REFUSED_RETRY_DELAY_MS = 5000;
+const TEMPORARY_ERROR_CODES = ['SERVICE_UNAVAILABLE', 'RATE_LIMITED', 'TOO_MANY_ROOMS'];
 
 export type Acknowledgement<Data = unknown> = { ok: true; data: Data } | { ok: false; error: ErrorBody };
 
@@ -17,6 +19,16 @@ export interface RealtimeOptions {
 interface RoomMember {
   room: string;
   onJoined?: (data: unknown) => void;
+}
+
+interface RoomEventOptions {
+  isRequired: () => boolean;
+  onAccepted?: (data: unknown) => void;
+}
+
+function getRetryDelayMs(error: ErrorBody | undefined): number {
+  const retryAfterSeconds = error?.details?.retryAfterSeconds;
+  return typeof retryAfterSeconds === 'number' ? retryAfterSeconds * SECOND_MS : REFUSED_RETRY_DELAY_MS;
 }
 
 /** One Socket.IO connection. It stays open in the background, and rejoins its rooms after every reconnection. */
@@ -47,7 +59,7 @@ export class RealtimeClient {
       if (error.data?.code === 'UNAUTHENTICATED') {
         onUnauthenticated();
       } else if (!this.socket.active) {
-        this.retryTimer = setTimeout(() => this.socket.connect(), REFUSED_RETRY_DELAY_MS);
+        this.retryTimer = setTimeout(() => this.socket.connect(), getRetryDelayMs(error.data));
       }
     });
   }
@@ -55,7 +67,8 @@ export class RealtimeClient {
   /** Connects now, without waiting for the reconnection backoff. */
   connect(): void {
     if (!this.socket.connected) {
-      this.socket.disconnect().connect();
+      this.disconnect();
+      this.socket.connect();
     }
   }
 
@@ -80,15 +93,10 @@ export class RealtimeClient {
   joinRoom(room: string, onJoined?: (data: unknown) => void): () => void {
     const member = { room, onJoined };
     this.members.add(member);
-    if (this.socket.connected) {
-      this.sendJoin(member);
-    }
+    this.sendJoin(member);
     return () => {
       this.members.delete(member);
-      if (this.socket.connected && ![...this.members].some(other => other.room === room)) {
-        const [kind, id] = room.split(':');
-        this.socket.emit(`${kind}:leave`, { id }, () => undefined);
-      }
+      this.sendLeave(room);
     };
   }
 
@@ -100,19 +108,29 @@ export class RealtimeClient {
   }
 
   private sendJoin(member: RoomMember): void {
-    const [kind, id] = member.room.split(':');
-    this.socket.emit(`${kind}:join`, { id }, (acknowledgement: Acknowledgement) => {
-      if (acknowledgement.ok && this.members.has(member)) {
-        member.onJoined?.(acknowledgement.data);
-      } else if (!acknowledgement.ok && acknowledgement.error.code === 'SERVICE_UNAVAILABLE') {
-        setTimeout(() => this.retryJoin(member), REFUSED_RETRY_DELAY_MS);
-      }
+    this.sendRoomEvent(member.room, 'join', {
+      isRequired: () => this.members.has(member),
+      // The server can complete a join after a leave that was sent later.
+      onAccepted: data => (this.members.has(member) ? member.onJoined?.(data) : this.sendLeave(member.room)),
     });
   }
 
-  private retryJoin(member: RoomMember): void {
-    if (this.socket.connected && this.members.has(member)) {
-      this.sendJoin(member);
+  private sendLeave(room: string): void {
+    this.sendRoomEvent(room, 'leave', { isRequired: () => ![...this.members].some(member => member.room === room) });
+  }
+
+  /** Repeats the event after a temporary refusal, because a socket that misses a leave uses up its room limit. */
+  private sendRoomEvent(room: string, action: 'join' | 'leave', options: RoomEventOptions): void {
+    if (!this.socket.connected || !options.isRequired()) {
+      return;
     }
+    const [kind, id] = room.split(':');
+    this.socket.emit(`${kind}:${action}`, { id }, (acknowledgement: Acknowledgement) => {
+      if (acknowledgement.ok) {
+        options.onAccepted?.(acknowledgement.data);
+      } else if (TEMPORARY_ERROR_CODES.includes(acknowledgement.error.code)) {
+        setTimeout(() => this.sendRoomEvent(room, action, options), getRetryDelayMs(acknowledgement.error));
+      }
+    });
   }
 }

@@ -4,6 +4,7 @@ import type { AppContext } from '../../context';
 import { pageQuerySchema } from '../../database/pagination';
 import type { ApiApp } from '../../http/apiApp';
 import { idParamsSchema } from '../../http/schemas';
+import { joinRoom } from '../../realtime/joinRoom';
 import type { Realtime } from '../../realtime/realtime';
 import { getThread, listChats } from './history';
 import { findMessage, toMessage } from './repository';
@@ -49,7 +50,7 @@ function registerRoutes(app: ApiApp, { database }: AppContext): void {
 function registerSocketHandlers({ io, events, changes }: Realtime, context: AppContext): void {
   events.addHandler('chat:join', idParamsSchema, async (socket, { id }) => {
     await requireChatMember(context.database, id, socket.data.userId);
-    await socket.join(getChatRoom(id));
+    await joinRoom(socket, getChatRoom(id));
   });
   events.addHandler('chat:leave', idParamsSchema, (socket, { id }) => socket.leave(getChatRoom(id)));
   events.addHandler('chat:send', outgoingMessageSchema, (socket, message) =>

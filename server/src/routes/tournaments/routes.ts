@@ -3,6 +3,7 @@ import type { ApiModule } from '../../apiModule';
 import type { AppContext } from '../../context';
 import type { ApiApp } from '../../http/apiApp';
 import { idParamsSchema, idSchema } from '../../http/schemas';
+import { joinRoom } from '../../realtime/joinRoom';
 import type { Realtime } from '../../realtime/realtime';
 import { registerEntrantRoutes } from './entrantRoutes';
 import { registerFixtureRoutes } from './fixtureRoutes';
@@ -80,9 +81,7 @@ function registerRoutes(app: ApiApp, context: AppContext): void {
 function registerSocketHandlers({ events }: Realtime, { database }: AppContext): void {
   events.addHandler('tournament:join', idParamsSchema, async (socket, { id }) => {
     await getTournamentRow(database, id);
-    if (socket.connected) {
-      await socket.join(getTournamentRoom(id));
-    }
+    await joinRoom(socket, getTournamentRoom(id));
   });
   events.addHandler('tournament:leave', idParamsSchema, (socket, { id }) => socket.leave(getTournamentRoom(id)));
 }

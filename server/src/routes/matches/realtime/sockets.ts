@@ -1,14 +1,12 @@
 import type { AppContext } from '../../../context';
-import { TooManyRequestsError } from '../../../http/errors';
 import { idParamsSchema } from '../../../http/schemas';
+import { joinRoom } from '../../../realtime/joinRoom';
 import type { Realtime } from '../../../realtime/realtime';
 import { createMatchNotFoundError } from '../errors';
 import { MATCH_CHANGED_TOPIC } from '../repository';
 import { MatchBroadcaster } from './MatchBroadcaster';
 import { getRoom, parseMatchId, ROOM_KINDS } from './rooms';
 import { VIEWER_COUNTS_TOPIC, ViewerCounter } from './ViewerCounter';
-
-const MAX_ROOM_COUNT_PER_SOCKET = 100;
 
 /** Any signed-in player can join a match's rooms, whose events carry no private details. */
 export function registerSocketHandlers(realtime: Realtime, context: AppContext): void {
@@ -18,10 +16,7 @@ export function registerSocketHandlers(realtime: Realtime, context: AppContext):
 
   for (const kind of ROOM_KINDS) {
     events.addHandler(`${kind}:join`, idParamsSchema, async (socket, { id }) => {
-      if (socket.rooms.size >= MAX_ROOM_COUNT_PER_SOCKET) {
-        throw new TooManyRequestsError('TOO_MANY_ROOMS', `A socket can be in ${MAX_ROOM_COUNT_PER_SOCKET} rooms`);
-      }
-      await socket.join(getRoom(kind, id));
+      await joinRoom(socket, getRoom(kind, id));
       const matchVersion = await broadcaster.watch(id);
       if (matchVersion === undefined) {
         await socket.leave(getRoom(kind, id));
