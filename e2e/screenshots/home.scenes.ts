@@ -1,11 +1,40 @@
+import { randomUUID } from 'node:crypto';
+import { recordCard, startMatch } from '../support/recording';
 import { defineScene, expect } from '../support/scenes';
 import { LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 import { createTeam } from '../support/teams';
 import { startTournament } from '../support/tournaments';
 
+const DEVICE_ID = randomUUID();
+
 defineScene('home', { main: true }, async ({ phone, page }) => {
   await phone.open();
   await expect(page.getByRole('heading', { name: 'Live now' })).toBeVisible();
+});
+
+defineScene('home-results', { main: true }, async ({ phone, page }) => {
+  await phone.open();
+  await page
+    .getByRole('button', { name: /Full time$/ })
+    .last()
+    .scrollIntoViewIfNeeded();
+});
+
+defineScene('home-open-games', { player: { email: 'eli.stone@rondo.example' } }, async ({ phone, page }) => {
+  await phone.open();
+  await page.getByRole('button', { name: 'See all: Games near you' }).evaluate(element => element.scrollIntoView());
+});
+
+defineScene('home-recording', { main: true, player: {}, deviceId: DEVICE_ID }, async context => {
+  const { phone, page, player } = context;
+  const match = await startMatch(player, { deviceId: DEVICE_ID, elapsedSec: 600 });
+  await phone.stubRequests(/commands$/, { code: 'FORBIDDEN', message: 'Injected by the test' }, 403);
+  await phone.open(`${match.path}/console`);
+  await recordCard(page, 'Reds', 'Tom Reid');
+  await expect(page.getByText(/Not accepted/)).toBeVisible();
+  await phone.open();
+  await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue recording' })).toBeVisible();
 });
 
 defineScene('home-empty', { main: true, player: {} }, async ({ phone, page }) => {
@@ -23,10 +52,21 @@ defineScene('home-offline', {}, async ({ phone, page, capture }) => {
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await capture('error');
   await phone.restoreRequests();
-  await page.getByRole('button', { name: 'Try again' }).click();
-  await expect(page.getByRole('heading', { name: 'Results' })).toBeVisible();
   await phone.setOnline(false);
-  await expect(page.getByText(/You’re offline/)).toBeVisible();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await capture('no-data');
+  await phone.setOnline(true);
+  await expect(page.getByRole('heading', { name: 'Results' })).toBeVisible();
+  await phone.failRequests('/matches/home');
+  await page.getByRole('tab', { name: 'Matches' }).click();
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await expect(page.getByText(/^Couldn’t refresh/)).toBeVisible();
+  await capture('refresh-failed');
+  await phone.restoreRequests();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await phone.setOnline(false);
+  await expect(page.getByText(/You’re offline/).first()).toBeVisible();
 });
 
 defineScene('home-long-names', { main: true, player: {} }, async ({ phone, page, player }) => {

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
+import { createPlayer } from '../support/api';
+import { GUEST_LINEUPS, pressButton } from '../support/recording';
 import { defineScene, expect } from '../support/scenes';
 import { buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
+import { createTeam } from '../support/teams';
 
 const DEVICE_ID = randomUUID();
 
@@ -11,6 +14,9 @@ defineScene('lineup', { main: true }, async ({ phone, page, player, capture }) =
   await phone.open(`${match.path}/lineup`);
   await expect(page.getByText('7 of 7 starters')).toBeVisible();
   await page.getByRole('button', { name: /^Clear/ }).click();
+  await capture('clear');
+  await pressButton(page, 'Clear');
+  await page.getByRole('radiogroup', { name: 'Formation' }).scrollIntoViewIfNeeded();
   await capture('empty');
   await page.getByRole('button', { name: 'Use the squad' }).click();
   await page.getByRole('button', { name: 'Add player' }).click();
@@ -27,10 +33,62 @@ defineScene('lineup', { main: true }, async ({ phone, page, player, capture }) =
   await page.getByRole('radio', { name: 'Bench' }).click();
 });
 
-defineScene('lineup-live', { main: true, player: {}, deviceId: DEVICE_ID }, async ({ phone, page, player }) => {
+defineScene('lineup-live', { main: true, player: {}, deviceId: DEVICE_ID }, async context => {
+  const { phone, page, player, capture } = context;
   const match = await scheduleMatch(player, { ...LONG_SIDE_NAMES, format: 11, deviceId: DEVICE_ID });
   const names = Array.from({ length: 14 }, (_, index) => `Player ${String.fromCharCode(65 + index)}lexandropoulos`);
   await match.sendCommands({ kind: 'kickOff', lineups: { home: buildGuestLineup('3-5-2', names), away: null } });
   await phone.open(`${match.path}/lineup`);
-  await expect(page.getByText('11 of 11 starters')).toBeVisible();
+  await pressButton(page, /Goalkeeper$/);
+  await page.getByLabel('Shirt number').fill('0');
+  await capture('player');
+  await pressButton(page, 'Close');
+});
+
+defineScene('lineup-drag', { player: {} }, async ({ phone, page, player }) => {
+  const { path } = await scheduleMatch(player);
+  await player.put(`${path}/lineups/home`, GUEST_LINEUPS.home);
+  await phone.open(`${path}/lineup`);
+  const source = (await page.getByRole('button', { name: 'Bruno Costa, Bench' }).boundingBox())!;
+  const target = (await page.getByRole('button', { name: 'Tom Reid, Midfielder' }).boundingBox())!;
+  // A touch, because capturing moves the mouse.
+  const session = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, { x, y }) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints: [{ x: x + 40, y: y + 30 }] });
+  await dispatchTouch('touchStart', source);
+  await dispatchTouch('touchMove', { x: source.x, y: source.y - 40 });
+  await dispatchTouch('touchMove', { x: target.x + 30, y: target.y + 50 });
+  await expect(page.getByText('Costa')).toHaveCount(2);
+});
+
+defineScene('lineup-captain', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
+  const longName = 'Maximilian Featherstonehaugh-Cholmondley';
+  const team = await createTeam(player, LONG_SIDE_NAMES.away.name, [longName, 'Ana Sá']);
+  const { path } = await scheduleMatch(await createPlayer(), { away: team.side });
+  await phone.open(`${path}/lineup`);
+  await pressButton(page, new RegExp(`^${longName}`));
+  await capture('player');
+  await pressButton(page, 'Replace with another player');
+  await capture('replace');
+  await page.getByRole('button', { name: 'Close' }).last().click();
+  await expect(page.getByText('3 of 5 starters')).toBeVisible();
+});
+
+defineScene('lineup-offline', { player: {} }, async ({ phone, page, player, capture }) => {
+  const { path } = await scheduleMatch(player);
+  await player.put(`${path}/lineups/home`, GUEST_LINEUPS.home);
+  await phone.open(`${path}/lineup`);
+  await pressButton(page, 'Tom Reid, Midfielder');
+  await phone.setOnline(false);
+  await page.getByRole('radio', { name: 'Bench' }).click();
+  await pressButton(page, 'Add midfielder');
+  await capture('slot');
+  await pressButton(page, 'Bruno Costa');
+  await pressButton(page, 'Save');
+});
+
+defineScene('lineup-locked', { player: {} }, async ({ phone, page }) => {
+  const { path } = await scheduleMatch(await createPlayer());
+  await phone.open(`${path}/lineup`);
+  await expect(page.getByText('You can’t change this line-up')).toBeVisible();
 });
