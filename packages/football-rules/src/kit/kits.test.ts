@@ -34,6 +34,13 @@ it('generates two distinct colours for a side without colours', () => {
   expect(areColorsSimilar(firstColor, secondColor)).toBe(false);
 });
 
+it.each([
+  ['Reds', red],
+  ['Blue bibs', blue],
+])('gives %s the colour in their name when they have no colours', (name, expectedColor) => {
+  expect(getKit({ name })[0]).toBe(expectedColor);
+});
+
 it('finds a text colour with a contrast of at least 4.5 on any kit', () => {
   const property = fc.property(colorArbitrary, color => {
     expect(getContrastRatio(color, getReadableTextColor(color))).toBeGreaterThanOrEqual(4.5);

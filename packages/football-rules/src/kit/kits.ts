@@ -1,5 +1,5 @@
 import { areColorsSimilar, getReadableTextColor } from './colorMath';
-import { GENERATED_KITS, type ColorPair } from './colors';
+import { GENERATED_KITS, KIT_COLORS, type ColorPair } from './colors';
 
 /** Anything that wears a kit: a team, or a name-only side without `colours`. */
 export interface KitOwner {
@@ -16,9 +16,16 @@ export function selectBySeed<Option>(options: readonly [Option, ...Option[]], se
   return options[hash % options.length] ?? options[0];
 }
 
+/** Returns the kit that a name such as "Reds" or "Blue bibs" announces. */
+function findNamedKit(name: string): ColorPair | undefined {
+  const words = name.toLowerCase().split(' ');
+  const [, color] = Object.entries(KIT_COLORS).find(([key]) => words.includes(key) || words.includes(`${key}s`)) ?? [];
+  return color === undefined ? undefined : [color, getReadableTextColor(color)];
+}
+
 export function getKit({ name, colours }: KitOwner): ColorPair {
   const [first, second] = colours ?? [];
-  return first && second ? [first, second] : selectBySeed(GENERATED_KITS, name);
+  return first && second ? [first, second] : (findNamedKit(name) ?? selectBySeed(GENERATED_KITS, name));
 }
 
 /** Returns one colour for each side. The away side changes colour when its first resembles the home side's. */
