@@ -28,6 +28,13 @@ describe('the public match page', () => {
     expect(body).not.toMatch(new RegExp(`Okafor|${player.email}|${player.id}`));
   });
 
+  it('shows no running score for goals whose minute is unknown', async () => {
+    const { recorder, pagePath } = await shareLiveMatch();
+    await recorder.record({ kind: 'enterResult', score: { home: 2, away: 1 }, shootout: null });
+
+    expect(await getText(pagePath)).not.toMatch(/1–0|2–0/);
+  });
+
   it('escapes markup in names, in text and in attributes', async () => {
     const name = '"><script>alert(1)</script>';
     const { pagePath } = await shareLiveMatch({ home: { name }, venue: name });

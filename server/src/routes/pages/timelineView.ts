@@ -81,7 +81,8 @@ function toTimelineRow(match: Match, entry: TimelineEntry): TimelineRow {
     minute: formatMinute(event),
     title: findName(match, event.type === 'sub' ? event.onId : event.playerId) ?? match[event.side].name,
     detail: formatDetail(match, event, label),
-    score: scoringSide && `${score.home}–${score.away}`,
+    // The order of goals without a minute is unknown, so they have no running score.
+    score: scoringSide && event.minute !== null ? `${score.home}–${score.away}` : null,
   };
 }
 

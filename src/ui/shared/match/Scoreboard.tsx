@@ -2,7 +2,17 @@ import type { Side } from '@rondo/football-rules/lineup';
 import { isInProgress } from '@rondo/football-rules/match';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Column, Pressable, Row, Skeleton, TeamBadge, Text, type TeamAppearance } from '../components';
+import {
+  Card,
+  Column,
+  Pressable,
+  Row,
+  Skeleton,
+  TeamBadge,
+  Text,
+  useIsNarrow,
+  type TeamAppearance,
+} from '../components';
 import { formatDate, formatTime } from '../i18n';
 import { AnimatedScore } from './AnimatedScore';
 import { MatchClock } from './MatchClock';
@@ -11,6 +21,9 @@ import { TeamName } from './TeamName';
 import type { MatchOverview } from './types';
 
 const MIN_SCORE_HEIGHT = 54;
+/** A longer name gets three lines of smaller text, in a window of at least `MIN_WIDTH_FOR_THREE_LINES`. */
+const MAX_TWO_LINE_NAME_LENGTH = 24;
+const MIN_WIDTH_FOR_THREE_LINES = 380;
 
 interface TeamColumnProps {
   team: TeamAppearance;
@@ -19,10 +32,15 @@ interface TeamColumnProps {
 }
 
 function TeamColumn({ team, badgeSize, onPress }: TeamColumnProps): ReactElement {
+  const hasThreeLines = !useIsNarrow(MIN_WIDTH_FOR_THREE_LINES) && team.name.length > MAX_TWO_LINE_NAME_LENGTH;
   const content = (
     <Column align="center" gap="xs">
       <TeamBadge team={team} size={badgeSize} />
-      <TeamName name={team.name} align="center" />
+      <TeamName
+        name={team.name}
+        align="center"
+        {...(hasThreeLines && { variant: 'captionStrong', numberOfLines: 3 })}
+      />
     </Column>
   );
   return (

@@ -1,7 +1,7 @@
-import { buildTimeline, type PeriodEvent, type Score } from '@rondo/football-rules/match';
+import { buildTimeline, findEndEvent, type PeriodEvent, type Score } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, Divider, Row, Text } from '../components';
+import { Card, Column, Divider, Icon, Row, Text } from '../components';
 import { describeEvent } from './describeEvent';
 import { formatScore } from './matchText';
 import { TimelineRow } from './TimelineRow';
@@ -25,6 +25,18 @@ function PeriodRow({ event, score }: { event: PeriodEvent; score: Score }): Reac
   );
 }
 
+function EmptyNotice({ match }: { match: MatchRecord }): ReactElement {
+  const { t } = useTranslation('match');
+  return (
+    <Column align="center" gap="sm" padding="xl">
+      <Icon name="soccer-field" size={40} color="textSecondary" />
+      <Text variant="bodySmall" color="textSecondary" align="center">
+        {t(findEndEvent(match.events) ? 'emptyTimeline.ended' : 'emptyTimeline.inProgress')}
+      </Text>
+    </Column>
+  );
+}
+
 interface TimelineProps {
   match: MatchRecord;
   /** Makes active rows pressable. Keep its identity stable, so that unchanged rows do not render again. */
@@ -36,6 +48,7 @@ export function Timeline({ match, onEventPress }: TimelineProps): ReactElement {
   const { t } = useTranslation('match');
   return (
     <Card role="group" aria-label={t('timeline')} paddingX="md" paddingY="sm">
+      {match.events.every(event => event.type === 'period') && <EmptyNotice match={match} />}
       {buildTimeline(match)
         .reverse()
         .map(entry => {

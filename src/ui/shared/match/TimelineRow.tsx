@@ -35,7 +35,6 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
           variant="bodyStrong"
           color={undone ? 'textSecondary' : 'text'}
           align={align}
-          numberOfLines={2}
           style={undone && { textDecorationLine: 'line-through' }}
         >
           {title}

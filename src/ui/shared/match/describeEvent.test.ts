@@ -35,6 +35,13 @@ describe('describeEvent', () => {
     expect(describeLastEvent(match)).toMatchObject({ kind: 'ownGoal', side: 'away', title: 'Player H2' });
   });
 
+  it('gives no running score to a goal whose minute is unknown', () => {
+    const match = playMatch(buildGoal('home', null));
+    const events = match.events.map(event => ({ ...event, minute: null }));
+
+    expect(describeLastEvent({ ...match, events }).score).toBeNull();
+  });
+
   it('names the team when the scorer is unknown', () => {
     expect(describeLastEvent(playMatch(buildGoal('away', null))).title).toBe('Blues');
   });
@@ -68,6 +75,28 @@ describe('listScorers', () => {
     );
 
     expect(listScorers(match, 'home')).toEqual(["H5 6', 16' (pen)", "A2 11' (og)"]);
+  });
+
+  it('counts the goals of a player whose minutes are unknown', () => {
+    const match = playMatch(buildGoal('home', 'h5'), buildGoal('home', 'h5'));
+    const events = match.events.map(event => ({ ...event, minute: null }));
+
+    expect(listScorers({ ...match, events }, 'home')).toEqual(['H5 ×2']);
+  });
+
+  it('counts the goals of a line that is longer than maxLength', () => {
+    const match = playMatch(buildGoal('home', 'h5'), buildGoal('home', 'h5'), buildGoal('home', 'h5'));
+
+    expect(listScorers(match, 'home', 10)).toEqual(['H5 ×3']);
+  });
+
+  it('gives the full name of a scorer who shares a surname with a teammate', () => {
+    const players = [
+      { userId: 'user-h4', displayName: 'Gary Neville' },
+      { userId: 'user-h5', displayName: 'Phil Neville' },
+    ];
+
+    expect(listScorers({ ...playMatch(buildGoal('home', 'h5')), players }, 'home')).toEqual(["Phil Neville 6'"]);
   });
 
   it('omits an undone goal', () => {

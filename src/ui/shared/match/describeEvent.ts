@@ -7,7 +7,7 @@ import {
   type TimelineEntry,
 } from '@rondo/football-rules/match';
 import { i18n } from '../i18n';
-import { findParticipantName, formatScore, shortenPlayerName } from './matchText';
+import { findParticipantName, findShortParticipantName, formatScore } from './matchText';
 import type { MatchRecord } from './types';
 
 export type { EventKind };
@@ -21,7 +21,7 @@ export interface EventDescription {
   /** The player, or the team when the player is unknown. */
   title: string;
   detail: string;
-  /** The running score after a goal. */
+  /** The running score after a goal. Null when its minute, and so its order among the goals, is unknown. */
   score: string | null;
   undone: boolean;
 }
@@ -41,10 +41,10 @@ function formatDetail(match: MatchRecord, event: PlayEvent, kind: EventKind): st
   if (event.type !== 'goal' || kind === 'ownGoal') {
     return formatEventKind(kind);
   }
-  const assistName = findParticipantName(match, event.assistId);
+  const assistName = findShortParticipantName(match, event.assistId);
   const details: string[] = event.tags.map(tag => i18n.t(`match:tag.${tag}`));
   if (assistName !== null) {
-    details.push(i18n.t('match:event.assist', { name: shortenPlayerName(assistName) }));
+    details.push(i18n.t('match:event.assist', { name: assistName }));
   }
   if (details.length === 0 && kind === 'goal') {
     return formatEventKind(kind);
@@ -62,7 +62,7 @@ export function describeEvent(match: MatchRecord, event: PlayEvent, entry: Timel
     minute: formatMinute(event),
     title: findParticipantName(match, playerId) ?? match[event.side].name,
     detail: formatDetail(match, event, kind),
-    score: entry.scoringSide && formatScore(entry.score),
+    score: entry.scoringSide && event.minute !== null ? formatScore(entry.score) : null,
     undone: event.undone,
   };
 }

@@ -1,4 +1,4 @@
-import { findParticipant, type MatchFormat, type Participant } from '@rondo/football-rules/lineup';
+import { findParticipant, listParticipants, type MatchFormat, type Participant } from '@rondo/football-rules/lineup';
 import type { Score } from '@rondo/football-rules/match';
 import { formatDateTime, formatPlayerName, formatSurname, i18n } from '../i18n';
 import type { ListedPlayer, MatchOverview, MatchRoster, MatchSides } from './types';
@@ -50,4 +50,24 @@ export function shortenPlayerName(name: string): string {
 export function findParticipantName({ lineups, players }: MatchRoster, participantId: string | null): string | null {
   const participant = findParticipant(lineups, participantId);
   return participant ? getParticipantName(participant, players) : null;
+}
+
+/** Like `findParticipantName`, but shortened unless a teammate has the same short name. */
+export function findShortParticipantName(
+  { lineups, players }: MatchRoster,
+  participantId: string | null,
+): string | null {
+  const participant = findParticipant(lineups, participantId);
+  if (!participant) {
+    return null;
+  }
+  const name = getParticipantName(participant, players);
+  const shortName = shortenPlayerName(name);
+  const isAmbiguous = listParticipants(lineups).some(
+    other =>
+      other.side === participant.side &&
+      other.participantId !== participantId &&
+      shortenPlayerName(getParticipantName(other, players)) === shortName,
+  );
+  return isAmbiguous ? name : shortName;
 }

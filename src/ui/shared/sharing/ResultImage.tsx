@@ -25,7 +25,7 @@ const MAX_SCORER_LINE_COUNT = 5;
 const SCORER_LINE_HEIGHT = 17;
 
 function listScorerLines(match: Match, side: Side): string[] {
-  const scorers = listScorers({ ...match, lineups: shortenGuestNames(match.lineups) }, side);
+  const scorers = listScorers({ ...match, lineups: shortenGuestNames(match.lineups) }, side, MAX_SCORER_LENGTH);
   if (scorers.length <= MAX_SCORER_LINE_COUNT) {
     return scorers;
   }

@@ -109,8 +109,7 @@
   color: var(--text-secondary);
   font-size: 17px;
 }
-.golazo .icon,
-.champion .icon {
+.golazo .icon {
   color: var(--golazo);
 }
 .ownGoal .icon,

@@ -27,11 +27,17 @@
 }
 .champion b {
   font-size: 18px;
+  line-height: 1.25;
+  white-space: normal;
 }
 .champion svg,
 .champion img {
+  flex: none;
   width: 44px;
   height: 44px;
+}
+.champion .icon {
+  color: #f59e0b;
 }
 .number {
   font-size: 19px;

@@ -22,6 +22,10 @@ export const match = {
   guest: 'Guest',
   numberedGuest: 'Guest {{shirtNumber}}',
   timeline: 'Timeline',
+  emptyTimeline: {
+    inProgress: 'Goals, cards and subs will appear here.',
+    ended: 'No goals, cards or subs were recorded.',
+  },
   missing: {
     title: 'This match is off',
     message: 'It has been cancelled, or the link you followed is wrong.',
@@ -48,7 +52,7 @@ export const match = {
     abandoned: 'Abandoned',
   },
   tag: { header: 'Header', long_range: 'Long range', free_kick: 'Free kick', penalty: 'Penalty', own_goal: 'Own goal' },
-  scorer: { penalty: '(pen)', ownGoal: '(og)' },
+  scorer: { penalty: '(pen)', ownGoal: '(og)', tally: '{{name}} ×{{count}}' },
   rating: {
     rated: 'This match will count towards ratings.',
     MATCH_ABANDONED: 'Abandoned matches aren’t rated.',
