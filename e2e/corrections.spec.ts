@@ -5,6 +5,7 @@ import {
   finishMatch,
   getScore,
   pressButton,
+  recordCard,
   startMatch,
 } from './support/recording';
 import { buildGoal, scheduleMatch } from './support/scheduledMatch';
@@ -72,4 +73,41 @@ test('an absent substitute is removed at the final whistle', async ({ openPhone 
   await expect.poll(async () => (await player.get(match.path)).status).toBe('finished');
   const { lineups } = await player.get(match.path);
   expect([lineups.home.participants.length, lineups.away.participants.length]).toEqual([6, 5]);
+});
+
+test('leaving Enter result asks before discarding the score', async ({ openPhone }) => {
+  const player = await createPlayer();
+  const match = await scheduleMatch(player);
+  const { page } = await openPhone({ player, deviceId: match.deviceId, path: `${match.path}/result` });
+  await pressButton(page, 'Increase Reds goals');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save result');
+
+  await expect(getScore(page, 1, 0)).toBeVisible();
+});
+
+test('a forgotten card is added to a finished match', async ({ openPhone }) => {
+  const { page } = await openWonMatch(openPhone);
+  await pressButton(page, 'Correct result');
+
+  await pressButton(page, /^Add an event/);
+  await recordCard(page, 'Blues', 'Ben Adler');
+  await page.getByRole('textbox', { name: 'Minute' }).fill('12');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: "12', Yellow card, Ben Adler" })).toBeVisible();
+});
+
+test('closing an edited event asks first, and Keep editing restores the typed minute', async ({ openPhone }) => {
+  const { page } = await openWonMatch(openPhone);
+  await pressButton(page, 'Correct result');
+  await pressButton(page, /1–0/);
+  await page.getByRole('textbox', { name: 'Minute' }).fill('17');
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
+
+  await expect(page.getByRole('textbox', { name: 'Minute' })).toHaveValue('17');
 });

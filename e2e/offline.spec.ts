@@ -127,7 +127,7 @@ test('a phone that was taken over while offline takes the match back and sends i
   await pressButton(page, 'Take back and send');
 
   await expect.poll(listServerEvents).toEqual(['RafaSilva']);
-  await expect(otherPage.getByText('Recorded on your other phone')).toBeVisible();
+  await expect(otherPage.getByText('Your other phone is recording')).toBeVisible();
 });
 
 test('the recorder hands over to a listed player, who then records', async ({ openPhone }) => {

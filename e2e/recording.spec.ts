@@ -11,7 +11,7 @@ import {
   recordGoal,
   startMatch,
 } from './support/recording';
-import { buildGoal } from './support/scheduledMatch';
+import { buildGoal, buildGuestLineup } from './support/scheduledMatch';
 
 async function openConsoleAndViewer(openPhone, matchOptions = {}) {
   const match = await startMatch(await createPlayer(), matchOptions);
@@ -82,7 +82,7 @@ test('an own goal counts for the side whose button was pressed', async ({ openPh
 
   await pressButton(page, 'Goal, Reds');
   await page.getByRole('checkbox', { name: 'Own goal' }).click();
-  await chooseOption(page, 'Who put it in for Blues?', 'Ben Adler');
+  await chooseOption(page, 'Which Blues player put it in?', 'Ben Adler');
 
   await expect(viewerPage.getByRole('group', { name: /Own goal, Ben.*1–0/ })).toBeVisible();
 });
@@ -144,4 +144,35 @@ test('the screen stays awake only while the match is in progress', async ({ open
   await pressButton(page, 'Abandon');
 
   await expect.poll(getHolderCount).toBe(0);
+});
+
+test('closing a goal that has a tag but no scorer asks before dropping it', async ({ openPhone }) => {
+  const { page } = await openPhone((await startMatch(await createPlayer())).phoneOptions);
+  await pressButton(page, 'Goal, Reds');
+  await page.getByRole('checkbox', { name: 'Header' }).click();
+
+  await pressButton(page, 'Close');
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
+
+  await expect(getScore(page, 1, 0)).toBeVisible();
+});
+
+test('a substitution without a bench leads to the line-up', async ({ openPhone }) => {
+  const lineups = { home: buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', 'Eve']), away: null };
+  const { page } = await openPhone((await startMatch(await createPlayer(), { lineups })).phoneOptions);
+
+  await pressButton(page, 'Sub, Reds');
+  await pressButton(page, 'Add a player');
+
+  await expect(page.getByRole('heading', { name: /^Line-up/ })).toBeVisible();
+});
+
+test('the goal sheet keeps its button in view on a small phone', async ({ openPhone }) => {
+  const { phoneOptions } = await startMatch(await createPlayer());
+  const { page } = await openPhone({ ...phoneOptions, viewport: { width: 320, height: 480 } });
+
+  await pressButton(page, 'Goal, Reds');
+
+  await expect(page.getByRole('button', { name: 'Save' })).toBeInViewport({ ratio: 1 });
 });

@@ -3,14 +3,11 @@ import { useCallback, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useConfirm } from './ConfirmProvider';
 
-/** Asks before leaving a screen with unsaved changes. Call the returned function after saving, before navigating. */
-export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+/** Returns a function that asks whether to discard unsaved changes. */
+export function useConfirmDiscard(): () => Promise<boolean> {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const confirm = useConfirm();
-  const isLeavingAllowed = useRef(false);
-
-  const confirmDiscard = (): Promise<boolean> =>
+  return () =>
     confirm({
       title: t('discardChanges.title'),
       message: t('discardChanges.message'),
@@ -18,6 +15,13 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
       cancelLabel: t('discardChanges.cancel'),
       destructive: true,
     });
+}
+
+/** Asks before leaving a screen with unsaved changes. Call the returned function after saving, before navigating. */
+export function useDiscardGuard(hasUnsavedChanges: boolean): () => void {
+  const navigation = useNavigation();
+  const confirmDiscard = useConfirmDiscard();
+  const isLeavingAllowed = useRef(false);
 
   usePreventRemove(hasUnsavedChanges, ({ data }) => {
     if (isLeavingAllowed.current) {

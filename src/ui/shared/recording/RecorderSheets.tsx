@@ -1,3 +1,4 @@
+import type { Side } from '@rondo/football-rules/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Sheet } from '../components';
@@ -11,9 +12,11 @@ interface RecorderSheetsProps {
   recorder: Recorder;
   /** Called once the final whistle is stored. */
   onFinished?: () => void;
+  /** Set where the screen can give way to the line-up editor. */
+  onOpenLineup?: (side: Side) => void;
 }
 
-export function RecorderSheets({ recorder, onFinished }: RecorderSheetsProps): ReactElement {
+export function RecorderSheets({ recorder, onFinished, onOpenLineup }: RecorderSheetsProps): ReactElement {
   const { t } = useTranslation('recording');
   const { match, issue, eventEditor, periodSheet, setPeriodSheet } = recorder;
   const closeSheet = (): void => setPeriodSheet(null);
@@ -23,7 +26,7 @@ export function RecorderSheets({ recorder, onFinished }: RecorderSheetsProps): R
   };
   return (
     <>
-      <EventSheet match={match} editor={eventEditor} />
+      <EventSheet match={match} editor={eventEditor} onOpenLineup={onOpenLineup} />
       <Sheet visible={periodSheet === 'addedTime'} title={t('clock.addedTimeTitle')} onClose={closeSheet}>
         <AddedTimeForm match={match} issue={issue} onSaved={closeSheet} />
       </Sheet>

@@ -2,6 +2,7 @@ export * from './eventText';
 export * from './period/ClockControls';
 export * from './period/ScoreSteppers';
 export * from './period/ShootoutFields';
+export * from './period/useShootoutInput';
 export * from './RecorderSheets';
 export * from './sync/SyncBanner';
 export * from './useIssueCommand';

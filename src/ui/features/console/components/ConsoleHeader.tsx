@@ -15,9 +15,14 @@ export function ConsoleHeader({ recorder }: { recorder: Recorder }): ReactElemen
   const isStarted = isInProgress(match.status);
   const closeSheet = (): void => setOpenSheet(null);
 
+  function openLineups(): void {
+    closeSheet();
+    navigation.navigate('Lineup', { matchId: match.id });
+  }
+
   async function abandonMatch(): Promise<void> {
     const warning = { title: t('abandon.title'), message: t('abandon.message'), confirmLabel: t('abandon.confirm') };
-    if (await confirm({ ...warning, destructive: true })) {
+    if (await confirm({ ...warning, cancelLabel: t('abandon.cancel'), destructive: true })) {
       await issue({ kind: 'abandon' });
     }
   }
@@ -48,7 +53,7 @@ export function ConsoleHeader({ recorder }: { recorder: Recorder }): ReactElemen
             label: t('menu.lineups'),
             description: t('menu.lineupsHint'),
             icon: 'tshirt-crew-outline',
-            onPress: () => navigation.navigate('Lineup', { matchId: match.id }),
+            onPress: openLineups,
           },
           {
             label: t('menu.handOver'),
@@ -70,7 +75,7 @@ export function ConsoleHeader({ recorder }: { recorder: Recorder }): ReactElemen
         ]}
       />
       <Sheet visible={openSheet === 'handOver'} title={t('handOver.title')} onClose={closeSheet}>
-        <HandOverList match={match} onChosen={closeSheet} />
+        <HandOverList match={match} onChosen={closeSheet} onOpenLineups={openLineups} />
       </Sheet>
     </>
   );

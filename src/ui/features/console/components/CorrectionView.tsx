@@ -1,26 +1,24 @@
-import { SIDES } from '@rondo/football-rules/lineup';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionSheet, Banner, Button, Row, Screen, Section, StackHeader, Text } from '../../../shared/components';
+import { Banner, Button, Row, Screen, Section, Sheet, StackHeader } from '../../../shared/components';
 import { RatedNotice, Timeline } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { SyncBanner, useReopenMatch, type Recorder } from '../../../shared/recording';
 import { ConsoleScoreboard } from './ConsoleScoreboard';
-
-const ADDABLE_EVENTS = [
-  { type: 'goal', icon: 'soccer' },
-  { type: 'penalty', icon: 'crosshairs-gps' },
-  { type: 'card', icon: 'cards' },
-  { type: 'sub', icon: 'swap-vertical-bold' },
-] as const;
+import { EditableTimeline } from './EditableTimeline';
+import { EventButtons } from './EventButtons';
 
 /** The console of a finished or abandoned match. */
 export function CorrectionView({ recorder: { match, eventEditor } }: { recorder: Recorder }): ReactElement {
-  const { t } = useTranslation(['liveConsole', 'recording', 'match']);
+  const { t } = useTranslation(['liveConsole', 'match']);
   const navigation = useAppNavigation();
   const reopenMatch = useReopenMatch(match);
-  const [isAddMenuOpen, setIsAddMenuOpen] = useState(false);
+  const [isAddSheetOpen, setIsAddSheetOpen] = useState(false);
   const isFinished = match.status === 'finished';
+  const addEvent: typeof eventEditor.openNew = (type, side) => {
+    setIsAddSheetOpen(false);
+    eventEditor.openNew(type, side);
+  };
 
   return (
     <Screen scroll header={<StackHeader title={t(isFinished ? 'correct.title' : 'match:status.abandoned')} />}>
@@ -31,7 +29,7 @@ export function CorrectionView({ recorder: { match, eventEditor } }: { recorder:
             <Button
               flex
               compact
-              variant="secondary"
+              variant={isFinished ? 'secondary' : 'primary'}
               label={t(isFinished ? 'correct.reopen' : 'correct.resume')}
               onPress={() => void reopenMatch()}
             />
@@ -48,27 +46,17 @@ export function CorrectionView({ recorder: { match, eventEditor } }: { recorder:
       {match.rated ? <Banner message={t('correct.notice')} /> : <RatedNotice match={match} />}
       <Section
         title={t('timeline')}
-        action={isFinished ? { label: t('correct.addEvent'), onPress: () => setIsAddMenuOpen(true) } : undefined}
+        action={isFinished ? { label: t('correct.addEvent'), onPress: () => setIsAddSheetOpen(true) } : undefined}
       >
-        {isFinished && (
-          <Text variant="bodySmall" color="textSecondary">
-            {t('timelineHint')}
-          </Text>
+        {isFinished ? (
+          <EditableTimeline match={match} onEventPress={eventEditor.openExisting} />
+        ) : (
+          <Timeline match={match} />
         )}
-        <Timeline match={match} onEventPress={isFinished ? eventEditor.openExisting : undefined} />
       </Section>
-      <ActionSheet
-        visible={isAddMenuOpen}
-        title={t('correct.addEvent')}
-        onClose={() => setIsAddMenuOpen(false)}
-        actions={ADDABLE_EVENTS.flatMap(({ type, icon }) =>
-          SIDES.map(side => ({
-            icon,
-            label: t('sideAction', { action: t(`recording:eventType.${type}`), team: match[side].name }),
-            onPress: () => eventEditor.openNew(type, side),
-          })),
-        )}
-      />
+      <Sheet visible={isAddSheetOpen} title={t('correct.addEvent')} onClose={() => setIsAddSheetOpen(false)}>
+        <EventButtons match={match} onPress={addEvent} />
+      </Sheet>
     </Screen>
   );
 }

@@ -5,18 +5,21 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import styled from 'styled-components/native';
 import type { Match } from '../../../../data/api/endpoints.generated';
-import { Column, Icon, Pressable, Row, Text } from '../../../shared/components';
+import { Card, Column, Icon, Pressable, Row, Text } from '../../../shared/components';
 import { EventIcon } from '../../../shared/match';
 import { getReadableTextColor, getSideColors } from '../../../shared/theme';
 
 const SECONDARY_EVENTS = [
-  { type: 'penalty', icon: <Icon name="crosshairs-gps" /> },
+  { type: 'penalty', icon: <Icon name="crosshairs" /> },
   { type: 'card', icon: <EventIcon kind="yellow" /> },
   { type: 'sub', icon: <Icon name="swap-vertical-bold" /> },
 ] as const;
 
-/** On a lower screen, a side's secondary buttons share one row and show only their icons. */
-const MIN_HEIGHT_FOR_LABELS = 700;
+/** In a lower window, a side's secondary buttons share one row. */
+const MIN_HEIGHT_FOR_STACKED_BUTTONS = 760;
+/** In a lower window, the goal buttons omit their icon, which leaves room for the offline banner. */
+const MIN_HEIGHT_FOR_GOAL_ICON = 600;
+const SEGMENT_STYLE = { flex: 1, alignItems: 'center', gap: 2, minHeight: 54 } as const;
 
 const SurfaceButton = styled(Pressable)`
   flex-direction: row;
@@ -37,6 +40,51 @@ const GoalButton = styled(SurfaceButton)<{ $color: string }>`
   background-color: ${({ $color }) => $color};
 `;
 
+interface SecondaryButtonsProps {
+  getLabel: (type: EventDetails['type']) => string;
+  onPress: (type: EventDetails['type']) => void;
+}
+
+function StackedButtons({ getLabel, onPress }: SecondaryButtonsProps): ReactElement {
+  const { t } = useTranslation('recording');
+  return (
+    <Column gap="sm">
+      {SECONDARY_EVENTS.map(({ type, icon }) => (
+        <SurfaceButton key={type} role="button" label={getLabel(type)} onPress={() => onPress(type)}>
+          {icon}
+          <Text variant="bodyStrong">{t(`eventType.${type}`)}</Text>
+        </SurfaceButton>
+      ))}
+    </Column>
+  );
+}
+
+function SegmentedButtons({ getLabel, onPress }: SecondaryButtonsProps): ReactElement {
+  const { t } = useTranslation('recording');
+  return (
+    <Card padding="none">
+      <Row paddingX="xxs">
+        {SECONDARY_EVENTS.map(({ type, icon }) => (
+          <Pressable
+            key={type}
+            role="button"
+            label={getLabel(type)}
+            onPress={() => onPress(type)}
+            style={SEGMENT_STYLE}
+          >
+            <Column justify="center" style={{ height: 24 }}>
+              {icon}
+            </Column>
+            <Text variant="captionStrong" allowFontScaling={false} numberOfLines={1} style={{ fontSize: 11 }}>
+              {t(`eventType.${type}`)}
+            </Text>
+          </Pressable>
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
 interface EventButtonsProps {
   match: Match;
   onPress: (type: EventDetails['type'], side: Side) => void;
@@ -45,8 +93,8 @@ interface EventButtonsProps {
 /** One column of buttons for each side. The goal buttons take the free height, so that the others never move. */
 export function EventButtons({ match, onPress }: EventButtonsProps): ReactElement {
   const { t } = useTranslation(['liveConsole', 'recording']);
-  const showsLabels = useWindowDimensions().height >= MIN_HEIGHT_FOR_LABELS;
-  const SecondaryGroup = showsLabels ? Column : Row;
+  const { height } = useWindowDimensions();
+  const SecondaryButtons = height >= MIN_HEIGHT_FOR_STACKED_BUTTONS ? StackedButtons : SegmentedButtons;
   const sideColors = getSideColors(match.home, match.away);
   return (
     <Row gap="sm" align="stretch" style={{ flexGrow: 2 }}>
@@ -63,7 +111,7 @@ export function EventButtons({ match, onPress }: EventButtonsProps): ReactElemen
               $color={sideColors[side]}
               onPress={() => onPress('goal', side)}
             >
-              <Icon name="soccer" size={36} tint={tint} />
+              {height >= MIN_HEIGHT_FOR_GOAL_ICON && <Icon name="soccer" size={36} tint={tint} />}
               <Text variant="numberLarge" tint={tint} maxFontSizeMultiplier={1.2}>
                 {t('goal')}
               </Text>
@@ -71,14 +119,7 @@ export function EventButtons({ match, onPress }: EventButtonsProps): ReactElemen
                 {team}
               </Text>
             </GoalButton>
-            <SecondaryGroup gap={showsLabels ? 'sm' : 'xs'}>
-              {SECONDARY_EVENTS.map(({ type, icon }) => (
-                <SurfaceButton key={type} role="button" label={getLabel(type)} onPress={() => onPress(type, side)}>
-                  {icon}
-                  {showsLabels && <Text variant="bodyStrong">{t(`recording:eventType.${type}`)}</Text>}
-                </SurfaceButton>
-              ))}
-            </SecondaryGroup>
+            <SecondaryButtons getLabel={getLabel} onPress={type => onPress(type, side)} />
           </Column>
         );
       })}

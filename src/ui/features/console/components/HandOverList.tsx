@@ -3,10 +3,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useRecorderChange } from '../../../../data/matches';
-import { Avatar, CardList, ListRow, Text, useConfirm, useToast } from '../../../shared/components';
+import { Avatar, CardList, EmptyState, ListRow, useConfirm, useToast } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 
-export function HandOverList({ match, onChosen }: { match: Match; onChosen: () => void }): ReactElement {
+interface HandOverListProps {
+  match: Match;
+  onChosen: () => void;
+  onOpenLineups: () => void;
+}
+
+export function HandOverList({ match, onChosen, onOpenLineups }: HandOverListProps): ReactElement {
   const { t } = useTranslation('liveConsole');
   const confirm = useConfirm();
   const showToast = useToast();
@@ -30,7 +36,14 @@ export function HandOverList({ match, onChosen }: { match: Match; onChosen: () =
   }
 
   if (candidates.length === 0) {
-    return <Text color="textSecondary">{t('handOver.empty')}</Text>;
+    return (
+      <EmptyState
+        illustration="account-switch-outline"
+        title={t('handOver.emptyTitle')}
+        message={t('handOver.emptyMessage')}
+        action={{ label: t('handOver.emptyAction'), onPress: onOpenLineups }}
+      />
+    );
   }
   return (
     <CardList>

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, Screen, Sheet, Text } from '../../../shared/components';
-import { Timeline } from '../../../shared/match';
+import { Column, Screen, Sheet } from '../../../shared/components';
 import { ClockControls, SyncBanner, type Recorder } from '../../../shared/recording';
 import { ConsoleHeader } from './ConsoleHeader';
+import { EditableTimeline } from './EditableTimeline';
 import { EventButtons } from './EventButtons';
 import { LastEventCard } from './LastEventCard';
 import { RecorderClock } from './RecorderClock';
@@ -28,10 +28,7 @@ export function LiveView({ recorder }: { recorder: Recorder }): ReactElement {
         <EventButtons match={match} onPress={eventEditor.openNew} />
       </Column>
       <Sheet visible={isTimelineOpen} title={t('timeline')} onClose={() => setIsTimelineOpen(false)}>
-        <Text variant="bodySmall" color="textSecondary">
-          {t('timelineHint')}
-        </Text>
-        <Timeline match={match} onEventPress={editEvent} />
+        <EditableTimeline match={match} onEventPress={editEvent} />
       </Sheet>
     </Screen>
   );

@@ -44,18 +44,26 @@ export function OtherRecorder({ match, allowsChange, onRefused }: OtherRecorderP
   }
 
   if (hasEnded(match.status) && !canCorrect) {
-    return <EmptyState illustration="lock-outline" title={t('correct.closedTitle')} secondaryAction={viewAction} />;
+    return (
+      <EmptyState
+        illustration="lock-outline"
+        title={t('correct.closedTitle')}
+        message={t('correct.closedMessage')}
+        secondaryAction={viewAction}
+      />
+    );
   }
   if (isRecordingDevice) {
     return null;
   }
   const name = formatPlayerName(match.recorder.displayName);
   const canChange = allowsChange && (canTakeOver || canReclaim);
+  const phase = hasEnded(match.status) ? 'ended' : 'unfinished';
   return (
     <EmptyState
-      illustration="cellphone-link"
-      title={isRecorder ? t('otherRecorder.ownTitle') : t('otherRecorder.title', { name })}
-      message={t('otherRecorder.message')}
+      illustration="cellphone-wireless"
+      title={t(`otherRecorder.${phase}.${isRecorder ? 'ownTitle' : 'title'}`, { name })}
+      message={t(`otherRecorder.${phase}.message`)}
       action={canChange ? { label, loading: isChanging, onPress: () => void changeRecorder() } : undefined}
       secondaryAction={viewAction}
     />

@@ -1,7 +1,7 @@
 import { SIDES } from '@rondo/football-rules/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, CardList, ListRow, Screen, Section, TeamBadge, Text } from '../../../shared/components';
+import { Button, CardList, Icon, ListRow, Row, Screen, Section, TeamBadge, Text } from '../../../shared/components';
 import { RatedNotice } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
 import { ClockControls, SyncBanner, type Recorder } from '../../../shared/recording';
@@ -31,6 +31,7 @@ export function ReadyView({ recorder }: { recorder: Recorder }): ReactElement {
     >
       <SyncBanner match={match} />
       <ConsoleScoreboard match={match} />
+      <RatedNotice match={match} />
       <Section title={t('menu.lineups')}>
         <CardList>
           {SIDES.map(side => {
@@ -52,10 +53,12 @@ export function ReadyView({ recorder }: { recorder: Recorder }): ReactElement {
           })}
         </CardList>
       </Section>
-      <RatedNotice match={match} />
-      <Text variant="bodySmall" color="textSecondary" align="center">
-        {t('ready.offlineHint')}
-      </Text>
+      <Row gap="sm" paddingX="md">
+        <Icon name="cloud-check-outline" size={20} color="textSecondary" />
+        <Text variant="bodySmall" color="textSecondary">
+          {t('ready.offlineHint')}
+        </Text>
+      </Row>
     </Screen>
   );
 }

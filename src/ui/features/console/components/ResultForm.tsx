@@ -1,5 +1,5 @@
 import { SIDES } from '@rondo/football-rules/lineup';
-import { getLeadingSide, GOAL_COUNT_RANGE } from '@rondo/football-rules/match';
+import { GOAL_COUNT_RANGE } from '@rondo/football-rules/match';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
@@ -13,11 +13,12 @@ import {
   Stepper,
   TeamBadge,
   Text,
+  useDiscardGuard,
   useToast,
 } from '../../../shared/components';
 import { MatchBackdrop, RatedNotice } from '../../../shared/match';
 import { useAppNavigation, useGoBack } from '../../../shared/navigation';
-import { getInitialShootout, ShootoutFields, useIssueCommand } from '../../../shared/recording';
+import { ShootoutFields, useIssueCommand, useShootoutInput } from '../../../shared/recording';
 
 /** Records a match from its score alone, or corrects the score of a finished one. */
 export function ResultForm({ match }: { match: Match }): ReactElement {
@@ -28,15 +29,21 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
   const issue = useIssueCommand(match);
   const [isCorrection] = useState(match.status === 'finished');
   const [score, setScore] = useState(match.score);
-  const [shootout, setShootout] = useState(getInitialShootout(match));
+  const shootout = useShootoutInput(match, score);
   const [isSaving, setIsSaving] = useState(false);
-  const isLevel = getLeadingSide(score) === null;
+  const allowLeaving = useDiscardGuard(SIDES.some(side => score[side] !== match.score[side]) || shootout.isChanged);
 
   async function saveResult(): Promise<void> {
+    if (!shootout.validate()) {
+      return;
+    }
     setIsSaving(true);
-    if (!(await issue({ kind: 'enterResult', score, shootout: isLevel ? shootout : null }))) {
+    if (!(await issue({ kind: 'enterResult', score, shootout: shootout.value }))) {
       setIsSaving(false);
-    } else if (isCorrection) {
+      return;
+    }
+    allowLeaving();
+    if (isCorrection) {
       showToast(t('result.corrected'));
       goBack();
     } else {
@@ -56,7 +63,7 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
           {SIDES.map(side => (
             <Column key={side} flex align="center" gap="sm">
               <TeamBadge team={match[side]} size={68} />
-              <Text variant="label" align="center" numberOfLines={2} style={{ flexGrow: 1, paddingHorizontal: 8 }}>
+              <Text variant="label" align="center" style={{ flexGrow: 1, paddingHorizontal: 8 }}>
                 {match[side].name}
               </Text>
               <Stepper
@@ -70,7 +77,9 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
           ))}
         </Row>
       </Card>
-      {isLevel && <ShootoutFields match={match} value={shootout} onChange={setShootout} />}
+      {shootout.isApplicable && (
+        <ShootoutFields match={match} value={shootout.value} error={shootout.error} onChange={shootout.setValue} />
+      )}
       {!isCorrection && <RatedNotice match={{ ...match, status: 'scheduled' }} />}
       <Text variant="bodySmall" color="textSecondary">
         {t(isCorrection ? 'result.correctionHint' : 'result.hint')}

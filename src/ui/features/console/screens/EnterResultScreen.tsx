@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScoreboardSkeleton } from '../../../shared/match';
 import { useRouteParams } from '../../../shared/navigation';
 import { RecorderGate } from '../components/RecorderGate';
 import { ResultForm } from '../components/ResultForm';
@@ -8,7 +9,7 @@ export function EnterResultScreen(): ReactElement {
   const { t } = useTranslation('liveConsole');
   const { matchId } = useRouteParams<'EnterResult'>();
   return (
-    <RecorderGate matchId={matchId} title={t('result.title')}>
+    <RecorderGate matchId={matchId} title={t('result.title')} skeleton={<ScoreboardSkeleton />}>
       {match => <ResultForm match={match} />}
     </RecorderGate>
   );

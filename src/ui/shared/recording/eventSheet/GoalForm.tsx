@@ -2,7 +2,7 @@ import { GOAL_TAGS, isOwnGoal, listEligiblePlayers, type GoalDetails } from '@ro
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chip, ChipGroup, Row, Section, Toggle } from '../../components';
-import { getParticipantName, shortenPlayerName } from '../../match';
+import { findShortParticipantName } from '../../match';
 import { SPACING } from '../../theme';
 import { toggleGoalTag } from './eventDraft';
 import type { EventFormProps } from './formProps';
@@ -18,7 +18,7 @@ export function GoalForm({ match, details: goal, eventId, onChange }: EventFormP
     .filter(player => player.participantId !== goal.playerId)
     .map(player => ({
       value: player.participantId,
-      label: shortenPlayerName(getParticipantName(player, match.players)),
+      label: findShortParticipantName(match, player.participantId) ?? '',
     }));
 
   return (

@@ -1,7 +1,7 @@
 import type { Participant } from '@rondo/football-rules/lineup';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import styled from 'styled-components/native';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { Pressable, Row, Section, Text } from '../../components';
@@ -19,7 +19,8 @@ interface PlayerGridProps {
   onSelect: (participantId: string | null) => void;
 }
 
-const CELL_STYLE = { width: '25%', padding: SPACING.xs } as const;
+const PORTRAIT_CELL_STYLE = { width: '25%', padding: SPACING.xs } as const;
+const LANDSCAPE_CELL_STYLE = { ...PORTRAIT_CELL_STYLE, width: '16.6%' } as const;
 
 const Tile = styled(Pressable)<{ $isSelected: boolean }>`
   min-height: 62px;
@@ -28,7 +29,7 @@ const Tile = styled(Pressable)<{ $isSelected: boolean }>`
   background-color: ${({ theme, $isSelected }) => ($isSelected ? theme.colors.primary : theme.colors.raised)};
 `;
 
-/** Shirt numbers, four to a row, large enough to hit while running. */
+/** Shirt numbers, four to a row or six in landscape, large enough to hit while running. */
 export function PlayerGrid({
   title,
   match,
@@ -38,6 +39,8 @@ export function PlayerGrid({
   onSelect,
 }: PlayerGridProps): ReactElement {
   const { t } = useTranslation('recording');
+  const { width, height } = useWindowDimensions();
+  const cellStyle = width > height ? LANDSCAPE_CELL_STYLE : PORTRAIT_CELL_STYLE;
   const tiles: { id: string | null; number: string; name: string; shortName: string }[] = players.map(player => {
     const name = getParticipantName(player, match.players);
     const number = player.shirtNumber?.toString() ?? formatInitials(name);
@@ -53,7 +56,7 @@ export function PlayerGrid({
           const isSelected = id === selectedId;
           const color = isSelected ? 'onPrimary' : 'text';
           return (
-            <View key={id ?? 'unknown'} style={CELL_STYLE}>
+            <View key={id ?? 'unknown'} style={cellStyle}>
               <Tile
                 role="radio"
                 label={name}

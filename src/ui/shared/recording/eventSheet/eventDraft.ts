@@ -17,8 +17,15 @@ export interface EventDraft {
   /** A live event is saved by the tap that completes it. An edit or a correction waits for Save. */
   isLive: boolean;
   /** Set when the user has typed a minute. */
-  occurredAt?: MatchMinute | 'invalid';
+  minuteText?: string;
+  /** Set once the user has changed the details or the minute. */
+  isChanged?: boolean;
   errorMessage?: string;
+}
+
+/** Whether closing the sheet would lose an edit, or the details of a live goal that has no scorer yet. */
+export function hasUnsavedInput({ details, eventId, isLive, isChanged = false }: EventDraft): boolean {
+  return isChanged && (!isLive || (details.type === 'goal' && eventId === null));
 }
 
 export function createEventDetails(type: EventDetails['type'], side: Side): EventDetails {
@@ -46,6 +53,11 @@ export function toggleGoalTag(goal: GoalDetails, tag: GoalTag): GoalDetails {
     return { type: 'goal', side: getOpposingSide(goal.side), playerId: null, assistId: null, tags, golazo: false };
   }
   return { ...goal, tags: goal.tags.includes(tag) ? goal.tags.filter(other => other !== tag) : [...goal.tags, tag] };
+}
+
+/** Returns undefined for an empty field, which leaves the minute as it is. */
+export function parseMinuteField(text = ''): MatchMinute | 'invalid' | undefined {
+  return text.trim() === '' ? undefined : (parseMinute(text) ?? 'invalid');
 }
 
 /** Parses "12", "12'" and "45 + 2". Returns null for anything else. */

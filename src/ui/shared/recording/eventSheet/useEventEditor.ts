@@ -4,8 +4,9 @@ import { useRef, useState } from 'react';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useMatchActions } from '../../../../data/matches';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
+import { useConfirmDiscard } from '../../components';
 import { getMatchErrorMessage } from '../eventText';
-import { createEventDetails, getEventDetails, type EventDraft } from './eventDraft';
+import { createEventDetails, getEventDetails, hasUnsavedInput, parseMinuteField, type EventDraft } from './eventDraft';
 
 /** What a tap does to a live event that is not recorded yet. */
 export type ChangeEffect = 'none' | 'save' | 'saveAndClose';
@@ -19,10 +20,11 @@ export interface EventEditor {
   openNew: (type: EventDetails['type'], side: Side) => void;
   openExisting: (eventId: string) => void;
   changeDetails: (details: EventDetails, effect?: ChangeEffect) => void;
-  changeMinute: (occurredAt: EventDraft['occurredAt']) => void;
+  changeMinute: (minuteText: string) => void;
   /** Saves what is not saved yet, and closes the sheet. */
   submit: () => void;
   undoEvent: () => void;
+  /** Closes the sheet. With unsaved input it asks, and reopens the sheet if the user keeps editing. */
   close: () => void;
 }
 
@@ -41,6 +43,7 @@ function isGolazo(details: EventDetails | null): boolean {
 export function useEventEditor(match: Match): EventEditor {
   const { clock, haptics } = useDeviceServices();
   const { issueCommand } = useMatchActions();
+  const confirmDiscard = useConfirmDiscard();
   const [draft, setDraft] = useState<EventDraft | null>(null);
   const [golazoCount, setGolazoCount] = useState(0);
   const saveStateRef = useRef<SaveState | null>(null);
@@ -54,7 +57,8 @@ export function useEventEditor(match: Match): EventEditor {
     updateDraft({ ...changes, errorMessage: getMatchErrorMessage(match, error) });
   }
 
-  function save({ details, occurredAt, openedAt, isLive }: EventDraft, shouldClose: boolean): void {
+  function save({ details, minuteText, openedAt, isLive }: EventDraft, shouldClose: boolean): void {
+    const occurredAt = parseMinuteField(minuteText);
     const saveState = saveStateRef.current;
     if (saveState === null || occurredAt === 'invalid') {
       return;
@@ -114,12 +118,12 @@ export function useEventEditor(match: Match): EventEditor {
       }
     },
     changeDetails(details, effect = 'none') {
-      updateDraft({ details });
+      updateDraft({ details, isChanged: true });
       if (draft?.isLive && (effect !== 'none' || saveStateRef.current?.lastSave)) {
         save({ ...draft, details }, effect === 'saveAndClose');
       }
     },
-    changeMinute: occurredAt => updateDraft({ occurredAt }),
+    changeMinute: minuteText => updateDraft({ minuteText, isChanged: true }),
     submit: () => void (draft && save(draft, true)),
     undoEvent() {
       if (draft?.eventId) {
@@ -128,6 +132,12 @@ export function useEventEditor(match: Match): EventEditor {
         );
       }
     },
-    close: () => setDraft(null),
+    close() {
+      // A swipe has already closed the sheet, so it cannot stay open behind the question.
+      setDraft(null);
+      if (draft && hasUnsavedInput(draft)) {
+        void confirmDiscard().then(isConfirmed => isConfirmed || setDraft(draft));
+      }
+    },
   };
 }

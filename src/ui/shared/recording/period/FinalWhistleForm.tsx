@@ -1,5 +1,5 @@
 import { removeParticipant, SIDES } from '@rondo/football-rules/lineup';
-import { getLeadingSide, listUnusedSubstitutes, type MatchAction, type Score } from '@rondo/football-rules/match';
+import { listUnusedSubstitutes, type MatchAction, type Score } from '@rondo/football-rules/match';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
@@ -7,7 +7,8 @@ import { Button, Chip, Row, Section, Text } from '../../components';
 import { getParticipantName, RatedNotice, Scoreboard } from '../../match';
 import { SPACING } from '../../theme';
 import type { PeriodFormProps } from './formProps';
-import { getInitialShootout, ShootoutFields } from './ShootoutFields';
+import { ShootoutFields } from './ShootoutFields';
+import { useShootoutInput } from './useShootoutInput';
 
 function removeAbsentees({ lineups }: Match, absentIds: string[]): Match['lineups'] {
   return {
@@ -31,9 +32,8 @@ function listFinishActions(match: Match, lineups: Match['lineups'], shootout: Sc
 export function FinalWhistleForm({ match, issue, onSaved }: PeriodFormProps): ReactElement {
   const { t } = useTranslation('recording');
   const [absentIds, setAbsentIds] = useState<string[]>([]);
-  const [shootout, setShootout] = useState(getInitialShootout(match));
+  const shootout = useShootoutInput(match, match.score);
   const [isSaving, setIsSaving] = useState(false);
-  const isLevel = getLeadingSide(match.score) === null;
   const unusedSubstitutes = SIDES.flatMap(side => listUnusedSubstitutes(match, side));
   const lineups = removeAbsentees(match, absentIds);
 
@@ -41,8 +41,11 @@ export function FinalWhistleForm({ match, issue, onSaved }: PeriodFormProps): Re
     setAbsentIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));
 
   async function finishMatch(): Promise<void> {
+    if (!shootout.validate()) {
+      return;
+    }
     setIsSaving(true);
-    if (await issue(...listFinishActions(match, lineups, isLevel ? shootout : null))) {
+    if (await issue(...listFinishActions(match, lineups, shootout.value))) {
       onSaved();
     } else {
       setIsSaving(false);
@@ -52,7 +55,9 @@ export function FinalWhistleForm({ match, issue, onSaved }: PeriodFormProps): Re
   return (
     <>
       <Scoreboard match={match} badgeSize={48} />
-      {isLevel && <ShootoutFields match={match} value={shootout} onChange={setShootout} />}
+      {shootout.isApplicable && (
+        <ShootoutFields match={match} value={shootout.value} error={shootout.error} onChange={shootout.setValue} />
+      )}
       {unusedSubstitutes.length > 0 && (
         <Section title={t('finalWhistle.absentees')}>
           <Text variant="bodySmall" color="textSecondary">
