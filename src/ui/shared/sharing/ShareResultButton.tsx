@@ -22,7 +22,13 @@ export function ShareResultButton({ match }: { match: Match }): ReactElement {
 
   return (
     <>
-      <Button variant="secondary" icon="image-outline" label={t('result.action')} onPress={() => setIsOpen(true)} />
+      <Button
+        compact
+        variant="secondary"
+        icon="image-outline"
+        label={t('result.action')}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet
         visible={isOpen}
         title={t('result.action')}

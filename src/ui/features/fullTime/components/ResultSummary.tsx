@@ -6,12 +6,14 @@ import { RADIUS } from '../../../shared/theme';
 import { PlayerResults } from './PlayerResults';
 import { RatingChangeCard } from './RatingChangeCard';
 
-const SKELETON = (
-  <>
-    <Skeleton height={180} radius={RADIUS.card} />
-    <ListSkeleton rowCount={4} />
-  </>
-);
+export function ResultSummarySkeleton(): ReactElement {
+  return (
+    <>
+      <Skeleton height={180} radius={RADIUS.card} />
+      <ListSkeleton rowCount={4} />
+    </>
+  );
+}
 
 /** What the server derived from the result: rating changes, rank movement and badges. */
 export function ResultSummary({ match }: { match: Match }): ReactElement {
@@ -19,7 +21,7 @@ export function ResultSummary({ match }: { match: Match }): ReactElement {
   const queryArgs = { id: match.id, matchVersion: match.matchVersion };
   const query = useGetFullTimeSummaryQuery(queryArgs);
   return (
-    <QueryView query={query} skeleton={SKELETON}>
+    <QueryView query={query} skeleton={<ResultSummarySkeleton />}>
       {({ viewer, players }) => (
         <>
           {viewer && <RatingChangeCard match={match} result={viewer} />}

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, ListSkeleton, Screen, StackHeader } from '../../../shared/components';
+import { EmptyState, Screen, StackHeader } from '../../../shared/components';
 import { MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
 import { FullTimeView } from '../components/FullTimeView';
+import { ResultSummarySkeleton } from '../components/ResultSummary';
 
 export function FullTimeScreen(): ReactElement {
   const { t } = useTranslation('fullTime');
@@ -16,7 +17,7 @@ export function FullTimeScreen(): ReactElement {
       skeleton={
         <>
           <ScoreboardSkeleton />
-          <ListSkeleton rowCount={5} />
+          <ResultSummarySkeleton />
         </>
       }
     >
@@ -27,8 +28,8 @@ export function FullTimeScreen(): ReactElement {
           <Screen header={<StackHeader title={t('title')} />}>
             <EmptyState
               illustration="whistle-outline"
-              title={t('notFinishedTitle')}
-              message={t('notFinishedMessage')}
+              title={t(match.status === 'abandoned' ? 'abandonedTitle' : 'notFinishedTitle')}
+              message={t(match.status === 'abandoned' ? 'abandonedMessage' : 'notFinishedMessage')}
               action={{ label: t('viewMatch'), onPress: () => navigation.popTo('MatchDetail', { matchId }) }}
             />
           </Screen>

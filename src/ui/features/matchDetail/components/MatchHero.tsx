@@ -15,7 +15,7 @@ export function MatchHero({ match }: { match: Match }): ReactElement {
     return teamId === null ? undefined : () => navigation.push('TeamDetail', { teamId });
   };
   return (
-    <Column gap="md" paddingX="lg" paddingY="xs">
+    <Column gap="md" paddingX="lg" paddingY="sm">
       <MatchBackdrop match={match} />
       <Scoreboard
         match={match}

@@ -1,10 +1,10 @@
 import type { PlayerStatistics } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import { Row, Text } from '../../../shared/components';
+import { Icon, Row, Text } from '../../../shared/components';
 import { EventIcon, type EventKind } from '../../../shared/match';
 
-export interface PlayerRecord extends Pick<PlayerStatistics, 'goals' | 'yellowCards' | 'sentOff'> {
+export interface PlayerRecord extends Pick<PlayerStatistics, 'goals' | 'assists' | 'yellowCards' | 'sentOff'> {
   wasSubstituted: boolean;
 }
 
@@ -22,27 +22,40 @@ export function getCardKind({ yellowCards, sentOff }: PlayerRecord): EventKind |
   return yellowCards > 0 ? 'yellow' : null;
 }
 
-function GoalCount({ goals, size }: { goals: number; size: number }): ReactElement {
+function IconCount({
+  icon,
+  count,
+  size,
+}: {
+  icon: 'soccer' | 'shoe-cleat';
+  count: number;
+  size: number;
+}): ReactElement {
   return (
     <>
-      <EventIcon kind="goal" size={size} />
-      {goals > 1 && (
+      <Icon name={icon} size={size} />
+      {count > 1 && (
         <Text variant="captionStrong" allowFontScaling={false} style={{ lineHeight: size, paddingHorizontal: 2 }}>
-          {goals}
+          {count}
         </Text>
       )}
     </>
   );
 }
 
-/** Goals, cards and substitutions around a player's circle on the pitch. */
+/** Goals, assists, cards and substitutions around a player's circle on the pitch. */
 export function TokenMarks({ record }: { record: PlayerRecord }): ReactElement {
   const cardKind = getCardKind(record);
   return (
     <>
       {record.goals > 0 && (
         <Mark style={{ left: 29, top: 24 }}>
-          <GoalCount goals={record.goals} size={14} />
+          <IconCount icon="soccer" count={record.goals} size={14} />
+        </Mark>
+      )}
+      {record.assists > 0 && (
+        <Mark style={{ right: 29, top: 24 }}>
+          <IconCount icon="shoe-cleat" count={record.assists} size={14} />
         </Mark>
       )}
       {cardKind && (
@@ -64,7 +77,8 @@ export function RowMarks({ record }: { record: PlayerRecord }): ReactElement {
   const cardKind = getCardKind(record);
   return (
     <Row gap="xs">
-      {record.goals > 0 && <GoalCount goals={record.goals} size={18} />}
+      {record.goals > 0 && <IconCount icon="soccer" count={record.goals} size={18} />}
+      {record.assists > 0 && <IconCount icon="shoe-cleat" count={record.assists} size={18} />}
       {cardKind && <EventIcon kind={cardKind} size={18} />}
       {record.wasSubstituted && <EventIcon kind="sub" size={18} />}
     </Row>

@@ -46,17 +46,25 @@ export function SideLineup({ match, side, lineup }: SideLineupProps): ReactEleme
     const player = match.players.find(listed => listed.userId === userId);
     const {
       goals = 0,
+      assists = 0,
       yellowCards = 0,
       sentOff = false,
     } = statistics.find(row => row.participantId === participantId) ?? {};
     const record: PlayerRecord = {
       goals,
+      assists,
       yellowCards,
       sentOff,
       wasSubstituted: substitutedIds.includes(participantId),
     };
     const cardKind = getCardKind(record);
-    const label = [name, goals > 0 && t('lineups.goals', { count: goals }), cardKind && formatEventKind(cardKind)]
+    const label = [
+      name,
+      goals > 0 && t('lineups.goals', { count: goals }),
+      assists > 0 && t('lineups.assists', { count: assists }),
+      cardKind && formatEventKind(cardKind),
+      record.wasSubstituted && formatEventKind('sub'),
+    ]
       .filter(Boolean)
       .join(', ');
     const openProfile = player?.displayName

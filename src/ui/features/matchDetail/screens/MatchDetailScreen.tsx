@@ -1,21 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton } from '../../../shared/components';
-import { MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
+import { MatchLoader } from '../../../shared/match';
 import { useRouteParams } from '../../../shared/navigation';
+import { MatchDetailSkeleton } from '../components/MatchDetailSkeleton';
 import { MatchDetailView } from '../components/MatchDetailView';
 
 export function MatchDetailScreen(): ReactElement {
   const { t } = useTranslation('matchDetail');
   const { matchId } = useRouteParams<'MatchDetail'>();
-  const skeleton = (
-    <>
-      <ScoreboardSkeleton />
-      <ListSkeleton rowCount={5} />
-    </>
-  );
   return (
-    <MatchLoader matchId={matchId} title={t('title')} skeleton={skeleton}>
+    <MatchLoader matchId={matchId} title={t('title')} skeleton={<MatchDetailSkeleton />}>
       {(match, query) => <MatchDetailView key={matchId} match={match} query={query} />}
     </MatchLoader>
   );

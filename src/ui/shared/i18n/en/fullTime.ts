@@ -2,7 +2,9 @@ export const fullTime = {
   title: 'Full time',
   outcome: { win: 'You won', draw: 'You drew', loss: 'You lost' },
   yourRating: 'Your rating',
+  yourRanking: 'Your ranking',
   ratingLabel: 'Rating {{before}} to {{after}}, {{change}}',
+  playerRatingLabel: 'rating {{rating}}, {{change}}',
   ratings: 'Rating changes',
   players: 'Players',
   viewProfile: 'View profile',
@@ -16,5 +18,7 @@ export const fullTime = {
   rankings: 'See rankings',
   notFinishedTitle: 'No result yet',
   notFinishedMessage: 'The summary appears after the final whistle.',
+  abandonedTitle: 'This match was abandoned',
+  abandonedMessage: 'It has no result, and nobody’s rating changed.',
   viewMatch: 'View match',
 } as const;

@@ -19,7 +19,7 @@ export const matchDetail = {
   },
   cancel: {
     title: 'Cancel this match?',
-    message: 'It will be removed for everyone, along with its line-ups.',
+    message: 'The match and its line-ups will be removed for everyone.',
     keep: 'Keep match',
     done: 'Match cancelled',
   },
@@ -34,6 +34,8 @@ export const matchDetail = {
     guest: 'Guest',
     goals_one: '{{count}} goal',
     goals_other: '{{count}} goals',
+    assists_one: '{{count}} assist',
+    assists_other: '{{count}} assists',
   },
   info: {
     kickOff: 'Kick-off',
