@@ -5,7 +5,9 @@ import type { Match, StreamSession } from '../../../../data/api/endpoints.genera
 import type { VideoState } from '../../../../device/streamGateway';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Button } from '../../../shared/components';
+import { useScoreAnnouncement } from '../../../shared/match';
 import { RecorderSheets, SyncBanner, useRecorder } from '../../../shared/recording';
+import { useOpenShareSheet } from '../../../shared/sharing';
 import { RADIUS, SPACING } from '../../../shared/theme';
 import { useBroadcast } from '../hooks/useBroadcast';
 import { useCameraScreen } from '../hooks/useCameraScreen';
@@ -30,7 +32,8 @@ interface CameraViewProps {
 
 export function CameraView({ match, details, onClose, onEnded }: CameraViewProps): ReactElement {
   const { t } = useTranslation(['goLive', 'recording']);
-  const { streamGateway, share } = useDeviceServices();
+  const { streamGateway } = useDeviceServices();
+  const openShareSheet = useOpenShareSheet();
   const confirmStop = useConfirmStop();
   const recorder = useRecorder(match);
   const [videoState, setVideoState] = useState<VideoState>('idle');
@@ -49,7 +52,10 @@ export function CameraView({ match, details, onClose, onEnded }: CameraViewProps
   const isRecording = match.permissions.isRecordingDevice && !hasEnded(match.status);
 
   const requestStop = (): void => void confirmStop().then(isConfirmed => isConfirmed && broadcast.stop());
-  useCameraScreen(ingest ? requestStop : onClose);
+  // Closing during the start request would leave a broadcast open without a camera.
+  const requestClose = (): void => void (broadcast.isStarting || onClose());
+  useCameraScreen(ingest ? requestStop : requestClose);
+  useScoreAnnouncement(match);
 
   function restartCamera(): void {
     setVideoState('idle');
@@ -77,7 +83,7 @@ export function CameraView({ match, details, onClose, onEnded }: CameraViewProps
     <CameraButton
       icon="share-variant-outline"
       label={t('camera.share')}
-      onPress={() => void share.open({ message: details.title, url: watchUrl })}
+      onPress={() => openShareSheet({ message: details.title, url: watchUrl })}
     />
   ) : (
     <CameraButton icon="close" label={t('camera.close')} disabled={broadcast.isStarting} onPress={onClose} />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match, StreamSession } from '../../../../data/api/endpoints.generated';
-import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Button } from '../../../shared/components';
 import { formatMatchTitle } from '../../../shared/match';
 import { useGoBack } from '../../../shared/navigation';
+import { useOpenShareSheet } from '../../../shared/sharing';
 import { GoLivePage } from './GoLivePage';
 import { StreamSummary } from './StreamSummary';
 
@@ -16,7 +16,7 @@ interface EndedViewProps {
 
 export function EndedView({ match, stream, onRestart }: EndedViewProps): ReactElement {
   const { t } = useTranslation('goLive');
-  const { share } = useDeviceServices();
+  const openShareSheet = useOpenShareSheet();
   const goBack = useGoBack();
   const hasFailed = stream.status === 'failed';
   const replayUrl = hasFailed ? null : stream.watchUrl;
@@ -30,7 +30,7 @@ export function EndedView({ match, stream, onRestart }: EndedViewProps): ReactEl
           variant="secondary"
           icon="share-variant-outline"
           label={t('ended.share')}
-          onPress={() => void share.open({ message: formatMatchTitle(match), url: replayUrl })}
+          onPress={() => openShareSheet({ message: formatMatchTitle(match), url: replayUrl })}
         />
       ) : null}
       {match.permissions.canStream && <Button variant="text" label={t('ended.again')} onPress={onRestart} />}

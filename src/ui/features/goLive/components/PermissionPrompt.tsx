@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
@@ -7,6 +8,8 @@ import { GoLivePage } from './GoLivePage';
 export function PermissionPrompt({ onDismiss }: { onDismiss: () => void }): ReactElement {
   const { t } = useTranslation('goLive');
   const { permissions } = useDeviceServices();
+  // Android Back and the iOS swipe return to the form, which holds the typed title.
+  usePreventRemove(true, onDismiss);
   return (
     <GoLivePage onBack={onDismiss}>
       <EmptyState

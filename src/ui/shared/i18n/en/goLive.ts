@@ -50,7 +50,7 @@ export const goLive = {
     endedTitle: 'This match is over',
     endedMessage: 'A stream can start any time before the final whistle.',
     forbiddenTitle: 'Only this match’s players can stream',
-    forbiddenMessage: 'Ask the recorder to add you to the line-up.',
+    forbiddenMessage: 'If you’re playing, ask the recorder to add you to the line-up.',
     busyTitle: '{{name}} is streaming',
     busyTitleUnknown: 'Someone else is streaming',
     busyMessage: 'A match has one stream at a time.',
@@ -58,7 +58,7 @@ export const goLive = {
   },
   permission: {
     title: 'Allow the camera and microphone',
-    message: 'Rondo needs both to film the match. Switch them on in Settings, then come back.',
+    message: 'Rondo needs both to film the match. Switch them on in Settings.',
     openSettings: 'Open settings',
     notNow: 'Not now',
   },
