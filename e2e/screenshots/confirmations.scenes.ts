@@ -27,3 +27,15 @@ defineScene('confirm-leave-team', {}, async ({ phone, page }) => {
   await pressButton(page, 'Leave team');
   await expect(page.getByText('Leave Hackney Wick?')).toBeVisible();
 });
+
+defineScene('confirm-detach-team', {}, async ({ phone, page, player }) => {
+  const team = (await player.get('/teams')).items.find(({ name }) => name === 'Hackney Wick');
+  const match = await scheduleMatch(await createPlayer(), { away: { teamId: team.id, name: team.name } });
+  await phone.open(match.path);
+  await pressButton(page, 'More options');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /Hackney Wick/ })
+    .click();
+  await expect(page.getByRole('button', { name: 'Cancel', exact: true })).toBeVisible();
+});

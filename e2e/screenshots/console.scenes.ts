@@ -3,33 +3,16 @@ import { createPlayer } from '../support/api';
 import {
   buildLineupsWith,
   chooseOption,
-  createRatedPlayers,
   GUEST_LINEUPS,
   pressButton,
   recordCard,
   startMatch,
 } from '../support/recording';
+import { FULL_SIZE_LINEUP, LONG_PLAYER_NAME, openConsole, RECORDER, SAMPLE_SIDES } from '../support/sampleMatch';
 import { defineScene, expect } from '../support/scenes';
-import { buildGoal, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
+import { buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 
-const deviceId = randomUUID();
-const RECORDER = { player: { displayName: 'Rafa Silva' }, deviceId };
-const SIDES = {
-  home: { name: 'Hackney Wick', colours: ['#E11D48', '#FFFFFF'] },
-  away: { name: 'Canal Rovers', colours: ['#2563EB', '#FACC15'] },
-};
-
-async function openConsole({ phone, page, player }, options = {}) {
-  const match = await startMatch(player, { deviceId, elapsedSec: 1122, ...SIDES, ...options });
-  await match.sendCommands(
-    { ...buildGoal('home', 'DamiOkafor', { assistId: 'RafaSilva' }), elapsedSec: 330 },
-    { ...buildGoal('away', 'IvanNovak', { tags: ['penalty'] }), elapsedSec: 800 },
-    { ...buildGoal('home', 'RafaSilva', { tags: ['long_range'], golazo: true }), elapsedSec: 1010 },
-  );
-  await phone.open(`${match.path}/console`);
-  await expect(page.getByRole('timer')).toBeVisible();
-  return match;
-}
+const { deviceId } = RECORDER;
 
 defineScene('console', { ...RECORDER, main: true }, async context => {
   const { page, capture } = context;
@@ -49,7 +32,7 @@ defineScene('console', { ...RECORDER, main: true }, async context => {
   await pressButton(page, 'More options');
   await pressButton(page, 'Abandon match');
   await capture('abandon');
-  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Keep playing');
 });
 
 defineScene('console-goal', { ...RECORDER, main: true }, async context => {
@@ -91,6 +74,12 @@ defineScene('console-offline', RECORDER, async context => {
   await expect(page.getByRole('heading', { name: 'Full time' })).toBeVisible();
 });
 
+defineScene('console-no-signal', { ...RECORDER, main: true }, async context => {
+  await openConsole(context);
+  await context.phone.setOnline(false);
+  await expect(context.page.getByText(/^No signal/)).toBeVisible();
+});
+
 defineScene('console-long-names', { ...RECORDER, main: true }, context =>
   openConsole(context, { ...LONG_SIDE_NAMES, elapsedSec: 1290 }),
 );
@@ -105,7 +94,93 @@ defineScene('console-rejected', RECORDER, async context => {
   await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
   await capture('home');
   await phone.open(`${match.path}/console`);
-  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+  await pressButton(page, 'Dismiss');
+  await capture('dismiss');
+  await pressButton(page, 'Cancel');
+});
+
+defineScene('console-rejected-event', { ...RECORDER, main: true }, async context => {
+  const { phone, page, capture } = context;
+  await openConsole(context);
+  await phone.stubRequests(/commands$/, { code: 'FORBIDDEN', message: 'Injected by the test' }, 403);
+  await recordCard(page, 'Hackney Wick', 'Tom Reid');
+  await pressButton(page, 'Discard');
+  await capture('discard');
+  await pressButton(page, 'Cancel');
+});
+
+defineScene('console-other-recorder', { ...RECORDER, main: true }, async context => {
+  const { page, player, capture } = context;
+  const teammate = await createPlayer({ displayName: LONG_PLAYER_NAME });
+  const lineups = buildLineupsWith([player, teammate], { home: FULL_SIZE_LINEUP, away: null });
+  await openConsole(context, { format: 11, lineups });
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Hand over recording');
+  await pressButton(page, /^Maximilian/);
+  await capture('hand-over');
+  await pressButton(page, 'Hand over');
+  await pressButton(page, 'Take back');
+  await capture('take-back');
+  await pressButton(page, 'Cancel');
+  await expect(page.getByRole('status')).toHaveCount(0);
+});
+
+defineScene('console-goal-11v11', { ...RECORDER, main: true }, async context => {
+  const { page } = context;
+  await openConsole(context, { format: 11, lineups: { home: FULL_SIZE_LINEUP, away: null } });
+  await pressButton(page, 'Goal, Hackney Wick');
+  await chooseOption(page, 'Who scored?', LONG_PLAYER_NAME);
+  await chooseOption(page, 'Assist', 'Phil Neville');
+});
+
+defineScene('console-own-goal', RECORDER, async context => {
+  const { page, capture } = context;
+  await openConsole(context);
+  await pressButton(page, 'Goal, Hackney Wick');
+  await page.getByRole('checkbox', { name: 'Own goal' }).click();
+  await pressButton(page, 'Close');
+  await capture('discard');
+  await pressButton(page, 'Keep editing');
+});
+
+defineScene('console-short-handed', RECORDER, async ({ phone, page, player, capture }) => {
+  const lineups = { home: buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', 'Eve']), away: null };
+  const match = await startMatch(player, { deviceId, ...SAMPLE_SIDES, lineups, elapsedSec: 200 });
+  await phone.open(`${match.path}/console`);
+  for (const [suffix, ...buttonNames] of [
+    ['empty-timeline', /^Last event/],
+    ['empty-bench', 'Sub, Hackney Wick'],
+    ['sub-no-lineup', 'Sub, Canal Rovers'],
+    ['hand-over-empty', 'More options', 'Hand over recording'],
+  ] as const) {
+    for (const buttonName of buttonNames) {
+      await pressButton(page, buttonName);
+    }
+    await capture(suffix);
+    await pressButton(page, 'Close');
+  }
+  await pressButton(page, 'Pause');
+  await capture('paused');
+  await pressButton(page, 'Goal, Canal Rovers');
+});
+
+defineScene('console-shoot-out', { ...RECORDER, main: true }, async ({ phone, page, player }) => {
+  const match = await startMatch(player, { deviceId, ...SAMPLE_SIDES, elapsedSec: 1190 });
+  await phone.open(`${match.path}/console`);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Finish match');
+  await page.getByRole('switch', { name: 'Penalty shoot-out' }).click();
+  await pressButton(page, 'Finish match');
+  await expect(page.getByText('A shoot-out can’t end level.')).toBeVisible();
+});
+
+defineScene('console-abandoned', RECORDER, async context => {
+  const { page } = context;
+  await openConsole(context);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Abandon match');
+  await pressButton(page, 'Abandon');
+  await expect(page.getByRole('button', { name: 'Resume match' })).toBeVisible();
 });
 
 defineScene('console-taken-over', RECORDER, async context => {
@@ -125,7 +200,7 @@ defineScene('console-taken-over', RECORDER, async context => {
 });
 
 defineScene('console-ready', { ...RECORDER, main: true }, async ({ phone, page, player }) => {
-  const match = await scheduleMatch(player, { deviceId, ...SIDES });
+  const match = await scheduleMatch(player, { deviceId, ...SAMPLE_SIDES });
   await match.sendCommands({ kind: 'changeLineup', side: 'home', lineup: GUEST_LINEUPS.home });
   await phone.open(`${match.path}/console`);
   await expect(page.getByRole('button', { name: 'Kick off' })).toBeVisible();
@@ -139,30 +214,4 @@ defineScene('console-loading', RECORDER, async ({ phone, page, capture }) => {
   await phone.stallRequests(/^\/matches\/.{36}$/);
   await page.reload();
   await expect(page.getByRole('progressbar')).toBeVisible();
-});
-
-defineScene('enter-result', { ...RECORDER, main: true }, async ({ phone, page, player }) => {
-  const match = await scheduleMatch(player, { deviceId, ...SIDES });
-  await phone.open(`${match.path}/result`);
-  await pressButton(page, 'Increase Hackney Wick goals');
-  await pressButton(page, 'Increase Canal Rovers goals');
-  await page.getByRole('switch', { name: 'Penalty shoot-out' }).click();
-});
-
-defineScene('full-time', { ...RECORDER, main: true }, async context => {
-  const { phone, page, player, capture } = context;
-  const [, ...otherPlayers] = await createRatedPlayers();
-  const match = await openConsole(context, { lineups: buildLineupsWith([player, ...otherPlayers]) });
-  await match.sendCommands({ kind: 'finish', elapsedSec: 1200 });
-  await phone.open(`${match.path}/console`);
-  await expect(page.getByRole('heading', { name: 'Correct result' })).toBeVisible();
-  await capture('correction');
-  await pressButton(page, /Add an event/);
-  await capture('add-event');
-  await pressButton(page, 'Close');
-  await pressButton(page, /Dami Okafor/);
-  await capture('edit-event');
-
-  await phone.open(`${match.path}/full-time`);
-  await expect(page.getByText('Rating changes')).toBeVisible();
 });

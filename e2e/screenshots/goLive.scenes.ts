@@ -1,6 +1,7 @@
 import { createPlayer } from '../support/api';
 import { PHONE_VIEWPORT } from '../support/phone';
 import { buildLineupsWith, pressButton, startMatch } from '../support/recording';
+import { RECORDER, SAMPLE_SIDES } from '../support/sampleMatch';
 import { defineScene, expect } from '../support/scenes';
 import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 import {
@@ -13,17 +14,10 @@ import {
   stopStream,
 } from '../support/streaming';
 
-const DEVICE_ID = '00000000-0000-4000-8000-00000000000d';
-const RECORDER = { player: { displayName: 'Rafa Silva' }, deviceId: DEVICE_ID };
-const SIDES = {
-  home: { name: 'Hackney Wick', colours: ['#E11D48', '#FFFFFF'] },
-  away: { name: 'Canal Rovers', colours: ['#2563EB', '#FACC15'] },
-};
-
 /** Home leads 2-1 in first-half added time. */
-async function startSampleMatch(player, { players = [player], sides = SIDES } = {}) {
+async function startMatchInAddedTime(player, { players = [player], sides = SAMPLE_SIDES } = {}) {
   const lineups = buildLineupsWith(players);
-  const match = await startMatch(player, { ...sides, lineups, deviceId: DEVICE_ID, elapsedSec: 20 * 60 + 20 });
+  const match = await startMatch(player, { ...sides, lineups, deviceId: RECORDER.deviceId, elapsedSec: 20 * 60 + 20 });
   const clientTimestamp = Date.now() - 60_000;
   const goals = [buildGoal('home', 'DamiOkafor'), buildGoal('away', 'IvanNovak')];
   await match.sendCommands(...goals.map(goal => ({ ...goal, clientTimestamp })));
@@ -34,21 +28,30 @@ async function startSampleMatch(player, { players = [player], sides = SIDES } = 
 
 async function openSetup({ phone, player }, options?) {
   await connectChannel(player);
-  await phone.open((await startSampleMatch(player, options)).goLivePath);
+  await phone.open((await startMatchInAddedTime(player, options)).goLivePath);
 }
 
 defineScene('go-live-connect', { ...RECORDER, main: true }, async ({ phone, page, player }) => {
-  await phone.open((await startSampleMatch(player)).goLivePath);
+  await phone.open((await startMatchInAddedTime(player)).goLivePath);
   await expect(page.getByRole('button', { name: 'Connect YouTube' })).toBeVisible();
 });
 
 defineScene('go-live-details', { ...RECORDER, main: true }, async context => {
+  const { page, capture } = context;
   await openSetup(context);
-  await expect(context.page.getByText('Ready to stream')).toBeVisible();
+  await pressButton(page, 'Disconnect');
+  await capture('disconnect');
+  await pressButton(page, 'Cancel');
+  const titleField = page.getByRole('textbox', { name: 'Title' });
+  await titleField.fill('Wick <3 Rovers');
+  await pressButton(page, 'Open camera');
+  await capture('invalid-title');
+  await titleField.fill('Hackney Wick v Canal Rovers');
+  await titleField.blur();
 });
 
 defineScene('go-live-account', RECORDER, async ({ phone, page, player, capture }) => {
-  const { goLivePath } = await startSampleMatch(player);
+  const { goLivePath } = await startMatchInAddedTime(player);
   await phone.stallRequests('/me/youtube');
   await phone.open(goLivePath);
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
@@ -89,8 +92,14 @@ defineScene('go-live-camera', RECORDER, async context => {
   await openSheetAndCapture(context, 'Record the match', 'events');
   await openSheetAndCapture(context, 'Goal, Canal Rovers', 'goal');
   await openSheetAndCapture(context, 'Stop stream', 'stop');
+  await setVideoState(page, 'weak');
+  await capture('weak-signal');
   await setVideoState(page, 'reconnecting');
   await capture('reconnecting');
+  await context.phone.setOnline(false);
+  await setVideoState(page, 'connectionFailed');
+  await capture('offline');
+  await context.phone.setOnline(true);
   await setVideoState(page, 'cameraFailed');
   await expect(page.getByText('Off air')).toBeVisible();
 });
@@ -104,7 +113,7 @@ async function openSheetAndCapture({ page, capture }, buttonName, suffix) {
 
 defineScene('go-live-before-kick-off', RECORDER, async ({ phone, page, player, capture }) => {
   await connectChannel(player);
-  const match = await scheduleMatch(player, { ...LONG_SIDE_NAMES, format: 11, deviceId: DEVICE_ID });
+  const match = await scheduleMatch(player, { ...LONG_SIDE_NAMES, format: 11, deviceId: RECORDER.deviceId });
   const names = 'Nils Sam Tom Dami Bruno Wojciech Oluwaseun Jun Ivan Cal Owen Ben Kofi'.split(' ');
   await player.put(`${match.path}/lineups/home`, buildGuestLineup('4-4-2', names));
   await player.put('/dev/youtube-refusal', { code: 'YOUTUBE_QUOTA_EXCEEDED' });
@@ -125,10 +134,35 @@ defineScene('go-live-ended', RECORDER, async context => {
 
 defineScene('go-live-in-progress', RECORDER, async ({ phone, page, player }) => {
   const teammate = await createPlayer({ displayName: 'Dami Okafor' });
-  const match = await startSampleMatch(player, { players: [player, teammate] });
+  const match = await startMatchInAddedTime(player, { players: [player, teammate] });
   await startStream(teammate, match.path);
   await phone.open(match.goLivePath);
   await expect(page.getByText('Dami Okafor is streaming')).toBeVisible();
+});
+
+defineScene('go-live-resume', RECORDER, async ({ phone, page, player }) => {
+  const match = await startMatchInAddedTime(player);
+  await startStream(player, match.path);
+  await phone.open(match.goLivePath);
+  await expect(page.getByText('Your stream is still open')).toBeVisible();
+});
+
+defineScene('go-live-unavailable', { player: {} }, async ({ phone, page, capture }) => {
+  const match = await startMatch(await createPlayer());
+  await phone.open(`${match.path}/go-live`);
+  await expect(page.getByText('Only this match’s players can stream')).toBeVisible();
+  await capture('outsider');
+  await match.sendCommands({ kind: 'finish' });
+  await expect(page.getByText('This match is over')).toBeVisible();
+});
+
+defineScene('go-live-replay', RECORDER, async ({ phone, page, player }) => {
+  const match = await startMatchInAddedTime(player);
+  const stream = await startStream(player, match.path);
+  await player.post(`/streams/${stream.id}/stop`);
+  await match.sendCommands({ kind: 'finish', elapsedSec: 20 * 60 + 20 });
+  await phone.open(match.path);
+  await expect(page.getByRole('button', { name: 'Watch the replay' })).toBeVisible();
 });
 
 defineScene('watch-live', {}, async ({ phone, page, player, capture }) => {

@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createPlayer } from '../support/api';
+import { pressButton, startMatch } from '../support/recording';
+import { FULL_SIZE_LINEUP, LONG_PLAYER_NAME, RECORDER, SAMPLE_SIDES, startSampleMatch } from '../support/sampleMatch';
 import { defineScene, expect } from '../support/scenes';
 import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 
@@ -43,8 +45,7 @@ defineScene('match-detail-finished', { main: true }, context => openOwnMatch(con
 
 defineScene('match-detail-reconnecting', { main: true }, async ({ phone, page }) => {
   const match = await scheduleMatch(await createPlayer(), LONG_SIDE_NAMES);
-  const longName = 'Maximilian Featherstonehaugh-Cholmondely';
-  const home = buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', longName]);
+  const home = buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', LONG_PLAYER_NAME]);
   const yellowCard = {
     kind: 'recordEvent',
     details: { type: 'card', side: 'home', playerId: 'Ben', cardColour: 'yellow' },
@@ -72,4 +73,62 @@ defineScene('match-detail-cancelled', {}, async ({ phone, page, capture }) => {
   await phone.restoreRequests();
   await phone.open(path);
   await expect(page.getByText('This match is off')).toBeVisible();
+});
+
+defineScene('match-detail-11v11', { ...RECORDER, main: true }, async ({ phone, page, player, capture }) => {
+  const match = await startSampleMatch(player, { format: 11, lineups: { home: FULL_SIZE_LINEUP, away: null } });
+  await match.sendCommands(
+    {
+      ...buildGoal('home', FULL_SIZE_LINEUP.participants[9]!.participantId, { assistId: 'PhilNeville' }),
+      elapsedSec: 1050,
+    },
+    {
+      kind: 'recordEvent',
+      details: { type: 'sub', side: 'home', offId: 'RafaSilva', onId: 'LeoPark' },
+      elapsedSec: 1100,
+    },
+  );
+  await phone.open(match.path);
+  await expect(page.getByRole('button', { name: 'Continue recording' })).toBeVisible();
+  await capture('timeline');
+  await page.getByRole('tab', { name: 'Line-ups' }).click();
+  await page.getByRole('radio', { name: 'Canal Rovers' }).click();
+  await capture('no-lineup');
+  await page.getByRole('radio', { name: 'Hackney Wick' }).click();
+  await page.getByRole('heading', { name: 'Bench' }).scrollIntoViewIfNeeded();
+});
+
+defineScene('match-detail-no-events', { player: {}, device: { permissionAnswer: 'blocked' } }, async context => {
+  const { phone, page, capture } = context;
+  const match = await startMatch(await createPlayer(), { elapsedSec: 200 });
+  await phone.open(match.path);
+  await expect(page.getByRole('group', { name: 'Timeline' })).toBeVisible();
+  await capture('live');
+  await page.getByRole('switch', { name: 'Pin score' }).click();
+  await match.sendCommands({ kind: 'endFirstHalf', elapsedSec: 200 });
+  await expect(page.getByText('Half-time 0–0')).toBeVisible();
+  await capture('notifications-denied');
+  await match.sendCommands({ kind: 'abandon' });
+  await expect(page.getByText('Abandoned 0–0')).toBeVisible();
+});
+
+defineScene('match-detail-out-of-contact', { player: {} }, async ({ phone, page }) => {
+  const match = await startSampleMatch(await createPlayer());
+  await page.clock.install();
+  await phone.open(match.path);
+  await expect(page.getByRole('group', { name: 'Timeline' })).toBeVisible();
+  await phone.setOnline(false);
+  await page.clock.fastForward('04:10');
+  await expect(page.getByText(/^Last update/)).toBeVisible();
+});
+
+defineScene('match-detail-offline', RECORDER, async ({ phone, page, player, capture }) => {
+  const match = await scheduleMatch(player, { deviceId: RECORDER.deviceId, ...SAMPLE_SIDES });
+  await match.sendCommands({ kind: 'enterResult', score: { home: 2, away: 2 }, shootout: { home: 4, away: 3 } });
+  await phone.open(match.path);
+  await pressButton(page, 'More options');
+  await capture('menu');
+  await pressButton(page, 'Close');
+  await phone.setOnline(false);
+  await expect(page.getByRole('status').getByText(/offline/)).toBeVisible();
 });

@@ -33,6 +33,18 @@ defineScene('share-match', { main: true }, async ({ phone, page, player, capture
   await expect(page.getByText('Anyone with the link')).toBeVisible();
 });
 
+defineScene('share-match-revoke', {}, async ({ phone, page, player, capture }) => {
+  await phone.open(await getFeedMatchPath(player, 'live'));
+  await phone.stallRequests(/public-links/);
+  await pressButton(page, 'Share match');
+  await capture('loading');
+  await pressButton(page, 'Close');
+  await phone.restoreRequests();
+  await pressButton(page, 'Share match');
+  await pressButton(page, 'Turn off this link');
+  await expect(page.getByText('Turn off this link?')).toBeVisible();
+});
+
 defineScene('share-profile', { main: true }, async ({ phone, page }) => {
   await phone.open('/profile');
   await pressButton(page, 'Share profile');
@@ -90,6 +102,8 @@ const STATIC_PAGE_PATHS = {
   'web-invite': '/app/invites/aB3_dE6-gH9',
   'web-revoked': '/app/matches/aB3_dE6-gH9?token=aB3_dE6-gH9',
   'web-privacy': '/privacy',
+  'web-terms': '/terms',
+  'web-credits': '/credits',
   'web-support': '/support',
   'web-delete-account': '/delete-account',
 };

@@ -12,15 +12,16 @@ export const GUEST_LINEUPS = {
 };
 
 /** Replaces the guests whose names are those of `players` with their accounts. */
-export function buildLineupsWith(players: Player[]) {
-  const convertLineup = lineup => ({
-    ...lineup,
-    participants: lineup.participants.map(participant => {
-      const player = players.find(({ displayName }) => displayName === participant.guestName);
-      return player ? { ...participant, userId: player.id, guestName: null } : participant;
-    }),
-  });
-  return { home: convertLineup(GUEST_LINEUPS.home), away: convertLineup(GUEST_LINEUPS.away) };
+export function buildLineupsWith(players: Player[], { home, away } = GUEST_LINEUPS) {
+  const convertLineup = lineup =>
+    lineup && {
+      ...lineup,
+      participants: lineup.participants.map(participant => {
+        const player = players.find(({ displayName }) => displayName === participant.guestName);
+        return player ? { ...participant, userId: player.id, guestName: null } : participant;
+      }),
+    };
+  return { home: convertLineup(home), away: convertLineup(away) };
 }
 
 /** Two new accounts for each side, which makes a match rated. The first is Rafa Silva, a home midfielder. */
