@@ -143,7 +143,7 @@ defineScene('console-own-goal', RECORDER, async context => {
   await pressButton(page, 'Keep editing');
 });
 
-defineScene('console-short-handed', RECORDER, async ({ phone, page, player, capture }) => {
+defineScene('console-empty-states', RECORDER, async ({ phone, page, player, capture }) => {
   const lineups = { home: buildGuestLineup('1-2-1', ['Ana', 'Ben', 'Cal', 'Dev', 'Eve']), away: null };
   const match = await startMatch(player, { deviceId, ...SAMPLE_SIDES, lineups, elapsedSec: 200 });
   await phone.open(`${match.path}/console`);

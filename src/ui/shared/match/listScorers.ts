@@ -15,8 +15,8 @@ function formatScorerLine(name: string, goals: TimelineEntry[], maxLength: numbe
   if (goals.length === 1 || (hasEveryMinute && line.length <= maxLength)) {
     return line;
   }
-  const tally = i18n.t('match:scorer.tally', { name, count: goals.length });
-  return goals[0]?.ownGoal ? `${tally} ${i18n.t('match:scorer.ownGoal')}` : tally;
+  const countLine = i18n.t('match:scorer.goalCount', { name, count: goals.length });
+  return goals[0]?.ownGoal ? `${countLine} ${i18n.t('match:scorer.ownGoal')}` : countLine;
 }
 
 /**

@@ -52,7 +52,7 @@ export const match = {
     abandoned: 'Abandoned',
   },
   tag: { header: 'Header', long_range: 'Long range', free_kick: 'Free kick', penalty: 'Penalty', own_goal: 'Own goal' },
-  scorer: { penalty: '(pen)', ownGoal: '(og)', tally: '{{name}} ×{{count}}' },
+  scorer: { penalty: '(pen)', ownGoal: '(og)', goalCount: '{{name}} ×{{count}}' },
   rating: {
     rated: 'This match will count towards ratings.',
     MATCH_ABANDONED: 'Abandoned matches aren’t rated.',
