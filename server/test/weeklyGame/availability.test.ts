@@ -129,6 +129,33 @@ describe('the organiser', () => {
   });
 });
 
+describe('a change from 5v5 to 3v3, which holds 12 players', () => {
+  async function changeFormat(guestCount: number) {
+    const guestNames = Array.from({ length: guestCount }, (_, index) => `Guest ${index}`);
+    const game = await organiseMatch(server, olga, [olga, ...guestNames], 20);
+    await olga.put(game.path, buildMatchBody({ format: 3, scheduledAt: game.match.scheduledAt }));
+    return game.path;
+  }
+  const getPlayerLimit = async (gamePath: string) => (await olga.get(`${gamePath}/availability`)).body.playerLimit;
+
+  it('lowers a limit of 20 to 12', async () => {
+    expect(await getPlayerLimit(await changeFormat(0))).toBe(12);
+  });
+
+  it('keeps the spots of 14 players who are in', async () => {
+    expect(await getPlayerLimit(await changeFormat(13))).toBe(14);
+  });
+
+  it('lets the organiser lower that limit when one of them drops out', async () => {
+    const gamePath = await changeFormat(13);
+    await reply(olga, gamePath, 'out');
+
+    await olga.patch(`${gamePath}/availability`, { playerLimit: 13 });
+
+    expect(await getPlayerLimit(gamePath)).toBe(13);
+  });
+});
+
 describe('open spots', () => {
   const listOpenIds = async player => (await player.get('/games?scope=open')).body.items.map(game => game.match.id);
 

@@ -1,6 +1,6 @@
-import { getGuestKey, getPlayerLimitRange, type Reply } from '@rondo/football-rules/weeklyGame';
+import { getGuestKey, type Reply } from '@rondo/football-rules/weeklyGame';
 import type { AppContext } from '../../context';
-import { ConflictError, ForbiddenError } from '../../http/errors';
+import { ForbiddenError } from '../../http/errors';
 import { getUser } from '../account/repository';
 import { enqueueNotification, retractNotification } from '../notifications/enqueue';
 import { findUnlistableUserIds } from '../safety/blocks';
@@ -10,6 +10,7 @@ import {
   listInviteeIds,
   type InvitationList,
 } from './invitationList';
+import { changePlayerLimit } from './playerLimit';
 import { applyReply, requireListCapacity } from './replyService';
 import { deleteInvitation, insertInvitations, updateAvailability, type InvitationRow } from './repository';
 import type { Invitees, Settings } from './schemas';
@@ -68,17 +69,6 @@ export function removeInvitation(context: AppContext, key: InvitationKey, actorI
       await retractNotification(list.transaction, userId, { kind: 'match_invitation', matchId: key.id, actorId });
     }
   });
-}
-
-/** The limit cannot drop below the number of players who are in, so nobody loses a confirmed spot to it. */
-async function changePlayerLimit(list: InvitationList, playerLimit: number): Promise<void> {
-  const range = getPlayerLimitRange(list.match.format);
-  const min = Math.max(range.min, list.invitations.filter(invitation => invitation.status === 'in').length);
-  if (playerLimit < min || playerLimit > range.max) {
-    const message = `playerLimit ${playerLimit} is outside ${min} to ${range.max}`;
-    throw new ConflictError('PLAYER_LIMIT_INVALID', message, { min, max: range.max });
-  }
-  await updateAvailability(list.transaction, list.match.id, { playerLimit });
 }
 
 async function openSpots({ transaction, match, availability, invitations, now }: InvitationList): Promise<void> {

@@ -1,5 +1,5 @@
 import { getFormationSlots, listParticipants } from '@rondo/football-rules/lineup';
-import { getGuestKey, MAX_INVITATION_COUNT } from '@rondo/football-rules/weeklyGame';
+import { getGuestKey, getPlayerLimitRange, MAX_INVITATION_COUNT } from '@rondo/football-rules/weeklyGame';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
@@ -84,7 +84,8 @@ export function playAgain(
     const match = await createMatch(transaction, { ...details, id: matchId, creatorId: actorId }, now);
 
     const previousLimit = (await repository.findAvailability(transaction, previousMatchId))?.playerLimit;
-    const playerLimit = previousLimit ?? Math.max(2 * format, listParticipants(lineups).length);
+    const defaultLimit = Math.max(2 * format, listParticipants(lineups).length);
+    const playerLimit = Math.min(previousLimit ?? defaultLimit, getPlayerLimitRange(format).max);
     const regulars = await listRegulars(transaction, previous, actorId);
     await repository.insertMissingAvailability(transaction, { matchId, previousMatchId, playerLimit });
     await repository.insertInvitations(transaction, matchId, regulars);

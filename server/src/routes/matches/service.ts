@@ -2,6 +2,7 @@ import { createMatchState } from '@rondo/football-rules/match';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ConflictError, ForbiddenError } from '../../http/errors';
+import { fitPlayerLimit } from '../availability/playerLimit';
 import { notifyMatchCancelled, notifyMatchMoved } from '../availability/scheduleNotices';
 import { findTeamSummaries } from '../teams/summaries';
 import { createRuleError } from './errors';
@@ -99,6 +100,7 @@ export function editMatch(
       ...(await toDetailColumns(transaction, details)),
       ...toStateColumns({ ...match, lineups }),
     });
+    await fitPlayerLimit(transaction, editedMatch);
     await notifyMatchMoved(transaction, match, editedMatch, clock.now());
     const addedTeamIds = listTeamIds(editedMatch).filter(teamId => !listTeamIds(match).includes(teamId));
     await notifyChosenTeams(transaction, matchId, addedTeamIds, { actorId: userId, now: clock.now() });
