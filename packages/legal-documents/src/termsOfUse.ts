@@ -40,7 +40,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: 'Reporting and enforcement',
       paragraphs: [
-        'You can block any player, and report a player, message, team or match. If a stranger lists you in a match that you did not play, you can take yourself out of it for 7 days.',
+        'You can block any player, and report a player, message, team, match or tournament. If a stranger lists you in a match that you did not play, you can take yourself out of it for 7 days.',
         'When these terms are broken, we may remove content, void a match and its rating changes, or suspend an account.',
       ],
     },

@@ -9,7 +9,7 @@ import { deleteMessage } from '../routes/chats/removal';
 import { voidMatch } from '../routes/matches/actionService';
 import { lockMatch, updateMatch } from '../routes/matches/repository';
 import { publishRankingChange } from '../routes/rankings/changes';
-import { voidFixtureMatch } from '../routes/tournaments/moderationService';
+import { clearTournament, voidFixtureMatch } from '../routes/tournaments/moderationService';
 import { replaceScorers } from '../routes/tournaments/scorerRepository';
 
 export interface ModerationAction {
@@ -111,6 +111,7 @@ export const MODERATION_ACTIONS: Record<string, ModerationAction> = {
   'clear-profile': { description: "Remove the user's name and photo", run: clearProfile },
   'clear-team': { description: "Remove the team's name, badge and guest names", run: clearTeam },
   'clear-match': { description: "Remove the match's venue, typed side names and guest names", run: clearMatch },
+  'clear-tournament': { description: "Remove the tournament's name and typed team names", run: clearTournament },
   'remove-message': {
     description: 'Delete the message',
     run: async (transaction, messageId) =>

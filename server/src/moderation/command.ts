@@ -8,24 +8,30 @@ const MAX_LISTED_REPORT_COUNT = 200;
 
 const USAGE = [
   'Usage: npm run moderate -- <command>',
-  `  ${'reports'.padEnd(22)}List the ${MAX_LISTED_REPORT_COUNT} oldest open reports, one JSON object a line`,
+  `  ${'reports'.padEnd(24)}List the ${MAX_LISTED_REPORT_COUNT} oldest open reports, one JSON object a line`,
   ...Object.entries(MODERATION_ACTIONS).map(
-    ([name, { description }]) => `  ${`${name} <id>`.padEnd(22)}${description}`,
+    ([name, { description }]) => `  ${`${name} <id>`.padEnd(24)}${description}`,
   ),
 ].join('\n');
 
-/** `authorId` is the user who is responsible for the target. */
+/** `authorId` is the user who is responsible for the target. A tournament's `content` includes its typed team names. */
 async function listOpenReports(database: Database): Promise<object[]> {
   const { rows } = await sql<object>`
     SELECT reports.created_at, target_type, target_id, reason, details, reporter_id,
-      coalesce(users.id, messages.sender_id, teams.owner_id, matches.recorder_id) AS author_id,
-      coalesce(users.display_name, messages.text, teams.name, matches.home_name || ' v ' || matches.away_name) AS content,
+      coalesce(users.id, messages.sender_id, teams.owner_id, matches.recorder_id, tournaments.organiser_id) AS author_id,
+      coalesce(
+        users.display_name, messages.text, teams.name, matches.home_name || ' v ' || matches.away_name,
+        tournaments.name || coalesce(': ' || (
+          SELECT string_agg(name, ', ' ORDER BY seed) FROM entrants WHERE tournament_id = target_id AND team_id IS NULL
+        ), '')
+      ) AS content,
       coalesce(users.photo_url, teams.badge_url) AS image_url
     FROM reports
     LEFT JOIN users ON target_type = 'user' AND users.id = target_id
     LEFT JOIN messages ON target_type = 'message' AND messages.id = target_id
     LEFT JOIN teams ON target_type = 'team' AND teams.id = target_id
     LEFT JOIN matches ON target_type = 'match' AND matches.id = target_id
+    LEFT JOIN tournaments ON target_type = 'tournament' AND tournaments.id = target_id
     WHERE resolved_at IS NULL
     ORDER BY reports.created_at
     LIMIT ${MAX_LISTED_REPORT_COUNT}`.execute(database);

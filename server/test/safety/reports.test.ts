@@ -28,7 +28,7 @@ it('accepts a message report from its recipient only', async () => {
   expect((await sendReport(await server.createPlayer(), 'message', message.id)).status).toBe(404);
 });
 
-it.each(['user', 'message', 'team', 'match'])('answers 404 for an unknown %s', async targetType => {
+it.each(['user', 'message', 'team', 'match', 'tournament'])('answers 404 for an unknown %s', async targetType => {
   expect((await sendReport(ana, targetType, randomUUID())).status).toBe(404);
 });
 

@@ -3,7 +3,8 @@ import { runModerationCommand } from '../../src/moderation/command';
 import { buildGoal, buildLineup, buildResult, getRating } from '../matches/support';
 import { createPlayers } from '../support/social';
 import { setUpTestServer } from '../support/testServer';
-import { startCup } from './support';
+import { createTeam } from '../teams/support';
+import { startCup, startTournament } from './support';
 
 const server = setUpTestServer();
 
@@ -74,4 +75,48 @@ it('clearing a fixture’s match removes its guests’ names from the scorers', 
   await moderate('clear-match', recorder.match.id);
 
   expect((await cup.organiser.get(`${cup.path}/scorers`)).body.scorers).toEqual([]);
+});
+
+describe('a reported tournament', () => {
+  async function reportTournament() {
+    const team = await createTeam(server, { name: 'Wick' });
+    const league = await startTournament(server, ['Rude', team], { name: 'Offensive Cup' });
+    const reporter = await server.createPlayer();
+    await reporter.post('/reports', { targetType: 'tournament', targetId: league.id, reason: 'inappropriate' });
+    return league;
+  }
+
+  it('is listed with its name, its typed team names and its organiser', async () => {
+    const league = await reportTournament();
+
+    const reports = (await moderate('reports')).split('\n').map(line => JSON.parse(line));
+
+    expect(reports.find(report => report.targetId === league.id)).toMatchObject({
+      content: 'Offensive Cup: Rude',
+      authorId: league.organiser.id,
+    });
+  });
+
+  it('loses its name and its typed team names when it is cleared', async () => {
+    const league = await reportTournament();
+
+    await moderate('clear-tournament', league.id);
+
+    expect(await league.load()).toMatchObject({
+      name: `Tournament ${league.id.slice(0, 4).toUpperCase()}`,
+      entrants: [{ name: 'Team 1' }, { name: 'Wick' }],
+    });
+  });
+
+  it('loses those names in its matches too', async () => {
+    const league = await reportTournament();
+    await league.enterResults('Rude-Wick 2-1');
+    const { match } = await league.findFixture('Rude-Wick');
+
+    await moderate('clear-tournament', league.id);
+
+    const matchText = JSON.stringify((await league.organiser.get(`/matches/${match.id}`)).body);
+    expect(matchText).toContain('Team 1');
+    expect(matchText).not.toMatch(/Rude|Offensive/);
+  });
 });

@@ -1644,7 +1644,7 @@ export type UnblockPlayerApiArg = {
 export type CreateReportApiResponse = /** status 204 No content */ null | null;
 export type CreateReportApiArg = {
   body: {
-    targetType: "user" | "message" | "team" | "match";
+    targetType: "user" | "message" | "team" | "match" | "tournament";
     targetId: string;
     reason:
       | "abuse"

@@ -1,4 +1,4 @@
-export const REPORT_TARGET_TYPES = ['user', 'message', 'team', 'match'] as const;
+export const REPORT_TARGET_TYPES = ['user', 'message', 'team', 'match', 'tournament'] as const;
 export type ReportTargetType = (typeof REPORT_TARGET_TYPES)[number];
 
 export const REPORT_REASONS = ['abuse', 'inappropriate', 'spam', 'impersonation', 'false_result', 'other'] as const;

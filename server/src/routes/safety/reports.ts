@@ -22,7 +22,7 @@ export const reportSchema = z.object({
 
 type Report = z.infer<typeof reportSchema>;
 
-const TARGET_TABLES = { user: 'users', team: 'teams', match: 'matches' } as const;
+const TARGET_TABLES = { user: 'users', team: 'teams', match: 'matches', tournament: 'tournaments' } as const;
 
 /** Reporting shows a message to a moderator, so only its recipient can do so. */
 async function canReportTarget(

@@ -1,13 +1,14 @@
+import { SIDES } from '@rondo/football-rules/lineup';
 import { findConflictingFixture, resolveTournament, type TournamentState } from '@rondo/football-rules/tournament';
 import type { Database } from '../../database/database';
 import { enterMatchResult, voidMatch } from '../matches/actionService';
 import type { MatchRecord } from '../matches/matchRecord';
-import { updateMatch } from '../matches/repository';
-import { listEntrants } from './entrantRepository';
+import { lockMatch, updateMatch } from '../matches/repository';
+import { listEntrants, updateEntrant, type EntrantRow } from './entrantRepository';
 import { createFixtureMatch } from './fixtureMatchService';
 import { getFixture } from './fixtureRepository';
 import { updateProgress } from './progressService';
-import { getTournamentRow, publishTournamentChanged } from './repository';
+import { getTournamentRow, lockTournament, publishTournamentChanged, updateTournament } from './repository';
 import { replaceScorers } from './scorerRepository';
 import { loadState } from './stateRepository';
 
@@ -41,4 +42,33 @@ export async function voidFixtureMatch(
     await updateProgress(transaction, tournament);
     await publishTournamentChanged(transaction, tournament.id);
   }
+}
+
+/** A match stores the name of a side without a team, so the entrant's matches change with it. */
+async function renameEntrant(transaction: Database, entrant: EntrantRow, name: string): Promise<void> {
+  await updateEntrant(transaction, entrant, { name });
+  for (const side of SIDES) {
+    const matches = await transaction
+      .selectFrom('fixtures')
+      .innerJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
+      .select('matches.id')
+      .where('tournamentId', '=', entrant.tournamentId)
+      .where(`${side}EntrantId`, '=', entrant.id)
+      .execute();
+    for (const { id } of matches) {
+      await updateMatch(transaction, await lockMatch(transaction, id), { [`${side}Name`]: name });
+    }
+  }
+}
+
+/** Replaces the text that the organiser typed: the tournament's name, and the names of entrants without a team. */
+export async function clearTournament(transaction: Database, tournamentId: string): Promise<void> {
+  await lockTournament(transaction, tournamentId);
+  await updateTournament(transaction, tournamentId, { name: `Tournament ${tournamentId.slice(0, 4).toUpperCase()}` });
+  for (const [index, entrant] of (await listEntrants(transaction, tournamentId)).entries()) {
+    if (entrant.teamId === null) {
+      await renameEntrant(transaction, entrant, `Team ${index + 1}`);
+    }
+  }
+  await publishTournamentChanged(transaction, tournamentId);
 }

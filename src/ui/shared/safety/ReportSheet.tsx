@@ -16,6 +16,7 @@ const REASONS_BY_TARGET: Record<ReportTargetType, ReportReason[]> = {
   message: ['abuse', 'inappropriate', 'spam', 'other'],
   team: ['inappropriate', 'impersonation', 'spam', 'other'],
   match: ['false_result', 'inappropriate', 'other'],
+  tournament: ['inappropriate', 'impersonation', 'spam', 'other'],
 };
 
 function ReasonOption({

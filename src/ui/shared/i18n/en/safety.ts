@@ -8,7 +8,13 @@ export const safety = {
   },
   unblock: { action: 'Unblock', actionFor: 'Unblock {{name}}', done: '{{name}} is unblocked' },
   report: {
-    title: { user: 'Report player', message: 'Report message', team: 'Report team', match: 'Report match' },
+    title: {
+      user: 'Report player',
+      message: 'Report message',
+      team: 'Report team',
+      match: 'Report match',
+      tournament: 'Report tournament',
+    },
     question: 'What’s wrong? A moderator will review it, and your name isn’t shared.',
     reasonLabel: 'Reason',
     reasons: {
