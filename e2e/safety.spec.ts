@@ -10,6 +10,7 @@ import {
 } from './support/recording';
 import { buildGoal } from './support/scheduledMatch';
 import { listTrayNotifications, sendMessages, waitForPushRegistration } from './support/social';
+import { startTournament } from './support/tournaments';
 
 /** Rafa records, and scores the only goal. */
 async function playRatedMatch() {
@@ -48,6 +49,18 @@ test('a received message can be reported', async ({ openPhone }) => {
   await pressButton(page, /^Cheap boots here/);
   await pressButton(page, 'Report message');
   await chooseOption(page, 'Reason', 'Spam or a scam');
+  await pressButton(page, 'Send report');
+
+  await expect(page.getByText('Report sent. Thank you.')).toBeVisible();
+});
+
+test('a tournament can be reported', async ({ openPhone }) => {
+  const path = await startTournament(await createPlayer(), ['Reds', 'Blues']);
+  const { page } = await openPhone({ player: await createPlayer(), path });
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Report tournament');
+  await chooseOption(page, 'Reason', 'Offensive content');
   await pressButton(page, 'Send report');
 
   await expect(page.getByText('Report sent. Thank you.')).toBeVisible();

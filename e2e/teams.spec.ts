@@ -92,6 +92,38 @@ test('a shirt number that is in use names its wearer', async ({ openPhone }) => 
   await expect(page.getByText('Leo already wears 9')).toBeVisible();
 });
 
+test('a guest’s details survive closing the sheet', async ({ openPhone }) => {
+  const captain = await createPlayer();
+  const team = await createTeam(captain, 'Second Thoughts');
+  const { page } = await openPhone({ player: captain, path: `${team.path}/roster` });
+  await getButton(page, 'Add guest').click();
+  await page.getByLabel('Guest’s name').fill('Max');
+
+  await getButton(page, 'Close').click();
+  await expect(page.getByLabel('Guest’s name')).toHaveCount(0);
+  await getButton(page, 'Add guest').click();
+
+  await expect(page.getByLabel('Guest’s name')).toHaveValue('Max');
+});
+
+test('the player search loads its next page on scroll', async ({ openPhone }) => {
+  const surname = `Page${randomUUID().slice(0, 8)}`;
+  const captain = await createPlayer();
+  await Promise.all(
+    Array.from({ length: 35 }, (_, index) => createPlayer({ displayName: `${surname} ${index + 10}` })),
+  );
+  const team = await createTeam(captain, 'Long List');
+  const { page } = await openPhone({ player: captain, path: `${team.path}/roster` });
+  await getButton(page, 'Add player').click();
+  await page.getByLabel('Search players by name').fill(surname);
+  const rows = getButton(page, new RegExp(`^${surname}`));
+
+  await expect(async () => {
+    await rows.last().scrollIntoViewIfNeeded();
+    expect(await rows.count()).toBe(35);
+  }).toPass();
+});
+
 test('a player joins through the link that a captain copies', async ({ openPhone }) => {
   const captain = await createPlayer();
   const team = await createTeam(captain, 'Open Door');

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { createPlayer, expect, test } from './support/fixtures';
 import { createTeam } from './support/teams';
-import { createDraft, getButton, openTab, startTournament } from './support/tournaments';
+import { createDraft, getButton, listPlayableFixtures, openTab, startTournament } from './support/tournaments';
 
 const NAMES = ['Reds', 'Blues', 'Greens'];
 
@@ -83,6 +83,7 @@ test('the Teams sheet leads to a team’s page', async ({ openPhone }) => {
   const { path } = await startLeagueWithTeam();
   const { page } = await openPhone({ player: await createPlayer(), path });
 
+  await getButton(page, 'More options').click();
   await getButton(page, 'Teams').click();
   await page.getByRole('dialog').getByRole('button', { name: 'Wick' }).click();
   await getButton(page, 'View team').click();
@@ -110,4 +111,42 @@ test('a team’s page lists its tournament fixtures', async ({ openPhone }) => {
   await getButton(page, /Wick v Blues|Blues v Wick/).click();
 
   await expect(page.getByRole('tab', { name: 'Table' })).toBeVisible();
+});
+
+test('the organiser changes the seeding of a long list', async ({ openPhone }) => {
+  const organiser = await createPlayer();
+  const path = await createDraft(organiser, [...'ABCDEFGHIJKLMNOP']);
+  const { page } = await openPhone({ player: organiser, path });
+
+  await getButton(page, 'Change seeding').click();
+  await getButton(page, 'Move B up').click();
+  await getButton(page, 'Save order').click();
+
+  await expect.poll(async () => (await organiser.get(path)).entrants[0].name).toBe('B');
+});
+
+test('undoing a walkover restores the recorded result without a question', async ({ openPhone }) => {
+  const organiser = await createPlayer();
+  const path = await startTournament(organiser, ['Reds', 'Blues']);
+  const [{ id }] = await listPlayableFixtures(organiser, path);
+  await organiser.put(`/fixtures/${id}/result`, { score: { home: 1, away: 1 } });
+  await organiser.put(`/fixtures/${id}/ruling`, { ruling: 'home_walkover' });
+  const { page } = await openPhone({ player: organiser, path });
+
+  await openTab(page, 'Fixtures');
+  await getButton(page, /Walkover$/).click();
+  await getButton(page, 'Undo walkover').click();
+
+  await expect(getButton(page, /1, .* 1, Full time$/)).toBeVisible();
+});
+
+test('the link of a deleted tournament leads to the list', async ({ openPhone }) => {
+  const organiser = await createPlayer();
+  const path = await startTournament(organiser, NAMES);
+  await organiser.delete(path);
+  const { page } = await openPhone({ player: await createPlayer(), path });
+
+  await getButton(page, 'See tournaments').click();
+
+  await expect(page.getByRole('heading', { name: 'Tournaments', exact: true })).toBeVisible();
 });

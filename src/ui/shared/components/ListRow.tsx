@@ -9,6 +9,8 @@ import { Text } from './Text';
 export interface ListRowProps {
   title: string;
   subtitle?: string;
+  /** Lets the title take two lines, as it does beside an `icon`. */
+  wrapTitle?: boolean;
   icon?: IconName;
   /** An avatar or a badge. */
   leading?: ReactNode;
@@ -42,7 +44,11 @@ export function ListRow(props: ListRowProps): ReactElement {
       {icon && <Icon name={icon} color={destructive ? 'danger' : 'textSecondary'} />}
       {leading}
       <Column flex gap="xxs">
-        <Text variant="bodyStrong" color={destructive ? 'danger' : 'text'} numberOfLines={icon ? 2 : 1}>
+        <Text
+          variant="bodyStrong"
+          color={destructive ? 'danger' : 'text'}
+          numberOfLines={icon || props.wrapTitle ? 2 : 1}
+        >
           {title}
         </Text>
         {subtitle ? (

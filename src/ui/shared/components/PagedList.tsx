@@ -1,22 +1,15 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
-import { useTheme } from 'styled-components/native';
+import { StyleSheet } from 'react-native';
 import { SPACING } from '../theme';
-import { Button } from './Button';
 import { GroupedRow } from './Card';
 import { Column } from './Layout';
-import { FreshnessBanner, getQueryData, QueryFallback, useIsStale, type QueryResult } from './QueryView';
+import { loadNextPage, NextPageFooter, type PagedQueryResult } from './NextPageFooter';
+import { FreshnessBanner, getQueryData, QueryFallback, useIsStale } from './QueryView';
 import { ListSkeleton } from './Skeleton';
 import { useRefreshControl } from './useRefreshControl';
 
-/** The result of a cursor list. The result of a plain query is a list with one page. */
-export interface PagedQueryResult extends QueryResult<unknown> {
-  hasNextPage?: boolean;
-  isFetching?: boolean;
-  fetchNextPage?: () => unknown;
-}
+export type { PagedQueryResult };
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
@@ -47,30 +40,11 @@ const styles = StyleSheet.create({
 // that loads earlier pages wants that.
 const SCROLL_ANCHORING = { disabled: true };
 
-function NextPageFooter({ query }: { query: PagedQueryResult }): ReactElement {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
-  return (
-    <Column paddingY="lg">
-      {query.isFetching ? (
-        <ActivityIndicator aria-label={t('loading')} color={colors.primary} />
-      ) : (
-        <Button variant="text" compact label={t('showMore')} onPress={() => void query.fetchNextPage?.()} />
-      )}
-    </Column>
-  );
-}
-
 /** A virtualised list with every query state, pull to refresh, and the next page on scroll. */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
   const { query, items, getKey, renderItem, empty, skeleton = <ListSkeleton />, header, grouped, ...listProps } = props;
   const refreshControl = useRefreshControl(query.refetch);
   const isStale = useIsStale(query);
-  const loadNextPage = (): void => {
-    if (query.hasNextPage && !query.isFetching && query.error === undefined) {
-      query.fetchNextPage?.();
-    }
-  };
   return (
     <FlashList
       {...listProps}
@@ -97,7 +71,7 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
         <>{getQueryData(query) === undefined ? <QueryFallback query={query} skeleton={skeleton} /> : empty}</>
       }
       ListFooterComponent={query.hasNextPage ? <NextPageFooter query={query} /> : null}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(query)}
       onEndReachedThreshold={1}
       refreshControl={refreshControl}
       maintainVisibleContentPosition={props.onStartReached ? undefined : SCROLL_ANCHORING}

@@ -1,12 +1,12 @@
 import { normalizeSingleLineText } from '@rondo/football-rules/input';
 import { GUEST_NAME_LENGTH } from '@rondo/football-rules/lineup';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { Children, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, ListRow, SearchField, Skeleton, Text } from '../components';
+import { Banner, CardList, ListRow, SearchField, SheetList, Skeleton, Text } from '../components';
 import { getErrorMessage, isNetworkError } from '../i18n';
 import { useCandidateSearch } from './useCandidateSearch';
 import { createGuestCandidate, type Candidate } from './candidates';
-import { CandidateList, PickerGroup } from './CandidateList';
+import { CandidateRow } from './CandidateRow';
 
 interface PlayerPickerProps {
   squad: readonly Candidate[];
@@ -16,6 +16,7 @@ interface PlayerPickerProps {
   children?: ReactNode;
 }
 
+/** The content of a `Sheet` that has `fullHeight` and `scroll={false}`. */
 export function PlayerPicker({ squad, getUnavailableReason, onPick, children }: PlayerPickerProps): ReactElement {
   const { t } = useTranslation(['lineup', 'weeklyGame']);
   const [text, setText] = useState('');
@@ -25,32 +26,30 @@ export function PlayerPicker({ squad, getUnavailableReason, onPick, children }: 
     setText('');
     onPick(candidate);
   };
-  const listProps = { getUnavailableReason, onPick: pickCandidate };
-  return (
+  const rows = [
+    { title: t('picker.squad'), candidates: search.squad },
+    { title: t('picker.known'), candidates: search.known },
+    { title: t('weeklyGame:guests.ownTitle'), candidates: search.guests },
+    { title: t('picker.searchResults'), candidates: search.searchResults },
+  ].flatMap(({ title, candidates }) => candidates.map(candidate => ({ title, candidate })));
+
+  const header = (Children.toArray(children).length > 0 || query !== '') && (
     <>
-      <SearchField
-        label={t('picker.search')}
-        placeholder={t('picker.searchPlaceholder')}
-        autoCapitalize="words"
-        maxLength={GUEST_NAME_LENGTH.max}
-        value={text}
-        onChangeText={setText}
-      />
       {children}
       {query !== '' && (
-        <PickerGroup>
+        <CardList>
           <ListRow
             icon="account-plus-outline"
             title={t('picker.addGuest', { name: query })}
             subtitle={t('picker.guestDescription')}
             onPress={() => pickCandidate(createGuestCandidate(query))}
           />
-        </PickerGroup>
+        </CardList>
       )}
-      <CandidateList title={t('picker.squad')} candidates={search.squad} {...listProps} />
-      <CandidateList title={t('picker.known')} candidates={search.known} {...listProps} />
-      <CandidateList title={t('weeklyGame:guests.pickerTitle')} candidates={search.guests} {...listProps} />
-      <CandidateList title={t('picker.searchResults')} candidates={search.searchResults} {...listProps} />
+    </>
+  );
+  const footer = (
+    <>
       {search.isSearching && search.searchResults.length === 0 && <Skeleton height={40} />}
       {!search.isSearching && search.searchError !== undefined && (
         <Banner
@@ -63,6 +62,32 @@ export function PlayerPicker({ squad, getUnavailableReason, onPick, children }: 
           {t('picker.emptyHint')}
         </Text>
       )}
+    </>
+  );
+  return (
+    <>
+      <SearchField
+        label={t('picker.search')}
+        placeholder={t('picker.searchPlaceholder')}
+        autoCapitalize="words"
+        maxLength={GUEST_NAME_LENGTH.max}
+        value={text}
+        onChangeText={setText}
+      />
+      <SheetList
+        items={rows}
+        getKey={({ candidate }, index) => candidate.userId ?? String(index)}
+        getSectionTitle={({ title }) => title}
+        renderItem={({ candidate }) => (
+          <CandidateRow
+            candidate={candidate}
+            unavailableReason={getUnavailableReason(candidate)}
+            onPick={pickCandidate}
+          />
+        )}
+        header={header}
+        footer={footer}
+      />
     </>
   );
 }

@@ -1,3 +1,4 @@
 export * from './candidates';
 export * from './PlayerPicker';
+export * from './PlayerSearch';
 export * from './useSquad';

@@ -7,14 +7,13 @@ import type { TeamSummary } from '../../../data/api/endpoints.generated';
 import { ownTeamList, teamSearchList } from '../../../data/teams/teamLists';
 import {
   Banner,
-  Button,
   CardList,
+  EmptyState,
   ListRow,
   ListSkeleton,
   SearchField,
-  Section,
   Sheet,
-  Text,
+  SheetList,
   useDebouncedValue,
 } from '../components';
 import { getErrorMessage } from '../i18n';
@@ -31,29 +30,6 @@ interface TeamPickerSheetProps extends TeamPickerProps {
   visible: boolean;
   title: string;
   onClose: () => void;
-}
-
-interface TeamGroupProps extends Pick<TeamPickerProps, 'onSelect'> {
-  title: string;
-  teams: TeamSummary[];
-  list: { hasNextPage: boolean; fetchNextPage: () => void };
-}
-
-function TeamGroup({ title, teams, list, onSelect }: TeamGroupProps): ReactElement | null {
-  const { t } = useTranslation();
-  if (teams.length === 0) {
-    return null;
-  }
-  return (
-    <Section title={title}>
-      <CardList>
-        {teams.map(team => (
-          <TeamRow key={team.id} team={team} onPress={() => onSelect(team)} />
-        ))}
-      </CardList>
-      {list.hasNextPage && <Button variant="text" compact label={t('showMore')} onPress={list.fetchNextPage} />}
-    </Section>
-  );
 }
 
 function TeamPicker({ excludedTeamIds = [], onSelect, onSelectName }: TeamPickerProps): ReactElement {
@@ -76,27 +52,18 @@ function TeamPicker({ excludedTeamIds = [], onSelect, onSelectName }: TeamPicker
   const isEmpty = ownTeams.length + otherTeams.length === 0;
   const isLoading = activeList.data === undefined && activeList.error === undefined;
 
-  return (
-    <>
-      <SearchField
-        label={t(onSelectName ? 'picker.searchOrType' : 'picker.search')}
-        value={text}
-        onChangeText={setText}
-        maxLength={TEAM_NAME_LENGTH.max}
-        autoCapitalize="words"
+  const header = onSelectName && typedName.length >= TEAM_NAME_LENGTH.min && (
+    <CardList>
+      <ListRow
+        icon="pencil-outline"
+        title={t('picker.useName', { name: typedName })}
+        subtitle={t('picker.useNameHint')}
+        onPress={() => onSelectName(typedName)}
       />
-      {onSelectName && typedName.length >= TEAM_NAME_LENGTH.min && (
-        <CardList>
-          <ListRow
-            icon="pencil-outline"
-            title={t('picker.useName', { name: typedName })}
-            subtitle={t('picker.useNameHint')}
-            onPress={() => onSelectName(typedName)}
-          />
-        </CardList>
-      )}
-      <TeamGroup title={t('picker.ownTeams')} teams={ownTeams} list={ownList} onSelect={onSelect} />
-      <TeamGroup title={t('picker.otherTeams')} teams={otherTeams} list={searchList} onSelect={onSelect} />
+    </CardList>
+  );
+  const footer = (
+    <>
       {isLoading && <ListSkeleton rowCount={2} />}
       {activeList.data === undefined && activeList.error !== undefined && (
         <Banner
@@ -106,10 +73,32 @@ function TeamPicker({ excludedTeamIds = [], onSelect, onSelectName }: TeamPicker
         />
       )}
       {isEmpty && activeList.data !== undefined && (
-        <Text color="textSecondary" align="center">
-          {t(typedName === '' ? 'picker.hint' : 'picker.noMatch')}
-        </Text>
+        <EmptyState
+          illustration={typedName === '' ? 'shield-search' : 'magnify'}
+          title={t(typedName === '' ? 'picker.hintTitle' : 'list.noMatchTitle')}
+          message={t(typedName === '' ? 'picker.hint' : 'picker.noMatch')}
+        />
       )}
+    </>
+  );
+  return (
+    <>
+      <SearchField
+        label={t(onSelectName ? 'picker.searchOrType' : 'picker.search')}
+        value={text}
+        onChangeText={setText}
+        maxLength={TEAM_NAME_LENGTH.max}
+        autoCapitalize="words"
+      />
+      <SheetList
+        query={activeList}
+        items={[...ownTeams, ...otherTeams]}
+        getKey={team => team.id}
+        getSectionTitle={team => t(otherTeams.includes(team) ? 'picker.otherTeams' : 'picker.ownTeams')}
+        renderItem={team => <TeamRow team={team} onPress={() => onSelect(team)} />}
+        header={header}
+        footer={footer}
+      />
     </>
   );
 }
@@ -117,7 +106,7 @@ function TeamPicker({ excludedTeamIds = [], onSelect, onSelectName }: TeamPicker
 /** Offers the user's own teams, and any other team by search. The caller closes it after a selection. */
 export function TeamPickerSheet({ visible, title, onClose, ...pickerProps }: TeamPickerSheetProps): ReactElement {
   return (
-    <Sheet fullHeight visible={visible} title={title} onClose={onClose}>
+    <Sheet fullHeight scroll={false} visible={visible} title={title} onClose={onClose}>
       <TeamPicker {...pickerProps} />
     </Sheet>
   );

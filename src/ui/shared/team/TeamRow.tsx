@@ -12,6 +12,7 @@ export function TeamRow({ team, subtitle = team.city, ...rowProps }: TeamRowProp
   return (
     <ListRow
       {...rowProps}
+      wrapTitle
       title={team.name}
       subtitle={subtitle}
       leading={<TeamBadge team={{ ...team, badgeUrl }} size={44} />}

@@ -6,6 +6,7 @@ import type { Entrant, StandingsRow, StandingsTable, Tournament } from '../../..
 import { CardList, FormStrip, LivePill, Row, TeamBadge, Text } from '../components';
 import { formatSignedNumber } from '../i18n';
 import { formatScore } from '../match';
+import { TeamName } from '../match/TeamName';
 import { findEntrant } from './fixtureText';
 import { OptionalButton } from './OptionalButton';
 
@@ -58,16 +59,23 @@ function TableRow(props: TableRowProps): ReactElement {
   const { t } = useTranslation('tournaments');
   const { colors } = useTheme();
   const { liveScore } = row;
+  const liveScoreText = liveScore && formatScore({ home: liveScore.goalsFor, away: liveScore.goalsAgainst });
+  const pointsColor = liveScore ? 'danger' : 'text';
   // Teams that have not played are level only in a trivial sense, so they are numbered in order.
   const position = row.isTied && row.played > 0 ? t('table.tiedPosition', { position: row.position }) : rowIndex + 1;
   const isWithdrawn = entrant.withdrawalPolicy !== null;
+  const labelParts = [
+    t('table.rowLabel', { ...row, position, name: entrant.name }),
+    liveScoreText && t('table.liveLabel', { score: liveScoreText }),
+    isWithdrawn && t('entrants.withdrawn'),
+  ];
   return (
     <OptionalButton
-      label={t('table.rowLabel', { ...row, position, name: entrant.name })}
+      label={labelParts.filter(Boolean).join(', ')}
       onPress={getPressHandler(entrant)}
       style={isHighlighted && { backgroundColor: colors.primarySoft }}
     >
-      <Row paddingX="md" style={{ minHeight: 48 }}>
+      <Row paddingX="md" paddingY="xs" style={{ minHeight: 48 }}>
         <QualifyingMark $isVisible={row.isQualifying && row.played > 0 && !isUndecided} />
         <Text
           variant="bodySmall"
@@ -80,17 +88,12 @@ function TableRow(props: TableRowProps): ReactElement {
         </Text>
         <Row flex gap="sm">
           {(mode === 'short' || width >= MIN_WIDTH_WITH_BADGE) && <TeamBadge team={entrant} size={22} />}
-          <Text
-            variant="label"
+          <TeamName
+            name={entrant.name}
             color={isWithdrawn ? 'textSecondary' : 'text'}
-            numberOfLines={1}
             style={isWithdrawn && { textDecorationLine: 'line-through' }}
-          >
-            {entrant.name}
-          </Text>
-          {liveScore && mode === 'short' && (
-            <LivePill compact label={formatScore({ home: liveScore.goalsFor, away: liveScore.goalsAgainst })} />
-          )}
+          />
+          {liveScoreText && mode === 'short' && <LivePill compact label={liveScoreText} />}
         </Row>
         {mode === 'form' && <FormStrip outcomes={row.form} />}
         {COLUMNS_BY_MODE[mode].map(column => (
@@ -98,7 +101,7 @@ function TableRow(props: TableRowProps): ReactElement {
             key={column}
             $column={column}
             variant={column === 'points' ? 'section' : 'bodySmall'}
-            color={column === 'points' ? 'text' : 'textSecondary'}
+            color={column === 'points' ? pointsColor : 'textSecondary'}
           >
             {column === 'goalDifference' ? formatSignedNumber(row[column]) : row[column]}
           </Cell>

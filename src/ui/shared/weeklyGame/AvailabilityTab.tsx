@@ -2,16 +2,15 @@ import { skipToken } from '@reduxjs/toolkit/query';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetAvailabilityQuery, type Availability, type Match } from '../../../data/api/endpoints.generated';
-import { EmptyState, getQueryData, ListSkeleton, QueryFallback, Skeleton } from '../components';
-import { RADIUS } from '../theme';
+import { EmptyState, getQueryData, ListSkeleton, QueryFallback } from '../components';
 import { InvitationGroups } from './InvitationGroups';
 import { InviteSheet } from './InviteSheet';
 import { OrganiserActions, OrganiserSettings } from './OrganiserControls';
-import { SpotsCard } from './SpotsCard';
+import { SpotsCard, SpotsCardSkeleton } from './SpotsCard';
 
 const SKELETON = (
   <>
-    <Skeleton height={270} radius={RADIUS.card} />
+    <SpotsCardSkeleton />
     <ListSkeleton />
   </>
 );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Game } from '../../../data/api/endpoints.generated';
-import { Card, Column, Icon, ProgressBar, Row, Text } from '../components';
+import { Card, Column, Icon, ProgressBar, Row, Skeleton, Text } from '../components';
 import { formatMatchFormat, MatchBackdrop, MatchRow } from '../match';
+import { RADIUS } from '../theme';
 import { ReplyButtons } from './ReplyButtons';
 import { SpotTag } from './SpotTag';
 
@@ -28,18 +29,36 @@ export function GameCard({ game }: { game: Game }): ReactElement {
         <MatchRow match={match} />
       </Column>
       <Column gap="md" padding="md">
-        <Row gap="sm">
-          <Column flex gap="xxs">
-            <Text variant="label" numberOfLines={1}>
-              {t('games.organisedBy', { format: formatMatchFormat(match.format), name: organiserName })}
-            </Text>
-            <VenueLine venue={venue} />
+        <Column gap="xxs">
+          <Text variant="label" numberOfLines={2}>
+            {t('games.organisedBy', { format: formatMatchFormat(match.format), name: organiserName })}
+          </Text>
+          <VenueLine venue={venue} />
+        </Column>
+        <Row gap="md">
+          <Column flex>
+            <ProgressBar progress={inCount / playerLimit} label={t('spots.label', { inCount, playerLimit })} />
           </Column>
           <SpotTag freeCount={playerLimit - inCount} />
         </Row>
-        <ProgressBar progress={inCount / playerLimit} label={t('spots.label', { inCount, playerLimit })} />
         <ReplyButtons matchId={match.id} status={ownStatus} isFull={inCount >= playerLimit} />
       </Column>
+    </Card>
+  );
+}
+
+export function GameCardSkeleton(): ReactElement {
+  return (
+    <Card gap="md" padding="md">
+      <Row gap="md" justify="center" paddingY="sm">
+        <Skeleton width="25%" height={12} />
+        <Skeleton width={56} height={26} />
+        <Skeleton width="25%" height={12} />
+      </Row>
+      <Skeleton width="60%" height={14} />
+      <Skeleton width="45%" height={12} />
+      <Skeleton height={6} />
+      <Skeleton height={44} radius={RADIUS.control} />
     </Card>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Invitation } from '../../../data/api/endpoints.generated';
 import { removeInvitation, sendReplyForPlayer } from '../../../data/weeklyGame/availabilityActions';
-import { ActionSheet, useConfirm, type SheetAction } from '../components';
+import { ActionSheet, Avatar, useConfirm, type SheetAction } from '../components';
 import { useAppNavigation } from '../navigation';
 import { useAvailabilityAction } from './useAvailabilityAction';
 
@@ -63,6 +63,7 @@ export function InvitationMenu({ matchId, invitation, onClose }: InvitationMenuP
     <ActionSheet
       visible={invitation !== undefined}
       title={invitation?.name ?? ''}
+      titleLeading={invitation && <Avatar name={invitation.name} photoUrl={invitation.photoUrl} />}
       actions={invitation ? listActions(invitation) : []}
       onClose={onClose}
     />

@@ -53,7 +53,7 @@ export function InviteSheet({ match, invitations, visible, onClose }: InviteShee
     </Column>
   );
   return (
-    <Sheet fullHeight visible={visible} title={t('invite.title')} footer={footer} onClose={onClose}>
+    <Sheet fullHeight scroll={false} visible={visible} title={t('invite.title')} footer={footer} onClose={onClose}>
       <PlayerPicker
         squad={distinctSquad}
         getUnavailableReason={getUnavailableReason}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { Availability, Match } from '../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../data/auth/useCurrentUser';
-import { Avatar, Card, Column, Divider, Row, Text } from '../components';
+import { Avatar, Card, Column, Divider, Row, Skeleton, Text } from '../components';
 import { formatOrdinal } from '../i18n';
+import { RADIUS } from '../theme';
 import { ReplyButtons } from './ReplyButtons';
 import { SpotTag } from './SpotTag';
 
@@ -78,6 +79,26 @@ export function SpotsCard({ match, availability }: { match: Match; availability:
         {t(`reply.status.${status ?? 'none'}`, { ordinal })}
       </Text>
       <ReplyButtons matchId={match.id} status={status} isFull={freeCount === 0} />
+    </Card>
+  );
+}
+
+export function SpotsCardSkeleton(): ReactElement {
+  const spotRow = (
+    <Row justify="space-around">
+      {[0, 1, 2, 3, 4].map(index => (
+        <Skeleton key={index} width={SPOT_SIZE} height={SPOT_SIZE} radius={RADIUS.pill} />
+      ))}
+    </Row>
+  );
+  return (
+    <Card gap="md">
+      <Skeleton width={64} height={36} />
+      {spotRow}
+      {spotRow}
+      <Divider />
+      <Skeleton width="50%" height={14} />
+      <Skeleton height={44} radius={RADIUS.control} />
     </Card>
   );
 }

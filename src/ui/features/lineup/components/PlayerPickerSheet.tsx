@@ -80,6 +80,7 @@ export function PlayerPickerSheet(props: PlayerPickerSheetProps): ReactElement {
       visible={target !== null}
       title={t(`picker.title.${target?.kind ?? 'add'}`)}
       fullHeight
+      scroll={false}
       onClose={onClose}
       footer={target?.kind === 'add' && <Button label={doneLabel} onPress={onClose} />}
     >

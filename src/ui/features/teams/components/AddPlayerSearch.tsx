@@ -1,27 +1,10 @@
-import { DISPLAY_NAME_LENGTH } from '@rondo/football-rules/input';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useAddTeamMemberMutation,
-  useSearchPlayersQuery,
-  type CirclePlayer,
-  type Team,
-} from '../../../../data/api/endpoints.generated';
+import { useAddTeamMemberMutation, type CirclePlayer, type Team } from '../../../../data/api/endpoints.generated';
 import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
-import {
-  Avatar,
-  CardList,
-  Icon,
-  ListRow,
-  ListSkeleton,
-  QueryView,
-  SearchField,
-  Tag,
-  Text,
-  useDebouncedValue,
-  useToast,
-} from '../../../shared/components';
+import { Avatar, EmptyState, Icon, ListRow, Tag, useToast } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
+import { PlayerSearch } from '../../../shared/playerPicker';
 
 /** Stays open after each addition, so that a whole squad can be added in one go. */
 export function AddPlayerSearch({ team }: { team: Team }): ReactElement {
@@ -29,8 +12,6 @@ export function AddPlayerSearch({ team }: { team: Team }): ReactElement {
   const showToast = useToast();
   const storeTeam = useStoreTeam();
   const [addMember] = useAddTeamMemberMutation();
-  const [text, setText] = useState('');
-  const query = useSearchPlayersQuery({ query: useDebouncedValue(text.trim()) });
   const [pendingUserIds, setPendingUserIds] = useState<string[]>([]);
 
   async function addPlayer(player: CirclePlayer): Promise<void> {
@@ -48,7 +29,6 @@ export function AddPlayerSearch({ team }: { team: Team }): ReactElement {
     const isInTeam = pendingUserIds.includes(player.id) || team.members.some(({ userId }) => userId === player.id);
     return (
       <ListRow
-        key={player.id}
         title={player.displayName}
         subtitle={[t(`common:position.${player.position}`), player.city, player.rating].join(' · ')}
         leading={<Avatar name={player.displayName} photoUrl={player.photoUrl} />}
@@ -65,26 +45,16 @@ export function AddPlayerSearch({ team }: { team: Team }): ReactElement {
   }
 
   return (
-    <>
-      <SearchField
-        label={t('roster.search')}
-        value={text}
-        onChangeText={setText}
-        maxLength={DISPLAY_NAME_LENGTH.max}
-        autoCapitalize="words"
-      />
-      <QueryView query={query} skeleton={<ListSkeleton />}>
-        {({ items: players, nextCursor }) => (
-          <>
-            {players.length > 0 && <CardList>{players.map(renderPlayer)}</CardList>}
-            {(players.length === 0 || nextCursor !== null) && (
-              <Text variant="bodySmall" color="textSecondary" align="center">
-                {t(players.length === 0 ? 'roster.noPlayerFound' : 'roster.morePlayers')}
-              </Text>
-            )}
-          </>
-        )}
-      </QueryView>
-    </>
+    <PlayerSearch
+      label={t('roster.search')}
+      renderPlayer={renderPlayer}
+      empty={
+        <EmptyState
+          illustration="account-search-outline"
+          title={t('roster.noPlayerTitle')}
+          message={t('roster.noPlayerMessage')}
+        />
+      }
+    />
   );
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -12,24 +12,36 @@ import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
 import { Banner, Button, FormTextField, Toggle } from '../../../shared/components';
 import { PositionPicker } from '../../../shared/profile';
 import { getErrorMessage } from '../../../shared/i18n';
-import { createMemberFormSchema, getMemberValues, type MemberFormOutput } from '../model/memberForm';
+import {
+  createMemberFormSchema,
+  getMemberValues,
+  type MemberFormOutput,
+  type MemberFormValues,
+} from '../model/memberForm';
 
 interface MemberFormProps {
   team: Team;
   /** The member to edit. Without one, the form adds a guest. */
   member?: TeamMember;
+  /** The input of a form that was closed without saving, as `onChangeDraft` reported it. */
+  draft?: MemberFormValues;
+  onChangeDraft?: (draft: MemberFormValues) => void;
   onSaved: () => void;
 }
 
-export function MemberForm({ team, member, onSaved }: MemberFormProps): ReactElement {
+export function MemberForm({ team, member, draft, onChangeDraft, onSaved }: MemberFormProps): ReactElement {
   const { t } = useTranslation(['teams', 'common']);
   const storeTeam = useStoreTeam();
   const [addMember] = useAddTeamMemberMutation();
   const [updateMember] = useUpdateTeamMemberMutation();
-  const { control, formState, handleSubmit, setError } = useForm({
+  const { control, formState, handleSubmit, setError, subscribe } = useForm({
     resolver: zodResolver(createMemberFormSchema(team.members.filter(({ id }) => id !== member?.id))),
-    defaultValues: getMemberValues(member),
+    defaultValues: draft ?? getMemberValues(member),
   });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => onChangeDraft?.({ ...values }) }),
+    [subscribe, onChangeDraft],
+  );
   const { field: position } = useController({ control, name: 'position' });
   const { field: isCaptain } = useController({ control, name: 'isCaptain' });
   const isGuest = !member?.userId;

@@ -5,14 +5,13 @@ import {
   useListTeamFixturesQuery,
   type Team,
 } from '../../../../data/api/endpoints.generated';
-import { Banner, Button, EmptyState, QueryView, Row, Skeleton } from '../../../shared/components';
+import { Banner, Button, EmptyState, QueryView, Row } from '../../../shared/components';
 import { MatchListSkeleton, MatchSection } from '../../../shared/match';
 import { ImageUploadStatus } from '../../../shared/media';
 import { useAppNavigation } from '../../../shared/navigation';
 import { TournamentFixtures } from '../../../shared/tournament';
-import { RADIUS } from '../../../shared/theme';
 import { useTeamMatchList } from '../hooks/useTeamMatchList';
-import { RecordCard } from './RecordCard';
+import { RecordCard, RecordCardSkeleton } from './RecordCard';
 import { TabScrollView } from './TabScrollView';
 import { TopScorers } from './TopScorers';
 
@@ -48,7 +47,7 @@ function MemberActions({ team }: { team: Team }): ReactElement {
 export function TeamOverviewSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={140} radius={RADIUS.card} />
+      <RecordCardSkeleton />
       <MatchListSkeleton rowCount={3} />
     </>
   );

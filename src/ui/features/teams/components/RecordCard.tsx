@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'styled-components/native';
 import type { TeamStatistics } from '../../../../data/api/endpoints.generated';
-import { Card, Row, StatTile, Text } from '../../../shared/components';
+import { Card, Column, Row, Skeleton, StatTile, Text } from '../../../shared/components';
 import { formatSignedNumber } from '../../../shared/i18n';
 import { ShareBar } from '../../../shared/team';
 
@@ -33,6 +33,23 @@ export function RecordCard({ statistics }: { statistics: TeamStatistics }): Reac
           {t('detail.goalDifference', { difference: formatSignedNumber(goalsFor - goalsAgainst) })}
         </Text>
       </Row>
+    </Card>
+  );
+}
+
+export function RecordCardSkeleton(): ReactElement {
+  return (
+    <Card gap="lg">
+      <Row justify="space-around">
+        {[0, 1, 2, 3].map(index => (
+          <Column key={index} align="center" gap="sm">
+            <Skeleton width={28} height={26} />
+            <Skeleton width={40} height={10} />
+          </Column>
+        ))}
+      </Row>
+      <Skeleton height={10} />
+      <Skeleton width="45%" height={12} />
     </Card>
   );
 }

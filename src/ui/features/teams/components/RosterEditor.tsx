@@ -4,6 +4,7 @@ import type { Team, TeamMember } from '../../../../data/api/endpoints.generated'
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { Avatar, Banner, Button, Column, Row, Sheet } from '../../../shared/components';
 import { useRemoveMember } from '../hooks/useRemoveMember';
+import { AddGuestSheet } from './AddGuestSheet';
 import { AddPlayerSearch } from './AddPlayerSearch';
 import { InviteLinkSheet } from './InviteLinkSheet';
 import { MemberForm } from './MemberForm';
@@ -51,6 +52,7 @@ export function RosterEditor({ team }: { team: Team }): ReactElement {
 
       <Sheet
         fullHeight
+        scroll={false}
         visible={openSheet === 'player'}
         onClose={closeSheet}
         title={t('roster.addPlayer')}
@@ -58,9 +60,7 @@ export function RosterEditor({ team }: { team: Team }): ReactElement {
       >
         <AddPlayerSearch team={team} />
       </Sheet>
-      <Sheet visible={openSheet === 'guest'} onClose={closeSheet} title={t('roster.addGuest')}>
-        <MemberForm team={team} onSaved={closeSheet} />
-      </Sheet>
+      <AddGuestSheet team={team} visible={openSheet === 'guest'} onClose={closeSheet} />
       <InviteLinkSheet team={team} visible={openSheet === 'invite'} onClose={closeSheet} />
       <Sheet
         visible={member !== null}

@@ -23,6 +23,7 @@ function MemberRow({ team, member, onEdit }: SquadListProps & { member: TeamMemb
   const label = [name, shirtNumber !== null && t('roster.shirtNumberLabel', { shirtNumber }), ...roles];
   return (
     <ListRow
+      wrapTitle
       title={name}
       subtitle={roles.join(' · ')}
       accessibilityLabel={label.filter(Boolean).join(', ')}

@@ -30,10 +30,12 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
   };
   const badge = {
     name: normalizeSingleLineText(name),
-    shortName: normalizeShortName(shortName) || t('form.shortNamePlaceholder'),
+    shortName: normalizeShortName(shortName) || t('form.defaultBadgeText'),
     colours: [firstColour, secondColour],
     badgeUrl,
   };
+  // The city field is last and takes no focus, so its error can be out of view.
+  const footerError = formState.errors.root?.message ?? location.fieldState.error?.message;
 
   return (
     <Screen
@@ -41,7 +43,7 @@ export function TeamForm({ team }: { team?: Team }): ReactElement {
       header={<StackHeader title={t(team ? 'editTeam' : 'form.createTitle')} />}
       footer={
         <>
-          {formState.errors.root?.message ? <Banner tone="error" message={formState.errors.root.message} /> : null}
+          {footerError ? <Banner tone="error" message={footerError} /> : null}
           <Button label={t(team ? 'common:save' : 'createTeam')} loading={formState.isSubmitting} onPress={submit} />
         </>
       }

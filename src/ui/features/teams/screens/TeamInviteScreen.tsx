@@ -77,7 +77,12 @@ export function TeamInviteScreen(): ReactElement {
   const query = useGetTeamInviteQuery({ token });
   const skeleton = (
     <>
-      <Skeleton height={290} radius={RADIUS.card} />
+      <Card align="center" gap="lg" paddingY="xxl">
+        <Skeleton width={104} height={120} radius={RADIUS.sheet} />
+        <Skeleton width="65%" height={14} />
+        <Skeleton width="50%" height={26} />
+        <Skeleton width="35%" height={12} />
+      </Card>
       <Skeleton height={50} radius={RADIUS.control} />
     </>
   );

@@ -29,7 +29,7 @@ export function ChampionBanner({ tournament }: { tournament: Tournament }): Reac
                     {t('champion.title')}
                   </Text>
                 </Row>
-                <Text variant="heading" numberOfLines={1}>
+                <Text variant="section" numberOfLines={2}>
                   {champion.name}
                 </Text>
               </Column>

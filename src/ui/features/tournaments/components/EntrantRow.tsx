@@ -19,5 +19,5 @@ export function EntrantRow({ entrant, ordinal, ...rowProps }: EntrantRowProps): 
       <TeamBadge team={entrant} size={30} />
     </Row>
   );
-  return <ListRow {...rowProps} title={entrant.name} leading={leading} />;
+  return <ListRow {...rowProps} wrapTitle title={entrant.name} leading={leading} />;
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TournamentSummary } from '../../../../data/api/endpoints.generated';
-import { Card, Column, Icon, Pressable, ProgressBar, Row, Tag, Text } from '../../../shared/components';
+import { Card, Column, Icon, Pressable, ProgressBar, Row, Skeleton, Tag, Text } from '../../../shared/components';
 import { formatDate, joinDetails } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
-import { SPACING } from '../../../shared/theme';
+import { RADIUS, SPACING } from '../../../shared/theme';
 import { formatOverview } from '../model/tournamentText';
 import { FormatEmblem } from './FormatEmblem';
 
@@ -60,5 +60,21 @@ export function TournamentCard({ tournament }: { tournament: TournamentSummary }
         <ProgressLine tournament={tournament} />
       </Card>
     </Pressable>
+  );
+}
+
+export function TournamentCardSkeleton(): ReactElement {
+  return (
+    <Card gap="md">
+      <Row gap="md">
+        <Skeleton width={44} height={44} radius={RADIUS.control} />
+        <Column flex gap="sm">
+          <Skeleton width="50%" height={16} />
+          <Skeleton width="75%" height={10} />
+        </Column>
+      </Row>
+      <Skeleton height={6} />
+      <Skeleton width="45%" height={12} />
+    </Card>
   );
 }

@@ -1,31 +1,29 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IconButton, StackHeader } from '../../../shared/components';
+import { Column, IconButton, StackHeader, Text } from '../../../shared/components';
 import { ShareButton } from '../../../shared/sharing';
 import type { TournamentViewProps } from '../model/overlays';
 import { formatOverview } from '../model/tournamentText';
 
 export function TournamentHeader({ tournament, openOverlay }: TournamentViewProps): ReactElement {
-  const { t } = useTranslation(['tournaments', 'common']);
+  const { t } = useTranslation();
   return (
     <StackHeader
-      title={tournament.name}
-      subtitle={formatOverview(tournament)}
       actions={
         <>
-          {tournament.status !== 'draft' && (
-            <IconButton
-              icon="account-group-outline"
-              label={t('entrants.title')}
-              onPress={() => openOverlay({ kind: 'teams' })}
-            />
-          )}
           <ShareButton kind="tournaments" id={tournament.id} name={tournament.name} />
-          {tournament.isOrganiser && (
-            <IconButton icon="dots-horizontal" label={t('common:more')} onPress={() => openOverlay({ kind: 'menu' })} />
-          )}
+          <IconButton icon="dots-horizontal" label={t('more')} onPress={() => openOverlay({ kind: 'menu' })} />
         </>
       }
-    />
+    >
+      <Column paddingY="xs">
+        <Text role="heading" variant="section" numberOfLines={3}>
+          {tournament.name}
+        </Text>
+        <Text variant="caption" color="textSecondary" numberOfLines={2}>
+          {formatOverview(tournament)}
+        </Text>
+      </Column>
+    </StackHeader>
   );
 }

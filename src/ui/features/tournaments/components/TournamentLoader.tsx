@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useGetTournamentQuery, type Tournament } from '../../../../data/api/endpoints.generated';
 import {
+  EmptyState,
   ListSkeleton,
   QueryFallback,
   Screen,
@@ -9,6 +11,7 @@ import {
   type QueryResult,
 } from '../../../shared/components';
 import { getErrorCode } from '../../../shared/i18n';
+import { useAppNavigation } from '../../../shared/navigation';
 import { RADIUS } from '../../../shared/theme';
 
 interface TournamentLoaderProps {
@@ -16,10 +19,24 @@ interface TournamentLoaderProps {
   children: (tournament: Tournament, query: QueryResult<Tournament>) => ReactElement;
 }
 
+function DeletedState(): ReactElement {
+  const { t } = useTranslation('tournaments');
+  const navigation = useAppNavigation();
+  return (
+    <EmptyState
+      illustration="trophy-broken"
+      title={t('deleted.title')}
+      message={t('deleted.message')}
+      action={{ label: t('deleted.action'), onPress: () => navigation.popTo('Tournaments') }}
+    />
+  );
+}
+
 /** Renders a screen once its tournament is known, and a skeleton or error screen until then. */
 export function TournamentLoader({ tournamentId, children }: TournamentLoaderProps): ReactElement {
   const query = useGetTournamentQuery({ id: tournamentId });
-  if (query.currentData && getErrorCode(query.error) !== 'TOURNAMENT_NOT_FOUND') {
+  const isDeleted = getErrorCode(query.error) === 'TOURNAMENT_NOT_FOUND';
+  if (query.currentData && !isDeleted) {
     return children(query.currentData, query);
   }
   const skeleton = (
@@ -30,7 +47,7 @@ export function TournamentLoader({ tournamentId, children }: TournamentLoaderPro
   );
   return (
     <Screen scroll header={<StackHeader />}>
-      <QueryFallback query={query} skeleton={skeleton} />
+      {isDeleted ? <DeletedState /> : <QueryFallback query={query} skeleton={skeleton} />}
     </Screen>
   );
 }

@@ -20,14 +20,15 @@ function useRulingActions({ tournament }: TournamentViewProps): (fixture: Fixtur
   const [setRuling] = useSetFixtureRulingMutation();
 
   const applyRuling = async ({ id, match }: Fixture, ruling: FixtureRuling | null): Promise<void> => {
-    const discardsResult = match !== null && match.status !== 'scheduled';
+    const discardsResult = ruling !== null && match !== null && match.status !== 'scheduled';
     const texts = {
       title: t('fixtures.replaceMatchTitle'),
       message: t('fixtures.replaceMatchMessage'),
       confirmLabel: t('fixtures.replaceMatchConfirm'),
     };
     if (!discardsResult || (await confirm({ ...texts, destructive: true }))) {
-      await runAction(setRuling({ id, body: { ruling } }));
+      const successMessage = t(ruling === 'void' ? 'fixtures.voided' : 'fixtures.walkoverSaved');
+      await runAction(setRuling({ id, body: { ruling } }), ruling === null ? undefined : successMessage);
     }
   };
 

@@ -1,18 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { tournamentList } from '../../../../data/tournaments/lists';
-import {
-  EmptyState,
-  IconButton,
-  PagedList,
-  Screen,
-  SegmentedControl,
-  Skeleton,
-  StackHeader,
-} from '../../../shared/components';
+import { EmptyState, IconButton, PagedList, Screen, SegmentedControl, StackHeader } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
-import { RADIUS } from '../../../shared/theme';
-import { TournamentCard } from '../components/TournamentCard';
+import { TournamentCard, TournamentCardSkeleton } from '../components/TournamentCard';
 
 const SCOPES = ['mine', 'all'] as const;
 
@@ -43,7 +34,7 @@ export function TournamentListScreen(): ReactElement {
           />
         }
         skeleton={[0, 1, 2].map(index => (
-          <Skeleton key={index} height={124} radius={RADIUS.card} />
+          <TournamentCardSkeleton key={index} />
         ))}
         empty={
           <EmptyState

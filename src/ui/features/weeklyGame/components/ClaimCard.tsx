@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDecideClaimMutation, type GuestClaim } from '../../../../data/api/endpoints.generated';
-import { Avatar, Button, Card, ListRow, Row, useConfirm, useToast } from '../../../shared/components';
-import { getErrorMessage } from '../../../shared/i18n';
+import { Avatar, Button, Card, ListRow, Row, useConfirm, useResultToast } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { SPACING } from '../../../shared/theme';
 
@@ -10,17 +9,13 @@ export function ClaimCard({ claim }: { claim: GuestClaim }): ReactElement {
   const { t } = useTranslation('weeklyGame');
   const navigation = useAppNavigation();
   const confirm = useConfirm();
-  const showToast = useToast();
+  const showResult = useResultToast();
   const [decideClaim, { isLoading, originalArgs }] = useDecideClaimMutation();
   const { id, userId, displayName, guestName, photoUrl } = claim;
 
   async function sendDecision(isApproved: boolean): Promise<void> {
     const { error } = await decideClaim({ id, body: { isApproved } });
-    if (error) {
-      showToast(getErrorMessage(error), 'error');
-    } else if (isApproved) {
-      showToast(t('guests.approved', { displayName }), 'success');
-    }
+    showResult(error, t(isApproved ? 'guests.approved' : 'guests.declined', { displayName }));
   }
 
   async function confirmApproval(): Promise<void> {

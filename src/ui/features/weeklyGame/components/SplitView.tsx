@@ -3,7 +3,6 @@ import { SIDES, type Side } from '@rondo/football-rules/lineup';
 import { INITIAL_RATING } from '@rondo/football-rules/rating';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import type { Invitation, Match, Split } from '../../../../data/api/endpoints.generated';
 import {
   Avatar,
@@ -15,10 +14,9 @@ import {
   TeamBadge,
   Text,
   useChangeAnnouncement,
+  useIsNarrow,
 } from '../../../shared/components';
 import { MatchBackdrop, OddsBar } from '../../../shared/match';
-
-const MIN_WIDTH_WITH_AVATARS = 360;
 
 interface SplitViewProps {
   match: Match;
@@ -32,7 +30,7 @@ function SideSummary({ match, split, side }: Omit<SplitViewProps, 'previousSplit
   return (
     <Column flex align="center" gap="xxs">
       <TeamBadge team={match[side]} size={48} />
-      <Text variant="label" align="center" numberOfLines={1}>
+      <Text variant="label" align="center" numberOfLines={2} style={{ flexGrow: 1 }}>
         {match[side].name}
       </Text>
       <Text variant="numberLarge">{Math.round(split[side].averageRating)}</Text>
@@ -45,13 +43,13 @@ function SideSummary({ match, split, side }: Omit<SplitViewProps, 'previousSplit
 
 function PlayerLine({ player, hasMoved }: { player: Invitation; hasMoved: boolean }): ReactElement {
   const { t } = useTranslation('weeklyGame');
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const { name, photoUrl, position, userId, rating } = player;
   const details = `${position} · ${userId === null ? t('guest') : rating}`;
   const label = [name, details, ...(hasMoved ? [t('balance.moved')] : [])].join(', ');
   return (
     <Row role="listitem" accessible aria-label={label} gap="sm">
-      {width >= MIN_WIDTH_WITH_AVATARS && <Avatar name={name} photoUrl={photoUrl} size={32} />}
+      {!isNarrow && <Avatar name={name} photoUrl={photoUrl} size={32} />}
       <Column flex>
         <Text variant="label" numberOfLines={1}>
           {name}
@@ -85,7 +83,7 @@ export function SplitView({ match, split, previousSplit }: SplitViewProps): Reac
     <>
       <Card gap="md">
         <MatchBackdrop match={match} />
-        <Row gap="sm" align="flex-start">
+        <Row gap="sm" align="stretch">
           <SideSummary match={match} split={split} side="home" />
           <SideSummary match={match} split={split} side="away" />
         </Row>

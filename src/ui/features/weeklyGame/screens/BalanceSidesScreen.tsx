@@ -9,27 +9,12 @@ import {
 import { selectDeviceId } from '../../../../data/auth/sessionSlice';
 import { useAppSelector } from '../../../../data/store/hooks';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
-import {
-  Button,
-  Column,
-  QueryView,
-  Row,
-  Screen,
-  Skeleton,
-  StackHeader,
-  useResultToast,
-} from '../../../shared/components';
+import { Button, EmptyState, QueryView, Row, Screen, StackHeader, useResultToast } from '../../../shared/components';
+import { getErrorCode, getErrorMessage } from '../../../shared/i18n';
 import { MatchLoader } from '../../../shared/match';
 import { useGoBack, useRouteParams } from '../../../shared/navigation';
-import { RADIUS } from '../../../shared/theme';
+import { SplitSkeleton } from '../components/SplitSkeleton';
 import { SplitView } from '../components/SplitView';
-
-const SKELETON = (
-  <Column gap="lg">
-    <Skeleton height={270} radius={RADIUS.card} />
-    <Skeleton height={260} radius={RADIUS.card} />
-  </Column>
-);
 
 function SplitChooser({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation('weeklyGame');
@@ -59,6 +44,19 @@ function SplitChooser({ match }: { match: Match }): ReactElement {
     setSkipCount(skipCount + 1);
   }
 
+  if (getErrorCode(query.error) === 'PLAYER_COUNT_INVALID') {
+    return (
+      <Screen scroll header={<StackHeader title={t('balance.title')} />}>
+        <EmptyState
+          illustration="scale-balance"
+          title={t('balance.unavailableTitle')}
+          message={getErrorMessage(query.error)}
+          action={{ label: t('balance.back'), onPress: goBack }}
+        />
+      </Screen>
+    );
+  }
+
   const subtitle = split && t('balance.subtitle', { index: index + 1, count: splits.length });
   const footer = split && (
     <Row gap="sm">
@@ -75,7 +73,7 @@ function SplitChooser({ match }: { match: Match }): ReactElement {
   const previousSplit = skipCount > 0 ? splits[(skipCount - 1) % splits.length] : undefined;
   return (
     <Screen scroll header={<StackHeader title={t('balance.title')} subtitle={subtitle} />} footer={footer}>
-      <QueryView query={query} skeleton={SKELETON}>
+      <QueryView query={query} skeleton={<SplitSkeleton />}>
         {() => split && <SplitView match={match} split={split} previousSplit={previousSplit} />}
       </QueryView>
     </Screen>
@@ -86,7 +84,7 @@ export function BalanceSidesScreen(): ReactElement {
   const { t } = useTranslation('weeklyGame');
   const { matchId } = useRouteParams<'BalanceSides'>();
   return (
-    <MatchLoader matchId={matchId} title={t('balance.title')} skeleton={SKELETON}>
+    <MatchLoader matchId={matchId} title={t('balance.title')} skeleton={<SplitSkeleton />}>
       {match => <SplitChooser match={match} />}
     </MatchLoader>
   );

@@ -29,7 +29,12 @@ import { RADIUS } from '../../../shared/theme';
 
 const SKELETON = (
   <>
-    <Skeleton height={200} radius={RADIUS.card} />
+    <Card align="center" gap="lg" paddingY="xl">
+      <Skeleton width={80} height={80} radius={RADIUS.pill} />
+      <Skeleton width="50%" height={26} />
+      <Skeleton width="75%" height={14} />
+      <Skeleton width="60%" height={36} />
+    </Card>
     <MatchListSkeleton rowCount={3} />
   </>
 );

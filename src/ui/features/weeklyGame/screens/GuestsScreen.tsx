@@ -27,12 +27,12 @@ function GuestRow({ guest, onPress }: { guest: Guest; onPress: () => void }): Re
   const facts = [
     t('guests.matchCount', { count: guest.matchCount }),
     guest.goalCount > 0 && t('guests.goalCount', { count: guest.goalCount }),
-    t('guests.lastPlayed', { date: formatDayMonth(guest.lastPlayedAt) }),
   ];
+  const lastPlayedText = t('guests.lastPlayed', { date: formatDayMonth(guest.lastPlayedAt) });
   return (
     <ListRow
       title={guest.name}
-      subtitle={joinDetails(...facts)}
+      subtitle={`${joinDetails(...facts)}\n${lastPlayedText}`}
       leading={<Avatar name={guest.name} />}
       trailing={<Icon name="link-variant" color="primary" />}
       onPress={onPress}
@@ -55,7 +55,7 @@ export function GuestsScreen(): ReactElement {
     void createClaimLink({ body: { guestName } });
   }
 
-  const header = (
+  const header = claims.length + guests.length > 0 && (
     <>
       {claims.length > 0 && (
         <Section title={t('guests.requests')}>
@@ -65,9 +65,11 @@ export function GuestsScreen(): ReactElement {
         </Section>
       )}
       {guests.length > 0 && (
-        <Text variant="bodySmall" color="textSecondary">
-          {t('guests.intro')}
-        </Text>
+        <Section title={t('guests.ownTitle')}>
+          <Text variant="bodySmall" color="textSecondary">
+            {t('guests.intro')}
+          </Text>
+        </Section>
       )}
     </>
   );

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateAccountMutation } from '../../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { gameList } from '../../../../data/weeklyGame/gameList';
-import { Column, EmptyState, PagedList, Screen, Skeleton, StackHeader, useToast } from '../../../shared/components';
+import { Column, EmptyState, PagedList, Screen, StackHeader, useToast } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 import { useFocusedPolling } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
-import { RADIUS, SPACING } from '../../../shared/theme';
-import { GameCard } from '../../../shared/weeklyGame';
+import { SPACING } from '../../../shared/theme';
+import { GameCard, GameCardSkeleton } from '../../../shared/weeklyGame';
 
 const SKELETON = (
   <Column gap="md">
-    <Skeleton height={200} radius={RADIUS.card} />
-    <Skeleton height={200} radius={RADIUS.card} />
+    <GameCardSkeleton />
+    <GameCardSkeleton />
   </Column>
 );
 

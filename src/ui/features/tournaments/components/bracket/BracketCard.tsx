@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
 import type { Fixture, Tournament } from '../../../../../data/api/endpoints.generated';
-import { Card, Row, TeamBadge, Text } from '../../../../shared/components';
+import { Card, Row, TeamBadge, Text, useIsNarrow } from '../../../../shared/components';
 import { MatchClock } from '../../../../shared/match';
 import { formatOutcome, getFixtureSide, OptionalButton } from '../../../../shared/tournament';
 import { useFixturePressHandler } from '../../hooks/useFixturePressHandler';
@@ -24,13 +24,14 @@ function SideLine({
   fixture: Fixture;
   side: Side;
 }): ReactElement {
+  const isNarrow = useIsNarrow();
   const team = getFixtureSide(tournament, fixture, side);
   const { score, shootout, outcome, winnerEntrantId } = fixture;
   const isMuted = team.isPlaceholder || (outcome !== null && team.id !== winnerEntrantId);
   const textProps = { color: isMuted ? 'textSecondary' : 'text', maxFontSizeMultiplier: MAX_CARD_FONT_SCALE } as const;
   return (
     <Row style={{ gap: 5, minHeight: 22 }}>
-      <TeamBadge team={team} size={20} />
+      {!isNarrow && <TeamBadge team={team} size={20} />}
       <Text
         {...textProps}
         variant={isMuted ? 'bodySmall' : 'label'}

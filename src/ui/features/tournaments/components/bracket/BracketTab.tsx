@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGetBracketQuery, type Fixture } from '../../../../../data/api/endpoints.generated';
-import { ChipGroup, Column, Row, Skeleton } from '../../../../shared/components';
+import { Card, ChipGroup, Column, Row, Skeleton } from '../../../../shared/components';
 import { RADIUS } from '../../../../shared/theme';
 import { formatKnockoutRound } from '../../../../shared/tournament';
 import type { TournamentViewProps } from '../../model/overlays';
@@ -9,7 +9,13 @@ import { QueryScrollView } from '../tabs/QueryScrollView';
 import { BracketColumns } from './BracketColumns';
 
 function BracketSkeleton(): ReactElement {
-  const card = <Skeleton height={94} radius={RADIUS.control} />;
+  const card = (
+    <Card gap="md" padding="md" style={{ borderRadius: RADIUS.control }}>
+      <Skeleton width="80%" height={16} />
+      <Skeleton width="65%" height={16} />
+      <Skeleton width="40%" height={12} />
+    </Card>
+  );
   return (
     <Row gap="xl">
       <Column flex gap="md">

@@ -6,36 +6,35 @@ import {
   useSetEntrantWithdrawalMutation,
   type Entrant,
 } from '../../../../../data/api/endpoints.generated';
-import {
-  ActionSheet,
-  CardList,
-  Sheet,
-  Tag,
-  TeamBadge,
-  useConfirm,
-  type SheetAction,
-} from '../../../../shared/components';
+import { ActionSheet, Sheet, Tag, TeamBadge, useConfirm, type SheetAction } from '../../../../shared/components';
 import { useAppNavigation } from '../../../../shared/navigation';
 import { useRunAction } from '../../hooks/useRunAction';
 import { getEntrantPressHandler, type TournamentSheetProps } from '../../model/overlays';
 import { EntrantRow } from '../EntrantRow';
+import { EntrantList, getEntrantSheetLayout } from './EntrantList';
 
 export function TeamsSheet(props: TournamentSheetProps): ReactElement {
   const { t } = useTranslation('tournaments');
+  const { entrants } = props.tournament;
   return (
-    <Sheet visible={props.overlay?.kind === 'teams'} title={t('entrants.title')} onClose={props.onClose}>
-      <CardList>
-        {props.tournament.entrants.map((entrant, index) => (
+    <Sheet
+      {...getEntrantSheetLayout(entrants.length)}
+      visible={props.overlay?.kind === 'teams'}
+      title={t('entrants.title')}
+      onClose={props.onClose}
+    >
+      <EntrantList
+        entrants={entrants}
+        renderEntrant={(entrant, index) => (
           <EntrantRow
-            key={entrant.id}
             entrant={entrant}
             ordinal={index + 1}
             subtitle={entrant.group === null ? undefined : t('group', { group: entrant.group })}
             trailing={entrant.withdrawalPolicy && <Tag tone="error" label={t('entrants.withdrawn')} />}
             onPress={getEntrantPressHandler(props, entrant)}
           />
-        ))}
-      </CardList>
+        )}
+      />
     </Sheet>
   );
 }

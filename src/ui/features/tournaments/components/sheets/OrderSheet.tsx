@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderTieMutation, useSeedEntrantsMutation } from '../../../../../data/api/endpoints.generated';
-import { Button, CardList, IconButton, Sheet, Text } from '../../../../shared/components';
+import { Button, IconButton, Sheet, Text } from '../../../../shared/components';
 import { findEntrant, SubmitButton } from '../../../../shared/tournament';
 import type { TournamentSheetProps } from '../../model/overlays';
 import { EntrantRow } from '../EntrantRow';
+import { EntrantList, getEntrantSheetLayout } from './EntrantList';
 
 function moveItem(items: string[], fromIndex: number, toIndex: number): string[] {
   const movedItems = [...items];
@@ -19,10 +20,15 @@ function shuffleItems(items: string[]): string[] {
     .map(({ item }) => item);
 }
 
-function OrderForm({ tournament, overlay, onClose }: TournamentSheetProps): ReactElement {
+function listOrderedIds({ tournament, overlay }: TournamentSheetProps): string[] {
+  return overlay?.kind === 'tie' ? overlay.entrantIds : tournament.entrants.map(({ id }) => id);
+}
+
+function OrderForm(props: TournamentSheetProps): ReactElement {
+  const { tournament, overlay, onClose } = props;
   const { t } = useTranslation('tournaments');
   const isTie = overlay?.kind === 'tie';
-  const [entrantIds, setEntrantIds] = useState(isTie ? overlay.entrantIds : tournament.entrants.map(({ id }) => id));
+  const [entrantIds, setEntrantIds] = useState(listOrderedIds(props));
   const [orderTie] = useOrderTieMutation();
   const [seedEntrants] = useSeedEntrantsMutation();
   const entrants = entrantIds.flatMap(id => findEntrant(tournament, id) ?? []);
@@ -31,10 +37,10 @@ function OrderForm({ tournament, overlay, onClose }: TournamentSheetProps): Reac
       <Text variant="bodySmall" color="textSecondary">
         {t(isTie ? 'tie.message' : 'entrants.seedingMessage')}
       </Text>
-      <CardList>
-        {entrants.map((entrant, index) => (
+      <EntrantList
+        entrants={entrants}
+        renderEntrant={(entrant, index) => (
           <EntrantRow
-            key={entrant.id}
             entrant={entrant}
             ordinal={index + 1}
             actions={
@@ -54,9 +60,10 @@ function OrderForm({ tournament, overlay, onClose }: TournamentSheetProps): Reac
               </>
             }
           />
-        ))}
-      </CardList>
+        )}
+      />
       <Button
+        compact
         variant="secondary"
         icon="shuffle-variant"
         label={t('order.shuffle')}
@@ -77,6 +84,7 @@ export function OrderSheet(props: TournamentSheetProps): ReactElement {
   const kind = props.overlay?.kind;
   return (
     <Sheet
+      {...getEntrantSheetLayout(listOrderedIds(props).length)}
       visible={kind === 'tie' || kind === 'seeding'}
       title={t(kind === 'tie' ? 'tie.title' : 'entrants.seeding')}
       onClose={props.onClose}

@@ -1,29 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  useSearchPlayersQuery,
-  useSetFixtureRecorderMutation,
-  type Fixture,
-} from '../../../../../data/api/endpoints.generated';
-import {
-  Avatar,
-  CardList,
-  EmptyState,
-  ListRow,
-  ListSkeleton,
-  QueryView,
-  SearchField,
-  Sheet,
-  useDebouncedValue,
-} from '../../../../shared/components';
+import { useSetFixtureRecorderMutation, type Fixture } from '../../../../../data/api/endpoints.generated';
+import { Avatar, CardList, EmptyState, Icon, ListRow, Sheet } from '../../../../shared/components';
+import { PlayerSearch } from '../../../../shared/playerPicker';
 import { useRunAction } from '../../hooks/useRunAction';
 import type { TournamentSheetProps } from '../../model/overlays';
 
 function RecorderPicker({ fixture, onClose }: { fixture: Fixture; onClose: () => void }): ReactElement {
   const { t } = useTranslation('tournaments');
   const runAction = useRunAction();
-  const [searchText, setSearchText] = useState('');
-  const query = useSearchPlayersQuery({ query: useDebouncedValue(searchText.trim()) });
   const [setRecorder] = useSetFixtureRecorderMutation();
 
   const assignRecorder = (userId: string | null, successMessage: string): void => {
@@ -32,41 +17,36 @@ function RecorderPicker({ fixture, onClose }: { fixture: Fixture; onClose: () =>
   };
 
   return (
-    <>
-      <SearchField label={t('recorder.search')} value={searchText} onChangeText={setSearchText} />
-      {fixture.recorder && (
-        <CardList>
-          <ListRow
-            icon="whistle-outline"
-            title={t('recorder.myself')}
-            onPress={() => assignRecorder(null, t('recorder.assignedMyself'))}
-          />
-        </CardList>
-      )}
-      <QueryView query={query} skeleton={<ListSkeleton />}>
-        {({ items }) =>
-          items.length === 0 ? (
-            <EmptyState
-              illustration="account-search-outline"
-              title={t('recorder.emptyTitle')}
-              message={t('recorder.emptyMessage')}
+    <PlayerSearch
+      label={t('recorder.search')}
+      header={
+        fixture.recorder && (
+          <CardList>
+            <ListRow
+              icon="whistle-outline"
+              title={t('recorder.myself')}
+              onPress={() => assignRecorder(null, t('recorder.assignedMyself'))}
             />
-          ) : (
-            <CardList>
-              {items.map(({ id, displayName, photoUrl, city }) => (
-                <ListRow
-                  key={id}
-                  title={displayName}
-                  subtitle={city}
-                  leading={<Avatar name={displayName} photoUrl={photoUrl} size={40} />}
-                  onPress={() => assignRecorder(id, t('recorder.assigned', { name: displayName }))}
-                />
-              ))}
-            </CardList>
-          )
-        }
-      </QueryView>
-    </>
+          </CardList>
+        )
+      }
+      renderPlayer={({ id, displayName, photoUrl, city }) => (
+        <ListRow
+          title={displayName}
+          subtitle={city}
+          leading={<Avatar name={displayName} photoUrl={photoUrl} size={40} />}
+          trailing={id === fixture.recorder?.userId && <Icon name="check" color="primary" />}
+          onPress={() => assignRecorder(id, t('recorder.assigned', { name: displayName }))}
+        />
+      )}
+      empty={
+        <EmptyState
+          illustration="account-search-outline"
+          title={t('recorder.emptyTitle')}
+          message={t('recorder.emptyMessage')}
+        />
+      }
+    />
   );
 }
 
@@ -74,7 +54,13 @@ export function RecorderSheet({ overlay, onClose }: TournamentSheetProps): React
   const { t } = useTranslation('tournaments');
   const fixture = overlay?.kind === 'recorder' ? overlay.fixture : undefined;
   return (
-    <Sheet fullHeight visible={fixture !== undefined} title={t('fixtures.assignRecorder')} onClose={onClose}>
+    <Sheet
+      fullHeight
+      scroll={false}
+      visible={fixture !== undefined}
+      title={t('fixtures.assignRecorder')}
+      onClose={onClose}
+    >
       {fixture && <RecorderPicker fixture={fixture} onClose={onClose} />}
     </Sheet>
   );

@@ -4,16 +4,16 @@ import { DelaySheet } from './DelaySheet';
 import { EntrantSheet, TeamsSheet, WithdrawalSheet } from './EntrantSheets';
 import { FixtureSheet } from './FixtureSheet';
 import { OrderSheet } from './OrderSheet';
-import { OrganiserMenu } from './OrganiserMenu';
 import { RecorderSheet } from './RecorderSheet';
 import { RenameSheet } from './RenameSheet';
 import { ResultSheet } from './ResultSheet';
+import { TournamentMenu } from './TournamentMenu';
 
 /** Each sheet shows itself for its own kind of `overlay`. */
 export function TournamentSheets(props: TournamentSheetProps): ReactElement {
   return (
     <>
-      <OrganiserMenu {...props} />
+      <TournamentMenu {...props} />
       <RenameSheet {...props} />
       <DelaySheet {...props} />
       <OrderSheet {...props} />
