@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 import { createPlayer } from '../support/api';
 import { defineScene, expect } from '../support/scenes';
+import { scheduleMatch } from '../support/scheduledMatch';
 import { createInvitePath, createTeam } from '../support/teams';
 
 const LONG_TEAM_NAME = 'Walthamstow Wanderers Veterans Second XI';
@@ -52,11 +53,19 @@ defineScene('team', { main: true }, async ({ phone, page, player, capture }) => 
   await page.getByRole('button', { name: 'Create match' }).scrollIntoViewIfNeeded();
 });
 
-defineScene('team-edit', {}, async ({ phone, page, player }) => {
+defineScene('team-edit', {}, async ({ phone, page, player, capture }) => {
   await phone.open(await getOwnTeamPath(player));
   await clickButton(page, 'More options');
   await clickButton(page, 'Edit team');
   await expect(page.getByLabel('Team name')).toHaveValue('Hackney Wick');
+  await capture('filled');
+  await page.getByLabel('Team name').fill(LONG_TEAM_NAME);
+  await phone.setOnline(false);
+  await clickButton(page, 'Save');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('offline');
+  await page.getByRole('button', { name: 'Back' }).last().click();
+  await expect(page.getByRole('dialog')).toBeVisible();
 });
 
 defineScene('team-states', {}, async ({ phone, page, player, capture }) => {
@@ -84,6 +93,10 @@ defineScene(
     await expect(page.getByText(LONG_PLAYER_NAME)).toBeVisible();
     await capture('roster');
     await phone.open(team.path);
+    await page.getByRole('tab', { name: 'Fixtures' }).click();
+    await expect(page.getByText('No fixtures')).toBeVisible();
+    await capture('fixtures');
+    await page.getByRole('tab', { name: 'Overview' }).click();
     await expect(page.getByText('No results yet')).toBeVisible();
   },
 );
@@ -108,9 +121,100 @@ defineScene('team-invite', { main: true, player: {} }, async ({ phone, page, cap
   await expect(page.getByRole('button', { name: 'Join team' })).toBeVisible();
 });
 
-defineScene('team-picker', {}, async ({ phone, page }) => {
+defineScene('team-picker', { main: true }, async ({ phone, page, capture }) => {
   await phone.open('/matches/new');
   await clickButton(page, 'Pick the away team');
+  await expect(page.getByLabel('Search teams')).toBeInViewport({ ratio: 1 });
+  await page.getByLabel('Search teams').fill('zzz');
+  await expect(page.getByText('No teams found')).toBeVisible();
+  await capture('no-match');
   await page.getByLabel('Search teams').fill('c');
   await expect(page.getByRole('button', { name: 'Canal Rovers, London' })).toBeVisible();
+});
+
+defineScene('team-picker-offline', { player: {} }, async ({ phone, page, capture }) => {
+  await phone.open('/matches/new');
+  await clickButton(page, 'Pick the away team');
+  await expect(page.getByText('Which team?')).toBeInViewport();
+  await capture('entry');
+  await phone.setOnline(false);
+  await page.getByLabel('Search teams').fill('canal');
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+defineScene('team-player-search', { main: true }, async ({ phone, page, player, capture }) => {
+  await createPlayer({ displayName: LONG_PLAYER_NAME });
+  await phone.open(`${await getOwnTeamPath(player)}/roster`);
+  await clickButton(page, 'Add player');
+  const searchField = page.getByLabel('Search players by name');
+  await expect(searchField).toBeInViewport({ ratio: 1 });
+  await searchField.fill('zzz');
+  await expect(page.getByText('No players found')).toBeVisible();
+  await capture('no-match');
+  await phone.setOnline(false);
+  await searchField.fill('ma');
+  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await capture('offline');
+  await phone.setOnline(true);
+  await searchField.fill('m');
+  await expect(page.getByText(LONG_PLAYER_NAME)).toBeVisible();
+});
+
+defineScene('team-guest-form', { main: true }, async ({ phone, page, player }) => {
+  await phone.open(`${await getOwnTeamPath(player)}/roster`);
+  await clickButton(page, 'Add guest');
+  await expect(page.getByLabel('Shirt number')).toBeInViewport({ ratio: 1 });
+  await page.getByLabel('Shirt number').fill('4');
+  await page.getByRole('dialog').getByRole('button', { name: 'Add guest' }).click();
+  await expect(page.getByText('Sam Patel already wears 4')).toBeVisible();
+});
+
+defineScene('team-remove-member', { player: {} }, async ({ phone, page, player }) => {
+  const team = await createTeam(player, LONG_TEAM_NAME, [LONG_PLAYER_NAME]);
+  await phone.open(`${team.path}/roster`);
+  await clickButton(page, LONG_PLAYER_NAME);
+  await clickButton(page, 'Remove from team');
+  await expect(page.getByText(`Remove ${LONG_PLAYER_NAME}?`)).toBeVisible();
+});
+
+defineScene('team-invite-link', {}, async ({ phone, page, player, capture }) => {
+  await phone.open(`${await getOwnTeamPath(player)}/roster`);
+  await phone.stallRequests(/\/invites$/);
+  await clickButton(page, 'Invite link');
+  await capture('loading');
+  await clickButton(page, 'Close');
+  await phone.failRequests(/\/invites$/);
+  await clickButton(page, 'Invite link');
+  await expect(page.getByRole('alert')).toBeVisible();
+  await capture('error');
+  await clickButton(page, 'Turn off all invite links');
+  await expect(page.getByText('Turn off all invite links?')).toBeVisible();
+});
+
+defineScene('team-invite-member', { player: {} }, async ({ phone, page, player }) => {
+  const team = await createTeam(player, LONG_TEAM_NAME);
+  await phone.open(await createInvitePath(player, team.path));
+  await expect(page.getByRole('button', { name: 'View team' })).toBeVisible();
+});
+
+defineScene('team-visitor', { player: {} }, async ({ phone, page }) => {
+  await phone.open(await getOwnTeamPath(await createPlayer({ email: 'theo.marsh@rondo.example' })));
+  await clickButton(page, 'More options');
+  await expect(page.getByRole('button', { name: 'Report team' })).toBeVisible();
+});
+
+defineScene('team-read-only', { player: {} }, async ({ phone, page, player }) => {
+  const team = await createTeam(player, 'Clapton Comets');
+  await player.delete(`${team.path}/members/${(await player.get(team.path)).members[0].id}`);
+  await phone.open(team.path);
+  await expect(page.getByText(/^Nobody runs this team/)).toBeVisible();
+});
+
+defineScene('team-detach', { player: {} }, async ({ phone, page, player, capture }) => {
+  const team = await createTeam(player, LONG_TEAM_NAME);
+  await phone.open((await scheduleMatch(await createPlayer(), { away: team.side })).path);
+  await clickButton(page, 'More options');
+  await capture('menu');
+  await clickButton(page, `Take ${LONG_TEAM_NAME} out of this match`);
+  await expect(page.getByRole('button', { name: 'Take out' })).toBeVisible();
 });

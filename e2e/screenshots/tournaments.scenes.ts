@@ -1,4 +1,6 @@
+import { createPlayer } from '../support/api';
 import { defineScene, expect } from '../support/scenes';
+import { createTeam } from '../support/teams';
 import { createDraft, enterResults, listPlayableFixtures, startTournament } from '../support/tournaments';
 
 const LONG_NAMES = [
@@ -7,6 +9,7 @@ const LONG_NAMES = [
   'Real Sociedad de Peckham',
   'Bow',
 ];
+const LONG_TOURNAMENT_NAME = 'Hackney and Leyton Sunday League Veterans Challenge Cup 2027';
 
 const pressButton = (page, name: string | RegExp) => page.getByRole('button', { name }).last().click();
 const openTab = (page, name: string) => page.getByRole('tab', { name }).click();
@@ -92,6 +95,7 @@ defineScene('tournament-fixtures', { main: true }, async context => {
   await pressButton(page, 'Rename');
   await capture('rename');
   await pressButton(page, 'Close');
+  await pressButton(page, 'More options');
   await pressButton(page, /^Teams$/);
   await capture('teams');
   await pressButton(page, 'Close');
@@ -175,4 +179,102 @@ defineScene('tournament-states', { player: {} }, async ({ phone, page, player, c
   await phone.setOnline(false);
   await openTab(page, 'Table');
   await expect(page.getByRole('status').getByText(/You’re offline/)).toBeVisible();
+});
+
+defineScene('tournament-draft-menu', { player: {} }, async ({ phone, page, player, capture }) => {
+  await phone.open(await createDraft(player, LONG_NAMES, { name: LONG_TOURNAMENT_NAME, teamCount: 6 }));
+  await pressButton(page, 'Generate fixtures');
+  await capture('too-few');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More options');
+  await capture('actions');
+  await pressButton(page, 'Delete tournament');
+  await expect(page.getByText(`Delete ${LONG_TOURNAMENT_NAME}?`)).toBeVisible();
+});
+
+defineScene('tournament-seeding', { main: true, player: {} }, async ({ phone, page, player }) => {
+  const names = Array.from({ length: 64 }, (_, index) => LONG_NAMES[index] ?? `Athletic ${index + 1}`);
+  await phone.open(await createDraft(player, names));
+  await pressButton(page, 'Change seeding');
+  await expect(page.getByRole('button', { name: 'Save order' })).toBeInViewport();
+});
+
+defineScene('tournament-redraw', { player: {} }, async ({ phone, page, player, capture }) => {
+  await phone.open(await startTournament(player, LONG_NAMES));
+  await pressButton(page, 'More options');
+  await capture('menu');
+  await pressButton(page, 'Change teams or format');
+  await expect(page.getByText('Clear the fixtures?')).toBeVisible();
+});
+
+defineScene('tournament-rulings', { player: {} }, async ({ phone, page, player, capture }) => {
+  const path = await startTournament(player, LONG_NAMES);
+  const [played, awarded, voided] = await listPlayableFixtures(player, path);
+  await player.put(`/fixtures/${played.id}/result`, { score: { home: 2, away: 1 } });
+  await player.put(`/fixtures/${awarded.id}/ruling`, { ruling: 'home_walkover' });
+  await player.put(`/fixtures/${voided.id}/ruling`, { ruling: 'void' });
+  await phone.open(path);
+  await openTab(page, 'Fixtures');
+  await page.getByRole('radio', { name: 'Results' }).click();
+  await pressButton(page, /Walkover$/);
+  await capture('walkover');
+  await pressButton(page, 'Close');
+  await pressButton(page, /Full time$/);
+  await capture('played');
+  await pressButton(page, 'Void fixture');
+  await expect(page.getByText('Replace the recorded match?')).toBeVisible();
+});
+
+defineScene('tournament-withdrawn', { player: {} }, async ({ phone, page, player }) => {
+  const path = await startTournament(player, LONG_NAMES);
+  const { entrants } = await player.get(path);
+  await player.put(`${path}/entrants/${entrants[1].id}/withdrawal`, { policy: 'award_remaining' });
+  await phone.open(path);
+  await pressButton(page, /Withdrawn$/);
+  await expect(page.getByRole('button', { name: 'Put back in the tournament' })).toBeVisible();
+});
+
+defineScene('tournament-captain', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
+  const team = await createTeam(player, 'Clapton Comets');
+  const organiser = await createPlayer({ displayName: 'Olga Ivanova' });
+  await phone.open(await createDraft(organiser, [team, ...LONG_NAMES], { name: LONG_TOURNAMENT_NAME }));
+  await pressButton(page, 'Clapton Comets');
+  await capture('team');
+  await pressButton(page, 'Take my team out');
+  await capture('detach');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More options');
+  await capture('menu');
+  await pressButton(page, 'Report tournament');
+  await capture('report');
+  await pressButton(page, 'Close');
+});
+
+defineScene('tournament-long-names', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
+  const path = await startTournament(player, LONG_NAMES, { name: LONG_TOURNAMENT_NAME });
+  await enterResults(player, path, ({ home, away }) => [home.length % 7, away.length % 7]);
+  await phone.open('/tournaments');
+  await expect(page.getByText(LONG_TOURNAMENT_NAME)).toBeVisible();
+  await capture('list');
+  await pressButton(page, /^Hackney and Leyton/);
+  await openTab(page, 'Fixtures');
+  await page.getByRole('radio', { name: 'To play' }).click();
+  await expect(page.getByText('Nothing left to play')).toBeVisible();
+  await capture('no-fixtures');
+  await openTab(page, 'Table');
+  await expect(page.getByRole('heading', { name: 'Table' })).toBeVisible();
+});
+
+defineScene('tournament-bracket-loading', { player: {} }, async ({ phone, page, player }) => {
+  const path = await startTournament(player, LONG_NAMES, { format: 'knockout' });
+  await phone.stallRequests(`${path}/bracket`);
+  await phone.open(path);
+  await expect(page.getByRole('tab', { name: 'Bracket' })).toBeVisible();
+});
+
+defineScene('tournament-deleted', { player: {} }, async ({ phone, page, player }) => {
+  const path = await createDraft(player, []);
+  await player.delete(path);
+  await phone.open(path);
+  await expect(page.getByText('This tournament is gone')).toBeVisible();
 });

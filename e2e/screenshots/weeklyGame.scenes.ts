@@ -29,7 +29,9 @@ defineScene('availability', { main: true }, async ({ phone, page, player, captur
   await page.getByRole('button', { name: 'Close' }).last().click();
   await page.getByRole('button', { name: 'Big Dave, Guest' }).click();
   await capture('menu');
-  await page.getByRole('button', { name: 'Close' }).last().click();
+  await page.getByRole('button', { name: 'Remove from this game' }).click();
+  await capture('remove');
+  await page.getByRole('button', { name: 'Cancel', exact: true }).click();
   await page.getByText('Open spare spots').evaluate(element => element.scrollIntoView({ block: 'center' }));
   await capture('settings');
   await page
@@ -61,6 +63,25 @@ defineScene('availability-loading', {}, async ({ phone, page, player }) => {
   await expect(page.getByRole('tab', { name: 'Who’s in' })).toBeVisible();
 });
 
+defineScene('availability-states', {}, async ({ phone, page, player, capture }) => {
+  await phone.failRequests(/\/availability$/);
+  await phone.open(await findWeeklyGamePath(player));
+  await expect(page.getByText('That didn’t load')).toBeVisible();
+  await capture('error');
+  await phone.restoreRequests();
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page.getByRole('button', { name: 'Balance sides' })).toBeVisible();
+  await phone.setOnline(false);
+});
+
+defineScene('availability-invite-guest', { main: true }, async ({ phone, page, player }) => {
+  await phone.open(await findWeeklyGamePath(player));
+  await page.getByRole('button', { name: 'Invite', exact: true }).click();
+  await page.getByRole('button', { name: /^Dami Okafor/ }).click();
+  await page.getByRole('dialog').getByRole('textbox').fill('Ma');
+  await expect(page.getByRole('button', { name: /^Marek Kowal/ })).toBeVisible();
+});
+
 defineScene('balance', { main: true }, async ({ phone, page, player, capture }) => {
   await phone.open(`${await findWeeklyGamePath(player)}/balance`);
   await expect(page.getByText('Split 1 of 5')).toBeVisible();
@@ -72,6 +93,11 @@ defineScene('balance-long-names', { player: {} }, async ({ phone, page, player }
   const path = await playAgain(player, (await playLastWeek([player, ...LONG_NAMES], LONG_SIDE_NAMES)).path);
   await phone.open(`${path}/balance`);
   await expect(page.getByText('Dead level')).toBeVisible();
+});
+
+defineScene('balance-too-few', { player: {} }, async ({ phone, page, player }) => {
+  await phone.open(`${(await scheduleMatch(player)).path}/balance`);
+  await expect(page.getByText('Not ready to pick sides')).toBeVisible();
 });
 
 defineScene('balance-error', {}, async ({ phone, page, player }) => {
@@ -106,10 +132,21 @@ defineScene('guests', { main: true }, async ({ phone, page, capture }) => {
   await expect(page.getByRole('button', { name: 'Open games' })).toBeVisible();
   await capture('entry');
   await page.getByRole('button', { name: 'Guests' }).click();
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await capture('approve');
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: /^Big Dave/ }).click();
   await expect(page.getByRole('button', { name: 'Copy link' })).toBeEnabled();
   await capture('link');
   await page.getByRole('button', { name: 'Close' }).last().click();
+});
+
+defineScene('guests-link-offline', {}, async ({ phone, page }) => {
+  await phone.open('/guests');
+  await expect(page.getByRole('button', { name: /^Big Dave/ })).toBeVisible();
+  await phone.setOnline(false);
+  await page.getByRole('button', { name: /^Big Dave/ }).click();
+  await expect(page.getByRole('alert')).toBeVisible();
 });
 
 defineScene('guests-empty', { player: {} }, async ({ phone, page }) => {
@@ -123,6 +160,15 @@ defineScene('guest-claim', { main: true, player: {} }, async ({ phone, page }) =
   const { token } = await recorder.post('/guest-claim-links', { guestName: 'Leo Park' });
   await phone.open(`/claims/${token}`);
   await expect(page.getByText('Are you Leo?')).toBeVisible();
+});
+
+defineScene('guest-claim-requested', { player: {} }, async ({ phone, page }) => {
+  const recorder = await createPlayer({ displayName: LONG_NAMES[0] });
+  await playLastWeek([recorder, ...LONG_NAMES.slice(1), 'Kim'], LONG_SIDE_NAMES);
+  const { token } = await recorder.post('/guest-claim-links', { guestName: LONG_NAMES[1] });
+  await phone.open(`/claims/${token}`);
+  await page.getByRole('button', { name: /Claim them/ }).click();
+  await expect(page.getByText(/^Sent\./)).toBeVisible();
 });
 
 defineScene('guest-claim-invalid', { player: {} }, async ({ phone, page }) => {
