@@ -1,37 +1,41 @@
 import { isInProgress } from '@rondo/football-rules/match';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useDeviceServices } from '../../../device/useDeviceServices';
 import { CardList, Column, Icon, Pressable, Row, Skeleton, TeamBadge, Text } from '../components';
 import { formatDate, formatShortDate, formatSignedNumber, formatTime } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { RADIUS } from '../theme';
 import { MatchClock } from './MatchClock';
-import { formatMatchLabel, formatScore } from './matchText';
+import { formatMatchFormat, formatMatchLabel, formatScore } from './matchText';
 import { TeamName } from './TeamName';
 import type { MatchOverview, MatchSides } from './types';
 
 const BADGE_SIZE = 28;
 const NAME_STYLE = { flex: 1, fontSize: 13, lineHeight: 17 };
+// The window width at which a name of seven letters just fits beside its badge, at the default font scale.
+const MIN_WINDOW_WIDTH = 300;
 
 /** Two teams on either side of `children`. */
 export function MatchRowLayout({ home, away, children }: MatchSides & { children: ReactNode }): ReactElement {
+  const maxNameScale = Math.max(1, useWindowDimensions().width / MIN_WINDOW_WIDTH);
   return (
     <Row gap="xs" paddingX="sm" paddingY="sm" style={{ minHeight: 66 }}>
-      <TeamName name={home.name} align="right" style={NAME_STYLE} />
+      <TeamName name={home.name} align="right" maxFontSizeMultiplier={maxNameScale} style={NAME_STYLE} />
       <TeamBadge team={home} size={BADGE_SIZE} />
       <Column align="center" style={{ minWidth: 76 }}>
         {children}
       </Column>
       <TeamBadge team={away} size={BADGE_SIZE} />
-      <TeamName name={away.name} style={NAME_STYLE} />
+      <TeamName name={away.name} maxFontSizeMultiplier={maxNameScale} style={NAME_STYLE} />
     </Row>
   );
 }
 
 interface MatchRowProps {
   match: MatchOverview;
-  /** Shows the date of a finished match in place of "FT". */
+  /** Shows the date in place of "FT", or of a scheduled match's format. By default only a scheduled match shows it. */
   showDate?: boolean;
 }
 
@@ -39,7 +43,7 @@ function isStreaming({ stream }: MatchOverview): boolean {
   return stream?.status === 'live';
 }
 
-function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
+function RowCaption({ match, showDate = match.status === 'scheduled' }: MatchRowProps): ReactElement {
   const { t } = useTranslation('match');
   const { clock } = useDeviceServices();
   const { status, startsAt, shootout, ratingChange } = match;
@@ -52,8 +56,11 @@ function RowCaption({ match, showDate }: MatchRowProps): ReactElement {
     );
   }
   const getCaption = (): string => {
-    if (status !== 'finished') {
-      return status === 'scheduled' ? formatDate(startsAt) : t('status.abandoned');
+    if (status === 'scheduled') {
+      return showDate ? formatDate(startsAt) : formatMatchFormat(match.format);
+    }
+    if (status === 'abandoned') {
+      return t('status.abandoned');
     }
     if (shootout) {
       return t('shootoutShort', { score: formatScore(shootout) });

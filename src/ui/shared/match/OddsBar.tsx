@@ -6,6 +6,9 @@ import { ShareBar } from '../team/ShareBar';
 import { getSideColors } from '../theme';
 import type { MatchSides } from './types';
 
+// The three percentages share one line, which larger text would overflow on a small phone.
+const MAX_FONT_SCALE = 1.1;
+
 interface OddsBarProps {
   match: MatchSides;
   odds: { homeWinPct: number; drawPct: number; awayWinPct: number };
@@ -19,16 +22,16 @@ export function OddsBar({ match, odds: { homeWinPct, drawPct, awayWinPct } }: Od
   return (
     <Column role="img" aria-label={label} accessible gap="xs">
       <Row align="baseline">
-        <Text variant="numberLarge" style={{ flex: 1 }}>
+        <Text variant="numberLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} style={{ flex: 1 }}>
           {t('percentage', { value: homeWinPct })}
         </Text>
-        <Text variant="caption" color="textSecondary">
+        <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {t('draw')}{' '}
-          <Text variant="number" color="textSecondary">
+          <Text variant="number" color="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('percentage', { value: drawPct })}
           </Text>
         </Text>
-        <Text variant="numberLarge" align="right" style={{ flex: 1 }}>
+        <Text variant="numberLarge" maxFontSizeMultiplier={MAX_FONT_SCALE} align="right" style={{ flex: 1 }}>
           {t('percentage', { value: awayWinPct })}
         </Text>
       </Row>

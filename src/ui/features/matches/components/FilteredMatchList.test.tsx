@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { buildLiveMatch } from '../../../../../dev/testing/matchFixtures';
+import { buildLiveMatch, buildMatch } from '../../../../../dev/testing/matchFixtures';
 import { advanceTime, renderScreen } from '../../../../../dev/testing/render';
 import { FilteredMatchList } from './FilteredMatchList';
 
@@ -31,4 +31,10 @@ it('marks a match that is being streamed', async () => {
   await renderScreen(<FilteredMatchList filter="live" />, { api: { [LIST_ROUTE]: buildPage(match) } });
 
   expect(screen.getByRole('button', { name: 'Reds 0, Blues 0, Live' })).toHaveProp('accessibilityHint', 'Watch live');
+});
+
+it('shows the format of a scheduled match, whose date is in the heading', async () => {
+  await renderScreen(<FilteredMatchList filter="upcoming" />, { api: { [LIST_ROUTE]: buildPage(buildMatch()) } });
+
+  expect(screen.getByText('5v5')).toBeOnTheScreen();
 });

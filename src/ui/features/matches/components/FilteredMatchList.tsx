@@ -4,7 +4,7 @@ import type { MatchSummary } from '../../../../data/api/endpoints.generated';
 import { useQueuedRefetch } from '../../../../data/api/useQueuedRefetch';
 import { useMatchesWithLocalChanges } from '../../../../data/matches';
 import { matchList } from '../../../../data/matchLists/matchList';
-import { EmptyState, PagedList, useCurrentTime } from '../../../shared/components';
+import { Column, EmptyState, PagedList, Skeleton, useCurrentTime } from '../../../shared/components';
 import { formatDate, formatMonthYear, formatRelativeDay } from '../../../shared/i18n';
 import { MatchListSkeleton, useFocusedPolling } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -66,7 +66,12 @@ export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactEle
           onOutdated={queueRefetch}
         />
       )}
-      skeleton={<MatchListSkeleton rowCount={6} />}
+      skeleton={
+        <Column gap="md" paddingY="md">
+          <Skeleton width={110} height={16} />
+          <MatchListSkeleton rowCount={6} />
+        </Column>
+      }
       empty={<EmptyMatchList filter={filter} />}
     />
   );

@@ -22,7 +22,7 @@ function PreviewFooter({ preview, model, canRegenerate }: PreviewFooterProps): R
   // PREVIEW_TOO_SOON means that someone else has just generated it, and the refetch shows theirs.
   const hasFailed = model.generationError !== undefined && getErrorCode(model.generationError) !== 'PREVIEW_TOO_SOON';
   return (
-    <Column gap="xs">
+    <Column gap="sm">
       {hasFailed && <Banner tone="error" message={t('absence.unavailable.title')} />}
       {canRegenerate && (
         <RegenerateButton
