@@ -85,6 +85,15 @@ test('tapping assigns a position without dragging', async ({ openPhone }) => {
   await expect(page.getByRole('button', { name: 'Fay, Goalkeeper' })).toBeVisible();
 });
 
+test('a shirt number that a teammate wears names that teammate', async ({ openPhone }) => {
+  const { page } = await openEditor(openPhone, { commands: [SET_LINEUP] });
+  await clickButton(page, 'Fay, Bench');
+
+  await page.getByLabel('Shirt number').fill('2');
+
+  await expect(page.getByText('Ben also wears this number.')).toBeVisible();
+});
+
 test('clearing a line-up asks first', async ({ openPhone }) => {
   const { page } = await openEditor(openPhone, { commands: [SET_LINEUP] });
 

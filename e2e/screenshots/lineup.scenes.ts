@@ -30,6 +30,9 @@ defineScene('lineup', { main: true }, async ({ phone, page, player, capture }) =
   await capture('error');
   await page.getByRole('button', { name: 'Leo, Starter' }).click();
   await capture('player');
+  await page.getByLabel('Shirt number').fill('9');
+  await capture('number-taken');
+  await page.getByLabel('Shirt number').fill('14');
   await page.getByRole('radio', { name: 'Bench' }).click();
 });
 
@@ -49,6 +52,7 @@ defineScene('lineup-drag', { player: {} }, async ({ phone, page, player }) => {
   const { path } = await scheduleMatch(player);
   await player.put(`${path}/lineups/home`, GUEST_LINEUPS.home);
   await phone.open(`${path}/lineup`);
+  await page.getByRole('button', { name: 'Bruno Costa, Bench' }).scrollIntoViewIfNeeded();
   const source = (await page.getByRole('button', { name: 'Bruno Costa, Bench' }).boundingBox())!;
   const target = (await page.getByRole('button', { name: 'Tom Reid, Midfielder' }).boundingBox())!;
   // A touch, because capturing moves the mouse.
@@ -85,6 +89,7 @@ defineScene('lineup-offline', { player: {} }, async ({ phone, page, player, capt
   await capture('slot');
   await pressButton(page, 'Bruno Costa');
   await pressButton(page, 'Save');
+  await expect(page.getByRole('alert')).toContainText('Rondo can’t be reached');
 });
 
 defineScene('lineup-locked', { player: {} }, async ({ phone, page }) => {

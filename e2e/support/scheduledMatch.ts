@@ -17,8 +17,8 @@ export async function scheduleMatch(
     format: 5,
     halfMinutes: 20,
     scheduledAt: new Date().toISOString(),
-    home: { name: 'Reds' },
-    away: { name: 'Blues' },
+    home: { name: 'Reds', colours: ['#E11D48', '#FFFFFF'] },
+    away: { name: 'Blues', colours: ['#2563EB', '#FACC15'] },
     ...details,
   });
   let clientSeq = 0;

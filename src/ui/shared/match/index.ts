@@ -1,6 +1,7 @@
 export * from './AnimatedScore';
 export * from './EventIcon';
 export * from './LiveMatchCard';
+export * from './LockedMatchScreen';
 export * from './MatchBackdrop';
 export * from './MatchClock';
 export * from './MatchLoader';

@@ -35,13 +35,15 @@ export function WelcomeHero(): ReactElement {
       onLayout={event => setHeight(event.nativeEvent.layout.height)}
     >
       <GradientView colors={[colors.hero, colors.background]} style={StyleSheet.absoluteFill} />
-      <Svg aria-hidden viewBox="0 0 390 420" preserveAspectRatio="xMidYMin slice" style={StyleSheet.absoluteFill}>
-        <G fill="none" stroke={colors.primary} strokeOpacity={0.22} strokeWidth={2} transform="rotate(-14 290 130)">
-          <Circle cx={290} cy={130} r={104} />
-          <Circle cx={290} cy={130} r={4} fill={colors.primary} fillOpacity={0.4} />
-          <Path d="M-80 130H480" />
-        </G>
-      </Svg>
+      {hasTaglineSpace && (
+        <Svg aria-hidden viewBox="0 0 390 420" preserveAspectRatio="xMidYMin slice" style={StyleSheet.absoluteFill}>
+          <G fill="none" stroke={colors.primary} strokeOpacity={0.22} strokeWidth={2} transform="rotate(-14 290 130)">
+            <Circle cx={290} cy={130} r={104} />
+            <Circle cx={290} cy={130} r={4} fill={colors.primary} fillOpacity={0.4} />
+            <Path d="M-80 130H480" />
+          </G>
+        </Svg>
+      )}
       <WelcomeArtwork />
       <Row gap="md">
         <RondoMark size={52} />

@@ -42,10 +42,12 @@ export function PlacementChips({ participant, lineup, players, onChange }: Place
 
 interface ShirtNumberFieldProps {
   initialValue: number | null;
+  /** The name of a teammate who has the same number. */
+  duplicateName: string | undefined;
   onChange: (shirtNumber: number) => void;
 }
 
-export function ShirtNumberField({ initialValue, onChange }: ShirtNumberFieldProps): ReactElement {
+export function ShirtNumberField({ initialValue, duplicateName, onChange }: ShirtNumberFieldProps): ReactElement {
   const { t } = useTranslation('lineup');
   const [text, setText] = useState(String(initialValue ?? ''));
   const isInvalid = parseShirtNumber(text) === 'invalid';
@@ -59,6 +61,8 @@ export function ShirtNumberField({ initialValue, onChange }: ShirtNumberFieldPro
   return (
     <TextField
       label={t('player.shirtNumber')}
+      placeholder={t('player.shirtNumberPlaceholder', SHIRT_NUMBER_RANGE)}
+      hint={duplicateName && t('player.shirtNumberTaken', { name: duplicateName })}
       inputMode="numeric"
       maxLength={2}
       selectTextOnFocus

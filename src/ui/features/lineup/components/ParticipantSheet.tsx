@@ -31,6 +31,9 @@ export function ParticipantSheet(props: ParticipantSheetProps): ReactElement {
   const isRemovable = !hasEvents && !(arePositionsLocked && isAnonymousStarter);
   // A guest's events can pass to the player who turns out to be that guest.
   const isReplaceable = !hasEvents || participant?.userId === null;
+  const teammateWithSameNumber = lineup.participants.find(
+    other => other !== participant && other.shirtNumber !== null && other.shirtNumber === participant?.shirtNumber,
+  );
   return (
     <ActionSheet
       visible={participant !== undefined}
@@ -64,6 +67,7 @@ export function ParticipantSheet(props: ParticipantSheetProps): ReactElement {
       )}
       <ShirtNumberField
         initialValue={participant?.shirtNumber ?? null}
+        duplicateName={teammateWithSameNumber && getParticipantName(teammateWithSameNumber, players)}
         onChange={shirtNumber => onChange(updateParticipant(lineup, participantId, { shirtNumber }))}
       />
     </ActionSheet>

@@ -2,8 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useTeamRoster } from '../../../../data/teams/useTeamRoster';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
-import { EmptyState, Screen, StackHeader } from '../../../shared/components';
-import { MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
+import { LockedMatchScreen, MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
 import { useRouteParams } from '../../../shared/navigation';
 import { MatchForm } from '../components/MatchForm';
 import { createDefaultValues, createTeamSide, toFormValues } from '../model/matchFormValues';
@@ -31,9 +30,11 @@ export function MatchFormScreen(): ReactElement {
         match.permissions.canEdit ? (
           <MatchForm match={match} initialValues={toFormValues(match)} />
         ) : (
-          <Screen scroll header={<StackHeader title={t('editTitle')} />}>
-            <EmptyState illustration="lock-outline" title={t('notEditable.title')} message={t('notEditable.message')} />
-          </Screen>
+          <LockedMatchScreen
+            screenTitle={t('editTitle')}
+            title={t('notEditable.title')}
+            message={t('notEditable.message')}
+          />
         )
       }
     </MatchLoader>

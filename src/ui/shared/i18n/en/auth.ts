@@ -23,7 +23,7 @@ export const auth = {
   },
   setup: {
     title: 'Your profile',
-    message: 'This is how teammates find you, and where you’re ranked.',
+    message: 'How teammates find you, and where you rank.',
     terms: 'I accept the terms of use and the privacy policy',
     termsRequired: 'Accept the terms to continue',
     readTerms: 'Terms of use',

@@ -22,7 +22,7 @@ export const lineup = {
   liveHint: 'The match has kicked off. Add late arrivals to the bench, or tap a no-show to remove them.',
   notEditable: {
     title: 'You can’t change this line-up',
-    message: 'The recorder sets both line-ups. A captain sets their own team’s until kick-off.',
+    message: 'The recorder sets both line-ups. Until kick-off, a captain can set their own team’s.',
   },
   picker: {
     title: { add: 'Add players', slot: 'Choose a player', replace: 'Choose a replacement' },
@@ -47,6 +47,8 @@ export const lineup = {
     slotOption: '{{position}} · {{name}}',
     freeSlotOption: '{{position}} · free',
     shirtNumber: 'Shirt number',
+    shirtNumberPlaceholder: '{{min}} to {{max}}',
+    shirtNumberTaken: '{{name}} also wears this number.',
     shirtNumberInvalid: 'Enter a number from {{min}} to {{max}}',
     replace: 'Replace with another player',
     remove: 'Remove from line-up',

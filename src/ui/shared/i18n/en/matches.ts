@@ -7,8 +7,8 @@ export const matches = {
   days: 'Day',
   chooseDate: 'Choose a date',
   empty: {
-    history: { title: 'No results yet', message: 'Every match you play or record is kept here.' },
-    upcoming: { title: 'Nothing planned', message: 'Create your next match and set the line-ups in advance.' },
+    history: { title: 'No results yet', message: 'Every match that you play or record is kept here, with its score.' },
+    upcoming: { title: 'Nothing planned', message: 'Create your next match now, and pick the players in advance.' },
     live: { title: 'Nobody is playing right now', message: 'Every live match on Rondo shows here as it happens.' },
     day: { title: 'No matches on this day', message: 'You have nothing on {{date}}.' },
   },
