@@ -94,6 +94,11 @@ export default defineConfig(
       'no-restricted-imports': [
         'error',
         ...NATIVE_ONLY_LIBRARIES.map(name => ({ name, message: 'Use it through DeviceServices.' })),
+        {
+          name: 'react-native',
+          importNames: ['StatusBar'],
+          message: "It has no effect from iOS 27. Use the navigator's statusBarStyle and statusBarHidden options.",
+        },
       ],
     },
   },

@@ -24,3 +24,7 @@ it.each(listFiles('assets/fonts', '.ttf'))('bundles and registers %s', fileName 
   expect(xcodeProject).toContain(`/* ${fileName} in Resources */,`);
   expect(infoPlist).toContain(`<string>${fileName}</string>`);
 });
+
+it("lets the navigator's options control the status bar", () => {
+  expect(infoPlist).toMatch(/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/);
+});

@@ -1,5 +1,6 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { useTheme } from 'styled-components/native';
 import type { SessionStatus } from '../../../data/auth/sessionStatus';
 import { profileSetupScreens, signInScreens } from '../../features/auth/authScreens';
 import { legalScreens } from '../../features/settings/settingsScreens';
@@ -17,8 +18,9 @@ const SCREENS_BY_STATUS: Record<SessionStatus, FeatureScreens> = {
 };
 
 export function SessionNavigator({ status }: { status: SessionStatus }): ReactElement {
+  const statusBarStyle = useTheme().isDark ? 'light' : 'dark';
   return (
-    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait' }}>
+    <Stack.Navigator screenOptions={{ headerShown: false, orientation: 'portrait', statusBarStyle }}>
       {status === 'signedIn' && <Stack.Screen name="Tabs" component={TabNavigator} />}
       {Object.entries(SCREENS_BY_STATUS[status])
         .filter(([name]) => !isTabName(name))

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { StatusBar, useColorScheme } from 'react-native';
+import { useColorScheme } from 'react-native';
 import { ThemeProvider } from 'styled-components/native';
 import { useAppSelector } from '../../../data/store/hooks';
 import { selectThemePreference } from '../../../data/store/preferencesSlice';
@@ -9,10 +9,5 @@ export function PreferredThemeProvider({ children }: PropsWithChildren): ReactEl
   const preference = useAppSelector(selectThemePreference);
   const systemScheme = useColorScheme();
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
-  return (
-    <ThemeProvider theme={isDark ? darkTheme : lightTheme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
-      {children}
-    </ThemeProvider>
-  );
+  return <ThemeProvider theme={isDark ? darkTheme : lightTheme}>{children}</ThemeProvider>;
 }

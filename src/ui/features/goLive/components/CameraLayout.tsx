@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StatusBar, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ThemeProvider } from 'styled-components/native';
 import { Column, Row } from '../../../shared/components';
@@ -41,7 +41,6 @@ export function CameraLayout(props: CameraLayoutProps): ReactElement {
   };
   return (
     <ThemeProvider theme={darkTheme}>
-      <StatusBar hidden />
       <View style={styles.background}>
         <View style={{ width, height: width / VIDEO_ASPECT_RATIO }}>{video}</View>
         <View style={[styles.controls, controlsArea]}>
