@@ -56,6 +56,25 @@ describe('pinned score', () => {
     expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
   });
 
+  it('stops the service after an update that was still in progress', async () => {
+    const notifications = createNotifeeNotifications();
+
+    await Promise.all([notifications.showPinnedScore(SCORE), notifications.removePinnedScore()]);
+
+    const [stopOrder] = notifee.stopForegroundService.mock.invocationCallOrder;
+    expect(stopOrder).toBeGreaterThan(notifee.displayNotification.mock.invocationCallOrder[0]);
+  });
+
+  it('can be removed after an update fails', async () => {
+    notifee.displayNotification.mockRejectedValueOnce(new Error('Service start is not allowed'));
+    const notifications = createNotifeeNotifications();
+    await expect(notifications.showPinnedScore(SCORE)).rejects.toThrow('Service start is not allowed');
+
+    await notifications.removePinnedScore();
+
+    expect(notifee.stopForegroundService).toHaveBeenCalledTimes(1);
+  });
+
   it('treats a swipe as unpinning', async () => {
     const notifications = createNotifeeNotifications();
     const listener = jest.fn();

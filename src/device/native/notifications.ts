@@ -92,6 +92,13 @@ export function createNotifeeNotifications(): LocalNotifications {
   let pendingPressPath: string | null = null;
   let endForegroundTask: (() => void) | null = null;
   let hasReadInitialNotification = false;
+  let lastPinOperation = Promise.resolve();
+
+  /** An update that overtook a removal would restart the foreground service, with nothing left to stop it. */
+  function enqueuePinOperation(operation: () => Promise<void>): Promise<void> {
+    lastPinOperation = lastPinOperation.then(operation, operation);
+    return lastPinOperation;
+  }
 
   function handlePress({ notification, pressAction }: Pick<EventDetail, 'notification' | 'pressAction'>): void {
     const path = notification?.data?.[`path:${pressAction?.id}`] ?? notification?.data?.path;
@@ -105,11 +112,13 @@ export function createNotifeeNotifications(): LocalNotifications {
     }
   }
 
-  async function removePinnedScore(): Promise<void> {
-    endForegroundTask?.();
-    endForegroundTask = null;
-    await notifee.stopForegroundService();
-    await notifee.cancelNotification(PINNED_SCORE_ID);
+  function removePinnedScore(): Promise<void> {
+    return enqueuePinOperation(async () => {
+      endForegroundTask?.();
+      endForegroundTask = null;
+      await notifee.stopForegroundService();
+      await notifee.cancelNotification(PINNED_SCORE_ID);
+    });
   }
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
@@ -134,7 +143,7 @@ export function createNotifeeNotifications(): LocalNotifications {
   return {
     updatesPinInBackground: Platform.OS === 'android',
     showNotification,
-    showPinnedScore,
+    showPinnedScore: content => enqueuePinOperation(() => showPinnedScore(content)),
     removePinnedScore,
     cancelNotification: id => notifee.cancelNotification(id),
 
