@@ -124,6 +124,25 @@ describe('the phone camera', () => {
     expect([peer.isClosed, getState()]).toEqual([true, 'reconnecting']);
   });
 
+  it('stops publishing while the system interrupts the camera', async () => {
+    const { peer, getState } = await renderCamera({ ingestUrl: INGEST_URL });
+    peer.acceptPublish();
+
+    act(() => screen.root.props.onInterruptionStarted());
+
+    expect(getState()).toBe('reconnecting');
+    expect(peer.getCommands().at(-1)[0]).toBe('deleteStream');
+  });
+
+  it('publishes again when the interruption ends', async () => {
+    await renderCamera({ ingestUrl: INGEST_URL });
+    act(() => screen.root.props.onInterruptionStarted());
+
+    act(() => screen.root.props.onInterruptionEnded());
+
+    expect(TcpSocket.connectTLS).toHaveBeenCalledTimes(2);
+  });
+
   it('keeps encoding while the app is only inactive', async () => {
     const { encoder } = await renderCamera({ ingestUrl: INGEST_URL });
 

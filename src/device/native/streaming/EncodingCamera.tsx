@@ -36,6 +36,8 @@ export function EncodingCamera(props: BroadcastCameraProps): ReactElement | null
   const { showBoundary } = useErrorBoundary();
   const running = useRunningPipeline();
   const pipeline = running?.pipeline;
+  // The system takes the camera away for another app or an overheated phone, and no frames arrive meanwhile.
+  const [isInterrupted, setIsInterrupted] = useState(false);
   const reportState = useEffectEvent(props.onStateChange);
 
   // These precede publishing, so that the first frames sent are already muted and overlaid.
@@ -43,10 +45,14 @@ export function EncodingCamera(props: BroadcastCameraProps): ReactElement | null
   useEffect(() => {
     if (overlayImage !== null) pipeline?.encoder.setOverlayImage(overlayImage);
   }, [pipeline, overlayImage]);
-  useEffect(
-    () => (ingestUrl === null ? undefined : pipeline?.publish(ingestUrl, state => reportState(state))),
-    [pipeline, ingestUrl],
-  );
+  useEffect(() => {
+    if (ingestUrl === null) return undefined;
+    if (isInterrupted) {
+      reportState('reconnecting');
+      return undefined;
+    }
+    return pipeline?.publish(ingestUrl, state => reportState(state));
+  }, [pipeline, ingestUrl, isInterrupted]);
 
   return (
     running && (
@@ -59,6 +65,8 @@ export function EncodingCamera(props: BroadcastCameraProps): ReactElement | null
         resizeMode="cover"
         enableNativeZoomGesture
         onError={showBoundary}
+        onInterruptionStarted={() => setIsInterrupted(true)}
+        onInterruptionEnded={() => setIsInterrupted(false)}
         style={StyleSheet.absoluteFill}
       />
     )
