@@ -1,21 +1,33 @@
-import type { Breadcrumb, ErrorEvent, Exception } from '@sentry/react-native';
+import type { Breadcrumb, ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 
 // Chat text cannot be recognised by a pattern, so this module copies an allowlist of fields and drops the rest.
 
-/** The JavaScript engine writes these messages itself. Any other message can quote user input. */
-const ENGINE_ERROR_TYPES = ['TypeError', 'ReferenceError', 'RangeError'];
+/** Messages of Hermes and React Native that quote no value. Any other message can quote user input. */
+const ALLOWED_MESSAGES = [
+  /^Cannot (read|set) property '\w{1,30}' of (undefined|null)$/,
+  /^Property '\w{1,30}' doesn't exist$/,
+  /^(undefined|null|Object) is not a function$/,
+  /^Cannot convert (undefined|null) value to object$/,
+  /^Maximum call stack size exceeded$/,
+  /^Network request (failed|timed out)$/,
+];
 const ALLOWED_CONTEXTS = ['app', 'device', 'os', 'react_native_context', 'trace'];
+const NATIVE_PLATFORMS = ['java', 'cocoa'];
 const REDACTED = '[redacted]';
 
-const EMAIL_ADDRESS = /[^\s@/]+(@|%40)[^\s@/]+/g;
-/** Session, invitation and push tokens, and UUIDs: long runs that are not a plain camelCase identifier. */
-const TOKEN = /(?=[\w-]*[\d_-])[\w-]{16,}/g;
 const OPAQUE_PATH_SEGMENT = /\/(?![a-z-]+(?:\/|$))[^/]+/g;
 
-function scrubException(exception: Exception): Exception {
-  const isEngineError = ENGINE_ERROR_TYPES.includes(exception.type ?? '');
-  const value = isEngineError ? exception.value?.replace(EMAIL_ADDRESS, REDACTED).replace(TOKEN, REDACTED) : REDACTED;
-  return { ...exception, value };
+/** `error.stack` begins with the message, and Sentry parses a message line such as "at the gate" as a frame. */
+function isCodeFrame({ colno, platform = 'javascript' }: StackFrame): boolean {
+  return colno !== undefined || NATIVE_PLATFORMS.includes(platform);
+}
+
+function scrubException({ value = '', stacktrace, ...exception }: Exception): Exception {
+  return {
+    ...exception,
+    value: ALLOWED_MESSAGES.some(pattern => pattern.test(value)) ? value : REDACTED,
+    stacktrace: stacktrace && { frames: stacktrace.frames?.filter(isCodeFrame) },
+  };
 }
 
 /** Reduces `url` to its route: `https://host/teams/42?query=x` becomes `/teams/:id`. */
