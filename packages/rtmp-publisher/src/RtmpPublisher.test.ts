@@ -1,3 +1,4 @@
+import { encodeUint } from './bytes';
 import { MessageType } from './chunk/message';
 import { MAX_RETRY_COUNT } from './RtmpPublisher';
 import { buildAudioFrame, buildInterFrame, buildKeyframe, buildParameterSets } from './testing/packets';
@@ -68,6 +69,26 @@ describe('reconnection', () => {
       [0x17, 0],
       [0x17, 1],
     ]);
+  });
+
+  it("reads at chunk size 128 again, whatever the previous connection's server set", () => {
+    const { peers, getState } = startPublishing();
+    peers[0].sendMessage(MessageType.setChunkSize, encodeUint(4096, 4));
+    measureRetryDelay(peers);
+    peers[1].acceptConnection();
+
+    peers[1].sendStatus('status', 'NetStream.Publish.Start', 'x'.repeat(300));
+
+    expect(getState()).toEqual({ status: 'publishing' });
+  });
+
+  it('announces its own chunk size again before any command', () => {
+    const { peers } = startPublishing();
+    measureRetryDelay(peers);
+
+    peers[1].completeHandshake();
+
+    expect(peers[1].getMessages().map(({ type }) => type)).toEqual([MessageType.setChunkSize, MessageType.command]);
   });
 
   it('requests a keyframe for each connection', () => {
