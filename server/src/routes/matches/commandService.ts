@@ -4,6 +4,7 @@ import type { Database } from '../../database/database';
 import { ApiError, ConflictError } from '../../http/errors';
 import { CommandLog } from './commandLog';
 import type { CommandBatch, CommandRejection } from './commandSchemas';
+import { createSidesChangedError, haveSidesChanged } from './formerSides';
 import type { MatchRecord } from './matchRecord';
 import { isCorrectionAllowed } from './permissions';
 import { toSnapshot } from './realtime/snapshot';
@@ -31,7 +32,7 @@ async function listNewCommands(
   match: MatchRecord,
   submission: Submission,
 ): Promise<MatchCommand[]> {
-  const { commands } = submission.batch;
+  const { commands, recorderEpoch } = submission.batch;
   // A resent command repeats its clientSeq, so a batch that continues the sequence needs no lookup.
   if (validateSequence(match, submission) === null) {
     return commands;
@@ -41,6 +42,12 @@ async function listNewCommands(
     match.id,
     commands.map(command => command.id),
   );
+  if (await haveSidesChanged(transaction, match, recorderEpoch)) {
+    // App 0.1.0 discards a refused command by sending a no-op instead, so its queue empties only if no-ops are acknowledged.
+    const acknowledgedCommands = commands.filter(({ id, kind }) => storedIds.has(id) || kind === 'noop');
+    const storedCommandIds = acknowledgedCommands.map(command => command.id);
+    throw createSidesChangedError(match.id, recorderEpoch, { storedCommandIds });
+  }
   const error = validateSequence(match, submission, storedIds);
   if (error) {
     throw error;

@@ -6,6 +6,7 @@ import { ConflictError, ForbiddenError } from '../../http/errors';
 import { publishRoomEvent } from '../../realtime/topics';
 import { enqueueNotification } from '../notifications/enqueue';
 import { createRuleError } from './errors';
+import { createSidesChangedError, haveSidesChanged } from './formerSides';
 import type { MatchRecord } from './matchRecord';
 import { findPermissions, isRecordingDevice, type Requester } from './permissions';
 import { listMatchRooms } from './realtime/rooms';
@@ -104,8 +105,19 @@ export function takeOverMatch(context: AppContext, matchId: string, device: Devi
   });
 }
 
-export function reclaimMatch(context: AppContext, matchId: string, device: Device): Promise<void> {
+/** `unsentEpochs` are the epochs of the commands that the device will then send again in the current one. */
+export function reclaimMatch(
+  context: AppContext,
+  matchId: string,
+  device: Device,
+  unsentEpochs: readonly number[] = [],
+): Promise<void> {
   return changeLockedMatch(context, matchId, async (transaction, match, now) => {
+    for (const recorderEpoch of unsentEpochs) {
+      if (await haveSidesChanged(transaction, match, recorderEpoch)) {
+        throw createSidesChangedError(matchId, recorderEpoch);
+      }
+    }
     const permissions = await findPermissions(transaction, match, device, now);
     if (permissions.isRecordingDevice) {
       return;

@@ -9,6 +9,8 @@ import { PlayStore } from './PlayStore';
 import { handOverMatch, reclaimMatch, recordHeartbeat, takeOverMatch } from './recorderService';
 import { deviceSchema, matchSchema } from './schemas';
 
+const MAX_UNSENT_EPOCH_COUNT = 20;
+
 const tags = ['Matches'];
 const recorderChangeSchema = { tags, params: idParamsSchema, body: deviceSchema, response: { 200: matchSchema } };
 
@@ -80,10 +82,23 @@ export function registerRecordingRoutes(app: ApiApp, context: AppContext): void 
 
   app.post(
     '/matches/:id/reclaim',
-    { schema: { ...recorderChangeSchema, operationId: 'reclaimMatch' } },
+    {
+      schema: {
+        ...recorderChangeSchema,
+        operationId: 'reclaimMatch',
+        body: deviceSchema.extend({
+          unsentEpochs: z
+            .array(z.int32().min(1))
+            .max(MAX_UNSENT_EPOCH_COUNT)
+            .optional()
+            .describe('The recorderEpoch values of the unsent commands. Refused if a fixture then had other entrants'),
+        }),
+      },
+    },
     async ({ params, userId, body }) => {
-      await reclaimMatch(context, params.id, { userId, ...body });
-      return getMatch(context, params.id, { userId, ...body });
+      const device = { userId, deviceId: body.deviceId };
+      await reclaimMatch(context, params.id, device, body.unsentEpochs);
+      return getMatch(context, params.id, device);
     },
   );
 }

@@ -55,7 +55,7 @@ async function updateUnplayedMatches(
     if (resolved.outcome !== null || resolved.homeEntrantId === null || resolved.awayEntrantId === null) {
       await releaseMatch(transaction, matchId);
     } else if (newSides.length > 0) {
-      await replaceMatchSides(transaction, matchId, newSides);
+      await replaceMatchSides(transaction, matchId, newSides, stored);
     }
   }
 }

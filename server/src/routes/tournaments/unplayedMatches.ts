@@ -1,5 +1,6 @@
 import type { Side } from '@rondo/football-rules/lineup';
 import type { Database } from '../../database/database';
+import { startEpochForNewSides, type FixtureSides } from '../matches/formerSides';
 import { toStateColumns, type MatchRecord } from '../matches/matchRecord';
 import { deleteMatch, lockMatch, updateMatch, type MatchChanges } from '../matches/repository';
 import type { EntrantIdentity } from './schemas';
@@ -31,15 +32,22 @@ function replaceMatchSide(
   return updateMatch(transaction, match, { ...getSideColumns(side, entrant), ...toStateColumns(state) });
 }
 
-/** Applies `newSides` to a scheduled match. An abandoned match was played by the former sides, so it is released. */
+/**
+ * Applies `newSides` to a scheduled match. An abandoned match was played by the former sides, so it is released.
+ * Pass `formerSides` when the entrants differ, so that a recording of those is refused.
+ */
 export async function replaceMatchSides(
   transaction: Database,
   matchId: string,
   newSides: { side: Side; entrant: EntrantIdentity }[],
+  formerSides?: FixtureSides,
 ): Promise<void> {
   let match = await lockMatch(transaction, matchId);
   if (match.status !== 'scheduled') {
     return releaseMatch(transaction, matchId);
+  }
+  if (formerSides) {
+    match = await startEpochForNewSides(transaction, match, formerSides);
   }
   for (const { side, entrant } of newSides) {
     match = await replaceMatchSide(transaction, match, side, entrant);
