@@ -97,3 +97,21 @@ it('lists the fixtures of a player’s own teams only', async () => {
     'C-Reds',
   ]);
 });
+
+it('gives the version of an open fixture’s match, by which a phone keeps its copy current', async () => {
+  const league = await startLeague(server);
+  const { match } = await league.openMatch('A-B');
+
+  const { fixtures } = (await league.organiser.get('/fixtures/open')).body;
+
+  expect(fixtures.find(fixture => fixture.matchId === match.id).matchVersion).toBe(match.matchVersion);
+});
+
+it('tells only its recorder that a listed match is theirs to record', async () => {
+  const [league, recorder] = [await startLeague(server), await server.createPlayer()];
+  await league.openMatch('A-B');
+  await league.setRecorder('A-B', recorder);
+
+  expect((await recorder.get('/matches')).body.items).toMatchObject([{ isRecorder: true }]);
+  expect((await league.organiser.get('/matches')).body.items).toMatchObject([{ isRecorder: false }]);
+});

@@ -1532,6 +1532,8 @@ export type ReclaimMatchApiArg = {
   id: string;
   body: {
     deviceId: string;
+    /** The recorderEpoch values of the unsent commands. Refused if a fixture then had other entrants */
+    unsentEpochs?: number[];
   };
 };
 export type UploadMediaApiResponse =
@@ -2149,6 +2151,8 @@ export type MatchSummary = {
   stream: StreamSession | null;
   /** The viewer's rating change */
   ratingChange: number | null;
+  /** The viewer is the recorder */
+  isRecorder?: boolean;
 };
 export type Game = {
   match: MatchSummary;
@@ -3223,6 +3227,8 @@ export type OpenFixture = {
   scheduledAt: string | null;
   /** The scheduled match, once the fixture is opened */
   matchId: string | null;
+  /** The version of the fixture's match */
+  matchVersion?: number | null;
   home: {
     id: string;
     /** Null for a name-only team */

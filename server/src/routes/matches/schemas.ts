@@ -60,7 +60,9 @@ const summaryFields = {
   ratingChange: z.int().nullable().describe("The viewer's rating change"),
 };
 
-export const matchSummarySchema = z.object(summaryFields).meta({ id: 'MatchSummary' });
+export const matchSummarySchema = z
+  .object({ ...summaryFields, isRecorder: z.boolean().optional().describe('The viewer is the recorder') })
+  .meta({ id: 'MatchSummary' });
 
 const matchPlayerSchema = z
   .object({

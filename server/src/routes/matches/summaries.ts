@@ -93,7 +93,7 @@ export function toMatchSummary(row: SummaryRow, joined: JoinedValues): MatchSumm
   };
 }
 
-/** Maps each existing id to its summary, in one query. `ratingChange` is that of the user `userId`. */
+/** Maps each existing id to its summary, in one query. `ratingChange` and `isRecorder` concern `userId`. */
 export async function findMatchSummaries(
   database: Database,
   matchIds: readonly string[],
@@ -101,9 +101,11 @@ export async function findMatchSummaries(
 ): Promise<Map<string, MatchSummary>> {
   const rows = await database
     .selectFrom('matches')
-    .select(SUMMARY_COLUMNS)
+    .select([...SUMMARY_COLUMNS, 'recorderId'])
     .select(selectJoinedValues(userId).as('joined'))
     .where(eb => eb('id', '=', eb.fn.any(eb.val([...matchIds]))))
     .execute();
-  return new Map(rows.map(row => [row.id, toMatchSummary(row, row.joined)]));
+  return new Map(
+    rows.map(row => [row.id, { ...toMatchSummary(row, row.joined), isRecorder: row.recorderId === userId }]),
+  );
 }

@@ -65,6 +65,7 @@ export function listBracketRows(database: Database, tournamentId: string): Promi
 export interface OpenFixtureRow extends FixtureRow, Pick<TournamentRow, 'matchFormat' | 'halfMinutes'> {
   tournamentName: string;
   matchId: string | null;
+  matchVersion: number | null;
 }
 
 /** Selects the next undecided fixtures that have both sides and have not kicked off. */
@@ -74,7 +75,7 @@ function selectOpenFixtures(database: Database): SelectQueryBuilder<DB, 'fixture
     .innerJoin('tournaments', 'tournaments.id', 'fixtures.tournamentId')
     .leftJoin('matches', 'matches.tournamentFixtureId', 'fixtures.id')
     .selectAll('fixtures')
-    .select(['tournaments.name as tournamentName', 'matchFormat', 'tournaments.halfMinutes'])
+    .select(['tournaments.name as tournamentName', 'matchFormat', 'tournaments.halfMinutes', 'matchVersion'])
     .select(sql<string | null>`CASE WHEN matches.status = 'scheduled' THEN matches.id END`.as('matchId'))
     .where('outcome', 'is', null)
     .where('homeEntrantId', 'is not', null)

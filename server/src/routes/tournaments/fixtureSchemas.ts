@@ -47,6 +47,7 @@ const openFixtureSchema = matchFixtureSchema
     ...tournamentSettingsSchema.pick({ matchFormat: true, halfMinutes: true }).shape,
     scheduledAt: timestampSchema.nullable(),
     matchId: idSchema.nullable().describe('The scheduled match, once the fixture is opened'),
+    matchVersion: z.int().nullable().optional().describe("The version of the fixture's match"),
     home: entrantIdentitySchema,
     away: entrantIdentitySchema,
   })
