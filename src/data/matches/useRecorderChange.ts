@@ -5,6 +5,7 @@ import {
   useTakeOverMatchMutation,
 } from '../api/endpoints.generated';
 import { selectDeviceId } from '../auth/sessionSlice';
+import { listCommandEpochs } from '../outbox/core';
 import { useOutbox } from '../outbox/hooks';
 import { useAppSelector } from '../store/hooks';
 import { createStorageFailureHandler, SUCCESS, type ActionResult } from './actionResult';
@@ -38,7 +39,8 @@ export function useRecorderChange(matchId: string): RecorderChange {
     takeOver: () => runAfterSync(() => takeOverMatch({ id: matchId, body: { deviceId } }).then(toResult)),
     reclaim: () =>
       runAfterSync(async () => {
-        const { data: match, error } = await reclaimMatch({ id: matchId, body: { deviceId } });
+        const unsentEpochs = listCommandEpochs(outbox.getQueues()[matchId]);
+        const { data: match, error } = await reclaimMatch({ id: matchId, body: { deviceId, unsentEpochs } });
         return match
           ? outbox.resumeRecording(match).then(() => SUCCESS, createStorageFailureHandler(errorReporter))
           : { ok: false, error };

@@ -113,3 +113,36 @@ describe('after a take-over', () => {
     expect(listServerCards()).toEqual(['yellow', 'red']);
   });
 });
+
+/** Pauses the queue with the 409 `code`, as the server answers a whole batch. */
+async function refuseBatch(code) {
+  const { sendRequest } = phone.server;
+  phone.server.sendRequest = async request =>
+    request.method === 'POST' ? { status: 409, body: { code } } : sendRequest(request);
+  await phone.outbox.sync();
+  phone.server.sendRequest = sendRequest;
+}
+
+it('discards a recording of former sides whole, and keeps what was recorded for the new ones', async () => {
+  await queueOffline(buildCardAction('yellow'), HOME_GOAL);
+  phone.server.changeRecorder(phone.match.id);
+  await refuseBatch('FIXTURE_SIDES_CHANGED');
+  await phone.issue(buildCardAction('red'));
+
+  await phone.outbox.discardRejectedEntry(phone.match.id);
+  await phone.outbox.sync();
+
+  expect(listServerCards()).toEqual(['red']);
+});
+
+it('does not move commands to a later epoch when a sequence gap is retried', async () => {
+  await queueOffline(HOME_GOAL);
+  await refuseBatch('CLIENT_SEQ_GAP');
+  await phone.outbox.receiveMatch(phone.server.changeRecorder(phone.match.id));
+
+  await phone.outbox.retryRejectedEntry(phone.match.id);
+  await phone.outbox.sync();
+
+  expect(listServerCards()).toEqual([]);
+  expect(phone.getQueue().rejection.error.code).toBe('NOT_RECORDER');
+});

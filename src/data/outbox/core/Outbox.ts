@@ -2,7 +2,7 @@ import { applyMatchCommand, createMatchCommand, type MatchAction, type MatchErro
 import { projectMatch, selectNewerMatch } from './projection';
 import { QueueSender, type SenderOptions } from './QueueSender';
 import { QueueStore } from './QueueStore';
-import { createQueue, discardRejectedEntry, resequenceCommands } from './queueUpdates';
+import { createQueue, discardRejectedEntry, resequenceCommands, retryRejectedEntry } from './queueUpdates';
 import type { MatchQueue, MatchQueues, OutboxEntry, OutboxMatch, OutboxStorage } from './types';
 
 export interface OutboxOptions extends SenderOptions {
@@ -107,11 +107,7 @@ export class Outbox<Match extends OutboxMatch> {
   }
 
   retryRejectedEntry(matchId: string): Promise<void> {
-    return this.changeQueue(matchId, queue =>
-      queue?.rejection?.error.code === 'CLIENT_SEQ_GAP'
-        ? resequenceCommands(queue, queue.match)
-        : queue && { ...queue, rejection: null },
-    );
+    return this.changeQueue(matchId, queue => queue && retryRejectedEntry(queue));
   }
 
   discardRejectedEntry(matchId: string): Promise<void> {

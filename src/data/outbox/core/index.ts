@@ -2,4 +2,5 @@
 export * from './Outbox';
 export { applyMatchUpdate, isCommandEntry, isQueueCancelled, projectMatch, selectNewerMatch } from './projection';
 export { getOutboxStorageKey } from './QueueStore';
+export { isForFormerSides, listCommandEpochs } from './queueUpdates';
 export type * from './types';
