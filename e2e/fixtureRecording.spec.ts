@@ -2,7 +2,14 @@ import { createPlayer, expect, test } from './support/fixtures';
 import { finishMatch, pressButton } from './support/recording';
 import { scheduleMatch } from './support/scheduledMatch';
 import { createTeam } from './support/teams';
-import { getButton, listPlayableFixtures, openTab, saveResult, startTournament } from './support/tournaments';
+import {
+  enterResults,
+  getButton,
+  listPlayableFixtures,
+  openTab,
+  saveResult,
+  startTournament,
+} from './support/tournaments';
 
 const HEARTBEAT_TIMEOUT_MS = 3 * 60_000;
 
@@ -57,6 +64,74 @@ test('a fixture that was decided during an offline recording says so on reconnec
   await phone.setOnline(true);
 
   await expect(phone.page.getByRole('alert')).toContainText('it’s already decided');
+});
+
+/** Opens the final of a cup on the server, and kicks it off on the organiser's phone without signal. */
+async function recordFinalOffline(openPhone) {
+  const organiser = await createPlayer();
+  const path = await startTournament(organiser, ['Reds', 'Blues', 'Greens', 'Golds'], { format: 'knockout' });
+  const [semiFinal] = await listPlayableFixtures(organiser, path);
+  await enterResults(organiser, path, () => [1, 0]);
+  const [final] = await listPlayableFixtures(organiser, path);
+  const { matchId } = await organiser.post(`/fixtures/${final.id}/match`, {});
+  const phone = await openPhone({ player: organiser });
+  await phone.page.waitForFunction(id => localStorage.getItem('persist:matchCache')?.includes(id), matchId);
+  await phone.setOnline(false);
+  await phone.open(`/matches/${matchId}/console`);
+  await pressButton(phone.page, 'Kick off');
+  await pressButton(phone.page, 'Goal, Reds');
+  await pressButton(phone.page, 'Done');
+  return {
+    phone,
+    correctSemiFinal: (home, away) => organiser.put(`/fixtures/${semiFinal.id}/result`, { score: { home, away } }),
+    getFinal: () => organiser.get(`/matches/${matchId}`),
+  };
+}
+
+test('an offline recording of sides that were corrected meanwhile is refused and discarded', async ({ openPhone }) => {
+  const { phone, correctSemiFinal, getFinal } = await recordFinalOffline(openPhone);
+  const { page } = phone;
+  await correctSemiFinal(0, 1);
+
+  await phone.setOnline(true);
+  await expect(page.getByRole('alert')).toContainText('changed who plays in this fixture');
+  await pressButton(page, 'Discard');
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
+
+  await expect(page.getByRole('alert')).toBeHidden();
+  expect(await getFinal()).toMatchObject({ status: 'scheduled', home: { name: 'Golds' }, events: [] });
+});
+
+test('a refused recording is sent once the organiser has restored its sides', async ({ openPhone }) => {
+  const { phone, correctSemiFinal, getFinal } = await recordFinalOffline(openPhone);
+  const { page } = phone;
+  await correctSemiFinal(0, 1);
+  await phone.setOnline(true);
+  await expect(page.getByRole('alert')).toContainText('changed who plays in this fixture');
+  await correctSemiFinal(1, 0);
+
+  await pressButton(page, 'Retry');
+  await pressButton(page, 'Take back and send');
+
+  await expect.poll(getFinal).toMatchObject({ home: { name: 'Reds' }, score: { home: 1, away: 0 } });
+});
+
+test('a fixture that is assigned while the app is open can be recorded without signal', async ({ openPhone }) => {
+  const [organiser, recorder] = [await createPlayer(), await createPlayer()];
+  const phone = await openPhone({ player: recorder });
+  const { page } = phone;
+  await page.waitForFunction(() => /listOpenFixtures/.test(localStorage.getItem('persist:queryCache')));
+  const [fixture] = await listPlayableFixtures(organiser, await startTournament(organiser, ['Reds', 'Blues']));
+  const { matchId } = await organiser.post(`/fixtures/${fixture.id}/match`, {});
+  await organiser.put(`/fixtures/${fixture.id}/recorder`, { userId: recorder.id });
+  await page.waitForFunction(id => localStorage.getItem('persist:matchCache')?.includes(id), matchId);
+  await phone.setOnline(false);
+
+  await phone.open(`/matches/${matchId}/console`);
+  await pressButton(page, 'Kick off');
+  await phone.setOnline(true);
+
+  await expect.poll(async () => (await organiser.get(`/matches/${matchId}`)).status).toBe('live');
 });
 
 test('the organiser opens a fixture from the tournament and kicks off', async ({ openPhone }) => {

@@ -1,5 +1,12 @@
 import { createPlayer, expect, test } from './support/fixtures';
-import { createRatedPlayers, getScore, pressButton, recordGoal } from './support/recording';
+import {
+  buildLineupsWith,
+  createRatedPlayers,
+  getScore,
+  pressButton,
+  recordGoal,
+  startMatch,
+} from './support/recording';
 import { scheduleMatch } from './support/scheduledMatch';
 
 function waitUntilStored(page, key: string, text: string) {
@@ -81,4 +88,22 @@ test('an upcoming match that was never opened on this phone can be recorded offl
   await pressButton(page, 'Done');
 
   await expect(getScore(page, 1, 0)).toBeVisible();
+});
+
+test('a live match that was handed over and never opened can be recorded offline', async ({ openPhone }) => {
+  const players = await createRatedPlayers();
+  const [firstRecorder, newRecorder] = players;
+  const match = await startMatch(firstRecorder, { lineups: buildLineupsWith(players) });
+  const phone = await openPhone({ player: newRecorder, path: '/settings' });
+  const { page } = phone;
+  await waitUntilStored(page, 'persist:matchCache', match.id);
+  await firstRecorder.post(`${match.path}/hand-over`, { deviceId: match.deviceId, userId: newRecorder.id });
+  await waitUntilStored(page, 'persist:matchCache', String.raw`isRecordingDevice\":true`);
+  await phone.setOnline(false);
+
+  await phone.open(`${match.path}/console`);
+  await recordGoal(page, 'Reds', 'Rafa Silva');
+  await phone.setOnline(true);
+
+  await expect.poll(async () => (await firstRecorder.get(match.path)).score).toEqual({ home: 1, away: 0 });
 });

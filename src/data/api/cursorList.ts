@@ -31,6 +31,8 @@ export interface CursorListResult<Page extends CursorPage> {
 
 export interface CursorList<Args, Page extends CursorPage> {
   useList: (args: Args | SkipToken) => CursorListResult<Page>;
+  /** Returns the items of the pages that `action` delivers, and none for any other action. */
+  getFetchedItems: (action: unknown) => Page['items'];
   /** Returns an action that edits the cached pages in place, for optimistic and realtime updates. */
   updatePages: (
     args: Args,
@@ -93,5 +95,9 @@ export function defineCursorList<Args extends { cursor?: string }, Page extends 
 
   const updatePages = (args: Args, recipe: (pages: Page[]) => void): unknown =>
     listApi.util.updateQueryData(listName, args, draft => recipe(draft.pages as Page[]));
-  return { useList, updatePages: updatePages as CursorList<Args, Page>['updatePages'] };
+  const getFetchedItems = (action: unknown): Page['items'] =>
+    listApi.endpoints[listName].matchFulfilled(action)
+      ? (action.payload as unknown as { pages: Page[] }).pages.flatMap(page => page.items)
+      : [];
+  return { useList, getFetchedItems, updatePages: updatePages as CursorList<Args, Page>['updatePages'] };
 }

@@ -6,6 +6,6 @@ export * from './useHeartbeat';
 export * from './useLiveMatchSummary';
 export * from './useMatch';
 export * from './useMatchActions';
+export * from './useRecorderAssignmentSync';
 export * from './useRecorderChange';
 export * from './useRejectionActions';
-export * from './useUpcomingMatchesPrefetch';

@@ -3,15 +3,22 @@ import { hasEnded } from '@rondo/football-rules/match';
 import { api, type Match, type MatchUpdate } from '../api/endpoints.generated';
 import { applyMatchUpdate } from '../outbox/core';
 
-/** Applies separately to the matches that this phone has yet to record, so that browsing never evicts those. */
-export const MAX_CACHED_MATCH_COUNT = 15;
+/** The matches that this phone has yet to record have a limit of their own, so that browsing never evicts them. */
+export const MAX_MATCH_TO_RECORD_COUNT = 40;
+/** Home's 15 live and upcoming matches, and 10 more. */
+export const MAX_OTHER_MATCH_COUNT = 25;
+
+type MatchAction = PayloadAction<Match, string, { fulfilledTimeStamp: number }>;
 
 interface MatchCacheState {
-  /** The matches to record, then the others. Each group has the most recently received first. */
+  /** The most recently received first. */
   matches: Match[];
 }
 
 const initialState: MatchCacheState = { matches: [] };
+
+// This slice holds the data. The query only fetches it.
+api.enhanceEndpoints({ endpoints: { getMatch: { keepUnusedDataFor: 0 } } });
 
 const { getMatch, saveLineup, saveSplit, handOverMatch, takeOverMatch, reclaimMatch } = api.endpoints;
 
@@ -23,25 +30,38 @@ function isToBeRecorded({ permissions, status }: Match): boolean {
   return permissions.isRecordingDevice && !hasEnded(status);
 }
 
-function storeMatch(state: MatchCacheState, { payload: match }: PayloadAction<Match>): void {
+/** Keeps the matches to record whose kick-off is nearest to `now`, and the most recently received of all others. */
+function evictMatches(matches: Match[], now: number): Match[] {
+  const getDistanceMs = (match: Match): number => Math.abs(Date.parse(match.startsAt) - now);
+  const matchesToRecord = matches
+    .filter(isToBeRecorded)
+    .sort((first, second) => getDistanceMs(first) - getDistanceMs(second))
+    .slice(0, MAX_MATCH_TO_RECORD_COUNT);
+  const evictedMatches = matches.filter(match => !matchesToRecord.includes(match)).slice(MAX_OTHER_MATCH_COUNT);
+  return matches.filter(match => !evictedMatches.includes(match));
+}
+
+function storeMatch(state: MatchCacheState, { payload: match, meta }: MatchAction): void {
   if (match.matchVersion >= (findMatch(state, match.id)?.matchVersion ?? 0)) {
     const matches = [match, ...state.matches.filter(({ id }) => id !== match.id)];
-    state.matches = [
-      ...matches.filter(isToBeRecorded).slice(0, MAX_CACHED_MATCH_COUNT),
-      ...matches.filter(cachedMatch => !isToBeRecorded(cachedMatch)).slice(0, MAX_CACHED_MATCH_COUNT),
-    ];
+    state.matches = evictMatches(matches, meta.fulfilledTimeStamp);
   }
 }
 
-/** The highest version of each recently opened match, from whichever response or socket event delivered it. */
+function removeMatch(state: MatchCacheState, matchId: string): void {
+  state.matches = state.matches.filter(match => match.id !== matchId);
+}
+
+/** The highest version of each recently opened or prefetched match, from whichever response or socket event delivered it. */
 export const matchCacheSlice = createSlice({
   name: 'matchCache',
   initialState,
   reducers: {
-    matchReceived: storeMatch,
-    matchRemoved(state, action: PayloadAction<string>) {
-      state.matches = state.matches.filter(match => match.id !== action.payload);
+    matchReceived: {
+      prepare: (match: Match) => ({ payload: match, meta: { fulfilledTimeStamp: Date.now() } }),
+      reducer: storeMatch,
     },
+    matchRemoved: (state, action: PayloadAction<string>) => removeMatch(state, action.payload),
     matchUpdateReceived(state, { payload: update }: PayloadAction<MatchUpdate>) {
       state.matches = state.matches.map(match => (match.id === update.id ? applyMatchUpdate(match, update) : match));
     },
@@ -51,19 +71,29 @@ export const matchCacheSlice = createSlice({
     },
   },
   extraReducers: builder =>
-    builder.addMatcher(
-      isAnyOf(
-        getMatch.matchFulfilled,
-        saveLineup.matchFulfilled,
-        saveSplit.matchFulfilled,
-        handOverMatch.matchFulfilled,
-        takeOverMatch.matchFulfilled,
-        reclaimMatch.matchFulfilled,
-      ),
-      storeMatch,
-    ),
-  selectors: { selectCachedMatch: findMatch },
+    builder
+      .addMatcher(
+        isAnyOf(
+          getMatch.matchFulfilled,
+          saveLineup.matchFulfilled,
+          saveSplit.matchFulfilled,
+          handOverMatch.matchFulfilled,
+          takeOverMatch.matchFulfilled,
+          reclaimMatch.matchFulfilled,
+        ),
+        storeMatch,
+      )
+      .addMatcher(getMatch.matchRejected, (state, { payload: error, meta }) => {
+        if (error?.status === 404) {
+          removeMatch(state, meta.arg.originalArgs.id);
+        }
+      }),
+  selectors: {
+    selectCachedMatch: findMatch,
+    selectFixtureMatch: (state, fixtureId: string) =>
+      state.matches.find(match => match.fixture?.id === fixtureId && match.status !== 'abandoned'),
+  },
 });
 
 export const { matchReceived, matchRemoved, matchUpdateReceived, matchPresenceChanged } = matchCacheSlice.actions;
-export const { selectCachedMatch } = matchCacheSlice.selectors;
+export const { selectCachedMatch, selectFixtureMatch } = matchCacheSlice.selectors;

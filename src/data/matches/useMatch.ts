@@ -1,19 +1,17 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { useCallback, useEffect, useMemo } from 'react';
-import { api, useGetMatchQuery, type Match } from '../api/endpoints.generated';
+import { useGetMatchQuery, type Match } from '../api/endpoints.generated';
 import { selectDeviceId } from '../auth/sessionSlice';
 import { isQueueCancelled } from '../outbox/core';
 import { useMatchQueue, useOutbox } from '../outbox/hooks';
 import { useIsRealtimeConnected } from '../realtime/hooks';
 import { useAppDispatch, useAppSelector, useIsOnline } from '../store/hooks';
 import { getDisplayedMatch, getServerMatch } from './displayedMatch';
+import { fetchMatch } from './fetchMatch';
 import { selectCachedMatch } from './matchCacheSlice';
 import { useMatchRoom } from './useMatchRoom';
 
 const RECONNECTING_POLL_INTERVAL_MS = 10_000;
-
-// The match cache holds the data. The query only fetches it.
-api.enhanceEndpoints({ endpoints: { getMatch: { keepUnusedDataFor: 0 } } });
 
 export interface MatchResult {
   /** The server's state with this phone's unsent changes applied. */
@@ -56,12 +54,9 @@ export function useMatch(matchId: string | undefined): MatchResult {
   const refetch = useCallback(async () => {
     void outbox.sync();
     if (storedMatchId !== undefined) {
-      const args = { id: storedMatchId, deviceId };
-      // A request in flight may predate the change that prompted this one.
-      await dispatch(api.util.getRunningQueryThunk('getMatch', args));
-      await dispatch(api.endpoints.getMatch.initiate(args, { subscribe: false, forceRefetch: true }));
+      await dispatch(fetchMatch(storedMatchId));
     }
-  }, [outbox, storedMatchId, deviceId, dispatch]);
+  }, [outbox, storedMatchId, dispatch]);
   useMatchRoom(storedMatchId, refetch);
 
   // The outbox gets the same state from its own next response, so a failed write here loses nothing.

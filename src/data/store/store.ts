@@ -12,6 +12,7 @@ import type { DeviceServices } from '../../device/deviceServices';
 import { baseApi } from '../api/baseApi';
 import { createQueryCachePersistConfig } from '../api/queryCachePersistence';
 import { createTokenRemover } from '../auth/credentials';
+import { prefetchListedMatches } from '../matches/prefetchListedMatches';
 import { isAccountChange } from './persistence';
 import { createRootReducer } from './rootReducer';
 
@@ -39,6 +40,11 @@ export function createAppStore(deviceServices: DeviceServices): AppStore {
         thunk: { extraArgument: deviceServices },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware, resetCacheOnAccountChange, createTokenRemover(deviceServices)),
+      }).concat(
+        baseApi.middleware,
+        resetCacheOnAccountChange,
+        prefetchListedMatches,
+        createTokenRemover(deviceServices),
+      ),
   });
 }

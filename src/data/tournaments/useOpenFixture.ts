@@ -9,9 +9,10 @@ import {
 import { isNetworkError } from '../api/isNetworkError';
 import { useCurrentUser } from '../auth/useCurrentUser';
 import { createStorageFailureHandler, SUCCESS, type ActionResult } from '../matches/actionResult';
+import { selectFixtureMatch } from '../matches/matchCacheSlice';
 import { createMatchDraft } from '../matches/matchDraft';
 import { useOutbox } from '../outbox/hooks';
-import { useIsOnline, useServerClock } from '../store/hooks';
+import { useAppStore, useIsOnline, useServerClock } from '../store/hooks';
 
 type MatchDetails = OpenFixtureApiArg['body'];
 type OpenResult = ActionResult<{ matchId: string }>;
@@ -37,6 +38,7 @@ function createFixtureDraft(
 /** Returns a function that resolves to a fixture's match. Without a connection, the match starts in the outbox. */
 export function useOpenFixture(): (fixture: OpenFixture, details?: MatchDetails) => Promise<OpenResult> {
   const { randomSource, errorReporter } = useDeviceServices();
+  const store = useAppStore();
   const outbox = useOutbox();
   const account = useCurrentUser();
   const clock = useServerClock();
@@ -44,8 +46,10 @@ export function useOpenFixture(): (fixture: OpenFixture, details?: MatchDetails)
   const [openOnServer] = useOpenFixtureMutation();
 
   function openOffline(fixture: OpenFixture, details: MatchDetails): OpenResult | Promise<OpenResult> {
-    if (fixture.matchId !== null) {
-      return { ...SUCCESS, matchId: fixture.matchId };
+    // A cached list can predate the fixture's match, and the server would refuse a second one.
+    const openedMatchId = fixture.matchId ?? selectFixtureMatch(store.getState(), fixture.id)?.id;
+    if (openedMatchId !== undefined) {
+      return { ...SUCCESS, matchId: openedMatchId };
     }
     const matchId = randomSource.createUuid();
     const body = { ...details, homeEntrantId: fixture.home.id, awayEntrantId: fixture.away.id };

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { useGetAccountQuery, useListOpenFixturesQuery } from '../../data/api/endpoints.generated';
+import { useGetAccountQuery } from '../../data/api/endpoints.generated';
 import { useMessageSender } from '../../data/chat/useMessageSender';
 import { useKnownPlayers } from '../../data/knownPlayers/useKnownPlayers';
-import { useUpcomingMatchesPrefetch } from '../../data/matches';
+import { useRecorderAssignmentSync } from '../../data/matches';
 import { useImageQueueSender } from '../../data/media/useImageQueueSender';
 import { useOwnTeamsPrefetch } from '../../data/teams/useOwnTeamsPrefetch';
 import { useWeeklyGameSync } from '../../data/weeklyGame/useWeeklyGameSync';
@@ -13,11 +13,9 @@ export function SignedInEffects(): ReactElement {
   useGetAccountQuery();
   useImageQueueSender();
   useKnownPlayers();
-  // Cached, so that a recorder can open a fixture without signal.
-  useListOpenFixturesQuery();
   useMessageSender();
   useOwnTeamsPrefetch();
-  useUpcomingMatchesPrefetch();
+  useRecorderAssignmentSync();
   useWeeklyGameSync();
   return <NotificationEffects />;
 }
