@@ -37,3 +37,22 @@ it('skips a response that exceeds the size limit', () => {
 
   expect(Object.keys(queries)).toEqual(['small']);
 });
+
+it.each([
+  ['Home', { endpointName: 'getHomeFeed', data: {} }, true],
+  ['the fixtures to record', { endpointName: 'listOpenFixtures', data: {} }, true],
+  ['the roster of an own team', { endpointName: 'getTeam', data: { viewerRole: 'player' } }, true],
+  ['the roster of another team', { endpointName: 'getTeam', data: { viewerRole: null } }, false],
+])('decides whether to keep %s when newer queries fill the cache', (_name, oldestEntry, isKept) => {
+  const searches = Array.from({ length: MAX_PERSISTED_QUERY_COUNT }, (_, index) => [
+    `search${index}`,
+    { endpointName: 'searchPlayers', data: index, fulfilledTimeStamp: 2 },
+  ]);
+
+  const queries = persistQueries({
+    ...Object.fromEntries(searches),
+    oldest: { ...oldestEntry, fulfilledTimeStamp: 1 },
+  });
+
+  expect('oldest' in queries).toBe(isKept);
+});

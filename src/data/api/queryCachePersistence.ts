@@ -3,6 +3,7 @@ import { createTransform, type PersistConfig } from 'redux-persist';
 import type { KeyValueStorage } from '../../device/keyValueStorage';
 import { BASE_PERSIST_CONFIG } from '../store/persistence';
 import { QUERY_CACHE_KEY, type QueryCacheState } from './baseApi';
+import type { Team } from './endpoints.generated';
 
 /** Increment when a response changes incompatibly. A cache of another version is discarded. */
 const QUERY_CACHE_VERSION = 1;
@@ -10,6 +11,15 @@ export const MAX_PERSISTED_QUERY_COUNT = 120;
 /** The whole cache is parsed at launch, before the first screen. */
 export const MAX_PERSISTED_CHARACTER_COUNT = 600_000;
 const WRITE_INTERVAL_MS = 1000;
+/** Home and the set-up of a match need these and the user's own teams without signal, so browsing must not evict them. */
+const PRIORITY_ENDPOINT_NAMES: unknown[] = [
+  'getHomeFeed',
+  'listOwnFixtures',
+  'listOpenFixtures',
+  'listGamesPages',
+  'listTeamsPages',
+  'listGuests',
+];
 
 type QueryEntry = NonNullable<QueryCacheState['queries'][string]>;
 
@@ -23,11 +33,22 @@ function toFulfilledEntry(entry: QueryEntry): QueryEntry {
   return { ...entry, status: QueryStatus.fulfilled, error: undefined, data: keepFirstPage(entry.data) } as QueryEntry;
 }
 
-/** Returns the part of the cache that is stored: the most recently fetched queries that fit the limits. */
+function hasPriority({ endpointName, data }: QueryEntry): boolean {
+  return endpointName === 'getTeam'
+    ? (data as Team).viewerRole !== null
+    : PRIORITY_ENDPOINT_NAMES.includes(endpointName);
+}
+
+function compareEntries(first: QueryEntry, second: QueryEntry): number {
+  const priorityDifference = Number(hasPriority(second)) - Number(hasPriority(first));
+  return priorityDifference || (second.fulfilledTimeStamp ?? 0) - (first.fulfilledTimeStamp ?? 0);
+}
+
+/** Returns the part of the cache that is stored: the priority queries, then the most recently fetched, within the limits. */
 export function selectPersistedCache(cache: QueryCacheState): QueryCacheState {
   const newestEntries = Object.entries(cache.queries)
     .flatMap(([cacheKey, entry]) => (entry?.data === undefined ? [] : [{ cacheKey, entry: toFulfilledEntry(entry) }]))
-    .sort((first, second) => (second.entry.fulfilledTimeStamp ?? 0) - (first.entry.fulfilledTimeStamp ?? 0))
+    .sort((first, second) => compareEntries(first.entry, second.entry))
     .slice(0, MAX_PERSISTED_QUERY_COUNT);
 
   const persistedCache: QueryCacheState = { ...cache, queries: {}, mutations: {}, provided: { tags: {}, keys: {} } };
