@@ -2,14 +2,19 @@ import { hasEnded } from '@rondo/football-rules/match';
 import type { Match } from '../api/endpoints.generated';
 import { refetchActiveQueries } from '../api/refetchActiveQueries';
 import { sendApiRequest } from '../api/sendApiRequest';
-import { selectDeviceId } from '../auth/sessionSlice';
+import { selectDeviceId, selectToken } from '../auth/sessionSlice';
 import { matchReceived, matchRemoved } from '../matches/matchCacheSlice';
 import { selectClockOffsetMs } from '../store/serverClockSlice';
-import type { AppDispatch, AppThunk } from '../store/store';
+import type { AppDispatch, AppThunk, RootState } from '../store/store';
 import { Outbox, type MatchQueue, type SendRequest } from './core';
 
-function createRequestSender(dispatch: AppDispatch): SendRequest {
+/** A sync can outlast its session, so the returned function refuses to send with a later session's token. */
+function createRequestSender(dispatch: AppDispatch, getState: () => RootState): SendRequest {
+  const token = selectToken(getState());
   return async request => {
+    if (selectToken(getState()) !== token) {
+      throw new Error(`${request.method} ${request.url} belongs to a session that has ended`);
+    }
     const { data, error, meta } = await dispatch(sendApiRequest(request));
     if (error === undefined) {
       return { status: meta?.response?.status ?? 200, body: data };
@@ -47,7 +52,7 @@ export function openOutbox(accountId: string): AppThunk<Promise<Outbox<Match>>> 
       storage,
       accountId,
       deviceId: selectDeviceId(getState()),
-      sendRequest: createRequestSender(dispatch),
+      sendRequest: createRequestSender(dispatch, getState),
       createUuid: () => randomSource.createUuid(),
       now: () => clock.now(),
       getClockOffsetMs: () => selectClockOffsetMs(getState()),
