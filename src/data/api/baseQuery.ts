@@ -6,12 +6,11 @@ import {
   type FetchBaseQueryMeta,
 } from '@reduxjs/toolkit/query';
 import type { DeviceServices } from '../../device/deviceServices';
-import { selectToken, sessionEnded } from '../auth/sessionSlice';
+import { selectToken, sessionEnded, type StateWithSession } from '../auth/sessionSlice';
 import { clockSampled } from '../store/serverClockSlice';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-type StateWithSession = Parameters<typeof selectToken>[0];
 export type AppBaseQuery = BaseQueryFn<string | FetchArgs, unknown, FetchBaseQueryError, object, FetchBaseQueryMeta>;
 
 /** Sends the session token, samples the server's clock, and ends the session when the server refuses the token. */

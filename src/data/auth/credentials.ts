@@ -1,6 +1,6 @@
 import type { Middleware } from '@reduxjs/toolkit';
 import type { DeviceServices } from '../../device/deviceServices';
-import { sessionEnded, type Credentials } from './sessionSlice';
+import { selectToken, sessionEnded, type Credentials, type StateWithSession } from './sessionSlice';
 
 export const TOKEN_KEY = 'sessionToken';
 const DEVICE_ID_KEY = 'deviceId';
@@ -20,8 +20,8 @@ export async function loadCredentials({ secureStorage, randomSource }: DeviceSer
 
 /** Removes the stored token however the session ends: by sign-out, expiry, suspension or deletion. */
 export function createTokenRemover({ secureStorage, errorReporter }: DeviceServices): Middleware {
-  return () => next => action => {
-    if (sessionEnded.match(action)) {
+  return storeApi => next => action => {
+    if (sessionEnded.match(action) && selectToken(storeApi.getState() as StateWithSession) !== null) {
       secureStorage.removeItem(TOKEN_KEY).catch((error: unknown) => errorReporter.captureError(error));
     }
     return next(action);

@@ -1,6 +1,7 @@
 import { sendApiRequest } from '../api/sendApiRequest';
 import { getOutboxStorageKey } from '../outbox/core';
 import type { AppThunk } from '../store/store';
+import { removeUnsentData } from '../unsentData/unsentDataStorage';
 import { sessionEnded } from './sessionSlice';
 
 /** Resolves to the request's error, or to undefined once the account is deleted and signed out. */
@@ -10,8 +11,8 @@ export function deleteAccount(accountId: string): AppThunk<Promise<unknown>> {
     const { error } = await dispatch(sendApiRequest({ url: '/me', method: 'DELETE' }));
     if (error === undefined) {
       dispatch(sessionEnded());
-      // The outbox outlasts an ordinary sign-out.
-      await storage.removeItem(getOutboxStorageKey(accountId));
+      // These outlast an ordinary sign-out.
+      await Promise.all([storage.removeItem(getOutboxStorageKey(accountId)), removeUnsentData(storage, accountId)]);
     }
     return error;
   };

@@ -18,6 +18,10 @@ export function restoreSession(): AppThunk<Promise<void>> {
   return async (dispatch, getState, deviceServices) => {
     const credentials = await loadCredentials(deviceServices);
     dispatch(credentialsLoaded(credentials));
+    if (credentials.token === null) {
+      // The last user's profile and caches are still stored if the app was killed before it had cleared them.
+      dispatch(sessionEnded());
+    }
     if (selectSessionStatus(getState()) !== 'needsProfile') {
       return;
     }
@@ -38,7 +42,7 @@ export function startSession({ token, account }: SignInResult): AppThunk<Promise
   };
 }
 
-/** Signs out at once, also without a connection. The outbox stays stored under the account's id. */
+/** Signs out at once, also without a connection. The outbox and the unsent data stay stored under the account's id. */
 export function signOut(): AppThunk {
   return dispatch => {
     void dispatch(sendApiRequest({ url: '/auth/session', method: 'DELETE' }));

@@ -25,3 +25,6 @@ export const sessionSlice = createSlice({
 
 export const { credentialsLoaded, sessionStarted, sessionEnded } = sessionSlice.actions;
 export const { selectToken, selectDeviceId } = sessionSlice.selectors;
+
+/** For code that `RootState` itself depends on. */
+export type StateWithSession = Parameters<typeof selectToken>[0];

@@ -12,7 +12,12 @@ export interface UnsentMessage {
   errorCode: string | null;
 }
 
-interface UnsentMessagesState {
+/** False for a message that the server has refused, which only the user's Retry sends again. */
+export function isWaitingToBeSent({ errorCode }: UnsentMessage): boolean {
+  return errorCode === null || errorCode === NO_CONNECTION_CODE;
+}
+
+export interface UnsentMessagesState {
   /** Oldest first. */
   messages: UnsentMessage[];
   /** Typed text, by recipient id. */

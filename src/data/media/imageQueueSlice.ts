@@ -13,11 +13,15 @@ export interface ImageChange {
 
 export interface QueuedImage extends ImageChange {
   id: string;
-  /** The error body of a refusal that a retry cannot change. Such an entry stays until replaced or discarded. */
+  /** The error body of a refusal that a retry cannot change. Such an entry stays, without its image, until replaced or discarded. */
   rejection: unknown;
 }
 
-const initialState: { entries: QueuedImage[] } = { entries: [] };
+export interface ImageQueueState {
+  entries: QueuedImage[];
+}
+
+const initialState: ImageQueueState = { entries: [] };
 
 function getTargetKey(target: ImageTarget): string {
   return target.kind === 'teamBadge' ? `${target.kind}:${target.teamId}` : target.kind;
@@ -36,7 +40,9 @@ export const imageQueueSlice = createSlice({
       },
     },
     imageRejected(state, { payload }: PayloadAction<Pick<QueuedImage, 'id' | 'rejection'>>) {
-      state.entries = state.entries.map(entry => (entry.id === payload.id ? { ...entry, ...payload } : entry));
+      state.entries = state.entries.map(entry =>
+        entry.id === payload.id ? { ...entry, ...payload, image: null } : entry,
+      );
     },
     imageDequeued(state, { payload: entryId }: PayloadAction<string>) {
       state.entries = state.entries.filter(entry => entry.id !== entryId);

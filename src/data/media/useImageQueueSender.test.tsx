@@ -27,6 +27,7 @@ async function renderSender(respondToUpload) {
       await advanceTime(100);
     },
     countUploads: () => listBodies('POST /media').length,
+    listEntries: () => store.getState().imageQueue.entries,
     listAssignedUrls: () => listBodies('PUT /me/photo').map(body => body.photoUrl),
   };
 }
@@ -69,4 +70,12 @@ it('removes the image without an upload', async () => {
   await sender.queueImage(null);
 
   expect([sender.countUploads(), sender.listAssignedUrls()]).toEqual([0, [null]]);
+});
+
+it('keeps the reason but not the data of a refused image', async () => {
+  const sender = await renderSender(buildErrorResponse(415, 'IMAGE_FORMAT_UNSUPPORTED'));
+
+  await sender.queueImage();
+
+  expect(sender.listEntries()).toMatchObject([{ image: null, rejection: { code: 'IMAGE_FORMAT_UNSUPPORTED' } }]);
 });

@@ -1,14 +1,31 @@
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
 import { Provider } from 'react-redux';
-import { persistStore } from 'redux-persist';
+import { persistStore, type Persistor } from 'redux-persist';
+import type { KeyValueStorage } from '../../device/keyValueStorage';
 import { useDeviceServices } from '../../device/useDeviceServices';
+import { selectAccount } from '../auth/accountSlice';
 import { restoreSession } from '../auth/sessionActions';
+import { migrateUnsentData } from '../unsentData/migrateUnsentData';
 import { watchConnectivity } from './connectivity';
 import { createAppStore, type AppStore } from './store';
 
-async function restoreState(store: AppStore): Promise<void> {
-  await new Promise<void>(resolve => persistStore(store, null, resolve));
+/** Cache writes wait on a timer, which stops in the background, where the system can kill the app. */
+function flushOnBackground(store: AppStore, persistor: Persistor): void {
+  let wasForeground = true;
+  store.subscribe(() => {
+    const { isForeground } = store.getState().connectivity;
+    const hasLeftForeground = wasForeground && !isForeground;
+    wasForeground = isForeground;
+    if (hasLeftForeground) {
+      void persistor.flush();
+    }
+  });
+}
+
+async function restoreState(store: AppStore, storage: KeyValueStorage): Promise<void> {
+  await new Promise<void>(resolve => flushOnBackground(store, persistStore(store, null, resolve)));
+  await migrateUnsentData(storage, selectAccount(store.getState())?.id);
   await store.dispatch(restoreSession());
 }
 
@@ -21,8 +38,8 @@ export function StoreProvider({ children }: PropsWithChildren): ReactElement | n
 
   useEffect(() => watchConnectivity(store.dispatch, deviceServices.networkStatus), [store, deviceServices]);
   useEffect(() => {
-    restoreState(store).then(() => setIsRestored(true), showBoundary);
-  }, [store, showBoundary]);
+    restoreState(store, deviceServices.storage).then(() => setIsRestored(true), showBoundary);
+  }, [store, deviceServices, showBoundary]);
 
   return isRestored ? <Provider store={store}>{children}</Provider> : null;
 }

@@ -8,6 +8,10 @@ export const BASE_PERSIST_CONFIG = { timeout: 0 };
 
 export const isAccountChange = isAnyOf(sessionStarted, sessionEnded);
 
+export function resetOnAccountChange<State>(reducer: Reducer<State>): Reducer<State> {
+  return (state, action) => reducer(isAccountChange(action) ? undefined : state, action);
+}
+
 interface PersistOptions {
   /** The slice's version is the highest key, or 1. */
   migrations?: MigrationManifest;
@@ -39,10 +43,7 @@ export function createSlicePersisters(storage: KeyValueStorage): SlicePersisters
     };
     return persistReducer(config, reducer) as unknown as typeof reducer;
   };
-  const persistAccountSlice: PersistSlice = ({ name, reducer }, options) => {
-    const resettingReducer: typeof reducer = (state, action) =>
-      reducer(isAccountChange(action) ? undefined : state, action);
-    return persistDeviceSlice({ name, reducer: resettingReducer }, options);
-  };
+  const persistAccountSlice: PersistSlice = ({ name, reducer }, options) =>
+    persistDeviceSlice({ name, reducer: resetOnAccountChange(reducer) }, options);
   return { persistDeviceSlice, persistAccountSlice };
 }

@@ -9,6 +9,7 @@ import { recentPlayersSlice } from '../knownPlayers/recentPlayersSlice';
 import { matchCacheSlice } from '../matches/matchCacheSlice';
 import { notificationPermissionSlice } from '../notifications/notificationPermissionSlice';
 import { scorePinSlice } from '../notifications/scorePinSlice';
+import { createUnsentDataReducer } from '../unsentData/unsentData';
 import { connectivitySlice } from './connectivity';
 import { pendingLinkSlice } from './pendingLinkSlice';
 import { createSlicePersisters } from './persistence';
@@ -23,7 +24,7 @@ export function createRootReducer(storage: KeyValueStorage) {
     account: persistAccountSlice(accountSlice),
     api: baseApi.reducer,
     connectivity: connectivitySlice.reducer,
-    imageQueue: persistAccountSlice(imageQueueSlice),
+    imageQueue: createUnsentDataReducer(imageQueueSlice),
     matchCache: persistAccountSlice(matchCacheSlice, { throttle: 1000 }),
     notificationPermission: notificationPermissionSlice.reducer,
     pendingLink: persistDeviceSlice(pendingLinkSlice),
@@ -32,6 +33,6 @@ export function createRootReducer(storage: KeyValueStorage) {
     scorePin: persistAccountSlice(scorePinSlice),
     serverClock: persistDeviceSlice(serverClockSlice),
     session: sessionSlice.reducer,
-    unsentMessages: persistAccountSlice(unsentMessagesSlice),
+    unsentMessages: createUnsentDataReducer(unsentMessagesSlice),
   });
 }

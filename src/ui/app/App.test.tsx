@@ -1,8 +1,15 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
 import { buildMatch } from '../../../dev/testing/matchFixtures';
 import { advanceTime, buildErrorResponse, renderApp, TEST_ACCOUNT } from '../../../dev/testing/render';
 import { TOKEN_KEY } from '../../data/auth/credentials';
+
+beforeEach(() => void jest.mocked(AppState.addEventListener).mockClear());
+
+function changeAppState(appState) {
+  act(() => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener(appState)));
+}
 
 it('opens the sign-in screen on a fresh install', async () => {
   await renderApp({ account: null });
@@ -45,6 +52,36 @@ it('offers a restart and reports the error when secure storage fails', async () 
   expect(services.device.reportedErrors).toEqual([error]);
 });
 
+it('signs out when the socket refuses an expired token', async () => {
+  const { socket } = await renderApp();
+
+  act(() => socket.receive('connect_error', { data: { code: 'UNAUTHENTICATED' } }));
+
+  expect(await screen.findByRole('button', { name: 'Send code' })).toBeOnTheScreen();
+});
+
+it('refetches Home and reconnects the socket on return to the foreground', async () => {
+  const { api, socket } = await renderApp();
+  changeAppState('background');
+  act(() => void socket.disconnect());
+  api.requests.length = 0;
+
+  changeAppState('active');
+  await advanceTime(20);
+
+  expect(api.requests.map(request => request.route)).toContain('GET /matches/home');
+  expect(socket.connected).toBe(true);
+});
+
+it('stores the caches at once when the app goes to the background', async () => {
+  await renderApp({ api: { 'GET /matches/home': { live: [], upcoming: [buildMatch()], results: [] } } });
+
+  changeAppState('background');
+  await advanceTime();
+
+  expect(await AsyncStorage.getItem('persist:queryCache')).toContain('Reds');
+});
+
 describe('with a token in the keychain and no stored profile', () => {
   const setUpServices = ({ secureStorage }) => void secureStorage.setItem(TOKEN_KEY, 'earlier-token');
 
@@ -85,6 +122,14 @@ describe('with a cached Home', () => {
     await renderApp({ api });
 
     expect(screen.getByLabelText(/^Reds v Blues/)).toBeOnTheScreen();
+  });
+
+  it('removes it and the profile from storage when a launch finds no token', async () => {
+    await renderApp({ setUpServices: ({ secureStorage }) => void secureStorage.removeItem(TOKEN_KEY) });
+    await advanceTime(2500);
+
+    expect(await AsyncStorage.getItem('persist:queryCache')).not.toContain('Reds');
+    expect(await AsyncStorage.getItem('persist:account')).not.toContain(TEST_ACCOUNT.id);
   });
 
   it('removes it from storage when the session ends', async () => {

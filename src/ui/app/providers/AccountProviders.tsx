@@ -5,6 +5,7 @@ import { CurrentUserContext } from '../../../data/auth/useCurrentUser';
 import { OutboxProvider } from '../../../data/outbox/OutboxProvider';
 import { RealtimeProvider } from '../../../data/realtime/RealtimeProvider';
 import { useAppSelector } from '../../../data/store/hooks';
+import { UnsentDataProvider } from '../../../data/unsentData/UnsentDataProvider';
 
 /** Provides what exists only while a user is signed in. */
 export function AccountProviders({ children }: PropsWithChildren): ReactElement | null {
@@ -14,9 +15,11 @@ export function AccountProviders({ children }: PropsWithChildren): ReactElement 
     return null;
   }
   return (
-    <CurrentUserContext value={account}>
+    <CurrentUserContext key={account.id} value={account}>
       <RealtimeProvider token={token}>
-        <OutboxProvider accountId={account.id}>{children}</OutboxProvider>
+        <UnsentDataProvider accountId={account.id}>
+          <OutboxProvider accountId={account.id}>{children}</OutboxProvider>
+        </UnsentDataProvider>
       </RealtimeProvider>
     </CurrentUserContext>
   );

@@ -17,14 +17,14 @@ async function requestSignOutAfter(action) {
   await advanceTime(500);
 }
 
-it('warns that a picture which is not uploaded will be lost', async () => {
+it('warns about a picture that is not uploaded', async () => {
   await requestSignOutAfter(imageQueued({ target: PROFILE_PHOTO_TARGET, image: { uri: 'data:image/png;base64,' } }));
 
-  expect(screen.getByText(/picture hasn’t been uploaded yet/)).toBeOnTheScreen();
+  expect(screen.getByText(/picture is saved only on this phone/)).toBeOnTheScreen();
 });
 
-it('warns that an unsent message will be lost', async () => {
+it('warns about an unsent message', async () => {
   await requestSignOutAfter(messageQueued({ id: 'message-1', recipientId: 'user-2', text: 'Late', createdAt: 0 }));
 
-  expect(screen.getByText(/1 message hasn’t been sent/)).toBeOnTheScreen();
+  expect(screen.getByText(/1 message is saved only on this phone/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { signOut } from '../../../data/auth/sessionActions';
-import { selectUnsentMessages } from '../../../data/chat/unsentMessagesSlice';
+import { isWaitingToBeSent, selectUnsentMessages } from '../../../data/chat/unsentMessagesSlice';
 import { selectNextQueuedImage } from '../../../data/media/imageQueueSlice';
 import { useOutbox } from '../../../data/outbox/hooks';
 import { useAppStore } from '../../../data/store/hooks';
@@ -16,14 +16,14 @@ export function useSignOut(beforeSignOut?: () => Promise<unknown>): () => Promis
   return async () => {
     const state = store.getState();
     const changeCount = Object.values(outbox.getQueues()).reduce((sum, queue) => sum + queue.entries.length, 0);
-    const messageCount = selectUnsentMessages(state).length;
+    const messageCount = selectUnsentMessages(state).filter(isWaitingToBeSent).length;
     const warnings = [
       changeCount > 0 && t('signOut.unsentMessage', { count: changeCount }),
       selectNextQueuedImage(state) !== undefined && t('signOut.unsentPicture'),
       messageCount > 0 && t('signOut.unsentChat', { count: messageCount }),
     ].filter(Boolean);
     const text = {
-      title: t(changeCount > 0 ? 'signOut.unsentTitle' : 'signOut.title'),
+      title: t(warnings.length > 0 ? 'signOut.unsentTitle' : 'signOut.title'),
       message: warnings.length > 0 ? warnings.join('\n\n') : t('signOut.message'),
     };
     if (await confirm({ ...text, confirmLabel: t('signOut.confirm'), destructive: true })) {

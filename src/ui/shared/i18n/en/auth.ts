@@ -65,13 +65,13 @@ export const auth = {
   signOut: {
     title: 'Sign out?',
     message: 'You’ll need a new email code to sign back in.',
-    unsentTitle: 'Your match isn’t sent yet',
+    unsentTitle: 'Not everything is sent yet',
     unsentMessage_one: '{{count}} change is saved only on this phone. It will be sent when you sign in here again.',
     unsentMessage_other:
       '{{count}} changes are saved only on this phone. They will be sent when you sign in here again.',
-    unsentPicture: 'Your new picture hasn’t been uploaded yet, and will be lost.',
-    unsentChat_one: '{{count}} message hasn’t been sent, and will be lost.',
-    unsentChat_other: '{{count}} messages haven’t been sent, and will be lost.',
+    unsentPicture: 'Your new picture is saved only on this phone. It will be uploaded when you sign in here again.',
+    unsentChat_one: '{{count}} message is saved only on this phone. It will be sent when you sign in here again.',
+    unsentChat_other: '{{count}} messages are saved only on this phone. They will be sent when you sign in here again.',
     confirm: 'Sign out',
   },
 } as const;
