@@ -64,3 +64,15 @@ test("a row opens the player's profile", async ({ openPhone }) => {
   await expect(page.getByRole('heading', { name: 'Ben' })).toBeVisible();
   await expect(page.getByRole('img', { name: 'City rank: 5th' })).toBeVisible();
 });
+
+test('pressing the open tab scrolls the ranking to the podium', async ({ openPhone }) => {
+  const players = await createNeighbours(Array.from({ length: 20 }, (_, index) => `Player ${index + 1}`));
+  const { page } = await openCityRanking(openPhone, players[19]);
+  const leader = page.getByRole('button', { name: /^1st, Player 1,/ });
+  await page.getByRole('button', { name: /^Your rank: 20th/ }).click();
+  await expect(page.getByRole('button', { name: /^20th, Player 20,/ })).toBeInViewport({ ratio: 1 });
+
+  await page.getByRole('tab', { name: 'Rankings' }).click();
+
+  await expect(leader).toBeInViewport();
+});

@@ -33,11 +33,40 @@ const Medal = styled.View<{ $color: string }>`
   background-color: ${({ $color }) => $color};
 `;
 
-function PodiumStep({ entry, step }: { entry: RankingEntry; step: (typeof PODIUM_STEPS)[number] }): ReactElement {
-  const navigation = useAppNavigation();
-  const medalColor = useTheme().medal[step.medal];
+type Step = (typeof PODIUM_STEPS)[number];
+
+/** Without `entry`, the step is vacant. */
+function StepPortrait({ entry, step }: { entry?: RankingEntry; step: Step }): ReactElement {
+  const { medal, colors } = useTheme();
+  const medalColor = entry ? medal[step.medal] : colors.border;
   const avatarScale = useIsNarrow() ? NARROW_AVATAR_SCALE : 1;
   const topOffset = (MAX_AVATAR_SIZE - step.avatarSize) * avatarScale + CROWN_SIZE;
+  return (
+    <>
+      <Column style={{ height: topOffset }}>
+        {step.rank === 1 && <Icon name="crown" size={CROWN_SIZE} tint={medalColor} />}
+      </Column>
+      <Ring $color={medalColor}>
+        <Avatar name={entry?.displayName ?? null} photoUrl={entry?.photoUrl} size={step.avatarSize * avatarScale} />
+      </Ring>
+      <Medal $color={medalColor}>
+        <Text variant="numberSmall" color={entry ? 'black' : 'text'} allowFontScaling={false}>
+          {step.rank}
+        </Text>
+      </Medal>
+    </>
+  );
+}
+
+function PodiumStep({ entry, step }: { entry: RankingEntry | undefined; step: Step }): ReactElement {
+  const navigation = useAppNavigation();
+  if (!entry) {
+    return (
+      <Column aria-hidden flex align="center">
+        <StepPortrait step={step} />
+      </Column>
+    );
+  }
   return (
     <Pressable
       role="button"
@@ -45,17 +74,7 @@ function PodiumStep({ entry, step }: { entry: RankingEntry; step: (typeof PODIUM
       onPress={() => navigation.navigate('PlayerProfile', { userId: entry.userId })}
       style={{ flex: 1, alignItems: 'center' }}
     >
-      <Column style={{ height: topOffset }}>
-        {step.rank === 1 && <Icon name="crown" size={CROWN_SIZE} tint={medalColor} />}
-      </Column>
-      <Ring $color={medalColor}>
-        <Avatar name={entry.displayName} photoUrl={entry.photoUrl} size={step.avatarSize * avatarScale} />
-      </Ring>
-      <Medal $color={medalColor}>
-        <Text variant="numberSmall" color="black" allowFontScaling={false}>
-          {step.rank}
-        </Text>
-      </Medal>
+      <StepPortrait entry={entry} step={step} />
       <Text variant="label" align="center" numberOfLines={2} style={{ flexGrow: 1, maxWidth: '100%' }}>
         {entry.displayName}
       </Text>
@@ -73,10 +92,9 @@ function PodiumStep({ entry, step }: { entry: RankingEntry; step: (typeof PODIUM
 export function Podium({ entries }: { entries: RankingEntry[] }): ReactElement {
   return (
     <Row align="stretch" gap="sm">
-      {PODIUM_STEPS.map(step => {
-        const entry = entries[step.rank - 1];
-        return entry ? <PodiumStep key={step.rank} entry={entry} step={step} /> : <Column key={step.rank} flex />;
-      })}
+      {PODIUM_STEPS.map(step => (
+        <PodiumStep key={step.rank} entry={entries[step.rank - 1]} step={step} />
+      ))}
     </Row>
   );
 }

@@ -1,3 +1,4 @@
+import { useScrollToTop } from '@react-navigation/native';
 import type { RankingScope } from '@rondo/football-rules/ranking';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
@@ -15,15 +16,17 @@ import { RankingSummary } from './RankingSummary';
 
 const ROW_COUNT_ABOVE_OWN_ROW = 3;
 
-function NoRivalsState({ scope }: { scope: RankingScope }): ReactElement {
+/** Stands in for the rows when no player is below the podium. */
+function FewPlayersState({ scope, hasSinglePlayer }: { scope: RankingScope; hasSinglePlayer: boolean }): ReactElement {
   const { t } = useTranslation('rankings');
   const navigation = useAppNavigation();
+  const textKey = hasSinglePlayer ? 'singlePlayer' : 'fewPlayers';
   return (
     <EmptyState
       illustration="account-group-outline"
-      title={t('alone.title')}
-      message={t(scope === 'friends' ? 'alone.friends' : 'alone.other')}
-      action={{ label: t('alone.action'), icon: 'magnify', onPress: () => navigation.navigate('PlayerSearch') }}
+      title={t(`${textKey}.title`)}
+      message={t(scope === 'friends' ? 'connectHint' : `${textKey}.message`)}
+      action={{ label: t('findPlayers'), icon: 'magnify', onPress: () => navigation.navigate('PlayerSearch') }}
     />
   );
 }
@@ -31,6 +34,7 @@ function NoRivalsState({ scope }: { scope: RankingScope }): ReactElement {
 export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
   const { t } = useTranslation('rankings');
   const list = useRef<FlashListRef<RankingEntry>>(null);
+  useScrollToTop(list);
   const [anchorRank, setAnchorRank] = useState<number | null>(null);
   const { query, summary, podiumEntries, rowEntries, loadPreviousPage } = useRanking({ scope, anchorRank });
   const isOwnEntry = (entry: RankingEntry): boolean => entry.userId === summary?.ownEntry.userId;
@@ -74,7 +78,7 @@ export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
               </>
             ) : null
           }
-          empty={hasSinglePlayer ? <NoRivalsState scope={scope} /> : null}
+          empty={<FewPlayersState scope={scope} hasSinglePlayer={hasSinglePlayer} />}
           skeleton={<RankingSkeleton hasPodium={!isAnchored} />}
           initialScrollIndex={
             isAnchored && ownRowIndex > ROW_COUNT_ABOVE_OWN_ROW ? ownRowIndex - ROW_COUNT_ABOVE_OWN_ROW : undefined

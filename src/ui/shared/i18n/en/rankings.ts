@@ -17,12 +17,13 @@ export const rankings = {
   rankLabel: '{{scope}} rank: {{rank}}',
   breakdown: { result: 'Result', goal: 'Goals', assist: 'Assists', cleanSheet: 'Clean sheet', cap: 'Over the limit' },
   backToTop: 'Back to top',
-  alone: {
+  singlePlayer: {
     title: 'No one to chase yet',
-    friends: 'Connect with the people you play with to see who comes out on top.',
-    other: 'You’re the first player here. Find others and play them to fill this table.',
-    action: 'Find players',
+    message: 'You’re the first player here. Find others and play them to fill this table.',
   },
+  fewPlayers: { title: 'Room for more', message: 'Find others and play them to fill this table.' },
+  connectHint: 'Connect with the people you play with to see who comes out on top.',
+  findPlayers: 'Find players',
   formula: {
     title: 'How ratings work',
     introduction: 'Everyone starts on {{rating}}. Each rated match moves your rating as soon as it finishes.',
