@@ -35,6 +35,16 @@ test('dragging across the rating graph selects earlier ratings', async ({ openPh
   await expect(graph).toHaveAttribute('aria-valuetext', /^Before .*: 1000$/);
 });
 
+test('the header names the player once the profile is scrolled', async ({ openPhone }) => {
+  const { id } = await createScorer(2);
+  const { page } = await openPhone({ player: await createPlayer(), path: `/players/${id}` });
+  await page.getByRole('tab', { name: 'Insights' }).click();
+
+  await page.getByText('Golazos').scrollIntoViewIfNeeded();
+
+  await expect(page.getByRole('heading', { name: 'Rafa' })).toHaveCount(2);
+});
+
 test('a new badge is celebrated until it is dismissed', async ({ openPhone }) => {
   const player = await createScorer(10);
   const phone = await openPhone({ player, path: '/profile' });

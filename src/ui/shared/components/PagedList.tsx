@@ -13,7 +13,7 @@ export type { PagedQueryResult };
 
 interface PagedListProps<Item> extends Pick<
   FlashListProps<Item>,
-  'getItemType' | 'extraData' | 'initialScrollIndex' | 'onStartReached'
+  'getItemType' | 'extraData' | 'initialScrollIndex' | 'onStartReached' | 'onScroll'
 > {
   ref?: Ref<FlashListRef<Item>>;
   query: PagedQueryResult;

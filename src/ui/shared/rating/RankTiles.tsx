@@ -2,7 +2,7 @@ import { RANKING_SCOPES } from '@rondo/football-rules/ranking';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlayerRanks } from '../../../data/api/endpoints.generated';
-import { Column, RatingTrend, Row, Text } from '../components';
+import { Column, RatingTrend, Row, Text, useIsNarrow } from '../components';
 import { formatNumber, formatOrdinal } from '../i18n';
 
 const MAX_LARGE_RANK = 99_999;
@@ -15,7 +15,8 @@ interface RankTilesProps {
 
 export function RankTiles({ ranks, previousRanks }: RankTilesProps): ReactElement {
   const { t } = useTranslation('rankings');
-  const variant = ranks.global > MAX_LARGE_RANK ? 'number' : 'numberMedium';
+  const longRankVariant = useIsNarrow() ? 'numberSmall' : 'number';
+  const variant = ranks.global > MAX_LARGE_RANK ? longRankVariant : 'numberMedium';
   return (
     <Row align="flex-start">
       {RANKING_SCOPES.map(scope => (

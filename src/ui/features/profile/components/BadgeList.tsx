@@ -14,8 +14,6 @@ import { formatShortDate } from '../../../shared/i18n';
 function BadgeRow({ badge, now }: { badge: Badge; now: number }): ReactElement {
   const { t } = useTranslation('profile');
   const { kind, active, earnedAt } = badge;
-  const achievement = formatBadgeAchievement(kind);
-  const activeText = earnedAt ? t('badges.earned', { achievement, date: formatShortDate(earnedAt, now) }) : achievement;
   return (
     <Row accessible gap="md" padding="md">
       <BadgeArtwork kind={kind} size={60} locked={!active} />
@@ -25,8 +23,13 @@ function BadgeRow({ badge, now }: { badge: Badge; now: number }): ReactElement {
           {!active && earnedAt !== null && <Tag label={t('badges.lost')} />}
         </Row>
         <Text variant="caption" color="textSecondary">
-          {active ? activeText : formatBadgeProgress(badge)}
+          {active ? formatBadgeAchievement(kind) : formatBadgeProgress(badge)}
         </Text>
+        {active && earnedAt !== null && (
+          <Text variant="captionStrong" color="primary">
+            {t('badges.earned', { date: formatShortDate(earnedAt, now) })}
+          </Text>
+        )}
         {!active && <ProgressBar progress={computeBadgeProgress(badge)} label={formatBadgeName(kind)} />}
       </Column>
     </Row>

@@ -16,6 +16,7 @@ const Bar = styled.View<{ $hasGoals: boolean }>`
 
 export function GoalsPerMatchCard({ average, recentGoals }: { average: number; recentGoals: number[] }): ReactElement {
   const { t } = useTranslation('profile');
+  const hasRecentGoals = recentGoals.some(goalCount => goalCount > 0);
   const heightPerGoal = MAX_BAR_HEIGHT / Math.max(MIN_AXIS_GOAL_COUNT, ...recentGoals);
   return (
     <Card gap="sm">
@@ -23,26 +24,31 @@ export function GoalsPerMatchCard({ average, recentGoals }: { average: number; r
         <Text variant="bodyStrong">{t('insights.goalsPerMatch')}</Text>
         <Text variant="numberMedium">{average.toFixed(2)}</Text>
       </Row>
-      <Row
-        role="img"
-        aria-label={t('insights.goalsChart', { goals: recentGoals.join(', ') })}
-        accessible
-        align="flex-end"
-        gap="xs"
-      >
-        {recentGoals.map((goalCount, index) => (
-          <Column key={index} flex align="center" gap="xxs" style={{ maxWidth: 32 }}>
-            {goalCount > 0 && (
-              <Text variant="captionStrong" color="textSecondary" allowFontScaling={false}>
-                {goalCount}
-              </Text>
-            )}
-            <Bar $hasGoals={goalCount > 0} style={{ height: Math.max(EMPTY_BAR_HEIGHT, goalCount * heightPerGoal) }} />
-          </Column>
-        ))}
-      </Row>
+      {hasRecentGoals && (
+        <Row
+          role="img"
+          aria-label={t('insights.goalsChart', { goals: recentGoals.join(', ') })}
+          accessible
+          align="flex-end"
+          gap="xs"
+        >
+          {recentGoals.map((goalCount, index) => (
+            <Column key={index} flex align="center" gap="xxs" style={{ maxWidth: 32 }}>
+              {goalCount > 0 && (
+                <Text variant="captionStrong" color="textSecondary" allowFontScaling={false}>
+                  {goalCount}
+                </Text>
+              )}
+              <Bar
+                $hasGoals={goalCount > 0}
+                style={{ height: Math.max(EMPTY_BAR_HEIGHT, goalCount * heightPerGoal) }}
+              />
+            </Column>
+          ))}
+        </Row>
+      )}
       <Text variant="caption" color="textSecondary">
-        {t('insights.lastMatches', { count: recentGoals.length })}
+        {t(hasRecentGoals ? 'insights.lastMatches' : 'insights.noRecentGoals', { count: recentGoals.length })}
       </Text>
     </Card>
   );

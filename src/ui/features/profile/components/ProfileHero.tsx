@@ -137,7 +137,7 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
             style={{ justifyContent: 'flex-end' }}
           >
             {activeKinds.map(kind => (
-              <BadgeArtwork key={kind} kind={kind} size={28} />
+              <BadgeArtwork key={kind} kind={kind} size={isNarrow ? 22 : 28} />
             ))}
           </InlineButton>
         )}

@@ -1,10 +1,21 @@
-import { RANKING_SCOPES } from '@rondo/football-rules/ranking';
 import type { ReactElement } from 'react';
-import { Column, Row, Skeleton } from '../../../shared/components';
+import { Card, Column, Row, Skeleton } from '../../../shared/components';
 import { MatchListSkeleton } from '../../../shared/match';
 import { RADIUS } from '../../../shared/theme';
 import { PROFILE_TABS } from '../hooks/useProfile';
 import { HERO_AVATAR_SIZE } from './ProfileHero';
+
+const STAT_TILE_COUNT = 4;
+
+function StatRowSkeleton(): ReactElement {
+  return (
+    <Row justify="space-around">
+      {Array.from({ length: STAT_TILE_COUNT }, (_, index) => (
+        <Skeleton key={index} width={52} height={44} />
+      ))}
+    </Row>
+  );
+}
 
 export function ProfileSkeleton(): ReactElement {
   return (
@@ -17,11 +28,9 @@ export function ProfileSkeleton(): ReactElement {
         </Column>
         <Skeleton width={68} height={36} />
       </Row>
-      <Row justify="space-around" paddingY="xl">
-        {RANKING_SCOPES.map(scope => (
-          <Skeleton key={scope} width={52} height={44} />
-        ))}
-      </Row>
+      <Column paddingY="xl">
+        <StatRowSkeleton />
+      </Column>
       <Row justify="space-around" paddingY="sm">
         {PROFILE_TABS.map(tab => (
           <Skeleton key={tab} width={64} height={14} />
@@ -35,9 +44,14 @@ export function ProfileSkeleton(): ReactElement {
 export function InsightsSkeleton(): ReactElement {
   return (
     <>
-      <Skeleton height={210} radius={RADIUS.card} />
-      <Skeleton height={76} radius={RADIUS.card} />
-      <Skeleton height={140} radius={RADIUS.card} />
+      <Card gap="lg">
+        <Skeleton width={64} height={16} />
+        <Skeleton height={140} />
+      </Card>
+      <Card gap="xl">
+        <StatRowSkeleton />
+        <StatRowSkeleton />
+      </Card>
     </>
   );
 }

@@ -1,8 +1,10 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewStyle } from 'react-native';
 import { useTheme } from 'styled-components/native';
-import type { PlayerProfile } from '../../../../data/api/endpoints.generated';
+import type { PlayerMatch, PlayerProfile } from '../../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Column, EmptyState, PagedList, Screen, TabBar } from '../../../shared/components';
@@ -19,21 +21,26 @@ import { ProfileHero } from './ProfileHero';
 import { InsightsSkeleton, ProfileSkeleton } from './ProfileSkeletons';
 
 const BACKDROP_STYLE: ViewStyle = { position: 'absolute', top: 0, right: 0, left: 0, height: 340 };
+const NAME_SCROLL_OFFSET = 56;
 
 interface ProfileViewProps {
   userId: string;
   header: ReactNode;
   /** Buttons between the ranks and the tabs. */
   actions?: ReactNode;
+  /** Called on scroll, with whether the hero's name has left the screen. */
+  onNameHiddenChange?: (isHidden: boolean) => void;
 }
 
-export function ProfileView({ userId, header, actions }: ProfileViewProps): ReactElement {
+export function ProfileView({ userId, header, actions, onNameHiddenChange }: ProfileViewProps): ReactElement {
   const { t } = useTranslation('profile');
   const { colors } = useTheme();
   const { GradientView } = useDeviceServices();
   const goBack = useGoBack();
   const isOwn = useCurrentUser().id === userId;
   const { player, isUnavailable, tab, setTab, query, matches, insights } = useProfile(userId, isOwn);
+  const list = useRef<FlashListRef<PlayerMatch>>(null);
+  useScrollToTop(list);
   const tabOptions = PROFILE_TABS.map(value => ({ value, label: t(`tabs.${value}`) }));
   const tabSkeleton = tab === 'insights' ? <InsightsSkeleton /> : <MatchListSkeleton />;
 
@@ -71,9 +78,11 @@ export function ProfileView({ userId, header, actions }: ProfileViewProps): Reac
       }
     >
       <PagedList
+        ref={list}
         grouped
         query={query}
         items={matches}
+        onScroll={event => onNameHiddenChange?.(event.nativeEvent.contentOffset.y > NAME_SCROLL_OFFSET)}
         getKey={playerMatch => playerMatch.match.id}
         renderItem={playerMatch => <PlayerMatchRow playerMatch={playerMatch} />}
         header={

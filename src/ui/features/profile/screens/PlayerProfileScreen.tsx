@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useGetPlayerQuery } from '../../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../../data/auth/useCurrentUser';
 import { PlayerActions } from '../../../shared/circle/PlayerActions';
@@ -12,6 +12,7 @@ export function PlayerProfileScreen(): ReactElement {
   const { userId } = useRouteParams<'PlayerProfile'>();
   const isOwnProfile = useCurrentUser().id === userId;
   const { currentData: player } = useGetPlayerQuery({ id: userId });
+  const [isNameHidden, setIsNameHidden] = useState(false);
   const headerActions = (
     <>
       {player?.displayName ? <ShareButton kind="players" id={userId} name={player.displayName} /> : null}
@@ -22,7 +23,8 @@ export function PlayerProfileScreen(): ReactElement {
     <ProfileView
       key={userId}
       userId={userId}
-      header={<StackHeader actions={headerActions} />}
+      header={<StackHeader title={isNameHidden ? player?.displayName : undefined} actions={headerActions} />}
+      onNameHiddenChange={setIsNameHidden}
       actions={!isOwnProfile && <PlayerActions userId={userId} />}
     />
   );
