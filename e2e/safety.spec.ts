@@ -66,6 +66,20 @@ test('a tournament can be reported', async ({ openPhone }) => {
   await expect(page.getByText('Report sent. Thank you.')).toBeVisible();
 });
 
+test('an unsent report is kept when its sheet closes', async ({ openPhone }) => {
+  const [ana, ben] = await Promise.all([createPlayer(), createPlayer()]);
+  const { page } = await openPhone({ player: ana, path: `/players/${ben.id}` });
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Report player');
+  await page.getByLabel('Details (optional)').fill('Uses my photo');
+
+  await page.getByRole('dialog', { name: 'Report player' }).getByRole('button', { name: 'Close' }).click();
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Report player');
+
+  await expect(page.getByLabel('Details (optional)')).toHaveValue('Uses my photo');
+});
+
 test('"I didn’t play" restores the rating of a player listed by a stranger', async ({ openPhone }) => {
   const { match, opponent } = await playRatedMatch();
   const { page } = await openPhone({ player: opponent, path: match.path });

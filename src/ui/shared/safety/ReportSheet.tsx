@@ -5,11 +5,24 @@ import { useCreateReportMutation } from '../../../data/api/endpoints.generated';
 import { Button, Column, Icon, InlineError, Pressable, Row, Sheet, Text, TextField, useToast } from '../components';
 import { getErrorMessage } from '../i18n';
 
-interface ReportFormProps {
+interface ReportSheetProps {
+  visible: boolean;
   targetType: ReportTargetType;
   targetId: string;
   onClose: () => void;
 }
+
+interface ReportDraft {
+  reason: ReportReason | null;
+  details: string;
+}
+
+interface ReportFormProps extends Omit<ReportSheetProps, 'visible'> {
+  initialDraft: ReportDraft;
+  onDraftChange: (draft: ReportDraft) => void;
+}
+
+const EMPTY_DRAFT: ReportDraft = { reason: null, details: '' };
 
 const REASONS_BY_TARGET: Record<ReportTargetType, ReportReason[]> = {
   user: ['abuse', 'inappropriate', 'impersonation', 'spam', 'other'],
@@ -42,17 +55,22 @@ function ReasonOption({
   );
 }
 
-function ReportForm({ targetType, targetId, onClose }: ReportFormProps): ReactElement {
+function ReportForm({ targetType, targetId, onClose, initialDraft, onDraftChange }: ReportFormProps): ReactElement {
   const { t } = useTranslation('safety');
   const showToast = useToast();
   const [createReport, { isLoading, error }] = useCreateReportMutation();
-  const [reason, setReason] = useState<ReportReason | null>(null);
-  const [details, setDetails] = useState('');
+  const [{ reason, details }, setDraft] = useState(initialDraft);
   const [hasSubmitted, setHasSubmitted] = useState(false);
+
+  function changeDraft(draft: ReportDraft): void {
+    setDraft(draft);
+    onDraftChange(draft);
+  }
 
   async function submitReport(): Promise<void> {
     setHasSubmitted(true);
     if (reason && !(await createReport({ body: { targetType, targetId, reason, details } })).error) {
+      onDraftChange(EMPTY_DRAFT);
       onClose();
       showToast(t('report.done'), 'success');
     }
@@ -69,7 +87,7 @@ function ReportForm({ targetType, targetId, onClose }: ReportFormProps): ReactEl
             key={option}
             label={t(`report.reasons.${option}`)}
             isSelected={option === reason}
-            onPress={() => setReason(option)}
+            onPress={() => changeDraft({ reason: option, details })}
           />
         ))}
       </Column>
@@ -78,7 +96,7 @@ function ReportForm({ targetType, targetId, onClose }: ReportFormProps): ReactEl
         multiline
         label={t('report.details')}
         value={details}
-        onChangeText={setDetails}
+        onChangeText={text => changeDraft({ reason, details: text })}
         maxLength={REPORT_DETAILS_MAX_LENGTH}
       />
       {error && <InlineError message={getErrorMessage(error)} />}
@@ -87,11 +105,13 @@ function ReportForm({ targetType, targetId, onClose }: ReportFormProps): ReactEl
   );
 }
 
-export function ReportSheet({ visible, ...formProps }: ReportFormProps & { visible: boolean }): ReactElement {
+/** Keeps an unsent report when it closes, because a swipe or a tap outside can close it by accident. */
+export function ReportSheet({ visible, ...formProps }: ReportSheetProps): ReactElement {
   const { t } = useTranslation('safety');
+  const [draft, setDraft] = useState(EMPTY_DRAFT);
   return (
     <Sheet visible={visible} title={t(`report.title.${formProps.targetType}`)} onClose={formProps.onClose}>
-      <ReportForm {...formProps} />
+      <ReportForm {...formProps} initialDraft={draft} onDraftChange={setDraft} />
     </Sheet>
   );
 }

@@ -71,7 +71,7 @@ export function MessageList({ entries, query }: { entries: ThreadEntry[]; query:
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
-      {menu && <MessageMenu {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
+      {menu && <MessageMenu key={menu.entry.id} {...menu} onClose={() => setMenu({ ...menu, visible: false })} />}
     </>
   );
 }
