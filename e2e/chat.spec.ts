@@ -150,3 +150,15 @@ test('messages written without signal share one Retry and arrive in order', asyn
     .poll(() => ben.get(`/chats/with/${ana.id}`))
     .toMatchObject({ items: [{ text: 'Second' }, { text: 'First' }] });
 });
+
+test('a thread that is not on the phone names its player without signal', async ({ openPhone }) => {
+  const [ana, ben] = await createPair();
+  await sendMessages(ana, ben, 'Rematch?');
+  const phone = await openPhone({ player: ana, path: '/chats' });
+  await expect(phone.page.getByText('Ben Adler')).toBeVisible();
+  await phone.setOnline(false);
+
+  await pressButton(phone.page, /^Ben Adler/);
+
+  await expect(phone.page.getByRole('heading', { name: 'Ben Adler' })).toBeVisible();
+});

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CirclePlayer, Relationship } from '../../../data/api/endpoints.generated';
-import { Avatar, Button, IconButton, ListRow, Text } from '../components';
+import { Avatar, Button, IconButton, ListRow, Text, useIsNarrow } from '../components';
 import { i18n, joinDetails } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { useRelationshipActions, type RelationshipActions } from './useRelationshipActions';
@@ -54,7 +54,7 @@ function RowActions({ player, actions }: { player: CirclePlayer; actions: Relati
           icon="message-outline"
           color="textSecondary"
           label={t('actions.messageTo', { name })}
-          onPress={() => navigation.navigate('ChatThread', { userId: player.id })}
+          onPress={() => navigation.navigate('ChatThread', { userId: player.id, displayName: name })}
         />
       );
     case 'blocked':
@@ -92,12 +92,13 @@ export function CirclePlayerRow({ player, details, showStatus = true }: CirclePl
   const navigation = useAppNavigation();
   const actions = useRelationshipActions(player);
   const hasWideActions = actions.relationship === 'request_received' || actions.relationship === 'blocked';
-  const subtitle = joinDetails(
-    details ?? joinDetails(player.position, player.city),
-    showStatus && formatStatus(actions.relationship, details === undefined && player.lookingForGame),
-  );
+  const summary = details ?? joinDetails(player.position, player.city);
+  const status = showStatus && formatStatus(actions.relationship, details === undefined && player.lookingForGame);
+  const isStatusWrapped = useIsNarrow() || hasWideActions || details !== undefined;
+  const subtitle = status && isStatusWrapped ? `${summary}\n${status}` : joinDetails(summary, status);
   return (
     <ListRow
+      wrapTitle
       title={player.displayName}
       subtitle={subtitle}
       accessibilityLabel={t('rowLabel', { name: player.displayName, details: subtitle, rating: player.rating })}

@@ -45,7 +45,7 @@ export function PlayerActions({ userId }: { userId: string }): ReactElement {
         variant="secondary"
         icon="message-outline"
         label={t('actions.message')}
-        onPress={() => navigation.navigate('ChatThread', { userId })}
+        onPress={() => navigation.navigate('ChatThread', { userId, displayName: player?.displayName })}
       />
     </Row>
   );

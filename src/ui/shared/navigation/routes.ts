@@ -38,7 +38,8 @@ export type StackParamList = {
   PlayerSearch: { purpose?: 'newChat' } | undefined;
   ConnectionRequests: undefined;
   ChatList: undefined;
-  ChatThread: { userId: string };
+  /** `displayName` is the title until the thread has loaded. */
+  ChatThread: { userId: string; displayName?: string };
   Notifications: undefined;
 
   Teams: undefined;

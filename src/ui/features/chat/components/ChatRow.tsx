@@ -50,7 +50,7 @@ export function ChatRow({ summary, now }: { summary: ChatSummary; now: number })
     <Pressable
       role="button"
       label={isUnread ? t('common:unreadLabel', { label, count: unreadCount }) : label}
-      onPress={() => navigation.navigate('ChatThread', { userId: otherUserId })}
+      onPress={() => navigation.navigate('ChatThread', { userId: otherUserId, displayName: name })}
     >
       <Row gap="md" padding="md">
         <Avatar name={player?.displayName ?? null} photoUrl={player?.photoUrl} size={46} />

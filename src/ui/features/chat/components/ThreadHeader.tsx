@@ -30,7 +30,13 @@ function ProfileLink({ player }: { player: CirclePlayer }): ReactElement {
   );
 }
 
-export function ThreadHeader({ thread }: { thread: ThreadPage | undefined }): ReactElement {
+interface ThreadHeaderProps {
+  thread: ThreadPage | undefined;
+  /** The title while there is no `thread`. */
+  displayName: string | undefined;
+}
+
+export function ThreadHeader({ thread, displayName }: ThreadHeaderProps): ReactElement {
   const { t } = useTranslation('chat');
   return (
     <>
@@ -39,7 +45,7 @@ export function ThreadHeader({ thread }: { thread: ThreadPage | undefined }): Re
           <ProfileLink player={thread.player} />
         </StackHeader>
       ) : (
-        <StackHeader title={thread ? formatPlayerName(null) : t('threadTitle')} />
+        <StackHeader title={thread ? formatPlayerName(null) : (displayName ?? t('threadTitle'))} />
       )}
       <Divider />
     </>

@@ -17,7 +17,7 @@ import { buildThreadEntries } from '../model/threadEntries';
 
 export function ChatThreadScreen(): ReactElement {
   const { t } = useTranslation('chat');
-  const { userId } = useRouteParams<'ChatThread'>();
+  const { userId, displayName } = useRouteParams<'ChatThread'>();
   const thread = useThread(userId);
   const isStale = useIsStale(thread);
   const unsentMessages = useAppSelector(selectUnsentMessages);
@@ -30,7 +30,7 @@ export function ChatThreadScreen(): ReactElement {
 
   return (
     <Screen
-      header={<ThreadHeader thread={thread.data} />}
+      header={<ThreadHeader thread={thread.data} displayName={displayName} />}
       footer={canSend ? <Composer key={userId} recipientId={userId} /> : <ClosedThreadNotice player={player} />}
     >
       {isStale && (

@@ -10,10 +10,11 @@ export function RecipientRow({ player }: { player: CirclePlayer }): ReactElement
   return (
     <ListRow
       chevron
+      wrapTitle
       title={player.displayName}
       subtitle={joinDetails(player.position, player.city)}
       leading={<Avatar name={player.displayName} photoUrl={player.photoUrl} />}
-      onPress={() => navigation.replace('ChatThread', { userId: player.id })}
+      onPress={() => navigation.replace('ChatThread', { userId: player.id, displayName: player.displayName })}
     />
   );
 }

@@ -1,4 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CirclePlayerRow } from '../../../shared/circle/CirclePlayerRow';
 import { ChipGroup, IconButton, PagedList, Screen, TabHeader } from '../../../shared/components';
@@ -6,13 +8,15 @@ import { useAppNavigation } from '../../../shared/navigation';
 import { AvailabilityCard } from '../components/AvailabilityCard';
 import { CircleShortcuts } from '../components/CircleShortcuts';
 import { EmptyGroup } from '../components/EmptyGroup';
-import { CIRCLE_GROUPS, useCircleGroup, type CircleGroup } from '../hooks/useCircleGroup';
+import { CIRCLE_GROUPS, useCircleGroup, type CircleEntry, type CircleGroup } from '../hooks/useCircleGroup';
 
 export function CircleScreen(): ReactElement {
   const { t } = useTranslation('circle');
   const navigation = useAppNavigation();
   const [group, setGroup] = useState<CircleGroup>('connections');
   const { query, entries } = useCircleGroup(group);
+  const list = useRef<FlashListRef<CircleEntry>>(null);
+  useScrollToTop(list);
   const groupOptions = CIRCLE_GROUPS.map(value => ({ value, label: t(`groups.${value}`) }));
   const searchButton = (
     <IconButton
@@ -26,6 +30,7 @@ export function CircleScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title={t('title')} actions={searchButton} />}>
       <PagedList
+        ref={list}
         grouped
         query={query}
         items={entries}

@@ -4,7 +4,17 @@ import styled from 'styled-components/native';
 import type { Notification } from '../../../../data/api/endpoints.generated';
 import { useAppDispatch } from '../../../../data/store/hooks';
 import { BadgeArtwork } from '../../../shared/badges/BadgeArtwork';
-import { Avatar, Column, Icon, Pressable, Row, TeamBadge, Text, type IconName } from '../../../shared/components';
+import {
+  Avatar,
+  Column,
+  Icon,
+  Pressable,
+  Row,
+  TeamBadge,
+  Text,
+  useIsNarrow,
+  type IconName,
+} from '../../../shared/components';
 import { formatTimeAgo } from '../../../shared/i18n';
 import { describeNotification, openPath } from '../model/describeNotification';
 import { InvitationReply } from './InvitationReply';
@@ -75,6 +85,15 @@ export function NotificationRow({
   const dispatch = useAppDispatch();
   const { title, body, path } = describeNotification(notification);
   const age = formatTimeAgo(notification.createdAt, now);
+  const isNarrow = useIsNarrow();
+  const ageLabel = (
+    <Row gap="sm" paddingY="xxs">
+      <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
+        {age}
+      </Text>
+      {isNew && <UnreadDot />}
+    </Row>
+  );
   return (
     <>
       <Pressable
@@ -89,12 +108,7 @@ export function NotificationRow({
               <Text variant="bodyStrong" numberOfLines={3} style={{ flex: 1 }}>
                 {title}
               </Text>
-              <Row gap="sm" paddingY="xxs">
-                <Text variant="caption" color={isNew ? 'primary' : 'textSecondary'} maxFontSizeMultiplier={1.2}>
-                  {age}
-                </Text>
-                {isNew && <UnreadDot />}
-              </Row>
+              {!isNarrow && ageLabel}
             </Row>
             <Text
               variant="bodySmall"
@@ -103,6 +117,7 @@ export function NotificationRow({
             >
               {body}
             </Text>
+            {isNarrow && ageLabel}
           </Column>
         </Row>
       </Pressable>

@@ -6,9 +6,10 @@ import {
   useSetNotificationPreferenceMutation,
 } from '../../../../data/api/endpoints.generated';
 import { useNotificationPermission } from '../../../../data/notifications/notificationPermission';
-import { Banner, CardList, ListSkeleton, Section, Toggle, useToast, type IconName } from '../../../shared/components';
+import { Banner, CardList, Row, Section, Skeleton, Toggle, useToast, type IconName } from '../../../shared/components';
 import { getErrorMessage } from '../../../shared/i18n';
 import { NotificationPermissionBanner } from '../../../shared/notifications/NotificationPermissionBanner';
+import { RADIUS } from '../../../shared/theme';
 
 const CATEGORY_ICONS: Record<NotificationCategory, IconName> = {
   messages: 'message-text-outline',
@@ -45,6 +46,19 @@ function CategoryToggle({ category, isSavedOn }: { category: NotificationCategor
   );
 }
 
+function CategoryListSkeleton(): ReactElement {
+  return (
+    <CardList>
+      {NOTIFICATION_CATEGORIES.map(category => (
+        <Row key={category} justify="space-between" padding="md">
+          <Skeleton width="45%" height={14} />
+          <Skeleton width={50} height={30} radius={RADIUS.pill} />
+        </Row>
+      ))}
+    </CardList>
+  );
+}
+
 export function NotificationSettings(): ReactElement {
   const { t } = useTranslation(['settings', 'common']);
   const permission = useNotificationPermission();
@@ -63,7 +77,7 @@ export function NotificationSettings(): ReactElement {
           ))}
         </CardList>
       )}
-      {!preferences && !isError && <ListSkeleton rowCount={NOTIFICATION_CATEGORIES.length} />}
+      {!preferences && !isError && <CategoryListSkeleton />}
       {!preferences && isError && (
         <Banner
           tone="warning"
