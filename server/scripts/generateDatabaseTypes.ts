@@ -13,6 +13,19 @@ try {
     includePattern: 'public.*',
     excludePattern: 'schema_migrations',
     typeMapping: { int8: 'number' },
+    customImports: {
+      ClockState: '@rondo/football-rules/match',
+      Lineups: '@rondo/football-rules/lineup',
+      MatchEvent: '@rondo/football-rules/match',
+    },
+    // These JSON columns are read as parsed values and written as text.
+    overrides: {
+      columns: {
+        'matches.clock_state': 'ColumnType<ClockState, string, string>',
+        'matches.events': 'ColumnType<MatchEvent[], string, string>',
+        'matches.lineups': 'ColumnType<Lineups, string, string>',
+      },
+    },
     outFile: null,
   });
   await writeFile('src/database/tables.generated.ts', source);

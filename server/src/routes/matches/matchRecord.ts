@@ -1,11 +1,5 @@
-import type { Lineups, MatchFormat } from '@rondo/football-rules/lineup';
-import {
-  computeScore,
-  type ClockState,
-  type MatchEvent,
-  type MatchState,
-  type Score,
-} from '@rondo/football-rules/match';
+import type { MatchFormat } from '@rondo/football-rules/lineup';
+import { computeScore, type MatchState, type Score } from '@rondo/football-rules/match';
 import { findUnratedReason } from '@rondo/football-rules/rating';
 import type { Selectable, Updateable } from 'kysely';
 import type { Matches } from '../../database/tables.generated';
@@ -21,25 +15,10 @@ export function toShootout(row: Pick<MatchRow, 'homeShootout' | 'awayShootout'>)
     : { home: row.homeShootout, away: row.awayShootout };
 }
 
-export function toClockState(row: Pick<MatchRow, 'clockState'>): ClockState {
-  return row.clockState as unknown as ClockState;
-}
-
-export function toEvents(row: Pick<MatchRow, 'events'>): MatchEvent[] {
-  return row.events as unknown as MatchEvent[];
-}
-
 type StateSourceRow = Pick<MatchRow, Exclude<keyof MatchState, 'shootout'> | 'homeShootout' | 'awayShootout'>;
 
 export function toMatchRecord<Row extends StateSourceRow>(row: Row): Omit<Row, keyof MatchState> & MatchState {
-  return {
-    ...row,
-    format: row.format as MatchFormat,
-    clockState: toClockState(row),
-    lineups: row.lineups as unknown as Lineups,
-    events: toEvents(row),
-    shootout: toShootout(row),
-  };
+  return { ...row, format: row.format as MatchFormat, shootout: toShootout(row) };
 }
 
 export type StateColumns = Required<

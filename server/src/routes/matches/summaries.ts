@@ -2,7 +2,7 @@ import type { MatchFormat, Side } from '@rondo/football-rules/lineup';
 import { suggestShortName } from '@rondo/football-rules/team';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
-import { toClockState, toShootout, type MatchRow } from './matchRecord';
+import { toShootout, type MatchRow } from './matchRecord';
 import type { MatchSummary } from './schemas';
 
 const SUMMARY_COLUMNS = [
@@ -86,7 +86,7 @@ export function toMatchSummary(row: SummaryRow, joined: JoinedValues): MatchSumm
     away: joined.away ?? toNameOnlySide(row, 'away'),
     score: { home: row.homeScore, away: row.awayScore },
     shootout: toShootout(row),
-    clockState: toClockState(row),
+    clockState: row.clockState,
     rated: row.rated,
     viewerCount: joined.viewerCount ?? 0,
     lastHeartbeatAt: row.lastHeartbeatAt?.getTime() ?? null,

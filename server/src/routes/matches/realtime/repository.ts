@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import type { Database } from '../../../database/database';
 import { prepareQuery, type Bind } from '../../../database/preparedQuery';
-import { toClockState, toEvents, toShootout } from '../matchRecord';
+import { toShootout } from '../matchRecord';
 import { toSnapshot, type MatchSnapshot } from './snapshot';
 
 export interface ViewerCount {
@@ -20,10 +20,7 @@ const selectSnapshotRow = prepareQuery((database, bind: Bind<{ matchId: string }
 
 export async function findSnapshot(database: Database, matchId: string): Promise<MatchSnapshot | undefined> {
   const [row] = await selectSnapshotRow(database, { matchId });
-  return (
-    row &&
-    toSnapshot({ ...row, id: matchId, clockState: toClockState(row), events: toEvents(row), shootout: toShootout(row) })
-  );
+  return row && toSnapshot({ ...row, id: matchId, shootout: toShootout(row) });
 }
 
 /** Serialises the processes, so that each count includes every set that was stored before it. */
