@@ -8,7 +8,7 @@ import { startCup, startTournament } from './support';
 
 const server = setUpTestServer();
 
-const moderate = (...args: string[]) => runModerationCommand(server.database, args, server.clock.now());
+const runCommand = (...args: string[]) => runModerationCommand(server.database, args, server.clock.now());
 
 /** A beats B 2–1 in a rated match, in which `winner` scores. */
 async function playSemiFinal() {
@@ -16,7 +16,7 @@ async function playSemiFinal() {
   const [winner, ...others] = await createPlayers(server, 'Ana', 'Ben', 'Cal', 'Dev');
   const recorder = await cup.startMatch('A-B', { home: [winner, others[0]], away: others.slice(1) });
   await recorder.record(buildGoal('home', winner.id), buildResult(2, 1));
-  return { cup, winner, voidSemiFinal: () => moderate('void-match', recorder.match.id) };
+  return { cup, winner, voidSemiFinal: () => runCommand('void-match', recorder.match.id) };
 }
 
 describe('voiding a fixture’s match', () => {
@@ -72,7 +72,7 @@ it('clearing a fixture’s match removes its guests’ names from the scorers', 
   const goal = buildGoal('home', home.participants[0].participantId);
   await recorder.record({ kind: 'kickOff', lineups: { home, away: null } }, goal);
 
-  await moderate('clear-match', recorder.match.id);
+  await runCommand('clear-match', recorder.match.id);
 
   expect((await cup.organiser.get(`${cup.path}/scorers`)).body.scorers).toEqual([]);
 });
@@ -89,7 +89,7 @@ describe('a reported tournament', () => {
   it('is listed with its name, its typed team names and its organiser', async () => {
     const league = await reportTournament();
 
-    const reports = (await moderate('reports')).split('\n').map(line => JSON.parse(line));
+    const reports = (await runCommand('reports')).split('\n').map(line => JSON.parse(line));
 
     expect(reports.find(report => report.targetId === league.id)).toMatchObject({
       content: 'Offensive Cup: Rude',
@@ -100,7 +100,7 @@ describe('a reported tournament', () => {
   it('loses its name and its typed team names when it is cleared', async () => {
     const league = await reportTournament();
 
-    await moderate('clear-tournament', league.id);
+    await runCommand('clear-tournament', league.id);
 
     expect(await league.load()).toMatchObject({
       name: `Tournament ${league.id.slice(0, 4).toUpperCase()}`,
@@ -113,7 +113,7 @@ describe('a reported tournament', () => {
     await league.enterResults('Rude-Wick 2-1');
     const { match } = await league.findFixture('Rude-Wick');
 
-    await moderate('clear-tournament', league.id);
+    await runCommand('clear-tournament', league.id);
 
     const matchText = JSON.stringify((await league.organiser.get(`/matches/${match.id}`)).body);
     expect(matchText).toContain('Team 1');
