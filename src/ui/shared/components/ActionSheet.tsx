@@ -37,6 +37,7 @@ export function ActionSheet({ actions, children, ...sheetProps }: ActionSheetPro
                 title={action.label}
                 subtitle={action.description}
                 accessibilityLabel={action.label}
+                accessibilityHint={action.description}
                 destructive={action.destructive}
                 onPress={() => runAction(action)}
               />

@@ -24,6 +24,7 @@ export interface ListRowProps {
   onPress?: () => void;
   /** Defaults to the title and the subtitle. */
   accessibilityLabel?: string;
+  accessibilityHint?: string;
 }
 
 const CONTENT_STYLE: ViewStyle = {
@@ -64,7 +65,14 @@ export function ListRow(props: ListRowProps): ReactElement {
   return (
     <Row>
       {onPress ? (
-        <Pressable role="button" label={label} disabled={disabled} onPress={() => onPress()} style={CONTENT_STYLE}>
+        <Pressable
+          role="button"
+          label={label}
+          accessibilityHint={props.accessibilityHint}
+          disabled={disabled}
+          onPress={() => onPress()}
+          style={CONTENT_STYLE}
+        >
           {content}
         </Pressable>
       ) : (

@@ -9,6 +9,8 @@ export interface TextProps extends NativeTextProps {
   /** A computed colour, such as the readable colour on a kit. It overrides `color`. */
   tint?: string;
   align?: 'left' | 'center' | 'right';
+  /** React Native's `Text` ignores it. Use `useChangeAnnouncement`. */
+  'aria-live'?: never;
 }
 
 const SHRINKABLE = { flexShrink: 1, minWidth: 0 };

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import styled from 'styled-components/native';
 import type { Availability, Match } from '../../../data/api/endpoints.generated';
 import { useCurrentUser } from '../../../data/auth/useCurrentUser';
-import { Avatar, Card, Column, Divider, Row, Skeleton, Text } from '../components';
+import { Avatar, Card, Column, Divider, Row, Skeleton, Text, useChangeAnnouncement } from '../components';
 import { formatOrdinal } from '../i18n';
 import { RADIUS } from '../theme';
 import { ReplyButtons } from './ReplyButtons';
@@ -56,16 +56,13 @@ export function SpotsCard({ match, availability }: { match: Match; availability:
   const ownStatus = invitations.find(({ userId }) => userId === currentUser.id)?.status;
   const status = ownStatus ?? (match.permissions.isRecorder ? 'invited' : null);
   const ordinal = formatOrdinal(queue.findIndex(({ userId }) => userId === currentUser.id) + 1);
+  const spotsLabel = t('spots.label', { inCount: players.length, playerLimit });
+  const statusText = t(`reply.status.${status ?? 'none'}`, { ordinal });
+  useChangeAnnouncement(`${statusText} ${spotsLabel}`);
   return (
     <Card gap="md">
       <Row gap="sm" justify="space-between">
-        <Row
-          role="img"
-          accessible
-          aria-live="polite"
-          aria-label={t('spots.label', { inCount: players.length, playerLimit })}
-          align="baseline"
-        >
+        <Row role="img" accessible aria-label={spotsLabel} align="baseline">
           <Text variant="numberLarge">{players.length}</Text>
           <Text variant="number" color="textSecondary">
             {t('spots.limit', { playerLimit })}
@@ -75,9 +72,7 @@ export function SpotsCard({ match, availability }: { match: Match; availability:
       </Row>
       <SpotGrid playerLimit={playerLimit} players={players} />
       <Divider />
-      <Text variant="label" aria-live="polite">
-        {t(`reply.status.${status ?? 'none'}`, { ordinal })}
-      </Text>
+      <Text variant="label">{statusText}</Text>
       <ReplyButtons matchId={match.id} status={status} isFull={freeCount === 0} />
     </Card>
   );
