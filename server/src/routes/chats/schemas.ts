@@ -18,7 +18,7 @@ export const messageSchema = z
 
 const otherPlayerSchema = circlePlayerSchema.optional().describe('Absent once the account is deleted');
 
-export const chatSchema = z
+const chatSchema = z
   .object({
     id: idSchema,
     otherUserId: idSchema,

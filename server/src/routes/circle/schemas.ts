@@ -5,7 +5,7 @@ import { positionSchema } from '../../http/schemas';
 import { countryCodeSchema } from '../cities/schemas';
 import { playerSummarySchema } from '../players/schemas';
 
-export const relationshipSchema = z
+const relationshipSchema = z
   .enum(['self', 'none', 'request_sent', 'request_received', 'connected', 'blocked'])
   .meta({ id: 'Relationship', description: 'From the viewer’s side. Being blocked or declined is not revealed' });
 

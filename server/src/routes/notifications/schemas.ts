@@ -7,7 +7,7 @@ import { matchSummarySchema } from '../matches/schemas';
 import { teamSummarySchema } from '../teams/summaries';
 import { NOTIFICATION_KINDS, type NotificationKind } from './payload';
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: idSchema,
     kind: z.enum(Object.keys(NOTIFICATION_KINDS) as NotificationKind[]),
