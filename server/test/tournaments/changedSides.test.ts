@@ -84,6 +84,14 @@ describe('a recording of the sides that a correction has replaced', () => {
   });
 });
 
+it('refuses a result that was entered for the sides before a correction', async () => {
+  const { cup, final } = await correctOpenedFinal();
+  const { id, homeEntrantId, awayEntrantId } = final.match.fixture;
+  const result = { score: { home: 1, away: 0 }, sides: { homeEntrantId, awayEntrantId } };
+
+  expect((await cup.organiser.put(`/fixtures/${id}/result`, result)).body.code).toBe('FIXTURE_SIDES_CHANGED');
+});
+
 it('accepts the recording after a correction that keeps the winner', async () => {
   const cup = await startCup(server);
   await cup.enterResults('A-B 1-0', 'C-D 1-0');

@@ -2034,6 +2034,11 @@ export type EnterFixtureResultApiArg = {
       home: number;
       away: number;
     } | null;
+    /** The entrants that the user saw. The result is refused if the fixture has others */
+    sides?: {
+      homeEntrantId: string | null;
+      awayEntrantId: string | null;
+    };
   };
 };
 export type SetFixtureRulingApiResponse =

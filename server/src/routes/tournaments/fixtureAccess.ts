@@ -1,6 +1,7 @@
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { ConflictError, ForbiddenError } from '../../http/errors';
+import type { FixtureSides } from '../matches/formerSides';
 import { changeTournament, type Target } from './access';
 import { getFixture, type FixtureWithMatch } from './fixtureRepository';
 import type { TournamentRow } from './repository';
@@ -30,6 +31,14 @@ export async function changeFixture<Result>(
 export function requireRecorder({ tournament, fixture, userId }: FixtureChange): void {
   if (userId !== tournament.organiserId && userId !== fixture.recorderId) {
     throw new ForbiddenError('NOT_FIXTURE_RECORDER', `userId ${userId} does not record fixture ${fixture.id}`);
+  }
+}
+
+/** Throws 409 when a correction has replaced an entrant since the client read `sides`. */
+export function requireSides(fixture: FixtureWithMatch, { homeEntrantId, awayEntrantId }: FixtureSides): void {
+  if (fixture.homeEntrantId !== homeEntrantId || fixture.awayEntrantId !== awayEntrantId) {
+    const message = `homeEntrantId ${homeEntrantId} or awayEntrantId ${awayEntrantId} is not in fixture ${fixture.id}`;
+    throw new ConflictError('FIXTURE_SIDES_CHANGED', message);
   }
 }
 

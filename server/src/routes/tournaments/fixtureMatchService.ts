@@ -1,4 +1,4 @@
-import { SIDES, type MatchFormat } from '@rondo/football-rules/lineup';
+import type { MatchFormat } from '@rondo/football-rules/lineup';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context';
 import { ConflictError } from '../../http/errors';
@@ -7,7 +7,13 @@ import { findMatch, lockMatch, updateMatch } from '../matches/repository';
 import { createMatch, type NewMatch } from '../matches/service';
 import type { Target } from './access';
 import { listEntrants } from './entrantRepository';
-import { changeFixture, createNotPlayableError, requireRecorder, type FixtureChange } from './fixtureAccess';
+import {
+  changeFixture,
+  createNotPlayableError,
+  requireRecorder,
+  requireSides,
+  type FixtureChange,
+} from './fixtureAccess';
 import { updateFixture } from './fixtureRepository';
 import type { FixtureMatchDetails, OfflineFixtureMatch } from './fixtureSchemas';
 import { releaseMatch } from './unplayedMatches';
@@ -85,12 +91,7 @@ export function storeOfflineMatch(context: AppContext, target: Target, input: Of
       return;
     }
     const openedMatch = await lockOpenedMatch(change);
-    if (SIDES.some(side => fixture[`${side}EntrantId`] !== input[`${side}EntrantId`])) {
-      throw new ConflictError(
-        'FIXTURE_SIDES_CHANGED',
-        `homeEntrantId or awayEntrantId is not in fixture ${fixture.id}`,
-      );
-    }
+    requireSides(fixture, input);
     const isReplaceable =
       openedMatch?.status === 'scheduled' && openedMatch.recorderId === userId && openedMatch.recorderDeviceId === null;
     if (openedMatch && !isReplaceable) {

@@ -71,6 +71,10 @@ export const fixtureMatchSchema = z.object({ matchId: idSchema });
 export const fixtureResultSchema = z.object({
   score: enteredScoreSchema,
   shootout: enteredScoreSchema.nullable().default(null),
+  sides: fixtureSchema
+    .pick({ homeEntrantId: true, awayEntrantId: true })
+    .optional()
+    .describe('The entrants that the user saw. The result is refused if the fixture has others'),
 });
 export const fixtureRulingSchema = fixtureSchema.pick({ ruling: true });
 export const fixtureRecorderSchema = z.object({ userId: idSchema.nullable().describe('Null for the organiser') });

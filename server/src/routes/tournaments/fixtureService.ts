@@ -9,7 +9,13 @@ import { saveMatchState } from '../matches/saveMatchState';
 import { enqueueNotification } from '../notifications/enqueue';
 import { findUnlistableUserIds } from '../safety/blocks';
 import { requireOrganiser, type Target } from './access';
-import { changeFixture, createNotPlayableError, requireRecorder, type FixtureChange } from './fixtureAccess';
+import {
+  changeFixture,
+  createNotPlayableError,
+  requireRecorder,
+  requireSides,
+  type FixtureChange,
+} from './fixtureAccess';
 import { createFixtureMatch } from './fixtureMatchService';
 import { updateFixture, type FixtureWithMatch } from './fixtureRepository';
 import type { FixtureResult } from './fixtureSchemas';
@@ -33,6 +39,7 @@ export function enterFixtureResult(context: AppContext, target: Target, result: 
     } else if (fixture.outcome !== null) {
       throw createNotPlayableError(fixture);
     }
+    requireSides(fixture, result.sides ?? fixture);
     const matchId = fixture.matchId ?? (await createFixtureMatch(change)).id;
     await enterMatchResult(transaction, matchId, { ...result, actorId: userId, now });
   });

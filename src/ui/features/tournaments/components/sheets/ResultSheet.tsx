@@ -26,6 +26,12 @@ function FixtureResultForm({
     away: getFixtureSide(tournament, fixture, 'away'),
   };
 
+  const sendResult = (): ReturnType<typeof enterResult> => {
+    const { id, homeEntrantId, awayEntrantId } = fixture;
+    const body = { score, shootout: needsShootout ? shootout : null, sides: { homeEntrantId, awayEntrantId } };
+    return enterResult({ id, body });
+  };
+
   const finishEntry = (): void => {
     onClose();
     showToast(t('result.saved'), 'success');
@@ -52,7 +58,7 @@ function FixtureResultForm({
       <SubmitButton
         label={t('result.save')}
         disabled={isShootoutLevel}
-        sendRequest={() => enterResult({ id: fixture.id, body: { score, shootout: needsShootout ? shootout : null } })}
+        sendRequest={sendResult}
         onSuccess={finishEntry}
       />
     </>
