@@ -1,15 +1,9 @@
+import { recordFinalOffline } from './support/finalRecording';
 import { createPlayer, expect, test } from './support/fixtures';
 import { finishMatch, pressButton } from './support/recording';
 import { scheduleMatch } from './support/scheduledMatch';
 import { createTeam } from './support/teams';
-import {
-  enterResults,
-  getButton,
-  listPlayableFixtures,
-  openTab,
-  saveResult,
-  startTournament,
-} from './support/tournaments';
+import { getButton, listPlayableFixtures, openTab, saveResult, startTournament } from './support/tournaments';
 
 const HEARTBEAT_TIMEOUT_MS = 3 * 60_000;
 
@@ -66,30 +60,10 @@ test('a fixture that was decided during an offline recording says so on reconnec
   await expect(phone.page.getByRole('alert')).toContainText('it’s already decided');
 });
 
-/** Opens the final of a cup on the server, and kicks it off on the organiser's phone without signal. */
-async function recordFinalOffline(openPhone) {
-  const organiser = await createPlayer();
-  const path = await startTournament(organiser, ['Reds', 'Blues', 'Greens', 'Golds'], { format: 'knockout' });
-  const [semiFinal] = await listPlayableFixtures(organiser, path);
-  await enterResults(organiser, path, () => [1, 0]);
-  const [final] = await listPlayableFixtures(organiser, path);
-  const { matchId } = await organiser.post(`/fixtures/${final.id}/match`, {});
-  const phone = await openPhone({ player: organiser });
-  await phone.page.waitForFunction(id => localStorage.getItem('persist:matchCache')?.includes(id), matchId);
-  await phone.setOnline(false);
-  await phone.open(`/matches/${matchId}/console`);
-  await pressButton(phone.page, 'Kick off');
-  await pressButton(phone.page, 'Goal, Reds');
-  await pressButton(phone.page, 'Done');
-  return {
-    phone,
-    correctSemiFinal: (home, away) => organiser.put(`/fixtures/${semiFinal.id}/result`, { score: { home, away } }),
-    getFinal: () => organiser.get(`/matches/${matchId}`),
-  };
-}
-
 test('an offline recording of sides that were corrected meanwhile is refused and discarded', async ({ openPhone }) => {
-  const { phone, correctSemiFinal, getFinal } = await recordFinalOffline(openPhone);
+  const organiser = await createPlayer();
+  const phone = await openPhone({ player: organiser });
+  const { correctSemiFinal, getFinal } = await recordFinalOffline(phone, organiser);
   const { page } = phone;
   await correctSemiFinal(0, 1);
 
@@ -103,7 +77,9 @@ test('an offline recording of sides that were corrected meanwhile is refused and
 });
 
 test('a refused recording is sent once the organiser has restored its sides', async ({ openPhone }) => {
-  const { phone, correctSemiFinal, getFinal } = await recordFinalOffline(openPhone);
+  const organiser = await createPlayer();
+  const phone = await openPhone({ player: organiser });
+  const { correctSemiFinal, getFinal } = await recordFinalOffline(phone, organiser);
   const { page } = phone;
   await correctSemiFinal(0, 1);
   await phone.setOnline(true);
