@@ -36,7 +36,8 @@ function InviteLink({ team }: { team: Team }): ReactElement {
   if (!invite) {
     return (
       <>
-        <Skeleton height={40} />
+        <Skeleton height={14} />
+        <Skeleton width="40%" height={14} />
         <Skeleton height={50} radius={RADIUS.control} />
         <Skeleton height={50} radius={RADIUS.control} />
       </>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Entrant } from '../../../../data/api/endpoints.generated';
-import { ListRow, Row, TeamBadge, Text, type ListRowProps } from '../../../shared/components';
+import { ListRow, Row, TeamBadge, Text, useIsNarrow, type ListRowProps } from '../../../shared/components';
 
 interface EntrantRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
   entrant: Entrant;
@@ -9,6 +9,8 @@ interface EntrantRowProps extends Omit<ListRowProps, 'title' | 'leading'> {
 }
 
 export function EntrantRow({ entrant, ordinal, ...rowProps }: EntrantRowProps): ReactElement {
+  // Beside controls on a narrow screen, the name needs the badge's width.
+  const hasBadgeSpace = !useIsNarrow() || !rowProps.actions;
   const leading = (
     <Row gap="sm">
       {ordinal !== undefined && (
@@ -16,7 +18,7 @@ export function EntrantRow({ entrant, ordinal, ...rowProps }: EntrantRowProps): 
           {ordinal}
         </Text>
       )}
-      <TeamBadge team={entrant} size={30} />
+      {hasBadgeSpace && <TeamBadge team={entrant} size={30} />}
     </Row>
   );
   return <ListRow {...rowProps} wrapTitle title={entrant.name} leading={leading} />;

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Column, IconButton, StackHeader, Text } from '../../../shared/components';
+import { Column, IconButton, StackHeader, Text, useIsNarrow } from '../../../shared/components';
 import { ShareButton } from '../../../shared/sharing';
 import type { TournamentViewProps } from '../model/overlays';
-import { formatOverview } from '../model/tournamentText';
+import { formatOverview, formatStructure } from '../model/tournamentText';
 
 export function TournamentHeader({ tournament, openOverlay }: TournamentViewProps): ReactElement {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrow();
   return (
     <StackHeader
       actions={
@@ -20,8 +21,8 @@ export function TournamentHeader({ tournament, openOverlay }: TournamentViewProp
         <Text role="heading" variant="section" numberOfLines={3}>
           {tournament.name}
         </Text>
-        <Text variant="caption" color="textSecondary" numberOfLines={2}>
-          {formatOverview(tournament)}
+        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+          {isNarrow ? formatStructure(tournament) : formatOverview(tournament)}
         </Text>
       </Column>
     </StackHeader>

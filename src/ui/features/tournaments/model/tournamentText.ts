@@ -6,10 +6,14 @@ import { formatFixtureTitle, formatOutcome, formatBookingCaption, getFixtureSide
 
 const t = i18n.getFixedT(null, 'tournaments');
 
+/** "League · 10 teams" */
+export function formatStructure({ format, teamCount }: Pick<TournamentSummary, 'format' | 'teamCount'>): string {
+  return joinDetails(t(`format.${format}`), t('teamCount', { count: teamCount }));
+}
+
 /** "League · 10 teams · 5v5" */
 export function formatOverview(tournament: Pick<TournamentSummary, 'format' | 'teamCount' | 'matchFormat'>): string {
-  const { format, teamCount, matchFormat } = tournament;
-  return joinDetails(t(`format.${format}`), t('teamCount', { count: teamCount }), formatMatchFormat(matchFormat));
+  return joinDetails(formatStructure(tournament), formatMatchFormat(tournament.matchFormat));
 }
 
 function formatLastKickOff(startsAt: Date, lastKickOffAt: Date): string {
