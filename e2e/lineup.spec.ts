@@ -118,6 +118,19 @@ test('one save stores both sides, filled with guests', async ({ openPhone }) => 
     .toEqual([5, 5]);
 });
 
+test('the picker lists the squad’s unlisted players first', async ({ openPhone }) => {
+  const captain = await createPlayer({ displayName: 'Zed Captain' });
+  const team = await createTeam(captain, 'Five Alive', ['Ana Sá', 'Ben Oye']);
+  const { page } = await openEditor(openPhone, { player: captain, details: { home: team.side } });
+  await clickButton(page, /^Ben Oye/);
+  await clickButton(page, 'Remove from line-up');
+
+  await clickButton(page, 'Add player');
+
+  const squadRows = page.getByRole('dialog').getByRole('button', { name: /^(Zed|Ana|Ben) / });
+  await expect(squadRows.first()).toHaveAccessibleName(/^Ben Oye/);
+});
+
 test('a searched player cannot also be picked for the other side', async ({ openPhone }) => {
   await createPlayer({ displayName: 'Zoë Quintána' });
   const { page } = await openEditor(openPhone);

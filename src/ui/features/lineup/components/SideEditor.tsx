@@ -7,7 +7,7 @@ import { useDeviceServices } from '../../../../device/useDeviceServices';
 import { Button, ChipGroup, Column, Row, Text } from '../../../shared/components';
 import { RatedNotice } from '../../../shared/match';
 import { getSideColors } from '../../../shared/theme';
-import { toListedPlayers, useSquad } from '../../../shared/playerPicker';
+import { isListedIn, toListedPlayers, useSquad } from '../../../shared/playerPicker';
 import type { LineupDraft } from '../hooks/useLineupDraft';
 import { moveParticipant } from '../model/lineupEdits';
 import { ClearLineupButton } from './ClearLineupButton';
@@ -26,6 +26,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
   const { randomSource } = useDeviceServices();
   const squad = useSquad(match[side].teamId);
   const [pickerTarget, setPickerTarget] = useState<PickerTarget | null>(null);
+  const [lineupBeforePicking, setLineupBeforePicking] = useState<Lineup | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
   const lineup = draft.getLineup(side);
@@ -40,6 +41,16 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
       squad.proposeLineup(match.format, draft.lineups[getOpposingSide(side)]),
       toListedPlayers(squad.candidates),
     );
+
+  const openPicker = (target: PickerTarget): void => {
+    setLineupBeforePicking(lineup);
+    setPickerTarget(target);
+  };
+  // Players who can be added come first. The order is fixed while the picker is open, so that no row moves on a tap.
+  const orderedSquad = [
+    ...squad.candidates.filter(candidate => !isListedIn(lineupBeforePicking, candidate)),
+    ...squad.candidates.filter(candidate => isListedIn(lineupBeforePicking, candidate)),
+  ];
 
   const isUnset = match.status === 'scheduled' && match.lineups[side] === null && !draft.edits[side];
   const startsFromSquad = isUnset && squad.candidates.length > 0 && !squad.isFetching;
@@ -81,7 +92,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
         isDraggable={!arePositionsLocked}
         onMove={(participantId, placement) => setLineup(moveParticipant(lineup, participantId, placement))}
         onPlayerPress={setSelectedId}
-        onAddPress={slot => setPickerTarget(slot === null ? { kind: 'add' } : { kind: 'slot', slot })}
+        onAddPress={slot => openPicker(slot === null ? { kind: 'add' } : { kind: 'slot', slot })}
       />
       {hasFreeSlot && !isEmpty && fillButtons}
       <RatedNotice match={{ ...match, lineups: draft.lineups }} />
@@ -98,7 +109,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
         arePositionsLocked={arePositionsLocked}
         hasEvents={match.events.flatMap(listInvolvedIds).some(participantId => participantId === selectedId)}
         onChange={setLineup}
-        onReplace={participantId => setPickerTarget({ kind: 'replace', participantId })}
+        onReplace={participantId => openPicker({ kind: 'replace', participantId })}
         onClose={() => setSelectedId(null)}
       />
       <PlayerPickerSheet
@@ -106,7 +117,7 @@ export function SideEditor({ match, side, draft }: SideEditorProps): ReactElemen
         match={match}
         side={side}
         draft={draft}
-        squad={squad.candidates}
+        squad={orderedSquad}
         isBenchOnly={arePositionsLocked}
         onClose={() => setPickerTarget(null)}
       />

@@ -22,7 +22,7 @@ export const lineup = {
   liveHint: 'The match has kicked off. Add late arrivals to the bench, or tap a no-show to remove them.',
   notEditable: {
     title: 'You can’t change this line-up',
-    message: 'The recorder sets both line-ups. Until kick-off, a captain can set their own team’s.',
+    message: 'Only the recorder can, or a team’s captain before kick-off.',
   },
   picker: {
     title: { add: 'Add players', slot: 'Choose a player', replace: 'Choose a replacement' },
