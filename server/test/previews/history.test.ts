@@ -1,7 +1,7 @@
 import { DAY_MS } from '@rondo/football-rules/time';
 import { describe, expect, it } from 'vitest';
 import { loadOddsPredictor } from '../../src/routes/previews/oddsService';
-import { buildResult, createPlayers, playMatch, scheduleMatch } from '../matches/support';
+import { buildGoal, buildResult, createPlayers, playMatch, scheduleMatch, startMatch } from '../matches/support';
 import { setUpTestServer } from '../support/testServer';
 import { createTeam } from '../teams/support';
 import { buildTeamSides, scheduleWithLineups } from './support';
@@ -50,6 +50,25 @@ describe('odds for two lists of players', () => {
     const { homeWinPct, awayWinPct } = await predictForPlayers(losers, [first, second]);
 
     expect(awayWinPct).toBeGreaterThan(homeWinPct);
+  });
+
+  it('favour the higher rating between players without results', async () => {
+    const [first, second] = await createPlayers(server, 2);
+    await server.database.updateTable('users').set({ rating: 1200 }).where('id', '=', second.id).execute();
+
+    const { homeWinPct, awayWinPct } = await predictForPlayers([first], [second]);
+
+    expect(awayWinPct).toBeGreaterThan(homeWinPct);
+  });
+
+  it('ignore an abandoned match', async () => {
+    const [first, second] = await createPlayers(server, 2);
+    const recorder = await startMatch(server, { home: [first], away: [second] });
+    await recorder.record(buildGoal('home'), buildGoal('home'), { kind: 'abandon' });
+
+    const { homeWinPct, awayWinPct } = await predictForPlayers([first], [second]);
+
+    expect(homeWinPct).toBe(awayWinPct);
   });
 
   it('follow a corrected result', async () => {
@@ -102,6 +121,17 @@ describe('a preview of two teams', () => {
       { kind: 'headToHead', homeWinCount: 3, drawCount: 1, awayWinCount: 0 },
       { kind: 'lastMeeting', home: 4, away: 2 },
     ]);
+  });
+
+  it.each([
+    ['unbeatenStreak', '1-1 2-0 1-1 1-1', { count: 4 }],
+    ['homeWins', '2-1 2-1 1-2 2-1 2-1', { count: 4, matchCount: 5 }],
+    ['cleanSheets', '0-0 1-2 1-0', { count: 2, matchCount: 3 }],
+    ['goalsScored', '9-1 0-1 3-1 1-2 2-2 0-1', { count: 6, matchCount: 5 }],
+  ])('states %s after %s', async (kind, scores, figures) => {
+    const { facts } = await previewAfterResults(scores.split(' ').map(score => score.split('-').map(Number)));
+
+    expect(facts[0]).toMatchObject({ kind, side: 'home', ...figures });
   });
 
   it('says so when there is little history', async () => {

@@ -61,12 +61,15 @@ export function evaluateBadges({ history, rating, globalRank }: BadgeInput): Bad
     };
   }
 
-  const streakMaster = evaluateSeries('streak_master', computeWinStreakSeries(history));
+  const winStreaks = computeWinStreakSeries(history);
   return [
     evaluateSeries('goal_hunter', computeRecentGoalSeries(history)),
     evaluateSeries('clean_sheet_guardian', computeCleanSheetSeries(history)),
     // Streak Master stays active after the streak ends.
-    { ...streakMaster, active: streakMaster.earningMatchId !== null },
+    {
+      ...evaluateSeries('streak_master', winStreaks),
+      active: winStreaks.some(length => length >= BADGE_TARGETS.streak_master),
+    },
     evaluateSeries('elite_rating', computeRatingSeries(history, rating), rating),
     { kind: 'top_100', active: globalRank <= BADGE_TARGETS.top_100, currentValue: globalRank, earningMatchId: null },
   ];

@@ -1,6 +1,7 @@
 /** What one finished match contributed to one player. */
 export interface PlayerMatchRecord {
-  matchId: string;
+  /** Needed only for a badge's `earningMatchId`. */
+  matchId?: string;
   outcome: 'win' | 'draw' | 'loss';
   goals: number;
   /** True only for a clean sheet kept as GK or DEF. */

@@ -1,4 +1,4 @@
-import { computeSum } from '../arithmetic';
+import { computeMean, computeSum } from '../arithmetic';
 import { PLAYER_POSITIONS, type PlayerPosition } from '../input';
 import type { Side } from '../lineup';
 
@@ -13,7 +13,16 @@ export interface BalancedPlayer {
 
 export type Split<Player> = Record<Side, Player[]>;
 
-interface ScoredSplit<Player> extends Split<Player> {
+interface Totals {
+  playerCount: number;
+  ratingSum: number;
+  guestCount: number;
+  positionCounts: Record<PlayerPosition, number>;
+}
+
+/** The away side is everyone else. It is left out because a search scores thousands of splits. */
+interface ScoredSplit<Player> {
+  home: Player[];
   lacksGoalkeeper: boolean;
   /** The gap between the average ratings, multiplied by both side sizes so that it stays an integer. */
   scaledRatingGap: number;
@@ -21,27 +30,42 @@ interface ScoredSplit<Player> extends Split<Player> {
   positionGap: number;
 }
 
-function sumRatings(players: readonly BalancedPlayer[]): number {
-  return computeSum(players, player => player.rating);
-}
-
 export function computeAverageRating(players: readonly BalancedPlayer[]): number {
-  return sumRatings(players) / players.length;
+  return computeMean(players.map(player => player.rating));
 }
 
-function scoreSplit<Player extends BalancedPlayer>(players: readonly Player[], home: Player[]): ScoredSplit<Player> {
-  const away = players.filter(player => !home.includes(player));
-  const getCountGap = (isCounted: (player: Player) => boolean): number =>
-    Math.abs(home.filter(isCounted).length - away.filter(isCounted).length);
-  const isGoalkeeper = (player: Player): boolean => player.position === 'GK';
-  const goalkeeperCount = players.filter(isGoalkeeper).length;
+function computeTotals(players: readonly BalancedPlayer[]): Totals {
+  const positionCounts = { GK: 0, DEF: 0, MID: 0, FWD: 0 };
+  const totals = { playerCount: players.length, ratingSum: 0, guestCount: 0, positionCounts };
+  for (const { userId, rating, position } of players) {
+    totals.ratingSum += rating;
+    totals.guestCount += userId === null ? 1 : 0;
+    positionCounts[position] += 1;
+  }
+  return totals;
+}
+
+function listAwayPlayers<Player>(players: readonly Player[], home: readonly Player[]): Player[] {
+  return players.filter(player => !home.includes(player));
+}
+
+function getCountGap(homeCount: number, overallCount: number): number {
+  return Math.abs(homeCount - (overallCount - homeCount));
+}
+
+/** `overall` holds the totals of both sides. */
+function scoreSplit<Player extends BalancedPlayer>(home: Player[], overall: Totals): ScoredSplit<Player> {
+  const { playerCount, ratingSum, guestCount, positionCounts } = computeTotals(home);
+  const getPositionGap = (position: PlayerPosition): number =>
+    getCountGap(positionCounts[position], overall.positionCounts[position]);
   return {
     home,
-    away,
-    lacksGoalkeeper: goalkeeperCount >= 2 && getCountGap(isGoalkeeper) === goalkeeperCount,
-    scaledRatingGap: Math.abs(sumRatings(home) * away.length - sumRatings(away) * home.length),
-    guestGap: getCountGap(player => player.userId === null),
-    positionGap: computeSum(PLAYER_POSITIONS, position => getCountGap(player => player.position === position)),
+    lacksGoalkeeper: overall.positionCounts.GK >= 2 && getPositionGap('GK') === overall.positionCounts.GK,
+    scaledRatingGap: Math.abs(
+      ratingSum * (overall.playerCount - playerCount) - (overall.ratingSum - ratingSum) * playerCount,
+    ),
+    guestGap: getCountGap(guestCount, overall.guestCount),
+    positionGap: computeSum(PLAYER_POSITIONS, getPositionGap),
   };
 }
 
@@ -55,12 +79,21 @@ function compareSplits<Player>(first: ScoredSplit<Player>, second: ScoredSplit<P
 }
 
 function listCombinations<Item>(items: readonly Item[], size: number): Item[][] {
-  if (size === 0) {
-    return [[]];
+  const combinations: Item[][] = [];
+  const chosenItems: Item[] = [];
+  function extendCombination(startIndex: number): void {
+    if (chosenItems.length === size) {
+      combinations.push([...chosenItems]);
+      return;
+    }
+    items.slice(startIndex, items.length - (size - chosenItems.length) + 1).forEach((item, offset) => {
+      chosenItems.push(item);
+      extendCombination(startIndex + offset + 1);
+      chosenItems.pop();
+    });
   }
-  return items
-    .slice(0, items.length - size + 1)
-    .flatMap((item, index) => listCombinations(items.slice(index + 1), size - 1).map(rest => [item, ...rest]));
+  extendCombination(0);
+  return combinations;
 }
 
 /** Applies the best exchange of two players until none improves the split. */
@@ -68,9 +101,11 @@ function findLocalOptimum<Player extends BalancedPlayer>(
   players: readonly Player[],
   split: ScoredSplit<Player>,
 ): ScoredSplit<Player> {
+  const overall = computeTotals(players);
+  const away = listAwayPlayers(players, split.home);
   const [bestNeighbour] = split.home
-    .flatMap(leaving => split.away.map(joining => split.home.map(player => (player === leaving ? joining : player))))
-    .map(home => scoreSplit(players, home))
+    .flatMap(leaving => away.map(joining => split.home.map(player => (player === leaving ? joining : player))))
+    .map(home => scoreSplit(home, overall))
     .sort(compareSplits);
   return bestNeighbour && compareSplits(bestNeighbour, split) < 0 ? findLocalOptimum(players, bestNeighbour) : split;
 }
@@ -79,22 +114,30 @@ function listCandidateSplits<Player extends BalancedPlayer>(
   players: readonly Player[],
   splitCount: number,
 ): ScoredSplit<Player>[] {
+  const overall = computeTotals(players);
   const homeSize = Math.ceil(players.length / 2);
   if (players.length <= MAX_EXHAUSTIVE_PLAYER_COUNT) {
-    return listCombinations(players, homeSize).map(home => scoreSplit(players, home));
+    return listCombinations(players, homeSize).map(home => scoreSplit(home, overall));
   }
   return Array.from({ length: Math.min(2 * splitCount, players.length - homeSize) }, (_, offset) =>
-    findLocalOptimum(players, scoreSplit(players, players.slice(offset, offset + homeSize))),
+    findLocalOptimum(players, scoreSplit(players.slice(offset, offset + homeSize), overall)),
   );
 }
 
 /** Keeps the first of the splits that divide `comparedPlayers` alike, with the sides in either order. */
-function listDistinctSplits<Player>(splits: Split<Player>[], comparedPlayers: readonly Player[]): Split<Player>[] {
-  const splitsByKey = new Map<string, Split<Player>>();
+function listDistinctSplits<Player>(
+  splits: ScoredSplit<Player>[],
+  comparedPlayers: readonly Player[],
+  maxCount: number,
+): ScoredSplit<Player>[] {
+  const splitsByKey = new Map<string, ScoredSplit<Player>>();
   for (const split of splits) {
     const homeFlags = comparedPlayers.map(player => split.home.includes(player));
     const key = homeFlags.map(isHome => isHome === homeFlags[0]).join();
     splitsByKey.set(key, splitsByKey.get(key) ?? split);
+    if (splitsByKey.size === maxCount) {
+      break;
+    }
   }
   return [...splitsByKey.values()];
 }
@@ -113,8 +156,8 @@ export function balanceSides<Player extends BalancedPlayer>(
     .sort(compareSplits);
   // Guests have one rating, so an exchange of two is no real alternative while registered players can move instead.
   const registeredPlayers = players.filter(player => player.userId !== null);
-  const distinctSplits = listDistinctSplits(candidates, registeredPlayers);
-  return (distinctSplits.length > 1 ? distinctSplits : listDistinctSplits(candidates, players))
+  const distinctSplits = listDistinctSplits(candidates, registeredPlayers, Math.max(splitCount, 2));
+  return (distinctSplits.length > 1 ? distinctSplits : listDistinctSplits(candidates, players, splitCount))
     .slice(0, splitCount)
-    .map(({ home, away }) => ({ home, away }));
+    .map(({ home }) => ({ home, away: listAwayPlayers(players, home) }));
 }

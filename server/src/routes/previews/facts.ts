@@ -3,7 +3,7 @@ import { SIDES, type Side } from '@rondo/football-rules/lineup';
 import { TEAM_FORM_MATCH_COUNT } from '@rondo/football-rules/team';
 import type { TeamResult } from '../teams/matchRepository';
 import { countOutcomes, getResultOutcome } from '../teams/statisticsService';
-import type { PlayerProfile } from './historyRepository';
+import type { PlayerProfile } from './profileRepository';
 import type { PreviewFact } from './schemas';
 import { countStreak } from './streak';
 
@@ -14,8 +14,8 @@ export interface SideHistory {
   teamId: string | null;
   /** The team's results, newest first. */
   results: TeamResult[];
-  /** The side's registered players. */
-  profiles: PlayerProfile[];
+  /** The side's registered players, by user id. */
+  profiles: ReadonlyMap<string, PlayerProfile>;
 }
 
 type Histories = Record<Side, SideHistory>;
@@ -75,16 +75,17 @@ function listTrendFacts(side: Side, results: TeamResult[]): PreviewFact[] {
 }
 
 function listRatingFacts({ home, away }: Histories): PreviewFact[] {
-  const hasPlayed = ({ profiles }: SideHistory): boolean => profiles.some(profile => profile.history.length > 0);
+  const hasPlayed = ({ profiles }: SideHistory): boolean =>
+    [...profiles.values()].some(profile => profile.history.length > 0);
   const getAverage = ({ profiles }: SideHistory): number =>
-    Math.round(computeMean(profiles.map(({ rating }) => rating)));
+    Math.round(computeMean([...profiles.values()].map(({ rating }) => rating)));
   return hasPlayed(home) && hasPlayed(away)
     ? [{ kind: 'averageRating', home: getAverage(home), away: getAverage(away) }]
     : [];
 }
 
 function hasInsufficientHistory({ results, profiles }: SideHistory): boolean {
-  const meanMatchCount = computeMean(profiles.map(profile => profile.history.length));
+  const meanMatchCount = computeMean([...profiles.values()].map(profile => profile.history.length));
   return Math.max(results.length, meanMatchCount) < MIN_TREND_MATCH_COUNT;
 }
 

@@ -1,19 +1,8 @@
-import type { PlayerMatchRecord } from '@rondo/football-rules/badge';
 import type { Lineups, MatchFormat } from '@rondo/football-rules/lineup';
 import { sql, type RawBuilder } from 'kysely';
 import type { Database } from '../../database/database';
+import type { PlayerRating } from '../../prediction/predictOutcome';
 import type { MatchRecord } from '../matches/matchRecord';
-
-export interface PlayerResult extends PlayerMatchRecord {
-  assists: number;
-  opponentTeamId: string | null;
-}
-
-export interface PlayerProfile {
-  rating: number;
-  /** Every finished match, newest first. */
-  history: PlayerResult[];
-}
 
 export type FinishedMatchRow = Pick<
   MatchRecord,
@@ -31,26 +20,11 @@ export type FinishedMatchRow = Pick<
 const MATCH_COUNT_PER_SUBJECT = 60;
 const MAX_MATCH_COUNT = 1000;
 
-export async function findPlayerProfiles(database: Database, userIds: string[]): Promise<Map<string, PlayerProfile>> {
-  const [users, results] = await Promise.all([
-    database
-      .selectFrom('users')
-      .select(['id', 'rating'])
-      .where(sql<boolean>`id = ANY(${userIds})`)
-      .execute(),
-    database
-      .selectFrom('matchResults')
-      .innerJoin('matches', 'matches.id', 'matchResults.matchId')
-      .select(['userId', 'matchId', 'outcome', 'goals', 'assists', 'cleanSheet', 'ratingChange'])
-      .select(sql<string | null>`CASE side WHEN 'home' THEN away_team_id ELSE home_team_id END`.as('opponentTeamId'))
-      .where(sql<boolean>`user_id = ANY(${userIds})`)
-      .orderBy('playedAt', 'desc')
-      .orderBy('matchId', 'desc')
-      .execute(),
-  ]);
-  const profiles = new Map(users.map(({ id, rating }): [string, PlayerProfile] => [id, { rating, history: [] }]));
-  results.forEach(result => profiles.get(result.userId)?.history.push(result));
-  return profiles;
+export async function findPlayerRatings(database: Database, userIds: string[]): Promise<Map<string, PlayerRating>> {
+  const { rows } = await sql<PlayerRating & { id: string }>`
+    SELECT id, rating, (SELECT count(rating_change) FROM match_results WHERE user_id = users.id) AS rated_match_count
+    FROM users WHERE id = ANY(${userIds})`.execute(database);
+  return new Map(rows.map(row => [row.id, row]));
 }
 
 function isRecentMatchOf(subjectIds: string[]): RawBuilder<boolean> {

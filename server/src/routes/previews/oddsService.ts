@@ -5,13 +5,7 @@ import { learnResult } from '../../prediction/learnResult';
 import { createModel, type CompetitorId, type Model } from '../../prediction/model';
 import { roundToPercentages, type OutcomePercentages } from '../../prediction/percentages';
 import { predictOutcome, type PlayerRating } from '../../prediction/predictOutcome';
-import {
-  findPlayerProfiles,
-  listRecentMatches,
-  listRecentTeamIds,
-  type FinishedMatchRow,
-  type PlayerProfile,
-} from './historyRepository';
+import { findPlayerRatings, listRecentMatches, listRecentTeamIds, type FinishedMatchRow } from './historyRepository';
 
 export interface OddsSide {
   teamId: string | null;
@@ -27,8 +21,6 @@ export interface OddsRequest extends Record<Side, OddsSide> {
 }
 
 export interface OddsPredictor {
-  /** The rating and results of each registered player that the predictor was loaded for. */
-  profiles: ReadonlyMap<string, PlayerProfile>;
   /** Makes no query, so a caller can compare many ways to split the same players. */
   predictOdds(request: OddsRequest): OutcomePercentages;
 }
@@ -70,20 +62,16 @@ async function listTrainingMatches(database: Database, subjectIds: string[]): Pr
 export async function loadOddsPredictor(database: Database, sides: readonly OddsSide[]): Promise<OddsPredictor> {
   const userIds = sides.flatMap(side => side.players.flatMap(player => player.userId ?? []));
   const teamIds = sides.flatMap(side => side.teamId ?? []);
-  const [profiles, matches] = await Promise.all([
-    findPlayerProfiles(database, userIds),
+  const [ratings, matches] = await Promise.all([
+    findPlayerRatings(database, userIds),
     listTrainingMatches(database, [...userIds, ...teamIds]),
   ]);
   const model = trainModel(matches);
 
   const listRatings = ({ players }: OddsSide): PlayerRating[] =>
-    players.map(({ userId }) => {
-      const { rating, history } = profiles.get(userId ?? '') ?? { rating: INITIAL_RATING, history: [] };
-      return { rating, ratedMatchCount: history.filter(result => result.ratingChange !== null).length };
-    });
+    players.map(({ userId }) => ratings.get(userId ?? '') ?? { rating: INITIAL_RATING, ratedMatchCount: 0 });
 
   return {
-    profiles,
     predictOdds: ({ home, away, ...conditions }) =>
       roundToPercentages(
         predictOutcome(model, {

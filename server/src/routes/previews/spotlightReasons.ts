@@ -1,7 +1,7 @@
 import { computeSum } from '@rondo/football-rules/arithmetic';
 import { BADGE_TARGETS, evaluateBadges, GOAL_HUNTER_MATCH_COUNT, type BadgeKind } from '@rondo/football-rules/badge';
 import { RATING_CHANGE_CAP } from '@rondo/football-rules/rating';
-import type { PlayerProfile, PlayerResult } from './historyRepository';
+import type { PlayerProfile, PlayerResult } from './profileRepository';
 import type { SpotlightReason } from './schemas';
 import { countStreak } from './streak';
 
@@ -19,9 +19,9 @@ interface ReasonRule extends SpotlightReason {
   scorePerCount: number;
 }
 
-function listFormReasons({ history }: PlayerProfile, opponentTeamId: string | null): ScoredReason[] {
+function listFormReasons({ history }: PlayerProfile): ScoredReason[] {
   const recent = history.slice(0, RECENT_MATCH_COUNT);
-  const meetings = history.filter(result => opponentTeamId !== null && result.opponentTeamId === opponentTeamId);
+  const meetings = history.filter(result => result.isAgainstOpponent);
   const getTotal = (results: PlayerResult[], getValue: (result: PlayerResult) => number | boolean | null) => ({
     count: computeSum(results, result => Number(getValue(result))),
     matchCount: results.length,
@@ -75,13 +75,13 @@ function listBadgeReasons({ history, rating }: PlayerProfile): ScoredReason[] {
 }
 
 /** Lists every true statement about a registered player. The list is never empty. */
-export function listPlayerReasons(profile: PlayerProfile, opponentTeamId: string | null): ScoredReason[] {
+export function listPlayerReasons(profile: PlayerProfile): ScoredReason[] {
   const matchCount = profile.history.length;
   if (matchCount === 0) {
     return [{ kind: 'noHistory', count: 0, matchCount, score: 0.05 }];
   }
   return [
-    ...listFormReasons(profile, opponentTeamId),
+    ...listFormReasons(profile),
     ...listBadgeReasons(profile),
     { kind: 'matchesPlayed', count: matchCount, matchCount, score: 0.1 },
   ];

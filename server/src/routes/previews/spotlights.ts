@@ -1,6 +1,6 @@
-import { getOpposingSide, SIDES, type Side } from '@rondo/football-rules/lineup';
+import { SIDES, type Side } from '@rondo/football-rules/lineup';
 import type { PreviewInput, PreviewPlayer } from '../../gateways/previewGenerator';
-import type { PlayerProfile } from './historyRepository';
+import type { PlayerProfile } from './profileRepository';
 import type { StoredSpotlight } from './schemas';
 import { listPlayerReasons, type ScoredReason } from './spotlightReasons';
 
@@ -17,10 +17,9 @@ function getGuestReason({ guestName }: PreviewPlayer): ScoredReason {
 }
 
 function listCandidates(input: PreviewInput, side: Side, profiles: Profiles): Candidate[] {
-  const opponentTeamId = input[getOpposingSide(side)].teamId;
   return input[side].players.flatMap(player => {
     const profile = profiles.get(player.userId ?? '');
-    const reasons = profile ? listPlayerReasons(profile, opponentTeamId) : [getGuestReason(player)];
+    const reasons = profile ? listPlayerReasons(profile) : [getGuestReason(player)];
     return reasons.map(reason => ({ side, playerId: player.playerId, userId: player.userId, reason }));
   });
 }
