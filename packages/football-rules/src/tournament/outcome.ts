@@ -51,10 +51,14 @@ export function decideFixture(fixture: Fixture, home: Entrant, away: Entrant): F
   return knockoutWinner === null ? UNDECIDED : { outcome: 'played', winnerEntrantId: knockoutWinner.id };
 }
 
+export interface ScoredFixture extends Pick<Fixture, 'outcome' | 'homeEntrantId'> {
+  /** Read only for a walkover. */
+  winnerEntrantId: string | null;
+  match: { score: FixtureScore } | null;
+}
+
 /** The score that counts for a fixture: 3–0 for a walkover, and the current score while it is live. */
-export function getFixtureScore(
-  fixture: Pick<Fixture, 'outcome' | 'winnerEntrantId' | 'homeEntrantId' | 'match'>,
-): FixtureScore | null {
+export function getFixtureScore(fixture: ScoredFixture): FixtureScore | null {
   if (fixture.outcome === 'walkover') {
     const isHomeWin = fixture.winnerEntrantId === fixture.homeEntrantId;
     return isHomeWin ? { home: WALKOVER_GOALS, away: 0 } : { home: 0, away: WALKOVER_GOALS };

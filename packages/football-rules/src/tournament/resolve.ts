@@ -10,7 +10,8 @@ export interface ResolvedTournament extends TournamentState {
   championEntrantId: string | null;
 }
 
-function resolveRoundRobin({ entrants, fixtures }: TournamentState): Fixture[] {
+/** Decides the round-robin fixtures. Each depends only on its own match, ruling and entrants. */
+export function resolveRoundRobin({ entrants, fixtures }: Pick<TournamentState, 'entrants' | 'fixtures'>): Fixture[] {
   const entrantsById = new Map(entrants.map(entrant => [entrant.id, entrant]));
   return fixtures
     .filter(fixture => fixture.stage === 'round_robin')

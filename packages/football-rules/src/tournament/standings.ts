@@ -13,6 +13,13 @@ export interface StandingsResult {
   isLive: boolean;
 }
 
+interface EntrantResult {
+  goalsFor: number;
+  goalsAgainst: number;
+  isLive: boolean;
+  formResult: FormResult;
+}
+
 interface EntrantTotals {
   entrantId: string;
   played: number;
@@ -42,14 +49,27 @@ function getFormResult(goalsFor: number, goalsAgainst: number): FormResult {
   return goalsFor > goalsAgainst ? 'win' : 'loss';
 }
 
-function computeTotals(entrantId: string, results: readonly StandingsResult[], rule: PointsRule): EntrantTotals {
-  const ownResults = results
-    .filter(result => result.homeEntrantId === entrantId || result.awayEntrantId === entrantId)
-    .map(({ homeEntrantId, score, isLive }) => {
-      const [goalsFor, goalsAgainst] =
-        homeEntrantId === entrantId ? [score.home, score.away] : [score.away, score.home];
-      return { goalsFor, goalsAgainst, isLive, formResult: getFormResult(goalsFor, goalsAgainst) };
-    });
+/** Returns each entrant's results in their given order. */
+function groupResultsByEntrant(results: readonly StandingsResult[]): Map<string, EntrantResult[]> {
+  const resultsByEntrant = new Map<string, EntrantResult[]>();
+  function addResult(entrantId: string, goalsFor: number, goalsAgainst: number, isLive: boolean): void {
+    const ownResults = resultsByEntrant.get(entrantId) ?? [];
+    ownResults.push({ goalsFor, goalsAgainst, isLive, formResult: getFormResult(goalsFor, goalsAgainst) });
+    resultsByEntrant.set(entrantId, ownResults);
+  }
+  for (const { homeEntrantId, awayEntrantId, score, isLive } of results) {
+    addResult(homeEntrantId, score.home, score.away, isLive);
+    addResult(awayEntrantId, score.away, score.home, isLive);
+  }
+  return resultsByEntrant;
+}
+
+function computeTotals(
+  entrantId: string,
+  resultsByEntrant: Map<string, EntrantResult[]>,
+  rule: PointsRule,
+): EntrantTotals {
+  const ownResults = resultsByEntrant.get(entrantId) ?? [];
   const won = ownResults.filter(result => result.formResult === 'win').length;
   const drawn = ownResults.filter(result => result.formResult === 'draw').length;
   const goalsFor = computeSum(ownResults, result => result.goalsFor);
@@ -65,7 +85,10 @@ function computeTotals(entrantId: string, results: readonly StandingsResult[], r
     goalsAgainst,
     goalDifference: goalsFor - goalsAgainst,
     points: won * rule.pointsWin + drawn * rule.pointsDraw,
-    form: ownResults.flatMap(result => (result.isLive ? [] : [result.formResult])).slice(-FORM_LENGTH),
+    form: ownResults
+      .filter(result => !result.isLive)
+      .slice(-FORM_LENGTH)
+      .map(result => result.formResult),
     liveScore: liveResult ? { goalsFor: liveResult.goalsFor, goalsAgainst: liveResult.goalsAgainst } : null,
   };
 }
@@ -98,8 +121,8 @@ function splitByHeadToHead(
   rule: PointsRule,
 ): EntrantTotals[][] {
   const entrantIds = new Set(rows.map(row => row.entrantId));
-  const mutualResults = results.filter(
-    result => entrantIds.has(result.homeEntrantId) && entrantIds.has(result.awayEntrantId),
+  const mutualResults = groupResultsByEntrant(
+    results.filter(result => entrantIds.has(result.homeEntrantId) && entrantIds.has(result.awayEntrantId)),
   );
   const pointsByRow = new Map(rows.map(row => [row, computeTotals(row.entrantId, mutualResults, rule).points]));
   const getPoints = (row: EntrantTotals): number => pointsByRow.get(row) ?? 0;
@@ -130,7 +153,8 @@ export function computeStandings(
   rule: PointsRule,
   tieOrders: readonly string[][] = [],
 ): StandingsRow[] {
-  const totals = entrantIds.map(entrantId => computeTotals(entrantId, results, rule));
+  const resultsByEntrant = groupResultsByEntrant(results);
+  const totals = entrantIds.map(entrantId => computeTotals(entrantId, resultsByEntrant, rule));
   const runs = partitionRows(totals, compareOverall)
     .flatMap(run => (run.length === 1 ? [run] : splitByHeadToHead(run, results, rule)))
     .flatMap(run => splitByTieOrder(run, tieOrders));

@@ -1,6 +1,6 @@
 import { listTableGroups } from './draw';
 import { QUALIFIERS_PER_GROUP } from './groups';
-import { getFixtureScore } from './outcome';
+import { getFixtureScore, type ScoredFixture } from './outcome';
 import { computeStandings, type StandingsResult, type StandingsRow } from './standings';
 import type { Entrant, Fixture, TournamentState } from './types';
 
@@ -23,7 +23,15 @@ export interface Table {
   ties: TableTie[];
 }
 
-function listResults(fixtures: Fixture[]): StandingsResult[] {
+export type TableFixture = ScoredFixture & Pick<Fixture, 'stage' | 'group' | 'awayEntrantId'>;
+
+/** The part of a `TournamentState` that its tables depend on. */
+export interface TableState extends Omit<TournamentState, 'fixtures'> {
+  /** Of a group's fixtures that have neither an outcome nor a match, one is enough to mark its table incomplete. */
+  fixtures: TableFixture[];
+}
+
+function listResults(fixtures: TableFixture[]): StandingsResult[] {
   return fixtures.flatMap(fixture => {
     const { homeEntrantId, awayEntrantId } = fixture;
     const score = getFixtureScore(fixture);
@@ -50,7 +58,7 @@ function findTies(rows: TableRow[], eligibleIds: Set<string>): TableTie[] {
   });
 }
 
-function computeTable(state: TournamentState, group: string | null): Table {
+function computeTable(state: TableState, group: string | null): Table {
   const entrants = state.entrants.filter(
     entrant => entrant.group === group && entrant.withdrawal?.policy !== 'remove_results',
   );
@@ -68,7 +76,7 @@ function computeTable(state: TournamentState, group: string | null): Table {
 }
 
 /** Computes each group's table, live matches included, from fixtures whose outcomes are resolved. */
-export function computeTables(state: TournamentState): Table[] {
+export function computeTables(state: TableState): Table[] {
   return listTableGroups(state).map(group => computeTable(state, group));
 }
 

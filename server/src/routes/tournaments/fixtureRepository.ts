@@ -113,10 +113,11 @@ export async function updateMatchOrganiser(
     .execute();
 }
 
-/** Returns the fixtures whose match is scheduled or abandoned. */
+/** Returns the fixtures whose match is scheduled or abandoned. `fixtureIds` restricts the search. */
 export function listUnplayedMatchFixtures(
   database: Database,
   tournamentId: string,
+  fixtureIds?: string[],
 ): Promise<(FixtureRow & { matchId: string })[]> {
   return database
     .selectFrom('fixtures')
@@ -124,6 +125,7 @@ export function listUnplayedMatchFixtures(
     .selectAll('fixtures')
     .select('matches.id as matchId')
     .where('tournamentId', '=', tournamentId)
+    .$if(fixtureIds !== undefined, query => query.where(sql<boolean>`fixtures.id = ANY(${fixtureIds})`))
     .where('matches.status', 'not in', STARTED_MATCH_STATUSES)
     .execute();
 }

@@ -1,7 +1,9 @@
+import { computeSum } from '@rondo/football-rules/arithmetic';
 import { SIDES } from '@rondo/football-rules/lineup';
 import {
   findConflictingFixture,
   haveSameSides,
+  resolveRoundRobin,
   resolveTournament,
   type Fixture,
   type ResolvedTournament,
@@ -13,7 +15,7 @@ import { listEntrants, updateDraw, type EntrantRow } from './entrantRepository';
 import { getFixture, listUnplayedMatchFixtures, updateResolvedFixtures } from './fixtureRepository';
 import { getTournamentRow, publishTournamentChanged, updateTournament, type TournamentRow } from './repository';
 import { replaceScorers } from './scorerRepository';
-import { loadState } from './stateRepository';
+import { findIndependentFixture, loadState, toEntrant } from './stateRepository';
 import { releaseMatch, replaceMatchSides } from './unplayedMatches';
 
 interface FixtureChange {
@@ -42,7 +44,8 @@ async function updateUnplayedMatches(
   changes: FixtureChange[],
   entrants: EntrantRow[],
 ): Promise<void> {
-  for (const { id, matchId } of await listUnplayedMatchFixtures(transaction, tournamentId)) {
+  const fixtureIds = changes.map(change => change.stored.id);
+  for (const { id, matchId } of await listUnplayedMatchFixtures(transaction, tournamentId, fixtureIds)) {
     const { stored, resolved } = changes.find(change => change.stored.id === id) ?? {};
     // A ruling keeps its voided match, so that undoing the ruling can restore it.
     if (!stored || !resolved || resolved.ruling !== null) {
@@ -57,6 +60,21 @@ async function updateUnplayedMatches(
     } else if (newSides.length > 0) {
       await replaceMatchSides(transaction, matchId, newSides, stored);
     }
+  }
+}
+
+async function storeChanges(
+  transaction: Database,
+  tournamentId: string,
+  changes: FixtureChange[],
+  entrants: EntrantRow[],
+): Promise<void> {
+  if (changes.length > 0) {
+    await updateResolvedFixtures(
+      transaction,
+      changes.map(change => change.resolved),
+    );
+    await updateUnplayedMatches(transaction, tournamentId, changes, entrants);
   }
 }
 
@@ -82,18 +100,36 @@ export async function updateProgress(transaction: Database, tournament: Tourname
     throw createConflictError(conflictingFixture, entrants);
   }
 
-  const changes = listChanges(state.fixtures, resolved.fixtures);
-  if (changes.length > 0) {
-    await updateResolvedFixtures(
-      transaction,
-      changes.map(change => change.resolved),
-    );
-    await updateUnplayedMatches(transaction, tournament.id, changes, entrants);
-  }
+  await storeChanges(transaction, tournament.id, listChanges(state.fixtures, resolved.fixtures), entrants);
   if (tournament.format === 'mixed') {
     await updateDraw(transaction, tournament.id, resolved.entrants);
   }
   await updateTournament(transaction, tournament.id, getProgressColumns(resolved));
+}
+
+/** Equals `updateProgress` after a change to one fixture, but reads the others only when they can be affected. */
+async function updateFixtureProgress(
+  transaction: Database,
+  tournament: TournamentRow,
+  fixtureId: string,
+): Promise<void> {
+  const fixture = await findIndependentFixture(transaction, fixtureId);
+  if (!fixture) {
+    return updateProgress(transaction, tournament);
+  }
+  const entrants = await listEntrants(transaction, tournament.id);
+  const changes = listChanges([fixture], resolveRoundRobin({ entrants: entrants.map(toEntrant), fixtures: [fixture] }));
+  await storeChanges(transaction, tournament.id, changes, entrants);
+
+  const decidedCountChange = computeSum(
+    changes,
+    ({ stored, resolved }) => Number(resolved.outcome !== null) - Number(stored.outcome !== null),
+  );
+  if (decidedCountChange !== 0) {
+    await updateTournament(transaction, tournament.id, {
+      decidedFixtureCount: tournament.decidedFixtureCount + decidedCountChange,
+    });
+  }
 }
 
 /** Follows a stored change to a match. `lockMatch` has locked its tournament. Throws 409 to refuse the change. */
@@ -108,7 +144,7 @@ export async function updateFixtureFromMatch(
   const { id, tournamentId } = await getFixture(transaction, match.tournamentFixtureId);
   await replaceScorers(transaction, id, match);
   if (match.status === 'finished' || match.status !== previousMatch.status) {
-    await updateProgress(transaction, await getTournamentRow(transaction, tournamentId));
+    await updateFixtureProgress(transaction, await getTournamentRow(transaction, tournamentId), id);
   }
   await publishTournamentChanged(transaction, tournamentId);
 }

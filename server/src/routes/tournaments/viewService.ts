@@ -19,7 +19,7 @@ import { getStartedState } from './fixtureRepository';
 import { findOrganiserName, getTournamentRow, listTournamentRows } from './repository';
 import type { Scorer, Tournament, TournamentListQuery, TournamentSummary } from './schemas';
 import { listScorerRows } from './scorerRepository';
-import { loadState } from './stateRepository';
+import { loadTableState } from './stateRepository';
 
 const listCursorSchema = z.tuple([matchTimeSchema, idSchema]);
 
@@ -70,7 +70,7 @@ export async function getTables(database: Database, id: string): Promise<Table[]
   if (tournament.status === 'draft') {
     return [];
   }
-  return computeTables(await loadState(database, tournament, await listEntrants(database, id)));
+  return computeTables(await loadTableState(database, tournament));
 }
 
 /** Only the organiser and a guest's team-mates see the guest's full name. */
