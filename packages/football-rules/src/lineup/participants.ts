@@ -10,7 +10,10 @@ export function getOpposingSide(side: Side): Side {
 
 /** Returns the participants of both sides, home first. */
 export function listParticipants(lineups: Lineups): SidedParticipant[] {
-  return SIDES.flatMap(side => (lineups[side]?.participants ?? []).map(participant => ({ ...participant, side })));
+  // A spread that is followed by a new property is several times slower in V8 than Object.assign.
+  return SIDES.flatMap(side =>
+    (lineups[side]?.participants ?? []).map(participant => Object.assign({}, participant, { side })),
+  );
 }
 
 export function findParticipant(lineups: Lineups, participantId: string | null): SidedParticipant | undefined {

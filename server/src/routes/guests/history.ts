@@ -1,11 +1,13 @@
 import { listParticipants, type Lineups } from '@rondo/football-rules/lineup';
-import { computePlayerStatistics, type MatchEvent } from '@rondo/football-rules/match';
+import { countPlayerGoals, type MatchEvent } from '@rondo/football-rules/match';
 import { getGuestKey } from '@rondo/football-rules/weeklyGame';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Guest } from './schemas';
 
 const MAX_HISTORY_MATCH_COUNT = 300;
+// Searching the text is cheaper than parsing it. Quotes within a JSON string are escaped, so only a real key matches.
+const NAMED_GUEST_PATTERN = '"guestName" *: *"';
 
 export interface GuestHistory extends Guest {
   /** Most recent first. */
@@ -19,22 +21,21 @@ export async function findGuestHistories(database: Database, recorderId: string)
     .innerJoin('matches', 'matches.id', 'matchListings.matchId')
     .select(['id', 'matches.startsAt', sql<Lineups>`lineups`.as('lineups'), sql<MatchEvent[]>`events`.as('events')])
     .where(eb => eb.and({ subjectId: recorderId, phase: 'ended', recorderId, status: 'finished' }))
-    .where(sql<boolean>`jsonb_path_exists(lineups::jsonb, '$.*.participants[*].guestName ? (@ != null)')`)
+    .where(sql<boolean>`lineups::text ~ ${NAMED_GUEST_PATTERN}`)
     .orderBy('matchListings.startsAt', 'desc')
     .limit(MAX_HISTORY_MATCH_COUNT)
     .execute();
 
   const histories = new Map<string, GuestHistory>();
   for (const match of matches) {
-    const statistics = computePlayerStatistics(match);
     for (const { participantId, guestName: name } of listParticipants(match.lineups)) {
       if (name === null) {
         continue;
       }
-      const lastPlayedAt = match.startsAt.toISOString();
-      const history = histories.get(getGuestKey(name)) ?? {
+      const guestKey = getGuestKey(name);
+      const history = histories.get(guestKey) ?? {
         name,
-        lastPlayedAt,
+        lastPlayedAt: match.startsAt.toISOString(),
         matchCount: 0,
         goalCount: 0,
         matchIds: [],
@@ -43,8 +44,8 @@ export async function findGuestHistories(database: Database, recorderId: string)
         history.matchIds.push(match.id);
       }
       history.matchCount = history.matchIds.length;
-      history.goalCount += statistics.find(row => row.participantId === participantId)?.goals ?? 0;
-      histories.set(getGuestKey(name), history);
+      history.goalCount += countPlayerGoals(match.events, participantId);
+      histories.set(guestKey, history);
     }
   }
   return histories;
