@@ -1,3 +1,4 @@
+import { createBatchedLookup } from '../../database/batchedLookup';
 import type { Database } from '../../database/database';
 import { prepareQuery, type Bind } from '../../database/preparedQuery';
 
@@ -17,17 +18,22 @@ export async function insertSession(
   await database.insertInto('sessions').values(session).execute();
 }
 
-const selectSession = prepareQuery((database, bind: Bind<{ tokenHash: Buffer }>) =>
+const selectSessions = prepareQuery((database, bind: Bind<{ tokenHashes: Buffer[] }>) =>
   database
     .selectFrom('sessions')
-    .select(['id', 'userId', 'signUpEmail', 'lastUsedAt'])
-    .where('tokenHash', '=', bind('tokenHash'))
+    .select(['id', 'userId', 'signUpEmail', 'lastUsedAt', 'tokenHash'])
+    .where(eb => eb('tokenHash', '=', eb.fn.any(bind('tokenHashes'))))
     .compile(),
 );
 
-export async function findSessionByTokenHash(database: Database, tokenHash: Buffer): Promise<SessionRow | undefined> {
-  const [session] = await selectSession(database, { tokenHash });
-  return session;
+// Every request looks up its session, so under load most round trips would be these.
+const findSessionByHexHash = createBatchedLookup<SessionRow>(async (database, hexHashes) => {
+  const rows = await selectSessions(database, { tokenHashes: hexHashes.map(hash => Buffer.from(hash, 'hex')) });
+  return new Map(rows.map(({ tokenHash, ...session }) => [tokenHash.toString('hex'), session]));
+});
+
+export function findSessionByTokenHash(database: Database, tokenHash: Buffer): Promise<SessionRow | undefined> {
+  return findSessionByHexHash(database, tokenHash.toString('hex'));
 }
 
 export async function findExistingSessionIds(database: Database, sessionIds: string[]): Promise<Set<string>> {
