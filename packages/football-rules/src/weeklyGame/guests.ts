@@ -1,19 +1,7 @@
-import { normalizeSearchText } from '../input';
 import { listParticipants, listUserIds, mapParticipants, type Lineups, type Participant } from '../lineup';
+import { getGuestKey } from '../team';
 
 export const CLAIM_LINK_VALIDITY_DAYS = 30;
-
-export type Person = Pick<Participant, 'userId' | 'guestName'>;
-
-/** Identifies a guest among the matches of one recorder or team, whatever the case and accents of the name. */
-export function getGuestKey(guestName: string): string {
-  return normalizeSearchText(guestName) || guestName;
-}
-
-/** Identifies a player by id and a guest by name. An anonymous guest has no key. */
-export function getPersonKey({ userId, guestName }: Person): string | null {
-  return userId ?? (guestName === null ? null : `guest:${getGuestKey(guestName)}`);
-}
 
 /** Returns the guest's entry, or undefined when the line-ups have no guest of that name or more than one. */
 function findGuestEntry(lineups: Lineups, guestName: string): Participant | undefined {

@@ -1,4 +1,5 @@
-import { getGuestKey, type Reply } from '@rondo/football-rules/weeklyGame';
+import { getGuestKey } from '@rondo/football-rules/team';
+import { type Reply } from '@rondo/football-rules/weeklyGame';
 import type { AppContext } from '../../context';
 import { ForbiddenError } from '../../http/errors';
 import { getUser } from '../account/repository';

@@ -1,5 +1,6 @@
 import { getFormationSlots, listParticipants } from '@rondo/football-rules/lineup';
-import { getGuestKey, getPlayerLimitRange, MAX_INVITATION_COUNT } from '@rondo/football-rules/weeklyGame';
+import { getPersonKey } from '@rondo/football-rules/team';
+import { getPlayerLimitRange, MAX_INVITATION_COUNT } from '@rondo/football-rules/weeklyGame';
 import { randomUUID } from 'node:crypto';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
@@ -47,7 +48,7 @@ async function listRegulars(
 
   const regulars = new Map<string, repository.NewInvitation>();
   for (const candidate of candidates) {
-    const key = candidate.guestName ? `guest:${getGuestKey(candidate.guestName)}` : candidate.userId;
+    const key = getPersonKey({ userId: candidate.userId ?? null, guestName: candidate.guestName ?? null });
     if (key && !regulars.has(key) && !unlistableIds.has(key)) {
       regulars.set(key, candidate);
     }

@@ -1,4 +1,5 @@
-import { claimGuestEntry, getGuestKey } from '@rondo/football-rules/weeklyGame';
+import { getGuestKey } from '@rondo/football-rules/team';
+import { claimGuestEntry } from '@rondo/football-rules/weeklyGame';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { NotFoundError } from '../../http/errors';

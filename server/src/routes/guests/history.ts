@@ -1,6 +1,6 @@
 import { listParticipants, type Lineups } from '@rondo/football-rules/lineup';
 import { countPlayerGoals, type MatchEvent } from '@rondo/football-rules/match';
-import { getGuestKey } from '@rondo/football-rules/weeklyGame';
+import { getGuestKey } from '@rondo/football-rules/team';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Guest } from './schemas';

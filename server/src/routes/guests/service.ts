@@ -1,6 +1,6 @@
-import { getFirstName } from '@rondo/football-rules/team';
+import { getFirstName, getGuestKey } from '@rondo/football-rules/team';
 import { addMilliseconds, DAY_MS } from '@rondo/football-rules/time';
-import { CLAIM_LINK_VALIDITY_DAYS, getGuestKey } from '@rondo/football-rules/weeklyGame';
+import { CLAIM_LINK_VALIDITY_DAYS } from '@rondo/football-rules/weeklyGame';
 import type { AppContext } from '../../context';
 import { ConflictError, NotFoundError } from '../../http/errors';
 import { generateToken, hashToken } from '../../tokens';

@@ -1,4 +1,4 @@
-import { getPersonKey, type Person } from '@rondo/football-rules/weeklyGame';
+import { getPersonKey, type Person } from '@rondo/football-rules/team';
 
 /** Returns a function that finds the roster member whom a line-up entry stands for. */
 export function createMemberLookup<Member extends Person>(members: Member[]): (person: Person) => Member | undefined {

@@ -1,5 +1,4 @@
-import { MAX_ROSTER_SIZE } from '@rondo/football-rules/team';
-import { getPersonKey } from '@rondo/football-rules/weeklyGame';
+import { getPersonKey, MAX_ROSTER_SIZE } from '@rondo/football-rules/team';
 import type { AppContext } from '../../context';
 import type { Database } from '../../database/database';
 import { BadRequestError, ConflictError, ForbiddenError, NotFoundError } from '../../http/errors';

@@ -1,6 +1,6 @@
 import { findParticipant } from '@rondo/football-rules/lineup';
 import { computePlayerStatistics, type MatchState } from '@rondo/football-rules/match';
-import { getPersonKey } from '@rondo/football-rules/weeklyGame';
+import { getPersonKey } from '@rondo/football-rules/team';
 import { sql } from 'kysely';
 import type { Database } from '../../database/database';
 import type { Scorer } from './schemas';

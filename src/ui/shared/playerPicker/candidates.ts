@@ -1,5 +1,6 @@
 import { normalizeSearchText, type PlayerPosition } from '@rondo/football-rules/input';
 import type { Lineup, Participant } from '@rondo/football-rules/lineup';
+import { getPersonKey } from '@rondo/football-rules/team';
 import type { KnownPlayer } from '../../../data/knownPlayers/recentPlayersSlice';
 import type { ListedPlayer } from '../match';
 
@@ -40,9 +41,10 @@ export function filterCandidates(
   listedAbove: readonly Candidate[] = [],
 ): Candidate[] {
   const queryWords = normalizeSearchText(query).split(' ');
+  const listedKeys = new Set(listedAbove.map(getPersonKey));
   return candidates.filter(
-    ({ userId, name }) =>
-      queryWords.every(word => normalizeSearchText(name).includes(word)) &&
-      !listedAbove.some(other => other.userId === userId && (userId !== null || other.name === name)),
+    candidate =>
+      queryWords.every(word => normalizeSearchText(candidate.name).includes(word)) &&
+      !listedKeys.has(getPersonKey(candidate)),
   );
 }

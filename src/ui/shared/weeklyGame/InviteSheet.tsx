@@ -1,4 +1,4 @@
-import { getGuestKey } from '@rondo/football-rules/weeklyGame';
+import { getGuestKey } from '@rondo/football-rules/team';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useInvitePlayersMutation, type Invitation, type Match } from '../../../data/api/endpoints.generated';
