@@ -83,7 +83,7 @@ export function SheetPanel(props: SheetProps): ReactElement {
   const titleView = (
     <Row gap="sm" style={{ paddingLeft: SPACING.lg, paddingRight: SPACING.xs, paddingBottom: SPACING.sm }}>
       {titleLeading}
-      <Text role="heading" variant="heading" style={{ flex: 1 }}>
+      <Text role="heading" variant="heading" style={{ flex: 1, paddingVertical: SPACING.sm }}>
         {title}
       </Text>
       {titleTrailing}

@@ -1,10 +1,9 @@
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnsurePublicLinkMutation, useRevokePublicLinkMutation } from '../../../data/api/endpoints.generated';
-import { Banner, Button, Skeleton, useConfirm, useResultToast } from '../components';
+import { Banner, Button, useConfirm, useResultToast } from '../components';
 import { getErrorCode } from '../i18n';
-import { RADIUS } from '../theme';
-import { AudienceNote } from './AudienceNote';
+import { AudienceNote, AudienceNoteSkeleton } from './AudienceNote';
 import { LinkButtons } from './LinkButtons';
 
 interface PublicLinkPanelProps {
@@ -46,7 +45,7 @@ export function PublicLinkPanel({ kind, id, message, onClose }: PublicLinkPanelP
   }
   return (
     <>
-      {link ? <AudienceNote publicKind={kind} /> : <Skeleton height={60} radius={RADIUS.control} />}
+      {link ? <AudienceNote publicKind={kind} /> : <AudienceNoteSkeleton />}
       <LinkButtons path={link?.path ?? null} message={message} />
       {link?.canRevoke && (
         <Button variant="dangerText" compact label={t('revoke.action')} onPress={() => void confirmRevocation()} />

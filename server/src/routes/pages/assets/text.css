@@ -47,6 +47,11 @@ article ul {
   border-radius: 12px;
   background: var(--primary-soft);
 }
+.link-row {
+  display: flex;
+  flex-wrap: wrap;
+  column-gap: 24px;
+}
 .text-link {
   align-self: start;
   padding: 11px 0;

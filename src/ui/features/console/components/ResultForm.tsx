@@ -7,6 +7,7 @@ import {
   Button,
   Card,
   Column,
+  InlineError,
   Row,
   Screen,
   StackHeader,
@@ -55,7 +56,12 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
     <Screen
       scroll
       header={<StackHeader title={t(isCorrection ? 'result.correctionTitle' : 'result.title')} />}
-      footer={<Button label={t('result.save')} loading={isSaving} onPress={() => void saveResult()} />}
+      footer={
+        <>
+          {shootout.error ? <InlineError message={shootout.error} /> : null}
+          <Button label={t('result.save')} loading={isSaving} onPress={() => void saveResult()} />
+        </>
+      }
     >
       <Card paddingX="xs" paddingY="lg">
         <MatchBackdrop match={match} />
@@ -77,9 +83,7 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
           ))}
         </Row>
       </Card>
-      {shootout.isApplicable && (
-        <ShootoutFields match={match} value={shootout.value} error={shootout.error} onChange={shootout.setValue} />
-      )}
+      {shootout.isApplicable && <ShootoutFields match={match} value={shootout.value} onChange={shootout.setValue} />}
       {!isCorrection && <RatedNotice match={{ ...match, status: 'scheduled' }} />}
       <Text variant="bodySmall" color="textSecondary">
         {t(isCorrection ? 'result.correctionHint' : 'result.hint')}

@@ -20,7 +20,7 @@ export function FullTimeView({ match, hasUnsentChanges }: { match: Match; hasUns
       scroll
       header={<StackHeader title={t('title')} subtitle={formatCompetition(match)} />}
       footer={
-        <Row gap="sm">
+        <Row gap="sm" align="stretch">
           {match.rated && (
             <Button
               flex

@@ -24,7 +24,7 @@ export function MatchActionButtons({ match }: { match: Match }): ReactElement | 
         ? t('actions.summary')
         : t('actions.summaryWithRating', { change: formatSignedNumber(ratingChange) });
     return status === 'finished' && (isInvolved || match.rated) ? (
-      <Row gap="sm">
+      <Row gap="sm" align="stretch">
         <Button
           flex
           compact
@@ -44,7 +44,7 @@ export function MatchActionButtons({ match }: { match: Match }): ReactElement | 
     return null;
   }
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       {sideWithoutLineup && (
         <Button
           flex

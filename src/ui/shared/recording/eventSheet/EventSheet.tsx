@@ -67,7 +67,7 @@ function SheetButtons({ match, editor, draft, compact }: SheetButtonsProps): Rea
   const isSaved = draft.isLive && draft.eventId !== null;
   const size = compact ? { compact, style: { minWidth: 112 } } : { flex: true };
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       {!draft.isLive && draft.eventId !== null && (
         <Button {...size} variant="secondary" icon="undo" label={t('sheet.undoEvent')} onPress={editor.undoEvent} />
       )}
@@ -120,13 +120,7 @@ export function EventSheet({ match, editor, onOpenLineup }: EventSheetProps): Re
         )
       }
     >
-      <EventForm
-        match={match}
-        details={details}
-        eventId={event?.id}
-        onChange={editor.changeDetails}
-        onOpenLineup={onOpenLineup}
-      />
+      {/* The only text field comes first, where the keyboard cannot cover it. */}
       {!isLive && (
         <MinuteField
           initialMinute={minuteText ?? minute}
@@ -134,6 +128,13 @@ export function EventSheet({ match, editor, onOpenLineup }: EventSheetProps): Re
           onChange={editor.changeMinute}
         />
       )}
+      <EventForm
+        match={match}
+        details={details}
+        eventId={event?.id}
+        onChange={editor.changeDetails}
+        onOpenLineup={onOpenLineup}
+      />
     </Sheet>
   );
 }
