@@ -42,7 +42,7 @@ export function SearchFilters({ filters, onChange }: SearchFiltersProps): ReactE
         selected={isLookingForGame}
         onPress={() => changeFilters({ isLookingForGame: !isLookingForGame })}
       />
-      <Row gap="sm">
+      <Row wrap style={{ columnGap: SPACING.sm, maxWidth: '100%' }}>
         {PLAYER_POSITIONS.map(option => (
           <Chip
             key={option}

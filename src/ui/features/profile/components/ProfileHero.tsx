@@ -103,7 +103,7 @@ export function ProfileHero({ player, isOwn, onBadgesPress }: ProfileHeroProps):
           />
         </AvatarRing>
         <Column flex align="flex-start" gap="xs">
-          <Text role="heading" variant={selectNameVariant(player.displayName, isNarrow)}>
+          <Text role="heading" variant={selectNameVariant(player.displayName, isNarrow)} style={{ maxWidth: '100%' }}>
             {player.displayName}
           </Text>
           <Text variant="caption" numberOfLines={2}>
