@@ -70,6 +70,7 @@ test('an offline recording of sides that were corrected meanwhile is refused and
   await phone.setOnline(true);
   await expect(page.getByRole('alert')).toContainText('changed who plays in this fixture');
   await pressButton(page, 'Discard');
+  await expect(page.getByRole('dialog')).toContainText('Everything you recorded for the earlier teams');
   await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
 
   await expect(page.getByRole('alert')).toBeHidden();
@@ -87,7 +88,7 @@ test('a refused recording is sent once the organiser has restored its sides', as
   await correctSemiFinal(1, 0);
 
   await pressButton(page, 'Retry');
-  await pressButton(page, 'Take back and send');
+  await pressButton(page, 'Send now');
 
   await expect.poll(getFinal).toMatchObject({ home: { name: 'Reds' }, score: { home: 1, away: 0 } });
 });

@@ -17,7 +17,7 @@ defineScene('console-sides-changed', { player: {} }, async ({ phone, page, playe
   await pressButton(page, 'Cancel');
   await correctSemiFinal(1, 0);
   await pressButton(page, 'Retry');
-  await expect(page.getByRole('button', { name: 'Take back and send' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Send now' })).toBeVisible();
 });
 
 defineScene('sign-out-unsent', { player: {} }, async ({ phone, page, player }) => {

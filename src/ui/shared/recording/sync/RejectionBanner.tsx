@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useRecorderChange, useRejectionActions, type ActionResult } from '../../../../data/matches';
-import type { OutboxEntry, Rejection } from '../../../../data/outbox/core';
+import { isForFormerSides, type OutboxEntry, type Rejection } from '../../../../data/outbox/core';
 import { Banner, useConfirm, useToast } from '../../components';
 import { getErrorMessage } from '../../i18n';
 import { getMatchErrorMessage } from '../eventText';
@@ -28,8 +28,16 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
   const isEpochOutdated = rejection.error.code === 'NOT_RECORDER';
   // Sending the commands would add their goals to a result that already includes them.
   const isSuperseded = isEpochOutdated && hasEnded(match.status) && !canReclaim;
-  const reason = isSuperseded ? t('sync.superseded') : getMatchErrorMessage(match, rejection.error);
+  // This phone is the recorder again, or a fixture's sides were changed and then restored.
+  const isInterrupted = isEpochOutdated && isRecordingDevice;
   const retryAction = { label: t('sync.retry'), onPress: () => void runAction(retry) };
+
+  function getReason(): string {
+    if (isSuperseded) {
+      return t('sync.superseded');
+    }
+    return isInterrupted ? t('sync.interrupted') : getMatchErrorMessage(match, rejection.error);
+  }
 
   async function runAction(
     action: () => Promise<ActionResult>,
@@ -55,9 +63,11 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
       <Banner
         tone="error"
         title={t('sync.unsentTitle')}
-        message={[reason, ...entries.map(entry => `• ${describeEntry(match, entry)}`)].join('\n')}
+        message={[getReason(), ...entries.map(entry => `• ${describeEntry(match, entry)}`)].join('\n')}
         actions={[
-          ...(canSend ? [{ label: t('sync.reclaim'), onPress: () => void runAction(reclaim) }] : []),
+          ...(canSend
+            ? [{ label: t(isInterrupted ? 'sync.send' : 'sync.reclaim'), onPress: () => void runAction(reclaim) }]
+            : []),
           ...(rejection.error.code === 'MATCH_VOIDED' ? [retryAction] : []),
           { label: t('sync.dismiss'), onPress: () => void runAction(dismiss, warning) },
         ]}
@@ -67,16 +77,20 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
 
   const rejectedEntry = entries.find(entry => entry.id === rejection.entryId);
   const change = rejectedEntry ? describeEntry(match, rejectedEntry) : '';
-  const warning = {
-    title: t('sync.discardTitle'),
-    message: rejectedEntry?.type === 'create' ? t('sync.discardMatchMessage') : t('sync.discardMessage', { change }),
-    confirmLabel: t('sync.discard'),
-  };
+  const texts = isForFormerSides(rejection)
+    ? t('sync.formerSides', { returnObjects: true })
+    : {
+        title: t('sync.rejected', { change }),
+        discardTitle: t('sync.discardTitle'),
+        discardMessage:
+          rejectedEntry?.type === 'create' ? t('sync.discardMatchMessage') : t('sync.discardMessage', { change }),
+      };
+  const warning = { title: texts.discardTitle, message: texts.discardMessage, confirmLabel: t('sync.discard') };
   return (
     <Banner
       tone="error"
-      title={t('sync.rejected', { change })}
-      message={reason}
+      title={texts.title}
+      message={getReason()}
       actions={[retryAction, { label: t('sync.discard'), onPress: () => void runAction(discard, warning) }]}
     />
   );
