@@ -103,11 +103,13 @@ function findLocalOptimum<Player extends BalancedPlayer>(
 ): ScoredSplit<Player> {
   const overall = computeTotals(players);
   const away = listAwayPlayers(players, split.home);
-  const [bestNeighbour] = split.home
-    .flatMap(leaving => away.map(joining => split.home.map(player => (player === leaving ? joining : player))))
+  const [bestNeighbor] = split.home
+    .flatMap(outgoingPlayer =>
+      away.map(incomingPlayer => split.home.map(player => (player === outgoingPlayer ? incomingPlayer : player))),
+    )
     .map(home => scoreSplit(home, overall))
     .sort(compareSplits);
-  return bestNeighbour && compareSplits(bestNeighbour, split) < 0 ? findLocalOptimum(players, bestNeighbour) : split;
+  return bestNeighbor && compareSplits(bestNeighbor, split) < 0 ? findLocalOptimum(players, bestNeighbor) : split;
 }
 
 function listCandidateSplits<Player extends BalancedPlayer>(

@@ -26,14 +26,14 @@ function ProblemBanner({ problem, onReconnect, onCheck }: ProblemBannerProps): R
   const openYouTube = useOpenYouTube();
   const reconnect = { label: t('youtube.reconnect'), onPress: onReconnect };
   const openFeatures = { label: t('youtube.enableLive'), onPress: () => openYouTube(CHANNEL_FEATURES_URL) };
-  const remedies: Partial<Record<Problem, Action>> = {
+  const actionsByProblem: Partial<Record<Problem, Action>> = {
     YOUTUBE_GRANT_REVOKED: reconnect,
     YOUTUBE_PERMISSION_MISSING: reconnect,
     YOUTUBE_NO_CHANNEL: reconnect,
     YOUTUBE_LIVE_NOT_ENABLED: openFeatures,
     YOUTUBE_LIVE_BLOCKED: openFeatures,
   };
-  const actions = [remedies[problem] ?? [], { label: t('youtube.checkAgain'), onPress: onCheck }].flat();
+  const actions = [actionsByProblem[problem] ?? [], { label: t('youtube.checkAgain'), onPress: onCheck }].flat();
   return <Banner tone="warning" message={getErrorMessage({ code: problem })} actions={actions} />;
 }
 
