@@ -75,6 +75,8 @@ export function PlayerPicker({ squad, getUnavailableReason, onPick, children }: 
         onChangeText={setText}
       />
       <SheetList
+        // A search starts at the top, however far the suggestions were scrolled.
+        key={query === '' ? 'suggestions' : 'search'}
         items={rows}
         getKey={({ candidate }, index) => candidate.userId ?? String(index)}
         getSectionTitle={({ title }) => title}

@@ -91,6 +91,8 @@ function TeamPicker({ excludedTeamIds = [], onSelect, onSelectName }: TeamPicker
         autoCapitalize="words"
       />
       <SheetList
+        // A search starts at the top, however far the user's teams were scrolled.
+        key={typedName === '' ? 'own' : 'search'}
         query={activeList}
         items={[...ownTeams, ...otherTeams]}
         getKey={team => team.id}

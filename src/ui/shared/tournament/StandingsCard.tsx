@@ -49,8 +49,12 @@ interface TableRowProps extends Pick<StandingsCardProps, 'mode' | 'getPressHandl
   rowIndex: number;
   entrant: Entrant;
   isHighlighted: boolean;
-  /** The row is in a tie that the organiser has yet to order. */
   isUndecided: boolean;
+}
+
+/** A league's joint leaders, and the teams of a tie that the organiser has yet to order, get no qualifying mark. */
+function isPositionUndecided({ group, ties }: StandingsTable, { entrantId, isTied }: StandingsRow): boolean {
+  return (group === null && isTied) || ties.some(tie => tie.isDecisive && tie.entrantIds.includes(entrantId));
 }
 
 function TableRow(props: TableRowProps): ReactElement {
@@ -137,7 +141,7 @@ export function StandingsCard(props: StandingsCardProps): ReactElement {
               entrant={entrant}
               mode={mode}
               isHighlighted={highlightedEntrantIds.includes(row.entrantId)}
-              isUndecided={table.ties.some(tie => tie.isDecisive && tie.entrantIds.includes(row.entrantId))}
+              isUndecided={isPositionUndecided(table, row)}
               getPressHandler={getPressHandler}
             />
           )

@@ -23,7 +23,7 @@ function ProgressLine({ tournament }: { tournament: TournamentSummary }): ReactE
         <Text
           variant={championName === null ? 'caption' : 'label'}
           color={championName === null ? 'textSecondary' : 'text'}
-          numberOfLines={1}
+          numberOfLines={2}
           style={{ flex: 1 }}
         >
           {championName ?? joinDetails(startsAt && formatDate(startsAt), progressText)}

@@ -59,7 +59,7 @@ function SplitChooser({ match }: { match: Match }): ReactElement {
 
   const subtitle = split && t('balance.subtitle', { index: index + 1, count: splits.length });
   const footer = split && (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button
         flex
         variant="secondary"

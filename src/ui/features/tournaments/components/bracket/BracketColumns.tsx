@@ -70,7 +70,14 @@ export function BracketColumns({ fixtures, firstRound, ...viewProps }: BracketCo
     <>
       <Row style={{ gap: COLUMN_GAP }}>
         {rounds.map(round => (
-          <Text key={round} role="heading" variant="section" numberOfLines={1} style={{ flex: 1 }}>
+          <Text
+            key={round}
+            role="heading"
+            variant="section"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+            style={{ flex: 1 }}
+          >
             {formatKnockoutRound(round, knockoutRoundCount)}
           </Text>
         ))}
