@@ -1,27 +1,16 @@
-import { runner } from 'node-pg-migrate';
 import { expect, it } from 'vitest';
+import { runMigration } from '../support/migrations';
 import { createPlayers } from '../support/social';
 import { setUpTestServer } from '../support/testServer';
 
 const server = setUpTestServer();
 
-const runMigration = (direction: 'up' | 'down') =>
-  runner({
-    databaseUrl: server.context.config.DATABASE_URL,
-    dir: 'migrations',
-    file: '0017_tournament_reports',
-    direction,
-    migrationsTable: 'schema_migrations',
-    checkOrder: false,
-    log: () => undefined,
-  });
-
 it('keeps the existing reports when tournaments become reportable', async () => {
   const [ana, ben] = await createPlayers(server, 'Ana', 'Ben');
-  await runMigration('down');
+  await runMigration(server, '0017_tournament_reports', 'down');
   await ana.post('/reports', { targetType: 'user', targetId: ben.id, reason: 'spam' });
 
-  await runMigration('up');
+  await runMigration(server, '0017_tournament_reports', 'up');
 
   expect(await server.database.selectFrom('reports').selectAll().execute()).toMatchObject([
     { reporterId: ana.id, targetType: 'user', targetId: ben.id, reason: 'spam' },

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { buildGoal, buildLineup, buildResult } from '../matches/support';
 import { UnreliablePhone } from '../matches/unreliablePhone';
+import { runMigration } from '../support/migrations';
 import { setUpTestServer } from '../support/testServer';
 import { createTeam } from '../teams/support';
 import { startCup, startTournament } from './support';
@@ -110,4 +111,13 @@ it('accepts the recording after a captain has detached the team from the same en
   const { body } = await recorder.send({ kind: 'kickOff', lineups: { home: buildLineup([]), away: null } });
 
   expect([detachment.status, body.match.status]).toEqual([204, 'live']);
+});
+
+it('keeps a match that was opened before the migration recordable', async () => {
+  await runMigration(server, '0018_former_match_sides', 'down');
+  const semiFinal = await (await startCup(server)).openMatch('A-B');
+
+  await runMigration(server, '0018_former_match_sides', 'up');
+
+  expect((await semiFinal.send(KICK_OFF)).body.match).toMatchObject({ status: 'live', home: { name: 'A' } });
 });
