@@ -67,3 +67,13 @@ test('Home shows the live match of a connection', async ({ openPhone }) => {
 
   await expect(page.getByRole('button', { name: /^Reds 0, Blues 0/ })).toBeVisible();
 });
+
+test('a search without results can be cleared', async ({ openPhone }) => {
+  const [ana] = await createNeighbours(['Ana Ferreira', 'Quentin Yardley']);
+  const { page } = await openPhone({ player: ana, path: '/players' });
+  await page.getByLabel('Search by name').fill('xyzzy');
+
+  await pressButton(page, 'Clear search and filters');
+
+  await expect(page.getByText('Quentin Yardley').first()).toBeVisible();
+});

@@ -76,3 +76,23 @@ test('pressing the open tab scrolls the ranking to the podium', async ({ openPho
 
   await expect(leader).toBeInViewport();
 });
+
+test('Back to top leaves a distant rank for the podium', async ({ openPhone }) => {
+  const players = await createNeighbours(Array.from({ length: 70 }, (_, index) => `Player ${index + 1}`));
+  const { page } = await openCityRanking(openPhone, players[69]);
+  await page.getByRole('button', { name: /^Your rank: 70th/ }).click();
+  await expect(page.getByRole('button', { name: /^70th, Player 70,/ })).toBeInViewport();
+
+  await page.getByRole('button', { name: 'Back to top' }).click();
+
+  await expect(page.getByRole('button', { name: /^1st, Player 1,/ })).toBeInViewport();
+});
+
+test('a ranking of two players leads to the player search', async ({ openPhone }) => {
+  const [player] = await createNeighbours(['Nils', 'Sam']);
+  const { page } = await openCityRanking(openPhone, player);
+
+  await page.getByRole('button', { name: /^Find players/ }).click();
+
+  await expect(page.getByLabel('Search by name')).toBeVisible();
+});

@@ -4,10 +4,10 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { RankingEntry } from '../../../../data/api/endpoints.generated';
-import { Button, Column, EmptyState, PagedList, Row } from '../../../shared/components';
-import { useAppNavigation } from '../../../shared/navigation';
+import { Button, Column, PagedList, Row } from '../../../shared/components';
 import { SPACING } from '../../../shared/theme';
 import { useRanking } from '../hooks/useRanking';
+import { FewPlayersState } from './FewPlayersState';
 import { OwnRankingRow } from './OwnRankingRow';
 import { Podium } from './Podium';
 import { RankingRow } from './RankingRow';
@@ -15,21 +15,6 @@ import { RankingSkeleton } from './RankingSkeleton';
 import { RankingSummary } from './RankingSummary';
 
 const ROW_COUNT_ABOVE_OWN_ROW = 3;
-
-/** Stands in for the rows when no player is below the podium. */
-function FewPlayersState({ scope, hasSinglePlayer }: { scope: RankingScope; hasSinglePlayer: boolean }): ReactElement {
-  const { t } = useTranslation('rankings');
-  const navigation = useAppNavigation();
-  const textKey = hasSinglePlayer ? 'singlePlayer' : 'fewPlayers';
-  return (
-    <EmptyState
-      illustration="account-group-outline"
-      title={t(`${textKey}.title`)}
-      message={t(scope === 'friends' ? 'connectHint' : `${textKey}.message`)}
-      action={{ label: t('findPlayers'), icon: 'magnify', onPress: () => navigation.navigate('PlayerSearch') }}
-    />
-  );
-}
 
 export function RankingTable({ scope }: { scope: RankingScope }): ReactElement {
   const { t } = useTranslation('rankings');

@@ -19,10 +19,10 @@ export const rankings = {
   backToTop: 'Back to top',
   singlePlayer: {
     title: 'No one to chase yet',
-    message: 'You’re the first player here. Find others and play them to fill this table.',
+    friends: 'Connect with the people you play with to see who comes out on top.',
+    other: 'You’re the first player here. Find others and play them to fill this table.',
   },
-  fewPlayers: { title: 'Room for more', message: 'Find others and play them to fill this table.' },
-  connectHint: 'Connect with the people you play with to see who comes out on top.',
+  fewPlayers: 'There’s room for more in this table',
   findPlayers: 'Find players',
   formula: {
     title: 'How ratings work',
