@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import { buildMatch } from '../../../dev/testing/matchFixtures';
 import { advanceTime, buildErrorResponse, renderApp, TEST_ACCOUNT } from '../../../dev/testing/render';
@@ -50,6 +50,17 @@ it('offers a restart and reports the error when secure storage fails', async () 
 
   expect(screen.getByRole('button', { name: 'Restart' })).toBeOnTheScreen();
   expect(services.device.reportedErrors).toEqual([error]);
+});
+
+it('restarts on the tabs when the screen of the launch link has crashed', async () => {
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  const playerId = '0b9f3c52-6d1e-4a7b-8c20-5e4f1a2b3c4d';
+  await renderApp({ url: `rondo://players/${playerId}`, api: { [`GET /players/${playerId}`]: { id: playerId } } });
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Restart' }));
+  await advanceTime(1000);
+
+  expect(screen.getByLabelText('Rankings')).toBeOnTheScreen();
 });
 
 it('signs out when the socket refuses an expired token', async () => {

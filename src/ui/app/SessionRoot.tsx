@@ -4,16 +4,16 @@ import { selectSessionStatus } from '../../data/auth/sessionStatus';
 import { useAppSelector } from '../../data/store/hooks';
 import { FeedbackProvider } from '../shared/components';
 import { SessionNavigator } from './navigation/SessionNavigator';
-import { useIncomingLinks } from './navigation/useDeepLinks';
+import { useIncomingLinks, type ConsumeLaunchUrl } from './navigation/useDeepLinks';
 import { useNavigationTheme } from './navigation/useNavigationTheme';
 import { AccountProviders } from './providers/AccountProviders';
 import { SignedInEffects } from './SignedInEffects';
 
 /** Each session status has its own navigation tree, so no screen or sheet outlives its session. */
-export function SessionRoot(): ReactElement {
+export function SessionRoot({ consumeLaunchUrl }: { consumeLaunchUrl: ConsumeLaunchUrl }): ReactElement {
   const status = useAppSelector(selectSessionStatus);
   const navigationTheme = useNavigationTheme();
-  useIncomingLinks();
+  useIncomingLinks(consumeLaunchUrl);
 
   const navigation = (
     <NavigationContainer key={status} theme={navigationTheme}>

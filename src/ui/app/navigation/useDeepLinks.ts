@@ -1,5 +1,5 @@
 import { CommonActions } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { Linking } from 'react-native';
 import { useAppDispatch, useAppSelector } from '../../../data/store/hooks';
 import { linkOpened, linkReceived, selectPendingLink } from '../../../data/store/pendingLinkSlice';
@@ -7,8 +7,22 @@ import { useAppNavigation } from '../../shared/navigation';
 import { parseDeepLink } from './deepLinks';
 import { isTabName } from './tabs';
 
+/** Resolves to the URL that launched the app on the first call, and to null afterwards. */
+export type ConsumeLaunchUrl = () => Promise<string | null>;
+
+export function useConsumeLaunchUrl(): ConsumeLaunchUrl {
+  const isConsumedRef = useRef(false);
+  return useCallback(async () => {
+    if (isConsumedRef.current) {
+      return null;
+    }
+    isConsumedRef.current = true;
+    return Linking.getInitialURL();
+  }, []);
+}
+
 /** Stores each valid link that the system delivers, whether or not the user is signed in. */
-export function useIncomingLinks(): void {
+export function useIncomingLinks(consumeLaunchUrl: ConsumeLaunchUrl): void {
   const dispatch = useAppDispatch();
   useEffect(() => {
     const receiveLink = (url: string | null): void => {
@@ -16,10 +30,10 @@ export function useIncomingLinks(): void {
         dispatch(linkReceived(url));
       }
     };
-    void Linking.getInitialURL().then(receiveLink);
+    void consumeLaunchUrl().then(receiveLink);
     const subscription = Linking.addEventListener('url', ({ url }) => receiveLink(url));
     return () => subscription.remove();
-  }, [dispatch]);
+  }, [consumeLaunchUrl, dispatch]);
 }
 
 /** Opens the stored link. Call it from the tabs, which are mounted for as long as a user is signed in. */
