@@ -1,4 +1,4 @@
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { baseApi } from './baseApi';
 
 /** Refetches every query in use. Invalidating tags would also evict the unused ones, which offline use needs. */

@@ -1,5 +1,5 @@
 import type { BaseQueryApi, FetchArgs } from '@reduxjs/toolkit/query';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { baseQuery } from './baseQuery';
 
 /** Sends a request outside the query cache: it invalidates no tag, and a cache reset does not abort it. */

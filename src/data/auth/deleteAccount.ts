@@ -1,6 +1,6 @@
 import { sendApiRequest } from '../api/sendApiRequest';
 import { getOutboxStorageKey } from '../outbox/core';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { removeUnsentData } from '../unsentData/unsentDataStorage';
 import { sessionEnded } from './sessionSlice';
 

@@ -1,6 +1,6 @@
 import type { Account, SignInResult } from '../api/endpoints.generated';
 import { sendApiRequest } from '../api/sendApiRequest';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { accountReceived } from './accountSlice';
 import { loadCredentials, TOKEN_KEY } from './credentials';
 import { credentialsLoaded, sessionEnded, sessionStarted } from './sessionSlice';

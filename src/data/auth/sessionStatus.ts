@@ -1,4 +1,4 @@
-import type { RootState } from '../store/store';
+import type { RootState } from '../store/types';
 import { selectAccount } from './accountSlice';
 import { selectToken } from './sessionSlice';
 

@@ -1,6 +1,6 @@
 import { defineCursorList } from '../api/cursorList';
 import { api, type Message, type ServerEvents } from '../api/endpoints.generated';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 
 export const chatList = defineCursorList(api.endpoints.listChats);
 export const threadList = defineCursorList(api.endpoints.getThread);

@@ -3,7 +3,7 @@ import type { Message } from '../api/endpoints.generated';
 import { useIsRealtimeConnected, useRealtimeClient } from '../realtime/hooks';
 import type { RealtimeClient } from '../realtime/RealtimeClient';
 import { useAppDispatch, useAppSelector } from '../store/hooks';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { cacheMessage } from './chatLists';
 import {
   connectionRestored,

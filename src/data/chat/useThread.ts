@@ -3,7 +3,7 @@ import type { ServerEvents, ThreadPage } from '../api/endpoints.generated';
 import { useQueuedRefetch } from '../api/useQueuedRefetch';
 import { useRealtimeEvent, useRealtimeRoom } from '../realtime/hooks';
 import { useAppDispatch } from '../store/hooks';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { cacheMessage, cacheReadReceipt, threadList } from './chatLists';
 
 /** The messages with `otherUserId`, newest first, kept current through the chat's room. */

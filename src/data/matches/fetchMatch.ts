@@ -1,6 +1,6 @@
 import { api } from '../api/endpoints.generated';
 import { selectDeviceId } from '../auth/sessionSlice';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { selectCachedMatch } from './matchCacheSlice';
 
 /** Fetches a match into the match cache. With `minVersion`, it does so only when the cached match is older. */

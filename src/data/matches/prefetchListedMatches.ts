@@ -3,7 +3,7 @@ import { hasEnded } from '@rondo/football-rules/match';
 import { api, type MatchSummary, type OpenFixture } from '../api/endpoints.generated';
 import { matchList } from '../matchLists/matchList';
 import { notificationList } from '../notifications/notificationList';
-import type { AppDispatch, RootState } from '../store/store';
+import type { AppDispatch, RootState } from '../store/types';
 import { gameList } from '../weeklyGame/gameList';
 import { fetchMatch } from './fetchMatch';
 import { selectFixtureMatch } from './matchCacheSlice';

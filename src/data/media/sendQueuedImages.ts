@@ -1,7 +1,7 @@
 import type { FetchBaseQueryError } from '@reduxjs/toolkit/query';
 import type { PickedImage } from '../../device/imagePicker';
 import { api, type UploadedMedia } from '../api/endpoints.generated';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { imageDequeued, imageRejected, selectNextQueuedImage, type ImageTarget } from './imageQueueSlice';
 
 const UPLOAD_TIMEOUT_MS = 120_000;

@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { PermissionStatus } from '../../device/permissions';
 import { useAppDispatch, useAppSelector, useIsForeground } from '../store/hooks';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { selectStatus, statusReceived } from './notificationPermissionSlice';
 
 function checkNotificationPermission(): AppThunk<Promise<void>> {

@@ -5,7 +5,7 @@ import { sendApiRequest } from '../api/sendApiRequest';
 import { selectDeviceId, selectToken } from '../auth/sessionSlice';
 import { matchReceived, matchRemoved } from '../matches/matchCacheSlice';
 import { selectClockOffsetMs } from '../store/serverClockSlice';
-import type { AppDispatch, AppThunk, RootState } from '../store/store';
+import type { AppDispatch, AppThunk, RootState } from '../store/types';
 import { Outbox, type MatchQueue, type SendRequest } from './core';
 
 /** A sync can outlast its session, so the returned function refuses to send with a later session's token. */

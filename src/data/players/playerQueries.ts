@@ -1,6 +1,6 @@
 import { defineCursorList } from '../api/cursorList';
 import { api, type BadgeKind } from '../api/endpoints.generated';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 
 export const playerMatchList = defineCursorList(api.endpoints.listPlayerMatches);
 

@@ -8,7 +8,8 @@ import { selectAccount } from '../auth/accountSlice';
 import { restoreSession } from '../auth/sessionActions';
 import { migrateUnsentData } from '../unsentData/migrateUnsentData';
 import { watchConnectivity } from './connectivity';
-import { createAppStore, type AppStore } from './store';
+import { createAppStore } from './store';
+import type { AppStore } from './types';
 
 /** Cache writes wait on a timer, which stops in the background, where the system can kill the app. */
 function flushOnBackground(store: AppStore, persistor: Persistor): void {

@@ -1,12 +1,4 @@
-import {
-  configureStore,
-  type Middleware,
-  type Reducer,
-  type Store,
-  type ThunkAction,
-  type ThunkDispatch,
-  type UnknownAction,
-} from '@reduxjs/toolkit';
+import { configureStore, type Middleware, type Reducer } from '@reduxjs/toolkit';
 import { persistReducer } from 'redux-persist';
 import type { DeviceServices } from '../../device/deviceServices';
 import { baseApi } from '../api/baseApi';
@@ -15,11 +7,7 @@ import { createTokenRemover } from '../auth/credentials';
 import { prefetchListedMatches } from '../matches/prefetchListedMatches';
 import { isAccountChange } from './persistence';
 import { createRootReducer } from './rootReducer';
-
-export type RootState = ReturnType<ReturnType<typeof createRootReducer>>;
-export type AppDispatch = ThunkDispatch<RootState, DeviceServices, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
-export type AppThunk<Result = void> = ThunkAction<Result, RootState, DeviceServices, UnknownAction>;
+import type { AppStore, RootState } from './types';
 
 const resetCacheOnAccountChange: Middleware = storeApi => next => action => {
   const result = next(action);

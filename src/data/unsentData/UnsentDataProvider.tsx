@@ -4,7 +4,7 @@ import type { DeviceServices } from '../../device/deviceServices';
 import { useDeviceServices } from '../../device/useDeviceServices';
 import { selectAccount } from '../auth/accountSlice';
 import { useAppStore } from '../store/hooks';
-import type { AppStore } from '../store/store';
+import type { AppStore } from '../store/types';
 import { unsentDataLoaded, type UnsentData } from './unsentData';
 import { loadUnsentData, saveUnsentData } from './unsentDataStorage';
 

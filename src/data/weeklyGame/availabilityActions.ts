@@ -1,6 +1,6 @@
 import { countFreeSpots, resolveReply, type Reply } from '@rondo/football-rules/weeklyGame';
 import { api, type Account, type Availability, type Game, type Invitation } from '../api/endpoints.generated';
-import type { AppThunk } from '../store/store';
+import type { AppThunk } from '../store/types';
 import { GAME_SCOPES, gameList } from './gameList';
 
 /** Shows its change at once. It resolves to the request's error, after undoing the change, or to undefined. */
