@@ -7,10 +7,10 @@ const server = setUpTestServer();
 
 it('keeps the existing reports when tournaments become reportable', async () => {
   const [ana, ben] = await createPlayers(server, 'Ana', 'Ben');
-  await runMigration(server, '0017_tournament_reports', 'down');
+  await runMigration(server, '0016_tournament_reports', 'down');
   await ana.post('/reports', { targetType: 'user', targetId: ben.id, reason: 'spam' });
 
-  await runMigration(server, '0017_tournament_reports', 'up');
+  await runMigration(server, '0016_tournament_reports', 'up');
 
   expect(await server.database.selectFrom('reports').selectAll().execute()).toMatchObject([
     { reporterId: ana.id, targetType: 'user', targetId: ben.id, reason: 'spam' },

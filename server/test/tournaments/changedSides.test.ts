@@ -114,10 +114,10 @@ it('accepts the recording after a captain has detached the team from the same en
 });
 
 it('keeps a match that was opened before the migration recordable', async () => {
-  await runMigration(server, '0018_former_match_sides', 'down');
+  await runMigration(server, '0017_former_match_sides', 'down');
   const semiFinal = await (await startCup(server)).openMatch('A-B');
 
-  await runMigration(server, '0018_former_match_sides', 'up');
+  await runMigration(server, '0017_former_match_sides', 'up');
 
   expect((await semiFinal.send(KICK_OFF)).body.match).toMatchObject({ status: 'live', home: { name: 'A' } });
 });
