@@ -1,5 +1,5 @@
 import { createPlayer, expect, test } from './support/fixtures';
-import { createNeighbours } from './support/ratedMatch';
+import { createPlayersInNewCity } from './support/ratedMatch';
 import { pressButton } from './support/recording';
 import {
   launchFromNotification,
@@ -123,7 +123,7 @@ test('the chat list shows a draft', async ({ openPhone }) => {
 });
 
 test('New chat opens the thread of the chosen player, and Back returns to the chat list', async ({ openPhone }) => {
-  const [ana] = await createNeighbours(['Ana Ferreira', 'Quentin Yardley']);
+  const [ana] = await createPlayersInNewCity(['Ana Ferreira', 'Quentin Yardley']);
   const phone = await openPhone({ player: ana, path: '/chats' });
 
   await pressButton(phone.page, 'New chat');

@@ -1,9 +1,9 @@
 import { createPlayer, expect, test } from './support/fixtures';
-import { createNeighbours } from './support/ratedMatch';
+import { createPlayersInNewCity } from './support/ratedMatch';
 import { pressButton, startMatch } from './support/recording';
 
 test('a player is found without accents, asked to connect, and accepts from the bell', async ({ openPhone }) => {
-  const [ana, zoe] = await createNeighbours(['Ana Ferreira', 'Zoë Großkreutz']);
+  const [ana, zoe] = await createPlayersInNewCity(['Ana Ferreira', 'Zoë Großkreutz']);
   const zoePhone = await openPhone({ player: zoe });
   const { page } = await openPhone({ player: ana, path: '/players' });
 
@@ -17,7 +17,7 @@ test('a player is found without accents, asked to connect, and accepts from the 
 });
 
 test('a player who is looking for a game appears to their city', async ({ openPhone }) => {
-  const [ana, eli] = await createNeighbours(['Ana Ferreira', 'Eli Stone']);
+  const [ana, eli] = await createPlayersInNewCity(['Ana Ferreira', 'Eli Stone']);
   const { page } = await openPhone({ player: eli, path: '/circle' });
 
   await page.getByRole('radio', { name: 'Looking for a game' }).click();
@@ -27,7 +27,7 @@ test('a player who is looking for a game appears to their city', async ({ openPh
 });
 
 test('a request that fails is reverted and explained', async ({ openPhone }) => {
-  const [ana, ben] = await createNeighbours(['Ana Ferreira', 'Ben Adler']);
+  const [ana, ben] = await createPlayersInNewCity(['Ana Ferreira', 'Ben Adler']);
   const phone = await openPhone({ player: ana, path: `/players/${ben.id}` });
   await expect(phone.page.getByRole('button', { name: 'Connect' })).toBeVisible();
   await phone.setOnline(false);
@@ -39,7 +39,7 @@ test('a request that fails is reverted and explained', async ({ openPhone }) => 
 });
 
 test('a request can be declined from the sender’s profile', async ({ openPhone }) => {
-  const [ana, ben] = await createNeighbours(['Ana Ferreira', 'Ben Adler']);
+  const [ana, ben] = await createPlayersInNewCity(['Ana Ferreira', 'Ben Adler']);
   await ben.post(`/circle/players/${ana.id}/request`);
   const { page } = await openPhone({ player: ana, path: `/players/${ben.id}` });
 
@@ -69,7 +69,7 @@ test('Home shows the live match of a connection', async ({ openPhone }) => {
 });
 
 test('a search without results can be cleared', async ({ openPhone }) => {
-  const [ana] = await createNeighbours(['Ana Ferreira', 'Quentin Yardley']);
+  const [ana] = await createPlayersInNewCity(['Ana Ferreira', 'Quentin Yardley']);
   const { page } = await openPhone({ player: ana, path: '/players' });
   await page.getByLabel('Search by name').fill('xyzzy');
 

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { createPlayer, expect, test } from './support/fixtures';
-import { createNeighbours, kickOffRatedMatch } from './support/ratedMatch';
+import { createPlayersInNewCity, kickOffRatedMatch } from './support/ratedMatch';
 import { pressButton } from './support/recording';
 import { SAMPLE_IMAGE } from './support/sampleImage';
 import { buildGoal } from './support/scheduledMatch';
 
 /** Returns a forward who has won one match, scoring all of its `goalCount` goals. */
 async function createScorer(goalCount: number) {
-  const players = await createNeighbours(['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan']);
+  const players = await createPlayersInNewCity(['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan']);
   const match = await kickOffRatedMatch(players);
   await match.sendCommands(...Array(goalCount).fill(buildGoal('home', players[2].id)), { kind: 'finish' });
   return players[2];
@@ -59,7 +59,7 @@ test('a new badge is celebrated until it is dismissed', async ({ openPhone }) =>
 });
 
 test('an open profile shows the rating and the badge of a match when it finishes', async ({ openPhone }) => {
-  const players = await createNeighbours(['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan']);
+  const players = await createPlayersInNewCity(['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan']);
   const match = await kickOffRatedMatch(players);
   const { page } = await openPhone({ player: players[2], path: '/profile' });
   await expect(page.getByText('No results yet')).toBeVisible();
@@ -71,7 +71,7 @@ test('an open profile shows the rating and the badge of a match when it finishes
 });
 
 test('editing the city moves the player to its ranking', async ({ openPhone }) => {
-  const [, player] = await createNeighbours(['Nils', 'Sam']);
+  const [, player] = await createPlayersInNewCity(['Nils', 'Sam']);
   const city = `Village ${randomUUID().slice(0, 8)}`;
   const { page } = await openPhone({ player, path: '/profile' });
   await expect(page.getByRole('img', { name: 'City rank: 2nd' })).toBeVisible();

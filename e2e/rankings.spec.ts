@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { createNeighbours, kickOffRatedMatch } from './support/ratedMatch';
+import { createPlayersInNewCity, kickOffRatedMatch } from './support/ratedMatch';
 import { buildGoal } from './support/scheduledMatch';
 
 const NAMES = ['Nils', 'Sam', 'Rafa', 'Owen', 'Ben', 'Ivan'];
@@ -12,7 +12,7 @@ async function openCityRanking(openPhone, player) {
 }
 
 test('an open ranking shows the winner rise by 12 plus bonuses when the match finishes', async ({ openPhone }) => {
-  const players = await createNeighbours(NAMES);
+  const players = await createPlayersInNewCity(NAMES);
   const scorer = players[2];
   const match = await kickOffRatedMatch(players);
   const { page } = await openCityRanking(openPhone, scorer);
@@ -25,7 +25,7 @@ test('an open ranking shows the winner rise by 12 plus bonuses when the match fi
 });
 
 test('a ranking catches up on a result that arrived while the phone was offline', async ({ openPhone }) => {
-  const players = await createNeighbours(NAMES);
+  const players = await createPlayersInNewCity(NAMES);
   const match = await kickOffRatedMatch(players);
   const phone = await openCityRanking(openPhone, players[5]);
   await phone.setOnline(false);
@@ -37,7 +37,7 @@ test('a ranking catches up on a result that arrived while the phone was offline'
 });
 
 test('the pinned row jumps to a distant rank, from where the list scrolls both ways', async ({ openPhone }) => {
-  const players = await createNeighbours(Array.from({ length: 110 }, (_, index) => `Player ${index + 1}`));
+  const players = await createPlayersInNewCity(Array.from({ length: 110 }, (_, index) => `Player ${index + 1}`));
   const { page } = await openCityRanking(openPhone, players[69]);
   const getRow = rank => page.getByRole('button', { name: new RegExp(`, Player ${rank}, rating`) });
   const scrollToRow = (rank, deltaY) =>
@@ -56,7 +56,7 @@ test('the pinned row jumps to a distant rank, from where the list scrolls both w
 });
 
 test("a row opens the player's profile", async ({ openPhone }) => {
-  const players = await createNeighbours(NAMES);
+  const players = await createPlayersInNewCity(NAMES);
   const { page } = await openCityRanking(openPhone, players[0]);
 
   await page.getByRole('button', { name: /^5th, Ben/ }).click();
@@ -66,7 +66,7 @@ test("a row opens the player's profile", async ({ openPhone }) => {
 });
 
 test('pressing the open tab scrolls the ranking to the podium', async ({ openPhone }) => {
-  const players = await createNeighbours(Array.from({ length: 20 }, (_, index) => `Player ${index + 1}`));
+  const players = await createPlayersInNewCity(Array.from({ length: 20 }, (_, index) => `Player ${index + 1}`));
   const { page } = await openCityRanking(openPhone, players[19]);
   const leader = page.getByRole('button', { name: /^1st, Player 1,/ });
   await page.getByRole('button', { name: /^Your rank: 20th/ }).click();
@@ -78,7 +78,7 @@ test('pressing the open tab scrolls the ranking to the podium', async ({ openPho
 });
 
 test('Back to top leaves a distant rank for the podium', async ({ openPhone }) => {
-  const players = await createNeighbours(Array.from({ length: 70 }, (_, index) => `Player ${index + 1}`));
+  const players = await createPlayersInNewCity(Array.from({ length: 70 }, (_, index) => `Player ${index + 1}`));
   const { page } = await openCityRanking(openPhone, players[69]);
   await page.getByRole('button', { name: /^Your rank: 70th/ }).click();
   await expect(page.getByRole('button', { name: /^70th, Player 70,/ })).toBeInViewport();
@@ -89,7 +89,7 @@ test('Back to top leaves a distant rank for the podium', async ({ openPhone }) =
 });
 
 test('a ranking of two players leads to the player search', async ({ openPhone }) => {
-  const [player] = await createNeighbours(['Nils', 'Sam']);
+  const [player] = await createPlayersInNewCity(['Nils', 'Sam']);
   const { page } = await openCityRanking(openPhone, player);
 
   await page.getByRole('button', { name: /^Find players/ }).click();

@@ -1,11 +1,11 @@
 import { createPlayer, expect, test } from './support/fixtures';
-import { createNeighbours } from './support/ratedMatch';
+import { createPlayersInNewCity } from './support/ratedMatch';
 import { scheduleMatch } from './support/scheduledMatch';
 import { waitForPushRegistration } from './support/social';
 import { playAgain, playLastWeek } from './support/weeklyGame';
 
 async function createRegulars() {
-  const [olga, ...others] = await createNeighbours(['Olga', 'Ana', 'Ben', 'Cal', 'Dev']);
+  const [olga, ...others] = await createPlayersInNewCity(['Olga', 'Ana', 'Ben', 'Cal', 'Dev']);
   const lastWeek = await playLastWeek([olga, others[0], 'Leo', ...others.slice(1)]);
   return { olga, others, lastWeek };
 }

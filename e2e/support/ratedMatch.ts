@@ -3,7 +3,7 @@ import { createPlayer, type Player } from './api';
 import { scheduleMatch } from './scheduledMatch';
 
 /** Creates players, in attainment order, in a city that no other test uses. */
-export async function createNeighbours(displayNames: string[]) {
+export async function createPlayersInNewCity(displayNames: string[]) {
   const city = `Town ${randomUUID().slice(0, 8)}`;
   const players: Player[] = [];
   for (const displayName of displayNames) {
