@@ -3,7 +3,14 @@ import { createPlayer, expect, test } from './support/fixtures';
 import { finishMatch, pressButton } from './support/recording';
 import { scheduleMatch } from './support/scheduledMatch';
 import { createTeam } from './support/teams';
-import { getButton, listPlayableFixtures, openTab, saveResult, startTournament } from './support/tournaments';
+import {
+  getButton,
+  kickOffFixture,
+  listPlayableFixtures,
+  openTab,
+  saveResult,
+  startTournament,
+} from './support/tournaments';
 
 const HEARTBEAT_TIMEOUT_MS = 3 * 60_000;
 
@@ -28,12 +35,7 @@ async function openFixtureOffline(openPhone, recorder) {
   await page.waitForFunction(() => /listOpenFixtures/.test(localStorage.getItem('persist:queryCache')));
   await phone.setOnline(false);
   await phone.open();
-  await getButton(page, 'Create match').click();
-  await page.getByRole('radio', { name: 'Tournament fixture' }).click();
-  await getButton(page, 'Reds v Blues').click();
-  await getButton(page, 'Open match').click();
-  await getButton(page, 'Record match').click();
-  await getButton(page, 'Kick off').click();
+  await kickOffFixture(page, 'Reds v Blues');
   return phone;
 }
 

@@ -2,6 +2,7 @@ import { createPlayer, expect, test } from './support/fixtures';
 import {
   enterResults,
   getButton,
+  kickOffFixture,
   listPlayableFixtures,
   openTab,
   pressRepeatedly,
@@ -168,12 +169,7 @@ test('a recorder opens a fixture from Create match, and a spectator’s table fo
   const { page: spectatorPage } = await openPhone({ player: await createPlayer(), path });
   const { page } = await openPhone({ player: recorder });
 
-  await getButton(page, 'Create match').click();
-  await page.getByRole('radio', { name: 'Tournament fixture' }).click();
-  await getButton(page, 'Reds v Blues').click();
-  await getButton(page, 'Open match').click();
-  await getButton(page, 'Record match').click();
-  await getButton(page, 'Kick off').click();
+  await kickOffFixture(page, 'Reds v Blues');
   await getButton(page, /goal.*Blues|Blues.*goal/i).click();
 
   await expect(spectatorPage.getByLabel('1, Blues, played 1, goal difference 1, points 3')).toBeVisible();

@@ -56,3 +56,18 @@ export async function saveResult(page: Page) {
   await page.getByRole('button', { name: 'Save result' }).click();
   await expect(page.getByRole('button', { name: 'Save result' })).toBeHidden();
 }
+
+/** Opens the details sheet of a fixture from Home, through Create match. */
+export async function selectFixture(page: Page, fixtureName: string) {
+  await getButton(page, 'Create match').click();
+  await page.getByRole('radio', { name: 'Tournament fixture' }).click();
+  await getButton(page, fixtureName).click();
+}
+
+/** Opens the match of a fixture from Home, and kicks off. */
+export async function kickOffFixture(page: Page, fixtureName: string) {
+  await selectFixture(page, fixtureName);
+  await getButton(page, 'Open match').click();
+  await getButton(page, 'Record match').click();
+  await getButton(page, 'Kick off').click();
+}
