@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { buildLineup, buildMatchBody } from '../matches/support';
 import { createPlayers } from '../support/social';
 import { setUpTestServer } from '../support/testServer';
-import { getStatuses, listNotificationKinds, moveToNewCity, organiseMatch, reply } from './support';
+import { getNextWeek, getStatuses, listNotificationKinds, moveToNewCity, organiseMatch, reply } from './support';
 
 const server = setUpTestServer();
 let olga, ana, ben, cal, match, path;
@@ -144,6 +144,14 @@ describe('a change from 5v5 to 3v3, which holds 12 players', () => {
 
   it('keeps the spots of 14 players who are in', async () => {
     expect(await getPlayerLimit(await changeFormat(13))).toBe(14);
+  });
+
+  it('caps that limit at 12 for the match that Play again schedules', async () => {
+    const gamePath = await changeFormat(13);
+
+    const { matchId } = (await olga.post(`${gamePath}/next`, { scheduledAt: getNextWeek(server) })).body;
+
+    expect(await getPlayerLimit(`/matches/${matchId}`)).toBe(12);
   });
 
   it('lets the organiser lower that limit when one of them drops out', async () => {
