@@ -1,4 +1,5 @@
 import { createPlayer, expect, test } from './support/fixtures';
+import { createPlayersWithSurname, scrollUntilListed } from './support/playerSearch';
 import { buildGoal, buildGuestLineup, scheduleMatch } from './support/scheduledMatch';
 import { createTeam } from './support/teams';
 
@@ -203,4 +204,14 @@ test('a captain saves only their own team’s line-up', async ({ openPhone }) =>
   await expect
     .poll(async () => (await recorder.get(match.path)).lineups)
     .toMatchObject({ home: null, away: { formation: '1-2-1' } });
+});
+
+test('the player picker loads the next page of its search on scroll', async ({ openPhone }) => {
+  const surname = await createPlayersWithSurname(35);
+  const { page } = await openEditor(openPhone);
+  await clickButton(page, 'Add player');
+
+  await page.getByRole('textbox').fill(surname);
+
+  await scrollUntilListed(page, surname, 35);
 });

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { createPlayer, expect, test } from './support/fixtures';
+import { createPlayersWithSurname, scrollUntilListed } from './support/playerSearch';
 import { SAMPLE_IMAGE } from './support/sampleImage';
 import { scheduleMatch } from './support/scheduledMatch';
 import { createInvitePath, createTeam } from './support/teams';
@@ -107,21 +108,14 @@ test('a guest’s details survive closing the sheet', async ({ openPhone }) => {
 });
 
 test('the player search loads its next page on scroll', async ({ openPhone }) => {
-  const surname = `Page${randomUUID().slice(0, 8)}`;
+  const surname = await createPlayersWithSurname(35);
   const captain = await createPlayer();
-  await Promise.all(
-    Array.from({ length: 35 }, (_, index) => createPlayer({ displayName: `${surname} ${index + 10}` })),
-  );
   const team = await createTeam(captain, 'Long List');
   const { page } = await openPhone({ player: captain, path: `${team.path}/roster` });
   await getButton(page, 'Add player').click();
   await page.getByLabel('Search players by name').fill(surname);
-  const rows = getButton(page, new RegExp(`^${surname}`));
 
-  await expect(async () => {
-    await rows.last().scrollIntoViewIfNeeded();
-    expect(await rows.count()).toBe(35);
-  }).toPass();
+  await scrollUntilListed(page, surname, 35);
 });
 
 test('a player joins through the link that a captain copies', async ({ openPhone }) => {

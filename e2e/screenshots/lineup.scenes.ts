@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createPlayer } from '../support/api';
+import { createPlayersWithSurname, scrollUntilListed } from '../support/playerSearch';
 import { GUEST_LINEUPS, pressButton } from '../support/recording';
 import { defineScene, expect } from '../support/scenes';
 import { buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
@@ -96,4 +97,17 @@ defineScene('lineup-locked', { player: {} }, async ({ phone, page }) => {
   const { path } = await scheduleMatch(await createPlayer());
   await phone.open(`${path}/lineup`);
   await expect(page.getByText('You can’t change this line-up')).toBeVisible();
+});
+
+defineScene('lineup-search-pages', { player: {}, deviceId: DEVICE_ID }, async ({ phone, page, player }) => {
+  const surname = await createPlayersWithSurname(35);
+  const match = await scheduleMatch(player, { deviceId: DEVICE_ID });
+  await phone.open(`${match.path}/lineup`);
+  await pressButton(page, 'Add player');
+  // Focusing the field while the sheet slides in makes the browser scroll the whole sheet.
+  await expect(page.getByRole('button', { name: /^Done/ })).toBeInViewport({ ratio: 1 });
+  await page.getByRole('textbox').click();
+  await page.getByRole('textbox').fill(surname);
+  await scrollUntilListed(page, surname, 35);
+  await expect(page.getByRole('heading', { name: 'Add players' })).toBeInViewport();
 });

@@ -77,6 +77,7 @@ export function PlayerPicker({ squad, getUnavailableReason, onPick, children }: 
       <SheetList
         // A search starts at the top, however far the suggestions were scrolled.
         key={query === '' ? 'suggestions' : 'search'}
+        query={search.searchPages}
         items={rows}
         getKey={({ candidate }, index) => candidate.userId ?? String(index)}
         getSectionTitle={({ title }) => title}

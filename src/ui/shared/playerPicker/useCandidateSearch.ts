@@ -1,7 +1,8 @@
 import { skipToken } from '@reduxjs/toolkit/query';
-import { useListGuestsQuery, useSearchPlayersQuery } from '../../../data/api/endpoints.generated';
+import { useListGuestsQuery } from '../../../data/api/endpoints.generated';
+import { playerSearchList } from '../../../data/circle/circleLists';
 import { useKnownPlayers } from '../../../data/knownPlayers/useKnownPlayers';
-import { useDebouncedValue } from '../components';
+import { useDebouncedValue, type PagedQueryResult } from '../components';
 import { createGuestCandidate, createPlayerCandidate, filterCandidates, type Candidate } from './candidates';
 
 interface CandidateSearch {
@@ -11,6 +12,8 @@ interface CandidateSearch {
   guests: Candidate[];
   /** Results from the server that are in neither of the other lists. */
   searchResults: Candidate[];
+  /** The server's result pages. Undefined until the current text is searched. */
+  searchPages: PagedQueryResult | undefined;
   isSearching: boolean;
   searchError: unknown;
 }
@@ -20,15 +23,16 @@ export function useCandidateSearch(query: string, squadCandidates: readonly Cand
   const knownPlayers = useKnownPlayers();
   const guests = useListGuestsQuery().data?.guests.map(guest => createGuestCandidate(guest.name)) ?? [];
   const debouncedQuery = useDebouncedValue(query);
-  const search = useSearchPlayersQuery(debouncedQuery === '' ? skipToken : { query: debouncedQuery });
+  const search = playerSearchList.useList(debouncedQuery === '' ? skipToken : { query: debouncedQuery });
   const squad = filterCandidates(squadCandidates, query);
   const known = filterCandidates(knownPlayers.map(createPlayerCandidate), query, squad);
-  const foundPlayers = query === '' ? [] : (search.data?.items ?? []);
+  const foundPlayers = query === '' ? [] : search.items;
   return {
     squad,
     known,
     guests: filterCandidates(guests, query, squad),
     searchResults: filterCandidates(foundPlayers.map(createPlayerCandidate), query, [...squad, ...known]),
+    searchPages: query === debouncedQuery ? search : undefined,
     isSearching: query !== '' && (query !== debouncedQuery || search.isFetching),
     searchError: query === '' ? undefined : search.error,
   };
