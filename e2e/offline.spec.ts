@@ -146,3 +146,29 @@ test('the recorder hands over to a listed player, who then records', async ({ op
   await expect(page.getByRole('heading', { name: 'Dami Okafor is recording' })).toBeVisible();
   await expect(getScore(page, 0, 1)).toBeVisible();
 });
+
+test('Home offers Continue recording once a live match is handed over to the user', async ({ openPhone }) => {
+  const players = await createRatedPlayers();
+  const match = await startMatch(players[0], { lineups: buildLineupsWith(players) });
+  const { page } = await openPhone({ player: players[1] });
+  await expect(page.getByRole('heading', { name: 'Live now' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue recording' })).toBeHidden();
+
+  await players[0].post(`${match.path}/hand-over`, { deviceId: match.deviceId, userId: players[1].id });
+  await pressButton(page, 'Continue recording');
+
+  await expect(page.getByRole('button', { name: 'Goal, Reds' })).toBeVisible();
+});
+
+test('Home stops offering Continue recording once the match is handed over to another player', async ({
+  openPhone,
+}) => {
+  const players = await createRatedPlayers();
+  const match = await startMatch(players[0], { lineups: buildLineupsWith(players) });
+  const { page } = await openPhone({ ...match.phoneOptions, path: '/' });
+  await expect(page.getByRole('button', { name: 'Continue recording' })).toBeVisible();
+
+  await players[0].post(`${match.path}/hand-over`, { deviceId: match.deviceId, userId: players[1].id });
+
+  await expect(page.getByRole('button', { name: 'Continue recording' })).toBeHidden();
+});

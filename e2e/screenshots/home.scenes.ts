@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { recordCard, startMatch } from '../support/recording';
+import { buildLineupsWith, createRatedPlayers, recordCard, startMatch } from '../support/recording';
 import { defineScene, expect } from '../support/scenes';
 import { LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 import { createTeam } from '../support/teams';
@@ -34,6 +34,14 @@ defineScene('home-recording', { main: true, player: {}, deviceId: DEVICE_ID }, a
   await expect(page.getByText(/Not accepted/)).toBeVisible();
   await phone.open();
   await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Continue recording' })).toBeVisible();
+});
+
+defineScene('home-handed-over', { player: { displayName: 'Sam Patel' } }, async ({ phone, page, player }) => {
+  const players = await createRatedPlayers();
+  const match = await startMatch(players[0], { lineups: buildLineupsWith([...players, player]), elapsedSec: 600 });
+  await players[0].post(`${match.path}/hand-over`, { deviceId: match.deviceId, userId: player.id });
+  await phone.open();
   await expect(page.getByRole('button', { name: 'Continue recording' })).toBeVisible();
 });
 

@@ -3,6 +3,7 @@ export { useHomeFeedWithLocalChanges, useMatchesWithLocalChanges } from './local
 export type { MatchDetails, SideDetails } from './matchDraft';
 export * from './recorderClock';
 export * from './useHeartbeat';
+export * from './useIsRecordingDevice';
 export * from './useLiveMatchSummary';
 export * from './useMatch';
 export * from './useMatchActions';

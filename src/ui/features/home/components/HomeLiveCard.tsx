@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MatchSummary } from '../../../../data/api/endpoints.generated';
-import { useLiveMatchSummary } from '../../../../data/matches';
-import { useMatchQueue } from '../../../../data/outbox/hooks';
+import { useIsRecordingDevice, useLiveMatchSummary } from '../../../../data/matches';
 import { Button } from '../../../shared/components';
 import { LiveMatchCard } from '../../../shared/match';
 import { useAppNavigation } from '../../../shared/navigation';
@@ -18,7 +17,7 @@ export function HomeLiveCard({ summary, onOutdated }: HomeLiveCardProps): ReactE
   const { t } = useTranslation('home');
   const navigation = useAppNavigation();
   const match = useLiveMatchSummary(summary, onOutdated);
-  const isRecordingDevice = useMatchQueue(match.id)?.match.permissions.isRecordingDevice;
+  const isRecordingDevice = useIsRecordingDevice(match.id);
   return (
     <LiveMatchCard match={match}>
       {isRecordingDevice && match.status !== 'scheduled' && (
