@@ -133,6 +133,8 @@ defineScene('tournament-64-teams', { player: {} }, async ({ phone, page, player,
   await pressButton(page, /^Increase Walthamstow.* penalties/);
   await capture('shootout');
   await pressButton(page, 'Close');
+  await capture('discard');
+  await pressButton(page, 'Discard');
   await page.getByRole('radio', { name: 'Round of 64' }).click();
 });
 

@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ComponentType, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from 'styled-components/native';
 import { RADIUS, SPACING } from '../theme';
+import { CloseGuardContext, type CloseGuard } from './CloseGuardContext';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { useScreenReaderTrap } from './SheetHost';
@@ -15,7 +16,10 @@ import { useHardwareBack } from './useHardwareBack';
 
 export interface SheetProps {
   visible: boolean;
-  /** Called for the close button, the backdrop, a downward swipe and Android Back. It must clear `visible`. */
+  /**
+   * Called for the close button, the backdrop, a downward swipe and Android Back, unless a child's
+   * `useSheetDiscardGuard` keeps the sheet open. It must clear `visible`.
+   */
   onClose: () => void;
   title: string;
   titleLeading?: ReactNode;
@@ -56,7 +60,31 @@ export function SheetPanel(props: SheetProps): ReactElement {
   const sheetRef = useRef<BottomSheet>(null);
   const scrimOpacity = useSharedValue(0);
   const scrimStyle = useAnimatedStyle(() => ({ opacity: scrimOpacity.value }));
-  useHardwareBack(visible, onClose);
+  // The guard's question is a sheet too, and screen readers must reach only that one.
+  const [isConfirming, setIsConfirming] = useState(false);
+  const closeGuardRef = useRef<CloseGuard | null>(null);
+  const setCloseGuard = useCallback((guard: CloseGuard | null) => {
+    closeGuardRef.current = guard;
+  }, []);
+
+  function requestClose(): void {
+    if (closeGuardRef.current === null) {
+      onClose();
+      return;
+    }
+    setIsConfirming(true);
+    void closeGuardRef.current().then(isConfirmed => (isConfirmed ? onClose() : setIsConfirming(false)));
+  }
+
+  function handleSwipeClose(): void {
+    // The swipe has moved the sheet off the screen. It returns behind the question, with its children still mounted.
+    if (closeGuardRef.current !== null) {
+      sheetRef.current?.snapToIndex(0);
+    }
+    requestClose();
+  }
+
+  useHardwareBack(visible, requestClose);
   useScreenReaderTrap(visible);
 
   useEffect(() => {
@@ -87,7 +115,7 @@ export function SheetPanel(props: SheetProps): ReactElement {
         {title}
       </Text>
       {titleTrailing}
-      <IconButton icon="close" color="textSecondary" label={t('close')} onPress={onClose} />
+      <IconButton icon="close" color="textSecondary" label={t('close')} onPress={requestClose} />
     </Row>
   );
 
@@ -95,14 +123,14 @@ export function SheetPanel(props: SheetProps): ReactElement {
     <View
       role="dialog"
       aria-label={title}
-      aria-modal
-      aria-hidden={!visible}
-      onAccessibilityEscape={onClose}
+      aria-modal={!isConfirming}
+      aria-hidden={!visible || isConfirming}
+      onAccessibilityEscape={requestClose}
       style={[StyleSheet.absoluteFill, { pointerEvents: visible ? 'auto' : 'none' }]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }, scrimStyle]}>
         {/* The close button is the accessible equivalent of the backdrop. */}
-        <Pressable aria-hidden tabIndex={-1} onPress={() => onClose()} style={StyleSheet.absoluteFill} />
+        <Pressable aria-hidden tabIndex={-1} onPress={requestClose} style={StyleSheet.absoluteFill} />
       </Animated.View>
       <BottomSheet
         ref={sheetRef}
@@ -117,23 +145,25 @@ export function SheetPanel(props: SheetProps): ReactElement {
         keyboardBehavior={fullHeight ? 'extend' : 'interactive'}
         keyboardBlurBehavior="restore"
         topInset={insets.top + SPACING.sm}
-        onClose={visible ? onClose : undefined}
+        onClose={visible ? handleSwipeClose : undefined}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         style={{ marginHorizontal: sideMargin }}
       >
         <TextInputComponentContext value={SheetTextInput}>
-          {fullHeight && titleView}
-          {scroll ? (
-            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-              {!fullHeight && titleView}
-              {contentView}
-              {!fullHeight && footerView}
-            </BottomSheetScrollView>
-          ) : (
-            contentView
-          )}
-          {fullHeight && footerView}
+          <CloseGuardContext value={setCloseGuard}>
+            {fullHeight && titleView}
+            {scroll ? (
+              <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+                {!fullHeight && titleView}
+                {contentView}
+                {!fullHeight && footerView}
+              </BottomSheetScrollView>
+            ) : (
+              contentView
+            )}
+            {fullHeight && footerView}
+          </CloseGuardContext>
         </TextInputComponentContext>
       </BottomSheet>
     </View>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useListOpenFixturesQuery, type OpenFixture } from '../../../data/api/endpoints.generated';
 import { useServerClock } from '../../../data/store/hooks';
 import { useOpenFixture } from '../../../data/tournaments/useOpenFixture';
-import { Card, DateTimeField, EmptyState, QueryView, Sheet, TextField } from '../components';
+import { Card, DateTimeField, EmptyState, QueryView, Sheet, TextField, useSheetDiscardGuard } from '../components';
 import { MatchListSkeleton } from '../match';
 import { useAppNavigation } from '../navigation';
 import { FixtureSections, FixtureSummary } from './FixtureSections';
@@ -19,9 +19,11 @@ function MatchDetailsForm({
 }): ReactElement {
   const { t } = useTranslation(['tournaments', 'matchForm']);
   const clock = useServerClock();
-  const [kickOffTime, setKickOffTime] = useState(() => new Date(fixture.scheduledAt ?? clock.now()));
+  const [initialKickOffTime] = useState(() => new Date(fixture.scheduledAt ?? clock.now()));
+  const [kickOffTime, setKickOffTime] = useState(initialKickOffTime);
   const [venue, setVenue] = useState('');
   const openFixture = useOpenFixture();
+  useSheetDiscardGuard(venue.trim() !== '' || kickOffTime.getTime() !== initialKickOffTime.getTime());
 
   const openMatch = async (): Promise<{ error?: unknown }> => {
     const result = await openFixture(fixture, {

@@ -9,7 +9,7 @@ import {
   type TeamMember,
 } from '../../../../data/api/endpoints.generated';
 import { useStoreTeam } from '../../../../data/teams/useStoreTeam';
-import { Banner, Button, FormTextField, Toggle } from '../../../shared/components';
+import { Banner, Button, FormTextField, Toggle, useSheetDiscardGuard } from '../../../shared/components';
 import { PositionPicker } from '../../../shared/profile';
 import { getErrorMessage } from '../../../shared/i18n';
 import {
@@ -42,6 +42,8 @@ export function MemberForm({ team, member, draft, onChangeDraft, onSaved }: Memb
     () => subscribe({ formState: { values: true }, callback: ({ values }) => onChangeDraft?.({ ...values }) }),
     [subscribe, onChangeDraft],
   );
+  // A caller that keeps the draft loses nothing when the sheet closes.
+  useSheetDiscardGuard(formState.isDirty && onChangeDraft === undefined);
   const { field: position } = useController({ control, name: 'position' });
   const { field: isCaptain } = useController({ control, name: 'isCaptain' });
   const isGuest = !member?.userId;

@@ -5,10 +5,19 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useRecorderClockOffset } from '../../../../data/matches';
-import { Button, InlineError, Row, Sheet, Tag, TeamBadge } from '../../components';
+import {
+  Button,
+  InlineError,
+  Row,
+  Sheet,
+  Tag,
+  TeamBadge,
+  useConfirmDiscard,
+  useSheetDiscardGuard,
+} from '../../components';
 import { joinDetails } from '../../i18n';
 import { CardForm } from './CardForm';
-import type { EventDraft } from './eventDraft';
+import { hasUnsavedInput, type EventDraft } from './eventDraft';
 import type { EventFormProps } from './formProps';
 import { GoalForm } from './GoalForm';
 import { MinuteField } from './MinuteField';
@@ -27,11 +36,20 @@ interface EventSheetProps {
 const MIN_HEIGHT_FOR_GOAL_SHEET = 720;
 const MAX_FORMAT_WITH_TWO_ROWS = 7;
 
-function EventForm({
-  details,
-  onOpenLineup,
-  ...props
-}: EventFormProps<EventDetails> & Pick<EventSheetProps, 'onOpenLineup'>): ReactElement {
+interface GuardedEventFormProps extends EventFormProps<EventDetails>, Pick<EventSheetProps, 'onOpenLineup'> {
+  hasUnsavedChanges: boolean;
+}
+
+function EventForm({ details, hasUnsavedChanges, onOpenLineup, ...props }: GuardedEventFormProps): ReactElement {
+  const confirmDiscard = useConfirmDiscard();
+  useSheetDiscardGuard(hasUnsavedChanges);
+
+  async function openLineup(side: Side): Promise<void> {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
+      onOpenLineup?.(side);
+    }
+  }
+
   switch (details.type) {
     case 'goal':
       return <GoalForm {...props} details={details} />;
@@ -40,7 +58,7 @@ function EventForm({
     case 'card':
       return <CardForm {...props} details={details} />;
     case 'sub':
-      return <SubForm {...props} details={details} onOpenLineup={onOpenLineup} />;
+      return <SubForm {...props} details={details} onOpenLineup={onOpenLineup && (side => void openLineup(side))} />;
   }
 }
 
@@ -132,6 +150,7 @@ export function EventSheet({ match, editor, onOpenLineup }: EventSheetProps): Re
         match={match}
         details={details}
         eventId={event?.id}
+        hasUnsavedChanges={hasUnsavedInput(draft)}
         onChange={editor.changeDetails}
         onOpenLineup={onOpenLineup}
       />

@@ -4,9 +4,8 @@ import { useRef, useState } from 'react';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { useMatchActions } from '../../../../data/matches';
 import { useDeviceServices } from '../../../../device/useDeviceServices';
-import { useConfirmDiscard } from '../../components';
 import { getMatchErrorMessage } from '../eventText';
-import { createEventDetails, getEventDetails, hasUnsavedInput, parseMinuteField, type EventDraft } from './eventDraft';
+import { createEventDetails, getEventDetails, parseMinuteField, type EventDraft } from './eventDraft';
 
 /** What a tap does to a live event that is not recorded yet. */
 export type ChangeEffect = 'none' | 'save' | 'saveAndClose';
@@ -24,7 +23,7 @@ export interface EventEditor {
   /** Saves what is not saved yet, and closes the sheet. */
   submit: () => void;
   undoEvent: () => void;
-  /** Closes the sheet. With unsaved input it asks, and reopens the sheet if the user keeps editing. */
+  /** Closes the sheet without saving. */
   close: () => void;
 }
 
@@ -43,7 +42,6 @@ function isGolazo(details: EventDetails | null): boolean {
 export function useEventEditor(match: Match): EventEditor {
   const { clock, haptics } = useDeviceServices();
   const { issueCommand } = useMatchActions();
-  const confirmDiscard = useConfirmDiscard();
   const [draft, setDraft] = useState<EventDraft | null>(null);
   const [golazoCount, setGolazoCount] = useState(0);
   const saveStateRef = useRef<SaveState | null>(null);
@@ -132,12 +130,6 @@ export function useEventEditor(match: Match): EventEditor {
         );
       }
     },
-    close() {
-      // A swipe has already closed the sheet, so it cannot stay open behind the question.
-      setDraft(null);
-      if (draft && hasUnsavedInput(draft)) {
-        void confirmDiscard().then(isConfirmed => isConfirmed || setDraft(draft));
-      }
-    },
+    close: () => setDraft(null),
   };
 }

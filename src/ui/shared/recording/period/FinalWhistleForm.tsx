@@ -3,7 +3,7 @@ import { listUnusedSubstitutes, type MatchAction, type Score } from '@rondo/foot
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
-import { Button, Chip, Row, Section, Text } from '../../components';
+import { Button, Chip, Row, Section, Text, useSheetDiscardGuard } from '../../components';
 import { getParticipantName, RatedNotice, Scoreboard } from '../../match';
 import { SPACING } from '../../theme';
 import type { PeriodFormProps } from './formProps';
@@ -36,6 +36,7 @@ export function FinalWhistleForm({ match, issue, onSaved }: PeriodFormProps): Re
   const [isSaving, setIsSaving] = useState(false);
   const unusedSubstitutes = SIDES.flatMap(side => listUnusedSubstitutes(match, side));
   const lineups = removeAbsentees(match, absentIds);
+  useSheetDiscardGuard(absentIds.length > 0 || shootout.isChanged);
 
   const toggleAbsent = (id: string): void =>
     setAbsentIds(ids => (ids.includes(id) ? ids.filter(other => other !== id) : [...ids, id]));

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOrderTieMutation, useSeedEntrantsMutation } from '../../../../../data/api/endpoints.generated';
-import { Button, IconButton, Sheet, Text } from '../../../../shared/components';
+import { Button, IconButton, Sheet, Text, useSheetDiscardGuard } from '../../../../shared/components';
 import { findEntrant, SubmitButton } from '../../../../shared/tournament';
 import type { TournamentSheetProps } from '../../model/overlays';
 import { EntrantRow } from '../EntrantRow';
@@ -28,7 +28,9 @@ function OrderForm(props: TournamentSheetProps): ReactElement {
   const { tournament, overlay, onClose } = props;
   const { t } = useTranslation('tournaments');
   const isTie = overlay?.kind === 'tie';
-  const [entrantIds, setEntrantIds] = useState(listOrderedIds(props));
+  const [initialIds] = useState(listOrderedIds(props));
+  const [entrantIds, setEntrantIds] = useState(initialIds);
+  useSheetDiscardGuard(entrantIds.some((id, index) => id !== initialIds[index]));
   const [orderTie] = useOrderTieMutation();
   const [seedEntrants] = useSeedEntrantsMutation();
   const entrants = entrantIds.flatMap(id => findEntrant(tournament, id) ?? []);

@@ -2,16 +2,18 @@ import { TOURNAMENT_NAME_LENGTH } from '@rondo/football-rules/tournament';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRenameTournamentMutation } from '../../../../../data/api/endpoints.generated';
-import { Sheet, TextField } from '../../../../shared/components';
+import { Sheet, TextField, useSheetDiscardGuard } from '../../../../shared/components';
 import type { TournamentSheetProps } from '../../model/overlays';
 import { validateTournamentName } from '../../model/tournamentForm';
 import { SubmitButton } from '../../../../shared/tournament';
 
 function RenameForm({ tournament, onClose }: TournamentSheetProps): ReactElement {
   const { t } = useTranslation(['tournaments', 'common']);
-  const [name, setName] = useState(tournament.name);
+  const [initialName] = useState(tournament.name);
+  const [name, setName] = useState(initialName);
   const [renameTournament] = useRenameTournamentMutation();
   const error = validateTournamentName(name);
+  useSheetDiscardGuard(name !== initialName);
   return (
     <>
       <TextField

@@ -1,13 +1,18 @@
+import { SIDES } from '@rondo/football-rules/lineup';
 import type { Score } from '@rondo/football-rules/match';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useEnterFixtureResultMutation, type Fixture } from '../../../../../data/api/endpoints.generated';
-import { Card, Sheet, useToast } from '../../../../shared/components';
+import { Card, Sheet, useSheetDiscardGuard, useToast } from '../../../../shared/components';
 import { ScoreSteppers, ShootoutFields } from '../../../../shared/recording';
 import { getFixtureSide, SubmitButton } from '../../../../shared/tournament';
 import type { TournamentSheetProps } from '../../model/overlays';
 
 const NO_GOALS: Score = { home: 0, away: 0 };
+
+function isScoreChanged(score: Score, savedScore: Score | null): boolean {
+  return SIDES.some(side => score[side] !== (savedScore ?? NO_GOALS)[side]);
+}
 
 function FixtureResultForm({
   tournament,
@@ -21,6 +26,9 @@ function FixtureResultForm({
   const [enterResult] = useEnterFixtureResultMutation();
   const needsShootout = fixture.stage === 'knockout' && score.home === score.away;
   const isShootoutLevel = needsShootout && shootout.home === shootout.away;
+  useSheetDiscardGuard(
+    isScoreChanged(score, fixture.score) || (needsShootout && isScoreChanged(shootout, fixture.shootout)),
+  );
   const sides = {
     home: getFixtureSide(tournament, fixture, 'home'),
     away: getFixtureSide(tournament, fixture, 'away'),
