@@ -98,6 +98,13 @@ defineScene('web-bracket', { main: true, player: {} }, async ({ page, player }) 
   await page.goto(await createPublicUrl(player, path));
 });
 
+defineScene('web-bracket-byes', { player: {} }, async ({ page, player }) => {
+  const names = ['Bow United', 'Leyton Lions', 'Dalston City', 'Canal Rovers', 'Hackney Wick', 'Marsh Athletic'];
+  const path = await startTournament(player, names, { format: 'knockout' });
+  await enterResults(player, path, () => [2, 1]);
+  await page.goto(await createPublicUrl(player, path));
+});
+
 const STATIC_PAGE_PATHS = {
   'web-invite': '/app/invites/aB3_dE6-gH9',
   'web-revoked': '/app/matches/aB3_dE6-gH9?token=aB3_dE6-gH9',

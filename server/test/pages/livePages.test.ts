@@ -99,6 +99,19 @@ describe('the public tournament page', () => {
     expect(await getTournamentText(league)).toContain('Pts 1 A 1 1 0 0 +2 3');
   });
 
+  it.each([
+    { result: 'A-B 2-0', expectedNames: ['B'] },
+    { result: 'A-B 1-1', expectedNames: [] },
+  ])('dims the teams $expectedNames after the league result $result', async ({ result, expectedNames }) => {
+    const league = await startLeague(server);
+    await league.enterResults(result);
+
+    const { body } = await getPage((await createPublicLink(league.organiser, league.path)).pagePath);
+
+    const dimmedNames = [...body.matchAll(/class="team secondary">.*?<b>(.*?)<\/b>/gs)].map(([, name]) => name);
+    expect(dimmedNames).toEqual(expectedNames);
+  });
+
   it('shows a live fixture, and marks the table as provisional', async () => {
     const league = await startLeague(server);
     await league.startMatch('A-B');

@@ -5,7 +5,7 @@ import { joinDetails, toTimeView, type TimeView } from './liveView';
 import type { TeamView } from './teamView';
 
 export interface FixtureCard {
-  sides: { team: TeamView | undefined; name: string; score: string; isEliminated: boolean }[];
+  sides: { team: TeamView | undefined; name: string; score: string; hasLost: boolean }[];
   /** The minute of a fixture that is in progress. */
   liveLabel: string | null;
   kickOff: TimeView | null;
@@ -28,6 +28,8 @@ function formatLiveLabel({ match, outcome }: FixtureView, now: number): string |
 
 export function toFixtureCard(fixture: FixtureView, teamsById: Map<string | null, TeamView>, now: number): FixtureCard {
   const { outcome, score, shootout, stage, winnerEntrantId, scheduledAt, pitch, group } = fixture;
+  // A void knockout fixture has no winner, and eliminates both sides.
+  const hasLoser = outcome !== null && (stage === 'knockout' || winnerEntrantId !== null);
   const sides = SIDES.map(side => {
     const entrantId = fixture[`${side}EntrantId`];
     const team = teamsById.get(entrantId);
@@ -35,7 +37,7 @@ export function toFixtureCard(fixture: FixtureView, teamsById: Map<string | null
       team,
       name: team?.name ?? (outcome ? 'No team' : 'To be decided'),
       score: `${score?.[side] ?? ''}${shootout ? ` (${shootout[side]})` : ''}`,
-      isEliminated: stage === 'knockout' && outcome !== null && winnerEntrantId !== entrantId,
+      hasLost: hasLoser && winnerEntrantId !== entrantId,
     };
   });
   const liveLabel = formatLiveLabel(fixture, now);

@@ -109,6 +109,9 @@
   color: var(--text-secondary);
   font-size: 17px;
 }
+.timeline:not(:has(.minute:not(:empty))) .minute {
+  display: none;
+}
 .golazo .icon {
   color: var(--golazo);
 }

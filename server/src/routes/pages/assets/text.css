@@ -42,6 +42,13 @@ article ul {
   gap: 8px;
   padding-left: 20px;
 }
+article form {
+  margin: 12px 0;
+}
+/* Moves the address to the next line whole, instead of breaking it at a hyphen. */
+p > a[href^='mailto:'] {
+  display: inline-block;
+}
 .summary {
   padding: 12px 16px;
   border-radius: 12px;

@@ -47,6 +47,11 @@
   grid-template-columns: repeat(auto-fill, minmax(260px, 1fr));
   gap: 8px;
 }
+.fixtures li,
+.bracket li {
+  display: grid;
+  grid-template-columns: 100%;
+}
 .fixture {
   padding: 10px 12px;
 }
@@ -102,16 +107,16 @@ td.name,
 
 .bracket {
   display: flex;
-  gap: 12px;
+  gap: 16px;
   margin: 0 -16px;
   padding: 0 16px 4px;
   overflow-x: auto;
 }
 .bracket section {
   display: flex;
-  flex: 1 0 172px;
+  flex: 1 0 170px;
   flex-direction: column;
-  gap: 8px;
+  gap: 4px;
   min-width: 0;
 }
 .bracket ol {
@@ -119,6 +124,33 @@ td.name,
   flex: 1;
   grid-auto-rows: 1fr;
   grid-template-columns: 100%;
+}
+.bracket li {
+  position: relative;
   align-items: center;
-  gap: 8px;
+  padding: 4px 0;
+}
+/* Connectors: ::after joins each pair of fixtures, and ::before leads from the pair to the next round. */
+.bracket section:not(:last-child) li::after,
+.bracket section + section li::before {
+  content: '';
+  position: absolute;
+  box-sizing: border-box;
+  top: 50%;
+  width: 8px;
+  border: solid var(--border-strong);
+}
+.bracket section + section li::before {
+  right: 100%;
+  border-width: 1px 0 0;
+}
+.bracket section:not(:last-child) li::after {
+  left: 100%;
+  height: 50%;
+  border-width: 1px 1px 0 0;
+  border-radius: 0 6px 0 0;
+}
+.bracket section:not(:last-child) li:nth-child(even)::after {
+  top: 0;
+  transform: scaleY(-1);
 }
