@@ -50,14 +50,21 @@ export function FreshnessBanner({ query }: { query: QueryResult<unknown> }): Rea
   return <Banner tone="warning" message={t('state.refreshFailed')} actions={[retryAction]} />;
 }
 
+interface QueryFallbackProps {
+  query: QueryResult<unknown>;
+  skeleton: ReactNode;
+  /** Gives `skeleton` the free height of the parent. */
+  grow?: boolean;
+}
+
 /** The skeleton or the error of a query that has no data. */
-export function QueryFallback({ query, skeleton }: { query: QueryResult<unknown>; skeleton: ReactNode }): ReactElement {
+export function QueryFallback({ query, skeleton, grow }: QueryFallbackProps): ReactElement {
   const { t } = useTranslation();
   if (query.error !== undefined) {
     return <ErrorState error={query.error} onRetry={query.refetch} />;
   }
   return (
-    <Column role="progressbar" aria-label={t('loading')} accessible gap="lg">
+    <Column role="progressbar" aria-label={t('loading')} accessible gap="lg" style={grow && { flexGrow: 1 }}>
       {skeleton}
     </Column>
   );

@@ -10,14 +10,17 @@ interface SkeletonProps {
   height: number;
   width?: DimensionValue;
   radius?: number;
+  /** Takes the free height of the parent, with `height` as the minimum. */
+  grow?: boolean;
 }
 
-export function Skeleton({ height, width = '100%', radius = RADIUS.small }: SkeletonProps): ReactElement {
+export function Skeleton({ height, width = '100%', radius = RADIUS.small, grow }: SkeletonProps): ReactElement {
   const { colors } = useTheme();
   const opacity = useSharedValue(1);
   useEffect(() => opacity.set(withRepeat(withTiming(0.5, { duration: 800 }), -1, true)), [opacity]);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.value }));
-  return <Animated.View style={[{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }, pulse]} />;
+  const shape = { width, height, borderRadius: radius, backgroundColor: colors.skeleton };
+  return <Animated.View style={[shape, grow && { flexGrow: 1 }, pulse]} />;
 }
 
 /** The shape of a `CardList` of rows with an avatar and two lines. */

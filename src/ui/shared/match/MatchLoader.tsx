@@ -34,7 +34,7 @@ export function MatchLoader({ matchId, title, skeleton, children }: MatchLoaderP
           action={{ label: t('missing.goBack'), onPress: goBack }}
         />
       ) : (
-        <QueryFallback query={query} skeleton={skeleton} />
+        <QueryFallback grow query={query} skeleton={skeleton} />
       )}
     </Screen>
   );

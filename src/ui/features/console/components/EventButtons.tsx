@@ -16,7 +16,7 @@ const SECONDARY_EVENTS = [
 ] as const;
 
 /** In a lower window, a side's secondary buttons share one row. */
-const MIN_HEIGHT_FOR_STACKED_BUTTONS = 760;
+export const MIN_HEIGHT_FOR_STACKED_BUTTONS = 760;
 /** In a lower window, the goal buttons omit their icon, which leaves room for the offline banner. */
 const MIN_HEIGHT_FOR_GOAL_ICON = 600;
 const SEGMENT_STYLE = { flex: 1, alignItems: 'center', gap: 2, minHeight: 54 } as const;

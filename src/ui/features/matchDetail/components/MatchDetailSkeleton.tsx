@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card, Column, Row, Skeleton } from '../../../shared/components';
-import { ScoreboardSkeleton } from '../../../shared/match';
+import { ScoreRowSkeleton } from '../../../shared/match';
 import { RADIUS } from '../../../shared/theme';
 
 const TAB_COUNT = 4;
@@ -22,7 +22,8 @@ function TimelineRowSkeleton({ isHome }: { isHome: boolean }): ReactElement {
 export function MatchDetailSkeleton(): ReactElement {
   return (
     <>
-      <ScoreboardSkeleton />
+      <ScoreRowSkeleton />
+      <Skeleton height={44} radius={RADIUS.control} />
       <Row justify="space-around" paddingY="sm">
         {Array.from({ length: TAB_COUNT }, (_, index) => (
           <Skeleton key={index} width={56} height={14} />
