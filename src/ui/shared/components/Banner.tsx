@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import styled from 'styled-components/native';
-import type { ColorName } from '../theme';
+import { SPACING, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Column, Row } from './Layout';
 import { Pressable } from './Pressable';
@@ -52,11 +52,13 @@ export function Banner({ message, title, tone = 'info', icon, actions = [] }: Ba
       gap="sm"
       paddingX="md"
       $background={background}
+      style={hasActionRow && { paddingTop: SPACING.xs }}
     >
       <Column paddingY="sm" style={(hasActionRow || title !== undefined) && { alignSelf: 'flex-start' }}>
         <Icon name={icon ?? toneIcon} size={20} color={content} />
       </Column>
-      <Column flex paddingY="sm">
+      {/* The touch targets of an action row already leave space below their text. */}
+      <Column flex paddingY="sm" style={hasActionRow && { paddingBottom: 0 }}>
         {title ? (
           <Text variant="label" color={content}>
             {title}

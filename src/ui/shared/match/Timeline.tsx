@@ -46,6 +46,7 @@ interface TimelineProps {
 /** The match's events, newest first, with the home side on the left. */
 export function Timeline({ match, onEventPress }: TimelineProps): ReactElement {
   const { t } = useTranslation('match');
+  const hasMinuteColumn = match.events.some(event => event.type !== 'period' && event.minute !== null);
   return (
     <Card role="group" aria-label={t('timeline')} paddingX="md" paddingY="sm">
       {match.events.every(event => event.type === 'period') && <EmptyNotice match={match} />}
@@ -60,6 +61,7 @@ export function Timeline({ match, onEventPress }: TimelineProps): ReactElement {
               key={event.id}
               eventId={event.id}
               {...describeEvent(match, event, entry)}
+              hasMinuteColumn={hasMinuteColumn}
               onPress={onEventPress}
             />
           );

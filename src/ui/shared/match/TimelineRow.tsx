@@ -7,11 +7,13 @@ import { EventIcon } from './EventIcon';
 
 interface TimelineRowProps extends EventDescription {
   eventId: string;
+  /** Reserves the width of a minute, also when `minute` is empty. */
+  hasMinuteColumn: boolean;
   onPress?: (eventId: string) => void;
 }
 
 export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): ReactElement {
-  const { eventId, kind, side, minute, title, detail, score, undone, onPress } = props;
+  const { eventId, kind, side, minute, title, detail, score, undone, hasMinuteColumn, onPress } = props;
   const align = side === 'home' ? 'left' : 'right';
   const kindName = formatEventKind(kind);
   const label = [...new Set([minute, kindName, title, score, detail])].filter(Boolean).join(', ');
@@ -24,9 +26,11 @@ export const TimelineRow = memo(function TimelineRow(props: TimelineRowProps): R
   };
   const content = (
     <>
-      <Text variant="numberSmall" color="textSecondary" align={align} style={{ minWidth: 40 }}>
-        {minute}
-      </Text>
+      {hasMinuteColumn && (
+        <Text variant="numberSmall" color="textSecondary" align={align} style={{ minWidth: 40 }}>
+          {minute}
+        </Text>
+      )}
       <Row role="img" aria-label={kindName} style={{ opacity: undone ? 0.35 : 1 }}>
         <EventIcon kind={kind} />
       </Row>

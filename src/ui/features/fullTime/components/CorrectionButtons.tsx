@@ -23,7 +23,7 @@ export function CorrectionButtons({ match }: { match: Match }): ReactElement | n
       {reopenMatch && <ListRow icon="undo" title={t('correct.reopen')} onPress={() => void undoFinalWhistle()} />}
       <ListRow
         chevron
-        icon="pencil-outline"
+        icon="scoreboard-outline"
         title={t('correct.title')}
         onPress={() => navigation.navigate('LiveConsole', params)}
       />

@@ -38,7 +38,7 @@ export function OpenStreamView({ match, stream, onResume }: OpenStreamViewProps)
         <WatchLiveButton stream={stream} />
       )}
       {(onResume !== undefined || match.permissions.isRecorder) && (
-        <Button variant="dangerText" label={t('setup.endStream')} loading={isStopping} onPress={() => void stop()} />
+        <Button variant="dangerText" label={t('camera.stop')} loading={isStopping} onPress={() => void stop()} />
       )}
     </>
   );

@@ -33,7 +33,7 @@ export function MatchActionButtons({ match }: { match: Match }): ReactElement | 
           label={label}
           onPress={() => navigation.navigate('FullTime', params)}
         />
-        <PlayAgainButton compact match={match} />
+        <PlayAgainButton flex compact match={match} />
       </Row>
     ) : null;
   }

@@ -24,7 +24,7 @@ export const goLive = {
   setup: {
     introTitle: 'Stream this match to YouTube',
     introScore: 'Score, clock and goals on the video',
-    introViewers: 'Watch live for everyone following',
+    introViewers: 'Followers watch with one tap',
     introReplay: 'The replay stays on your channel',
     introNote: 'First stream? YouTube can take 24 hours to enable a channel, so connect before match day.',
     titleLabel: 'Title',
@@ -41,8 +41,7 @@ export const goLive = {
     dataNote: 'Uses up to 1.4 GB of data an hour. Check that everyone is happy to be filmed.',
     openCamera: 'Open camera',
     resumeTitle: 'Your stream is still open',
-    resumeMessage: 'Carry on at the same link, or end it.',
-    endStream: 'End stream',
+    resumeMessage: 'Carry on at the same link, or stop it.',
   },
   unavailable: {
     notConfiguredTitle: 'Go Live isn’t set up',
