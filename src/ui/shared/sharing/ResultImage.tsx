@@ -9,8 +9,8 @@ import { ShieldArtwork } from '../components/TeamBadge';
 import { formatDate, i18n } from '../i18n';
 import { formatCompetition, formatScore, formatScoreLabel, getBackdropColor } from '../match';
 import { listScorers } from '../match/listScorers';
+import { fitText, SvgTextLines, truncateText } from '../svgText';
 import { darkTheme, FONTS, getSideColors, RADIUS } from '../theme';
-import { truncateText, wrapText } from './wrapText';
 
 // The image leaves the app, so it looks the same in either theme. Coordinates are in a square view box.
 const { colors } = darkTheme;
@@ -19,7 +19,11 @@ const CENTER_X = SIZE / 2;
 const SHIELD_SIZE = 76;
 const SHIELD_X = { home: 22, away: SIZE - 22 - SHIELD_SIZE };
 const TEXT_X = { home: 24, away: SIZE - 24 };
-const MAX_NAME_LENGTH = 16;
+const NAME_BOX = { width: 148, height: 46 };
+const NAME_FONT = { fontFamily: FONTS.bold, fontSize: 15 };
+const CAPTION_FONT = { fontFamily: FONTS.semiBold, fontSize: 12 };
+const SCORER_FONT = { fontFamily: FONTS.regular, fontSize: 12 };
+const MAX_SCORER_WIDTH = 156;
 const MAX_SCORER_LENGTH = 25;
 const MAX_SCORER_LINE_COUNT = 5;
 const SCORER_LINE_HEIGHT = 17;
@@ -43,28 +47,15 @@ function SideColumn({ match, side, scorerLines }: { match: Match; side: Side; sc
       <G transform={`translate(${SHIELD_X[side]} 82) scale(${SHIELD_SIZE / 100})`}>
         <ShieldArtwork team={match[side]} size={SHIELD_SIZE} />
       </G>
-      {wrapText(match[side].name, MAX_NAME_LENGTH).map((line, index) => (
-        <SvgText
-          key={index}
-          {...position}
-          y={184 + index * 18}
-          fontFamily={FONTS.bold}
-          fontSize={15}
-          fill={colors.text}
-        >
-          {line}
-        </SvgText>
-      ))}
+      <SvgTextLines
+        {...position}
+        layout={fitText(match[side].name, NAME_FONT, NAME_BOX)}
+        centerY={186}
+        fill={colors.text}
+      />
       {scorerLines.map((line, index) => (
-        <SvgText
-          key={index}
-          {...position}
-          y={234 + index * SCORER_LINE_HEIGHT}
-          fontFamily={FONTS.regular}
-          fontSize={12}
-          fill={colors.text}
-        >
-          {truncateText(line, MAX_SCORER_LENGTH)}
+        <SvgText key={index} {...position} y={234 + index * SCORER_LINE_HEIGHT} {...SCORER_FONT} fill={colors.text}>
+          {truncateText(line, SCORER_FONT, MAX_SCORER_WIDTH)}
         </SvgText>
       ))}
     </>
@@ -81,7 +72,7 @@ export function ResultImage({ match, svgRef }: { match: Match; svgRef: Ref<Svg> 
   const lineCount = Math.max(scorerLines.home.length, scorerLines.away.length);
   // Centres the content when it has fewer scorer lines than there is room for.
   const offsetY = ((MAX_SCORER_LINE_COUNT - lineCount) * SCORER_LINE_HEIGHT) / 2;
-  const captionStyle = { fontFamily: FONTS.semiBold, fontSize: 12, fill: colors.textSecondary };
+  const captionStyle = { ...CAPTION_FONT, fill: colors.textSecondary };
   return (
     <View
       accessible
@@ -111,7 +102,7 @@ export function ResultImage({ match, svgRef }: { match: Match; svgRef: Ref<Svg> 
             {t('match:status.finished').toUpperCase()}
           </SvgText>
           <SvgText x={CENTER_X} y={57} {...captionStyle}>
-            {truncateText(formatCompetition(match), 40)}
+            {truncateText(formatCompetition(match), CAPTION_FONT, TEXT_X.away - TEXT_X.home)}
           </SvgText>
           <SvgText
             x={CENTER_X}

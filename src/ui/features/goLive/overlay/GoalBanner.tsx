@@ -3,15 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { ClipPath, Defs, G, Rect, Text } from 'react-native-svg';
 import { VIDEO_SIZE } from '../../../../device/streamGateway';
 import { ShieldArtwork, type TeamAppearance } from '../../../shared/components';
+import { estimateTextWidth, fitText, SvgTextLines, truncateText } from '../../../shared/svgText';
 import { FONTS } from '../../../shared/theme';
 import type { GoalBannerContent } from './overlayContent';
 import { OVERLAY_COLORS, OVERLAY_MARGIN, OVERLAY_RADIUS } from './overlayStyle';
-import { estimateTextWidth, truncateText } from './overlayText';
 
 const HEIGHT = 104;
 const PADDING = 28;
 const SHIELD_COLUMN_WIDTH = 90;
-const MAX_TEXT_WIDTH = 440;
+const MAX_TEXT_WIDTH = 540;
+const TITLE_BOX = { width: MAX_TEXT_WIDTH, height: 47 };
 const LABEL_FONT = { fontFamily: FONTS.numeric, fontSize: 60 };
 const TITLE_FONT = { fontFamily: FONTS.numeric, fontSize: 40 };
 const DETAIL_FONT = { fontFamily: FONTS.regular, fontSize: 20 };
@@ -21,12 +22,12 @@ export function GoalBanner({ goal, team }: { goal: GoalBannerContent; team: Team
   const clipId = useId();
   const { background, golazo, primary, white, textSecondary } = OVERLAY_COLORS;
   const label = t(goal.isGolazo ? 'overlay.golazo' : 'overlay.goal');
-  const title = truncateText(goal.title.toUpperCase(), TITLE_FONT, MAX_TEXT_WIDTH);
+  const title = fitText(goal.title.toUpperCase(), TITLE_FONT, TITLE_BOX);
   const detail = truncateText(goal.detail, DETAIL_FONT, MAX_TEXT_WIDTH);
   const labelWidth = estimateTextWidth(label, LABEL_FONT) + 2 * PADDING;
   const textX = labelWidth + SHIELD_COLUMN_WIDTH;
-  const width =
-    textX + Math.max(estimateTextWidth(title, TITLE_FONT), estimateTextWidth(detail, DETAIL_FONT)) + PADDING;
+  const titleWidths = title.lines.map(line => estimateTextWidth(line, title.font));
+  const width = textX + Math.max(...titleWidths, estimateTextWidth(detail, DETAIL_FONT)) + PADDING;
 
   return (
     <G transform={`translate(${OVERLAY_MARGIN} ${VIDEO_SIZE.height - OVERLAY_MARGIN - HEIGHT})`}>
@@ -45,9 +46,7 @@ export function GoalBanner({ goal, team }: { goal: GoalBannerContent; team: Team
       <G transform={`translate(${labelWidth + 18} 24) scale(0.56)`}>
         <ShieldArtwork team={team} />
       </G>
-      <Text x={textX} y={52} fill={white} {...TITLE_FONT}>
-        {title}
-      </Text>
+      <SvgTextLines layout={title} x={textX} centerY={38} fill={white} />
       <Text x={textX} y={81} fill={textSecondary} {...DETAIL_FONT}>
         {detail}
       </Text>

@@ -5,10 +5,10 @@ import { G, Rect, Text } from 'react-native-svg';
 import type { Match } from '../../../../data/api/endpoints.generated';
 import { VIDEO_SIZE } from '../../../../device/streamGateway';
 import { ShieldArtwork } from '../../../shared/components';
+import { fitText, SvgTextLines, truncateText } from '../../../shared/svgText';
 import { FONTS, getSideColors } from '../../../shared/theme';
 import { buildLineupContent } from './overlayContent';
 import { OVERLAY_COLORS, OVERLAY_RADIUS } from './overlayStyle';
-import { truncateText } from './overlayText';
 
 const WIDTH = 440;
 const GAP = 20;
@@ -20,6 +20,7 @@ const MAX_ROW_HEIGHT = 46;
 /** The panels are centred between this and the bottom of the video, clear of the score. */
 const TOP = 80;
 const NAME_X = 84;
+const TEAM_BOX = { width: WIDTH - NAME_X - 100, height: 60 };
 const TEAM_FONT = { fontFamily: FONTS.numeric, fontSize: 36 };
 const NUMBER_FONT = { fontFamily: FONTS.numeric, fontSize: 28 };
 const NAME_FONT = { fontFamily: FONTS.semiBold, fontSize: 23 };
@@ -40,9 +41,12 @@ function LineupPanel({ match, side }: { match: Match; side: Side }): ReactElemen
       <G transform="translate(20 14) scale(0.5)">
         <ShieldArtwork team={match[side]} />
       </G>
-      <Text x={NAME_X} y={52} fill={white} {...TEAM_FONT}>
-        {truncateText(match[side].name.toUpperCase(), TEAM_FONT, WIDTH - NAME_X - 100)}
-      </Text>
+      <SvgTextLines
+        layout={fitText(match[side].name.toUpperCase(), TEAM_FONT, TEAM_BOX)}
+        x={NAME_X}
+        centerY={39}
+        fill={white}
+      />
       <Rect y={HEADER_HEIGHT - 8} width={WIDTH} height={4} fill={getSideColors(match.home, match.away)[side]} />
       {lineup ? (
         <Text x={WIDTH - PADDING} y={50} textAnchor="end" fill={textSecondary} {...NUMBER_FONT} fontSize={24}>

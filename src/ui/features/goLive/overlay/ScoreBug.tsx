@@ -2,9 +2,9 @@ import { useId, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ClipPath, Defs, G, Rect, Text } from 'react-native-svg';
 import type { Match } from '../../../../data/api/endpoints.generated';
+import { estimateTextWidth } from '../../../shared/svgText';
 import { FONTS, getSideColors } from '../../../shared/theme';
 import { OVERLAY_COLORS, OVERLAY_MARGIN, OVERLAY_RADIUS } from './overlayStyle';
-import { estimateTextWidth } from './overlayText';
 
 const TOP = 36;
 const HEIGHT = 60;

@@ -1,3 +1,4 @@
+import { estimateTextWidth, truncateText } from '../../../shared/svgText';
 import { FONTS } from '../../../shared/theme';
 import {
   buildGoalBanner,
@@ -6,7 +7,6 @@ import {
   formatOverlayClock,
   GOAL_BANNER_DURATION_MS,
 } from './overlayContent';
-import { estimateTextWidth, truncateText } from './overlayText';
 
 const PARTICIPANTS = [
   { participantId: 'guest', userId: null, guestName: 'Dami Okafor', shirtNumber: 9, starter: true, slot: 1 },

@@ -1,0 +1,2 @@
+export * from './SvgTextLines';
+export * from './textLayout';
