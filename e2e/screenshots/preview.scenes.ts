@@ -75,6 +75,5 @@ defineScene('preview-unsent', { player: {}, deviceId: DEVICE_ID }, async ({ phon
 
 defineScene('preview-after-kick-off', { player: {} }, async ({ phone, page, player }) => {
   await phone.open((await startMatch(player)).path);
-  await page.getByRole('tab', { name: 'Preview' }).click();
-  await expect(page.getByText('No preview')).toBeVisible();
+  await expect(page.getByRole('tab')).toHaveText(['Timeline', 'Line-ups', 'Details']);
 });

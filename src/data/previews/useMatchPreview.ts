@@ -1,5 +1,6 @@
 import { skipToken } from '@reduxjs/toolkit/query';
 import { SIDES } from '@rondo/football-rules/lineup';
+import { isInProgress } from '@rondo/football-rules/match';
 import { useCallback, useEffect, useRef } from 'react';
 import {
   api,
@@ -12,7 +13,7 @@ import { useMatchQueue } from '../outbox/hooks';
 import { useAppDispatch } from '../store/hooks';
 
 /** Why there is no preview to show. */
-export type PreviewAbsence = 'loading' | 'unavailable' | 'noLineup' | 'oneLineup' | 'unsent' | 'afterKickOff';
+export type PreviewAbsence = 'loading' | 'unavailable' | 'noLineup' | 'oneLineup' | 'unsent';
 
 export interface MatchPreview {
   preview: Preview | null;
@@ -23,6 +24,12 @@ export interface MatchPreview {
   generate: () => void;
   /** Repeats the request that failed. */
   retry: () => void;
+}
+
+/** True when the match is in progress and got a preview before kick-off. None can be generated afterwards. */
+export function useHasLiveMatchPreview({ id, status, matchVersion }: Match): boolean {
+  const { currentData } = useGetPreviewQuery(isInProgress(status) && matchVersion > 0 ? { id } : skipToken);
+  return Boolean(currentData?.preview);
 }
 
 export function useMatchPreview(match: Match): MatchPreview {
@@ -64,9 +71,9 @@ export function useMatchPreview(match: Match): MatchPreview {
 
   function getAbsence(): PreviewAbsence {
     if (lineupCount === 0) {
-      return isScheduled ? 'noLineup' : 'afterKickOff';
+      return 'noLineup';
     }
-    if (isScheduled && hasUnsentChanges) {
+    if (hasUnsentChanges) {
       return 'unsent';
     }
     if (generation.isLoading || query.isFetching) {
@@ -74,9 +81,6 @@ export function useMatchPreview(match: Match): MatchPreview {
     }
     if (query.isError || generation.isError) {
       return 'unavailable';
-    }
-    if (!isScheduled) {
-      return 'afterKickOff';
     }
     return lineupCount === 1 ? 'oneLineup' : 'loading';
   }

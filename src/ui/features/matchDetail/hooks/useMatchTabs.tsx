@@ -1,7 +1,7 @@
-import { isInProgress } from '@rondo/football-rules/match';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Match } from '../../../../data/api/endpoints.generated';
+import { useHasLiveMatchPreview } from '../../../../data/previews/useMatchPreview';
 import type { Option } from '../../../shared/components';
 import { Timeline } from '../../../shared/match';
 import { FixtureTable } from '../../../shared/tournament';
@@ -18,6 +18,7 @@ interface MatchTab extends Option<string> {
 export function useMatchTabs(match: Match): MatchTab[] {
   const { t } = useTranslation(['matchDetail', 'preview', 'tournaments', 'weeklyGame']);
   const isScheduled = match.status === 'scheduled';
+  const hasLivePreview = useHasLiveMatchPreview(match);
   const previewTab = { value: 'preview', label: t('preview:tab'), content: <PreviewTab match={match} /> };
   const availabilityTab = {
     value: 'availability',
@@ -30,7 +31,7 @@ export function useMatchTabs(match: Match): MatchTab[] {
     match.permissions.canEdit && !match.hasAvailability && availabilityTab,
     !isScheduled && { value: 'timeline', label: t('tabs.timeline'), content: <Timeline match={match} /> },
     { value: 'lineups', label: t('tabs.lineups'), content: <LineupsTab match={match} /> },
-    isInProgress(match.status) && previewTab,
+    hasLivePreview && previewTab,
     match.fixture?.stage === 'round_robin' && {
       value: 'table',
       label: t('tournaments:tabs.table'),

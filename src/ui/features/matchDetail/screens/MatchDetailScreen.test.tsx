@@ -17,7 +17,7 @@ import { MatchDetailScreen } from './MatchDetailScreen';
 const textSpy = jest.spyOn(textModule, 'Text');
 const listRenderedTexts = () => textSpy.mock.calls.flatMap(([{ children }]) => children).filter(Boolean);
 
-async function renderMatchDetail(testMatch, overrides = {}) {
+async function renderMatchDetail(testMatch, overrides = {}, preview = null) {
   jest.setSystemTime(testMatch.now);
   const onCommit = jest.fn();
   const view = await renderScreen(
@@ -26,7 +26,10 @@ async function renderMatchDetail(testMatch, overrides = {}) {
     </Profiler>,
     {
       params: { matchId: MATCH_ID },
-      api: { [`GET /matches/${MATCH_ID}`]: () => buildViewedMatch(testMatch, overrides) },
+      api: {
+        [`GET /matches/${MATCH_ID}`]: () => buildViewedMatch(testMatch, overrides),
+        [`GET /matches/${MATCH_ID}/preview`]: { preview },
+      },
     },
   );
   await advanceTime(2000);
@@ -118,4 +121,30 @@ it('shows Reconnecting and polls the score while the socket is down', async () =
 
   expect(screen.getByText('Reconnecting')).toBeOnTheScreen();
   expect(screen.getByLabelText('Reds 1, Blues 0')).toBeOnTheScreen();
+});
+
+describe('the Preview tab', () => {
+  const queryPreviewTab = () => screen.queryByRole('tab', { name: 'Preview' });
+  const preview = { homeWinPct: 40, drawPct: 20, awayWinPct: 40 };
+
+  it('is hidden for a live match without a preview', async () => {
+    await renderMatchDetail(startMatch());
+
+    expect(queryPreviewTab()).toBeNull();
+  });
+
+  it('is shown for a live match with a preview', async () => {
+    await renderMatchDetail(startMatch(), {}, preview);
+
+    expect(queryPreviewTab()).toBeOnTheScreen();
+  });
+
+  it('is hidden after the final whistle', async () => {
+    const testMatch = startMatch();
+    testMatch.apply({ kind: 'finish' });
+
+    await renderMatchDetail(testMatch, {}, preview);
+
+    expect(queryPreviewTab()).toBeNull();
+  });
 });

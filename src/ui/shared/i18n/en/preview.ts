@@ -37,7 +37,6 @@ export const preview = {
       title: 'Sending your line-up',
       message: 'It’s saved on this phone. The preview follows as soon as it reaches Rondo.',
     },
-    afterKickOff: { title: 'No preview', message: 'Previews are made before kick-off, and this match didn’t get one.' },
   },
   period: { recent_one: 'the last match', recent_other: 'the last {{count}} matches' },
   meetings: { recent_one: 'the last meeting', recent_other: 'their last {{count}} meetings' },

@@ -12,7 +12,6 @@ const ILLUSTRATIONS = {
   noLineup: 'clipboard-account-outline',
   oneLineup: 'clipboard-check-outline',
   unsent: 'cloud-upload-outline',
-  afterKickOff: 'whistle-outline',
 } as const;
 
 function PreviewSkeleton(): ReactElement {
@@ -57,7 +56,6 @@ export function PreviewPlaceholder({ match, model }: { match: Match; model: Matc
     noLineup: [setLineup],
     oneLineup: [{ label: t('generateNow'), icon: 'creation', onPress: model.generate } as const, setLineup],
     unsent: [],
-    afterKickOff: [],
   };
   const [action, secondaryAction] = actions[absence];
   return (
