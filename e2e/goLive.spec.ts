@@ -3,6 +3,7 @@ import { buildLineupsWith, chooseOption, pressButton, recordGoal, startMatch } f
 import { buildGoal, scheduleMatch } from './support/scheduledMatch';
 import {
   connectChannel,
+  failStream,
   getCamera,
   getOverlay,
   goLive,
@@ -208,4 +209,39 @@ test('Home offers Watch live for a stream that starts before kick-off', async ({
   const { page } = await openPhone({ player });
 
   await expect(page.getByRole('button', WATCH_LIVE)).toBeVisible();
+});
+
+test('Back to the match opens the match when a link opened Go Live', async ({ openPhone }) => {
+  const { path } = await createMatch();
+  const { page } = await openPhone({ player: await createPlayer(), path: `${path}/go-live` });
+
+  await pressButton(page, 'Back to the match');
+
+  await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible();
+});
+
+test('Back to the match returns to the console that opened Go Live', async ({ openPhone }) => {
+  const { path, phoneOptions } = await createMatch();
+  const { page } = await openPhone({ ...phoneOptions, path: `${path}/console` });
+  await pressButton(page, 'Go Live');
+  await goLive(page);
+  await stopStream(page);
+
+  await pressButton(page, 'Back to the match');
+
+  await expect(page.getByRole('button', { name: 'End half' })).toBeVisible();
+});
+
+test('a stream that YouTube fails mid-match releases the camera and removes Watch live', async ({ openPhone }) => {
+  const { path, recorder, teammate, phoneOptions } = await createMatch();
+  const viewer = await openPhone({ player: teammate, path });
+  const { page } = await openPhone(phoneOptions);
+  await goLive(page);
+  await expect(viewer.page.getByRole('button', WATCH_LIVE)).toBeVisible();
+
+  await failStream(recorder, path);
+
+  await expect(page.getByRole('heading', { name: 'The stream stopped' })).toBeVisible();
+  expect(await getCamera(page)).toBeNull();
+  await expect(viewer.page.getByRole('button', WATCH_LIVE)).toBeHidden();
 });

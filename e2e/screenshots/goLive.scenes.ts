@@ -6,6 +6,7 @@ import { defineScene, expect } from '../support/scenes';
 import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
 import {
   connectChannel,
+  failStream,
   goLive,
   LANDSCAPE_VIEWPORT,
   openCamera,
@@ -28,7 +29,9 @@ async function startMatchInAddedTime(player, { players = [player], sides = SAMPL
 
 async function openSetup({ phone, player }, options?) {
   await connectChannel(player);
-  await phone.open((await startMatchInAddedTime(player, options)).goLivePath);
+  const match = await startMatchInAddedTime(player, options);
+  await phone.open(match.goLivePath);
+  return match;
 }
 
 defineScene('go-live-connect', { ...RECORDER, main: true }, async ({ phone, page, player }) => {
@@ -82,7 +85,7 @@ defineScene('go-live-permission', { ...RECORDER, device: { permissionAnswer: 'bl
   await expect(context.page.getByRole('button', { name: 'Open settings' })).toBeVisible();
 });
 
-defineScene('go-live-camera', RECORDER, async context => {
+defineScene('go-live-camera', { ...RECORDER, scanAll: true }, async context => {
   const { page, capture } = context;
   await openSetup(context);
   await goLive(page);
@@ -130,6 +133,25 @@ defineScene('go-live-ended', RECORDER, async context => {
   await stopStream(context.page);
   await context.page.setViewportSize(PHONE_VIEWPORT);
   await expect(context.page.getByText('Stream ended')).toBeVisible();
+});
+
+defineScene('go-live-failed', RECORDER, async context => {
+  const { page, player, capture } = context;
+  const match = await openSetup(context);
+  await goLive(page);
+  await failStream(player, match.path);
+  await page.setViewportSize(PHONE_VIEWPORT);
+  await expect(page.getByText('The stream stopped')).toBeVisible();
+  await capture('broadcaster');
+  await pressButton(page, 'Back to the match');
+  await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible();
+});
+
+defineScene('go-live-long-name-goal', RECORDER, async context => {
+  const match = await openSetup(context, { sides: LONG_SIDE_NAMES });
+  await goLive(context.page);
+  await match.sendCommands({ ...buildGoal('away', null), elapsedSec: 20 * 60 + 20 });
+  await expect(context.page.getByText(LONG_SIDE_NAMES.away.name.toUpperCase(), { exact: true })).toBeVisible();
 });
 
 defineScene('go-live-in-progress', RECORDER, async ({ phone, page, player }) => {

@@ -19,6 +19,8 @@ const SETTLE_MS = 400;
 export interface SceneOptions extends Omit<PhoneOptions, 'player'> {
   /** Also captures 320x568, and fails on a serious accessibility violation. */
   main?: boolean;
+  /** Runs the accessibility scan on every picture of the scene, at the size that the scene has set. */
+  scanAll?: boolean;
   /** The seeded sample player by default. `{}` is a new player, and null is signed out. */
   player?: PlayerProfile | null;
 }
@@ -76,16 +78,16 @@ async function createScreenCapture(page: Page) {
 
 /** `arrange` launches the app with `phone.open(path)`, and waits until the state to capture is visible. */
 export function defineScene(name: string, options: SceneOptions, arrange: (context: SceneContext) => Promise<unknown>) {
-  const { main = false, player: profile = { email: SAMPLE_PLAYER_EMAIL }, ...phoneOptions } = options;
+  const { main = false, scanAll = false, player: profile = { email: SAMPLE_PLAYER_EMAIL }, ...phoneOptions } = options;
   test(name, async ({ openPhone }) => {
     const player = await createPlayer(profile ?? {});
     const phone = await openPhone({ ...phoneOptions, player: profile ? player : undefined, path: null });
     const { page } = phone;
     const { saveScreenshot, captureThemes } = await createScreenCapture(page);
 
-    await arrange({ phone, page, player, capture: suffix => captureThemes(`${name}-${suffix}`, false) });
+    await arrange({ phone, page, player, capture: suffix => captureThemes(`${name}-${suffix}`, scanAll) });
 
-    await captureThemes(name, main);
+    await captureThemes(name, main || scanAll);
     if (main) {
       await page.setViewportSize(SMALL_VIEWPORT);
       await saveScreenshot(`${name}-small`);

@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { VideoState } from '../../src/device/streamGateway';
 import type { Player } from './api';
 import { pressButton } from './recording';
@@ -15,6 +15,13 @@ export async function startStream(player: Player, matchPath: string) {
   await connectChannel(player);
   const { stream } = await player.post(`${matchPath}/stream`, { title: 'Sunday match' });
   return player.post(`/streams/${stream.id}/heartbeat`);
+}
+
+/** Makes the fake YouTube refuse the match's live stream. Resume makes the server ask at once; a heartbeat may not. */
+export async function failStream(broadcaster: Player, matchPath: string) {
+  await broadcaster.put('/dev/youtube-refusal', { code: 'YOUTUBE_LIVE_BLOCKED' });
+  const { stream } = await broadcaster.get(matchPath);
+  await expect(broadcaster.post(`/streams/${stream.id}/resume`)).rejects.toThrow('STREAM_ENDED');
 }
 
 /** A phone rotates when the camera opens; the browser has to be resized. */

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { Match, StreamSession } from '../../../../data/api/endpoints.generated';
 import { Button } from '../../../shared/components';
 import { formatMatchTitle } from '../../../shared/match';
-import { useGoBack } from '../../../shared/navigation';
 import { useOpenShareSheet } from '../../../shared/sharing';
+import { useReturnToMatch } from '../hooks/useReturnToMatch';
 import { GoLivePage } from './GoLivePage';
 import { StreamSummary } from './StreamSummary';
 
@@ -17,14 +17,14 @@ interface EndedViewProps {
 export function EndedView({ match, stream, onRestart }: EndedViewProps): ReactElement {
   const { t } = useTranslation('goLive');
   const openShareSheet = useOpenShareSheet();
-  const goBack = useGoBack();
+  const returnToMatch = useReturnToMatch();
   const hasFailed = stream.status === 'failed';
   const replayUrl = hasFailed ? null : stream.watchUrl;
   const endedMessage = t(replayUrl ? 'ended.replayMessage' : 'ended.unairedMessage');
 
   const footer = (
     <>
-      <Button label={t('unavailable.back')} onPress={goBack} />
+      <Button label={t('unavailable.back')} onPress={returnToMatch} />
       {replayUrl ? (
         <Button
           variant="secondary"

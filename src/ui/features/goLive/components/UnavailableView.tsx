@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../shared/components';
-import { useGoBack } from '../../../shared/navigation';
+import { useReturnToMatch } from '../hooks/useReturnToMatch';
 import { GoLivePage } from './GoLivePage';
 
 const ILLUSTRATIONS = {
@@ -12,14 +12,14 @@ const ILLUSTRATIONS = {
 
 export function UnavailableView({ reason }: { reason: keyof typeof ILLUSTRATIONS }): ReactElement {
   const { t } = useTranslation('goLive');
-  const goBack = useGoBack();
+  const returnToMatch = useReturnToMatch();
   return (
     <GoLivePage>
       <EmptyState
         illustration={ILLUSTRATIONS[reason]}
         title={t(`unavailable.${reason}Title`)}
         message={t(`unavailable.${reason}Message`)}
-        action={{ label: t('unavailable.back'), onPress: goBack }}
+        action={{ label: t('unavailable.back'), onPress: returnToMatch }}
       />
     </GoLivePage>
   );
