@@ -191,3 +191,27 @@ test('See all opens the matching list of the Matches tab', async ({ openPhone })
 
   await expect(page.getByRole('radio', { name: 'Upcoming' })).toBeChecked();
 });
+
+for (const [tabName, path] of [
+  ['Home', '/'],
+  ['Matches', '/matches'],
+]) {
+  test(`pressing the open ${tabName} tab scrolls to the top`, async ({ openPhone }) => {
+    const player = await createPlayer();
+    for (let age = 1; age <= 12; age++) {
+      const scheduledAt = new Date(Date.now() - age * DAY_MS).toISOString();
+      const match = await scheduleMatch(player, { home: { name: `Side ${age}` }, scheduledAt });
+      await match.sendCommands({ kind: 'enterResult', score: { home: 1, away: 0 }, shootout: null });
+    }
+    const { page } = await openPhone({ player, path });
+    await page.setViewportSize({ width: 390, height: 400 });
+    const firstRow = page.getByRole('button', { name: /^Side 1 1/ });
+    await firstRow.hover();
+    await page.mouse.wheel(0, 600);
+    await expect(firstRow).not.toBeInViewport();
+
+    await page.getByRole('tab', { name: tabName }).click();
+
+    await expect(firstRow).toBeInViewport();
+  });
+}

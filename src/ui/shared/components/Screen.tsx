@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useContext, type ReactElement, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import styled from 'styled-components/native';
@@ -15,6 +15,7 @@ interface ScreenProps {
   footer?: ReactNode;
   /** Scrolls the children, with screen padding and a gap between them. Omit it when a child is a list. */
   scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
   /** Enables pull to refresh on a scrolling screen. */
   onRefresh?: () => unknown;
   children?: ReactNode;
@@ -30,7 +31,7 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, gap: SPACING.lg, padding: SPACING.lg, paddingTop: SPACING.sm },
 });
 
-export function Screen({ header, footer, scroll = false, onRefresh, children }: ScreenProps): ReactElement {
+export function Screen({ header, footer, scroll = false, scrollRef, onRefresh, children }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
   const refreshControl = useRefreshControl(onRefresh);
@@ -47,6 +48,7 @@ export function Screen({ header, footer, scroll = false, onRefresh, children }: 
         {header}
         {scroll ? (
           <ScrollView
+            ref={scrollRef}
             contentContainerStyle={styles.scrollContent}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}

@@ -1,4 +1,6 @@
-import type { ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { useGetHomeFeedQuery, useListOwnFixturesQuery } from '../../../../data/api/endpoints.generated';
 import { useQueuedRefetch } from '../../../../data/api/useQueuedRefetch';
 import { useHomeFeedWithLocalChanges } from '../../../../data/matches';
@@ -21,8 +23,10 @@ export function HomeScreen(): ReactElement {
   const refetch = (): Promise<unknown> => Promise.all([query.refetch(), games.refetch(), fixturesQuery.refetch()]);
   const refetchFeed = useQueuedRefetch(query);
   useFocusedPolling(refetch);
+  const scrollView = useRef<ScrollView>(null);
+  useScrollToTop(scrollView);
   return (
-    <Screen scroll header={<HomeHeader />} onRefresh={refetch}>
+    <Screen scroll scrollRef={scrollView} header={<HomeHeader />} onRefresh={refetch}>
       <PausedSyncBanners />
       <QueryView query={{ ...query, currentData: feed }} skeleton={<HomeSkeleton />}>
         {loadedFeed => (

@@ -1,4 +1,6 @@
-import { useCallback, type ReactElement } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useCallback, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { MatchSummary } from '../../../../data/api/endpoints.generated';
 import { useQueuedRefetch } from '../../../../data/api/useQueuedRefetch';
@@ -49,11 +51,14 @@ export function FilteredMatchList({ filter }: { filter: MatchFilter }): ReactEle
   const isHistory = filter === 'history';
   // A refetch requests every loaded page, which for the history can be many.
   useFocusedPolling(list.refetch, !isHistory);
+  const listRef = useRef<FlashListRef<MatchSummary>>(null);
+  useScrollToTop(listRef);
 
   const getHeading = ({ startsAt }: MatchSummary): string =>
     isHistory ? formatMonthYear(startsAt) : formatRelativeDay(startsAt, now);
   return (
     <PagedList
+      ref={listRef}
       query={{ ...list, data: list.data ?? matches[0] }}
       items={matches}
       getKey={match => match.id}
