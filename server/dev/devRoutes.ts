@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { STREAM_ERROR_CODES } from '../src/gateways/streamGateway';
 import type { ApiApp } from '../src/http/apiApp';
-import { idParamsSchema } from '../src/http/schemas';
+import { idParamsSchema, timestampSchema } from '../src/http/schemas';
 import type { DevContext } from './devContext';
 import { PREVIEW_GENERATOR_MODES } from './gateways/fakePreviewGenerator';
 import type { MailInbox } from './mailInbox';
@@ -30,6 +30,16 @@ export function registerDevRoutes(app: ApiApp, context: DevContext, inbox: MailI
     { schema: { params: idParamsSchema, body: z.object({ mode: z.enum(PREVIEW_GENERATOR_MODES) }) } },
     (request, reply) => {
       context.gateways.previewGenerator.setMode(request.params.id, request.body.mode);
+      return reply.code(204).send();
+    },
+  );
+
+  // The clock is shared by parallel tests, so a test of an expired period moves its own match instead.
+  app.put(
+    '/dev/matches/:id/ended-at',
+    { schema: { params: idParamsSchema, body: z.object({ endedAt: timestampSchema }) } },
+    async ({ params, body }, reply) => {
+      await context.database.updateTable('matches').set(body).where('id', '=', params.id).execute();
       return reply.code(204).send();
     },
   );

@@ -3,6 +3,9 @@ import { findUnratedReason } from '@rondo/football-rules/rating';
 import type { Match } from '../api/endpoints.generated';
 import { projectMatch, selectNewerMatch, type MatchQueue } from '../outbox/core';
 
+/** The server has closed the match, so showing the refused changes would show a result that does not count. */
+const CLOSED_MATCH_ERROR_CODES = ['CORRECTION_WINDOW_EXPIRED', 'MATCH_VOIDED'];
+
 /** Returns the newest state that the server has confirmed, or the draft of a match that it does not have yet. */
 export function getServerMatch(
   cachedMatch: Match | undefined,
@@ -13,7 +16,8 @@ export function getServerMatch(
 
 /** Applies the unsent changes, and derives again the fields that the server would. */
 export function getDisplayedMatch(serverMatch: Match, queue: MatchQueue<Match> | undefined): Match {
-  const match = projectMatch(serverMatch, queue?.entries ?? []);
+  const isClosed = CLOSED_MATCH_ERROR_CODES.includes(queue?.rejection?.error.code ?? '');
+  const match = projectMatch(serverMatch, isClosed ? [] : (queue?.entries ?? []));
   if (match === serverMatch) {
     return serverMatch;
   }

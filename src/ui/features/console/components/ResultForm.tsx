@@ -15,7 +15,6 @@ import {
   TeamBadge,
   Text,
   useDiscardGuard,
-  useToast,
 } from '../../../shared/components';
 import { MatchBackdrop, RatedNotice } from '../../../shared/match';
 import { useAppNavigation, useGoBack } from '../../../shared/navigation';
@@ -26,7 +25,6 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
   const { t } = useTranslation('liveConsole');
   const navigation = useAppNavigation();
   const goBack = useGoBack();
-  const showToast = useToast();
   const issue = useIssueCommand(match);
   const [isCorrection] = useState(match.status === 'finished');
   const [score, setScore] = useState(match.score);
@@ -45,7 +43,6 @@ export function ResultForm({ match }: { match: Match }): ReactElement {
     }
     allowLeaving();
     if (isCorrection) {
-      showToast(t('result.corrected'));
       goBack();
     } else {
       navigation.popTo('FullTime', { matchId: match.id });

@@ -69,6 +69,5 @@ export const liveConsole = {
     hint: 'You can add who scored afterwards, under Correct result.',
     correctionHint: 'Lowering a score removes goals without a scorer first, then the latest.',
     save: 'Save result',
-    corrected: 'Result corrected',
   },
 } as const;
