@@ -150,3 +150,18 @@ test('the link of a deleted tournament leads to the list', async ({ openPhone })
 
   await expect(page.getByRole('heading', { name: 'Tournaments', exact: true })).toBeVisible();
 });
+
+test('an open match shows the organiser’s walkover until it is undone', async ({ openPhone }) => {
+  const organiser = await createPlayer();
+  const [{ id, away }] = await listPlayableFixtures(organiser, await startTournament(organiser, ['Reds', 'Blues']));
+  await organiser.put(`/fixtures/${id}/result`, { score: { home: 2, away: 1 } });
+  const [match] = (await organiser.get('/matches')).items;
+  const { page } = await openPhone({ player: await createPlayer(), path: `/matches/${match.id}` });
+  await expect(page.getByRole('tab', { name: 'Timeline' })).toBeVisible();
+
+  await organiser.put(`/fixtures/${id}/ruling`, { ruling: 'away_walkover' });
+  await expect(page.getByText(`Walkover to ${away}`)).toBeVisible();
+  await organiser.put(`/fixtures/${id}/ruling`, { ruling: null });
+
+  await expect(page.getByText(/^Walkover to/)).toBeHidden();
+});

@@ -4,6 +4,7 @@ import { pressButton, startMatch } from '../support/recording';
 import { FULL_SIZE_LINEUP, LONG_PLAYER_NAME, RECORDER, SAMPLE_SIDES, startSampleMatch } from '../support/sampleMatch';
 import { defineScene, expect } from '../support/scenes';
 import { buildGoal, buildGuestLineup, LONG_SIDE_NAMES, scheduleMatch } from '../support/scheduledMatch';
+import { listPlayableFixtures, startTournament } from '../support/tournaments';
 
 async function openOwnMatch({ phone, page, player }, phase: 'live' | 'upcoming' | 'ended') {
   const [match] = (await player.get(`/matches?phase=${phase}&order=${phase === 'ended' ? 'desc' : 'asc'}`)).items;
@@ -131,4 +132,28 @@ defineScene('match-detail-offline', RECORDER, async ({ phone, page, player, capt
   await pressButton(page, 'Close');
   await phone.setOnline(false);
   await expect(page.getByRole('status').getByText(/offline/)).toBeVisible();
+});
+
+defineScene('match-detail-walkover', { main: true, player: {} }, async ({ phone, page, player }) => {
+  const [{ id }] = await listPlayableFixtures(player, await startTournament(player, ['Hackney Wick', 'Canal Rovers']));
+  await player.put(`/fixtures/${id}/result`, { score: { home: 2, away: 1 } });
+  await player.put(`/fixtures/${id}/ruling`, { ruling: 'away_walkover' });
+  const [match] = (await player.get('/matches')).items;
+  await phone.open(`/matches/${match.id}`);
+  await expect(page.getByText(/^Walkover to/)).toBeVisible();
+});
+
+defineScene('match-correction-expired', RECORDER, async ({ phone, page, player, capture }) => {
+  const match = await scheduleMatch(player, { deviceId: RECORDER.deviceId, ...SAMPLE_SIDES });
+  await match.sendCommands({ kind: 'enterResult', score: { home: 2, away: 1 }, shootout: null });
+  await phone.open(`${match.path}/console`);
+  await pressButton(page, 'Change score');
+  await pressButton(page, 'Increase Canal Rovers goals');
+  await player.put(`/dev${match.path}/ended-at`, { endedAt: new Date(Date.now() - 49 * 3_600_000).toISOString() });
+  await pressButton(page, 'Save result');
+  await expect(page.getByText('A result can only be corrected for 48 hours.')).toBeVisible();
+  await capture('refused');
+  await pressButton(page, 'Dismiss');
+  await page.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click();
+  await expect(page.getByText('This result is final')).toBeVisible();
 });

@@ -2119,6 +2119,8 @@ export type MatchFixture = {
   pitch: number | null;
   homeEntrantId: string | null;
   awayEntrantId: string | null;
+  /** The organiser's ruling, which replaces the match's score */
+  ruling?: ("home_walkover" | "away_walkover" | "void" | null) | null;
 };
 export type StreamSession = {
   id: string;
@@ -3227,6 +3229,8 @@ export type OpenFixture = {
   pitch: number | null;
   homeEntrantId: string | null;
   awayEntrantId: string | null;
+  /** The organiser's ruling, which replaces the match's score */
+  ruling?: ("home_walkover" | "away_walkover" | "void" | null) | null;
   matchFormat: 3 | 5 | 7 | 11;
   halfMinutes: number;
   scheduledAt: string | null;

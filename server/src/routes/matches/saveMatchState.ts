@@ -36,7 +36,9 @@ export async function saveMatchState(
 ): Promise<MatchRecord> {
   const hasLineupChanged =
     state.lineups !== previousMatch.lineups && JSON.stringify(state.lineups) !== JSON.stringify(previousMatch.lineups);
-  const writeChanges = hasLineupChanged ? updateMatch : updatePlayState;
+  // Voiding and restoring change the fixture's ruling and the permissions, which a play-state update does not carry.
+  const hasDetailsChanged = hasLineupChanged || previousMatch.voided || changes?.voided === true;
+  const writeChanges = hasDetailsChanged ? updateMatch : updatePlayState;
   const match = await writeChanges(transaction, previousMatch, {
     ...toStateColumns(state),
     kickedOffAt: getKickOffTime(previousMatch, state, now),

@@ -1,6 +1,6 @@
 import { HALF_MINUTES_RANGE, SIDE_NAME_LENGTH, VENUE_MAX_LENGTH } from '@rondo/football-rules/match';
 import { TEAM_COLOUR_PATTERN } from '@rondo/football-rules/team';
-import { FIXTURE_STAGES } from '@rondo/football-rules/tournament';
+import { FIXTURE_RULINGS, FIXTURE_STAGES } from '@rondo/football-rules/tournament';
 import { z } from 'zod';
 import { createPageSchema, pageQuerySchema } from '../../database/pagination';
 import { createTextSchema, idSchema, timestampSchema } from '../../http/schemas';
@@ -36,6 +36,7 @@ export const matchFixtureSchema = z
     pitch: z.int().nullable(),
     homeEntrantId: idSchema.nullable(),
     awayEntrantId: idSchema.nullable(),
+    ruling: z.enum(FIXTURE_RULINGS).nullish().describe("The organiser's ruling, which replaces the match's score"),
   })
   .meta({ id: 'MatchFixture' });
 

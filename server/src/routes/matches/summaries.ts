@@ -46,7 +46,8 @@ function selectTeam(side: Side): RawBuilder<unknown> {
 const selectFixture = sql`(
   SELECT json_build_object(
     'id', fixtures.id, 'tournamentId', tournaments.id, 'tournamentName', tournaments.name, 'stage', stage,
-    'group', group_name, 'pitch', pitch, 'homeEntrantId', home_entrant_id, 'awayEntrantId', away_entrant_id
+    'group', group_name, 'pitch', pitch, 'homeEntrantId', home_entrant_id, 'awayEntrantId', away_entrant_id,
+    'ruling', ruling
   )
   FROM fixtures JOIN tournaments ON tournaments.id = fixtures.tournament_id
   WHERE fixtures.id = matches.tournament_fixture_id

@@ -12,6 +12,7 @@ import { ConnectionNotice } from './ConnectionNotice';
 import { LiveGolazo } from './LiveGolazo';
 import { MatchDetailHeader } from './MatchDetailHeader';
 import { MatchHero } from './MatchHero';
+import { RulingNotice } from './RulingNotice';
 
 const TAB_BAR_INDICES = [1];
 /** The scroll offset at which the header covers the scoreboard's score. */
@@ -44,6 +45,7 @@ export function MatchDetailView({ match, query }: { match: Match; query: MatchRe
         </View>
         <Column gap="lg" padding="lg">
           <ConnectionNotice match={match} query={query} />
+          <RulingNotice match={match} />
           <PinScoreNotice match={match} />
           {selectedTab?.content}
         </Column>

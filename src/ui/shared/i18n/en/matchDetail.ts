@@ -4,6 +4,12 @@ export const matchDetail = {
   tabs: { timeline: 'Timeline', lineups: 'Line-ups', info: 'Details' },
   reconnecting: 'Reconnecting',
   reconnectingMessage: 'The score may be behind. Checking every 10 seconds.',
+  ruling: {
+    walkoverTitle: 'Walkover to {{name}}',
+    walkoverMessage: 'The tournament counts it as 3–0. What was recorded here counts for no rating or statistic.',
+    voidTitle: 'This fixture is void',
+    voidMessage: 'What was recorded here counts for no table, rating or statistic.',
+  },
   actions: {
     record: 'Record match',
     resumeRecording: 'Continue recording',
