@@ -130,6 +130,25 @@ describe('sign-in codes', () => {
   });
 });
 
+describe('stored secrets', () => {
+  async function dumpTable(tableName) {
+    const rows = await server.database.selectFrom(tableName).selectAll().execute();
+    return rows.flatMap(row => Object.values(row).map(String));
+  }
+
+  it('include neither the code nor the token', async () => {
+    const email = generateEmail();
+    const code = await requestCode(email);
+    expect(await dumpTable('signInCodes')).toContain(email);
+    expect(await dumpTable('signInCodes')).not.toContain(code);
+
+    const { token } = (await submitCode(email, code)).body;
+
+    expect(await dumpTable('sessions')).toContain(email);
+    expect(await dumpTable('sessions')).not.toContain(token);
+  });
+});
+
 describe('sessions', () => {
   it('refuses a socket without a valid token', async () => {
     await expect(server.createClient('invalid').connect()).rejects.toMatchObject({ data: { code: 'UNAUTHENTICATED' } });

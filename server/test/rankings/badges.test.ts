@@ -101,6 +101,34 @@ describe('a badge from results', () => {
     expect(await getBadge(player, 'elite_rating')).toMatchObject({ active: false, earnedAt: expect.any(String) });
   });
 
+  it('becomes inactive when the goals leave the last ten matches', async () => {
+    const { player, sides } = await createSides(server);
+    await scoreGoals(sides, 10);
+    await playMatches(server, sides, Array(9).fill([0, 0]));
+    expect(await getBadge(player, 'goal_hunter')).toMatchObject({ active: true });
+
+    await playMatches(server, sides, [[0, 0]]);
+
+    expect(await getBadge(player, 'goal_hunter')).toMatchObject({ active: false, earnedAt: expect.any(String) });
+  });
+
+  it.each(['streak_master', 'clean_sheet_guardian'])('keeps %s from unrated matches after a defeat', async kind => {
+    const goalkeeper = await server.createPlayer();
+    const sides = { recorder: goalkeeper, home: [...'ABCD', goalkeeper], away: [] };
+
+    await playMatches(server, sides, [...FIVE_WINS, [0, 1]]);
+
+    expect(await getBadge(goalkeeper, kind)).toMatchObject({ active: true });
+  });
+
+  it('is not earned by five wins with a draw between them', async () => {
+    const { player, sides } = await createSides(server);
+
+    await playMatches(server, sides, FIVE_WINS.toSpliced(4, 0, [0, 0]));
+
+    expect(await getBadge(player, 'streak_master')).toMatchObject({ active: false, earnedAt: null });
+  });
+
   it('notifies its owner', async () => {
     const { player, sides } = await createSides(server);
 

@@ -120,6 +120,15 @@ describe('setting the profile photo', () => {
     expect((await player.get('/me')).body.photoUrl).toBe(photoUrl);
   });
 
+  it('stops serving the photo once the account is deleted', async () => {
+    const { player, photoUrl } = await createPlayerWithUpload();
+    await player.put('/me/photo', { photoUrl });
+
+    await player.delete('/me');
+
+    expect((await server.app.inject(photoUrl)).statusCode).toBe(404);
+  });
+
   it('removes the photo for null', async () => {
     const { player, photoUrl } = await createPlayerWithUpload();
     await player.put('/me/photo', { photoUrl });

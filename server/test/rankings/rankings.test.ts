@@ -80,6 +80,19 @@ describe('a ranking', () => {
     expect((await getProfile(player)).ranks).toEqual({ global: 4, country: 1, city: 1, friends: 1 });
   });
 
+  it.each([
+    ['DE', ['münchen', 'Munchen', 'Munich']],
+    ['GB', ['Little Whingíng', 'little-whinging']],
+  ])('has one city in %s for the spellings %j', async (country, spellings) => {
+    const players = await createPlayers(server, spellings.length);
+
+    await Promise.all(
+      players.map((player, index) => player.patch('/me', { location: { country, city: spellings[index] } })),
+    );
+
+    expect((await getPage(players[0], 'city')).playerCount).toBe(spellings.length);
+  });
+
   it('refuses a signed-out request', async () => {
     expect((await server.createClient().get('/rankings/global')).status).toBe(401);
   });

@@ -3,6 +3,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { buildResult, getRating, playMatch, startMatch } from '../matches/support';
 import { connectPlayers, createPlayers } from '../support/social';
 import { setUpTestServer } from '../support/testServer';
+import { createTeam } from '../teams/support';
 
 const server = setUpTestServer();
 let stranger, winner, player, teammate;
@@ -55,6 +56,19 @@ describe('"I didn\'t play"', () => {
 
     expect((await dispute(stranger, recorder)).status).toBe(403);
     expect((await dispute(await server.createPlayer(), recorder)).status).toBe(403);
+  });
+
+  it.each([
+    [6, true],
+    [8, false],
+  ])("after %i days in that side's team has canDispute %s", async (dayCount, canDispute) => {
+    const team = await createTeam(server, { playerCount: 1 });
+    server.clock.advance(dayCount * DAY_MS);
+    const details = { away: { teamId: team.id, name: 'Wick' } };
+
+    const recorder = await playMatch(server, { home: [stranger], away: team.players, score: [2, 1], details });
+
+    expect((await team.players[0].get(`${recorder.path}/dispute`)).body).toEqual({ canDispute });
   });
 
   it('is refused after seven days', async () => {

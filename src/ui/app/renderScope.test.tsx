@@ -37,6 +37,16 @@ it('renders only the match that changed when a goal arrives on Home', async () =
   expect(listRenderedTexts()).not.toContain('Golds');
 });
 
+it('sends no request when a goal arrives on Home', async () => {
+  const { socket, match, api } = await renderWithHomeFeed();
+  api.requests.length = 0;
+
+  act(() => socket.receive('match:updated', { ...match, matchVersion: 2, score: { home: 1, away: 0 } }));
+  await advanceTime(1000);
+
+  expect(api.requests).toEqual([]);
+});
+
 it('does not render the other matches of Home when the console above it records a goal', async () => {
   await renderWithHomeFeed(`rondo://matches/${MATCH_ID}/console`);
 
