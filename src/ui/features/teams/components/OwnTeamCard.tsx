@@ -2,10 +2,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OwnTeam } from '../../../../data/api/endpoints.generated';
 import { useImageUrl } from '../../../../data/media/useImageUrl';
-import { Card, Column, Icon, Pressable, Row, Tag, TeamBadge, Text } from '../../../shared/components';
+import { Card, Column, Icon, Pressable, Row, Skeleton, Tag, TeamBadge, Text } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
-import { SPACING } from '../../../shared/theme';
+import { RADIUS, SPACING } from '../../../shared/theme';
 import { TeamBackdrop } from './TeamBackdrop';
+
+const BADGE_SIZE = 64;
 
 export function OwnTeamCard({ team }: { team: OwnTeam }): ReactElement {
   const { t } = useTranslation('teams');
@@ -22,7 +24,7 @@ export function OwnTeamCard({ team }: { team: OwnTeam }): ReactElement {
       <Card>
         <TeamBackdrop team={team} endColor="surface" />
         <Row gap="md">
-          <TeamBadge team={{ ...team, badgeUrl }} size={64} />
+          <TeamBadge team={{ ...team, badgeUrl }} size={BADGE_SIZE} />
           <Column flex align="flex-start" gap="xs">
             <Text variant="section" numberOfLines={2}>
               {team.name}
@@ -36,5 +38,19 @@ export function OwnTeamCard({ team }: { team: OwnTeam }): ReactElement {
         </Row>
       </Card>
     </Pressable>
+  );
+}
+
+export function OwnTeamCardSkeleton(): ReactElement {
+  return (
+    <Card>
+      <Row gap="md">
+        <Skeleton width={BADGE_SIZE} height={BADGE_SIZE} radius={RADIUS.control} />
+        <Column flex gap="sm">
+          <Skeleton width="55%" height={16} />
+          <Skeleton width="70%" height={12} />
+        </Column>
+      </Row>
+    </Card>
   );
 }

@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import type { CursorListResult } from '../../../../data/api/cursorList';
 import type { MatchPage } from '../../../../data/api/endpoints.generated';
 import { matchList } from '../../../../data/matchLists/matchList';
@@ -10,6 +11,9 @@ const FILTERS = {
   results: { phase: 'ended', order: 'desc' },
 } as const;
 
+/** Omits the viewer's `ratingChange`, which would read as the team's on a team's page. */
 export function useTeamMatchList(teamId: string, scope: TeamMatchScope): CursorListResult<MatchPage> {
-  return matchList.useList({ teamId, ...FILTERS[scope] });
+  const list = matchList.useList({ teamId, ...FILTERS[scope] });
+  const items = useMemo(() => list.items.map(match => ({ ...match, ratingChange: null })), [list.items]);
+  return { ...list, items };
 }

@@ -16,7 +16,14 @@ import {
 } from '../../../shared/components';
 import { useAppNavigation } from '../../../shared/navigation';
 import { TeamRow } from '../../../shared/team';
-import { OwnTeamCard } from '../components/OwnTeamCard';
+import { OwnTeamCard, OwnTeamCardSkeleton } from '../components/OwnTeamCard';
+
+const OWN_TEAMS_SKELETON = (
+  <Column gap="md">
+    <OwnTeamCardSkeleton />
+    <OwnTeamCardSkeleton />
+  </Column>
+);
 
 function OwnTeams(): ReactElement {
   const { t } = useTranslation('teams');
@@ -27,7 +34,7 @@ function OwnTeams(): ReactElement {
       query={list}
       items={list.items}
       getKey={team => team.id}
-      skeleton={<ListSkeleton rowCount={3} />}
+      skeleton={OWN_TEAMS_SKELETON}
       header={list.items.length > 0 && <SectionHeader title={t('picker.ownTeams')} />}
       renderItem={team => <OwnTeamCard team={team} />}
       empty={

@@ -85,7 +85,7 @@ export const teams = {
     goalCount_other: '{{count}} goals',
     noResultsMessage: 'Form, results and top scorers appear here after the first match.',
     empty: {
-      fixtures: { title: 'No fixtures', message: 'Matches that are coming up appear here.' },
+      fixtures: { title: 'No fixtures', message: 'Upcoming matches appear here.' },
       results: { title: 'No results yet', message: 'Finished matches appear here.' },
     },
     emptySquad: 'Nobody is on the roster',
