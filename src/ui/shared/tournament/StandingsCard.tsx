@@ -49,7 +49,7 @@ interface TableRowProps extends Pick<StandingsCardProps, 'mode' | 'getPressHandl
   rowIndex: number;
   entrant: Entrant;
   isHighlighted: boolean;
-  isUndecided: boolean;
+  isMarked: boolean;
 }
 
 /** A league's joint leaders, and the teams of a tie that the organiser has yet to order, get no qualifying mark. */
@@ -57,8 +57,12 @@ function isPositionUndecided({ group, ties }: StandingsTable, { entrantId, isTie
   return (group === null && isTied) || ties.some(tie => tie.isDecisive && tie.entrantIds.includes(entrantId));
 }
 
+function hasQualifyingMark(table: StandingsTable, row: StandingsRow): boolean {
+  return row.isQualifying && row.played > 0 && !isPositionUndecided(table, row);
+}
+
 function TableRow(props: TableRowProps): ReactElement {
-  const { row, rowIndex, entrant, mode, isHighlighted, isUndecided, getPressHandler } = props;
+  const { row, rowIndex, entrant, mode, isHighlighted, isMarked, getPressHandler } = props;
   const { width } = useWindowDimensions();
   const { t } = useTranslation('tournaments');
   const { colors } = useTheme();
@@ -80,7 +84,7 @@ function TableRow(props: TableRowProps): ReactElement {
       style={isHighlighted && { backgroundColor: colors.primarySoft }}
     >
       <Row paddingX="md" paddingY="xs" style={{ minHeight: 48 }}>
-        <QualifyingMark $isVisible={row.isQualifying && row.played > 0 && !isUndecided} />
+        <QualifyingMark $isVisible={isMarked} />
         <Text
           variant="bodySmall"
           color="textSecondary"
@@ -141,7 +145,7 @@ export function StandingsCard(props: StandingsCardProps): ReactElement {
               entrant={entrant}
               mode={mode}
               isHighlighted={highlightedEntrantIds.includes(row.entrantId)}
-              isUndecided={isPositionUndecided(table, row)}
+              isMarked={hasQualifyingMark(table, row)}
               getPressHandler={getPressHandler}
             />
           )
@@ -156,7 +160,7 @@ export function StandingsLegend({ tables }: { tables: readonly StandingsTable[] 
   const { t } = useTranslation('tournaments');
   return (
     <>
-      {tables.some(table => table.group !== null) && (
+      {tables.some(table => table.group !== null && table.rows.some(row => hasQualifyingMark(table, row))) && (
         <Row gap="sm" paddingX="md">
           <QualifyingMark $isVisible style={{ height: 14 }} />
           <Text variant="caption" color="textSecondary">

@@ -18,7 +18,7 @@ export function TournamentHeader({ tournament, openOverlay }: TournamentViewProp
       }
     >
       <Column paddingY="xs">
-        <Text role="heading" variant="section" numberOfLines={3}>
+        <Text role="heading" variant="section" numberOfLines={2}>
           {tournament.name}
         </Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>

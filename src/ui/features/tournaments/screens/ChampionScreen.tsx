@@ -2,10 +2,20 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useListTournamentScorersQuery, type Entrant, type Tournament } from '../../../../data/api/endpoints.generated';
 import { fixtureList } from '../../../../data/tournaments/lists';
-import { CardList, EmptyState, QueryView, Screen, Section, StackHeader } from '../../../shared/components';
+import {
+  CardList,
+  Column,
+  EmptyState,
+  QueryView,
+  Screen,
+  Section,
+  StackHeader,
+  Text,
+} from '../../../shared/components';
 import { MatchListSkeleton } from '../../../shared/match';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
-import { findEntrant } from '../../../shared/tournament';
+import { SPACING } from '../../../shared/theme';
+import { findEntrant, formatRound } from '../../../shared/tournament';
 import { ChampionHero } from '../components/ChampionHero';
 import { FixtureRow } from '../components/FixtureRow';
 import { ScorerRow } from '../components/ScorerRow';
@@ -29,12 +39,16 @@ function ChampionDetails({ tournament, champion }: { tournament: Tournament; cha
           {({ items }) => (
             <CardList>
               {items.map(fixture => (
-                <FixtureRow
-                  key={fixture.id}
-                  tournament={tournament}
-                  fixture={fixture}
-                  onPress={getMatchPressHandler(navigation, fixture)}
-                />
+                <Column key={fixture.id} style={{ paddingTop: SPACING.md }}>
+                  <Text variant="captionStrong" color="textSecondary" align="center">
+                    {formatRound(fixture, tournament.knockoutRoundCount)}
+                  </Text>
+                  <FixtureRow
+                    tournament={tournament}
+                    fixture={fixture}
+                    onPress={getMatchPressHandler(navigation, fixture)}
+                  />
+                </Column>
               ))}
             </CardList>
           )}
