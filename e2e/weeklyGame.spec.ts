@@ -56,7 +56,7 @@ test('a waiting player sees their promotion when another drops out', async ({ op
   const path = await playAgain(olga, lastWeek.path);
   await olga.patch(`${path}/availability`, { playerLimit: 2 });
   const { page } = await openPhone({ player: others[0], path });
-  await page.getByRole('radio', { name: 'Join queue' }).click();
+  await page.getByRole('radio', { name: 'Join waiting list' }).click();
   await expect.poll(() => getStatus(olga, path, 'Ana')).toBe('waiting');
 
   await olga.put(`${path}/reply`, { reply: 'out' });

@@ -48,7 +48,7 @@ defineScene('availability-waiting', { player: {} }, async ({ phone, page, player
   await organiser.patch(`${path}/availability`, { playerLimit: 5 });
   await player.put(`${path}/reply`, { reply: 'in' });
   await phone.open(path);
-  await expect(page.getByText(/1st in the queue/)).toBeVisible();
+  await expect(page.getByText(/1st on the waiting list/)).toBeVisible();
 });
 
 defineScene('availability-empty', { player: {} }, async ({ phone, page, player }) => {
@@ -174,4 +174,13 @@ defineScene('guest-claim-requested', { player: {} }, async ({ phone, page }) => 
 defineScene('guest-claim-invalid', { player: {} }, async ({ phone, page }) => {
   await phone.open('/claims/expired-token');
   await expect(page.getByText('This link no longer works')).toBeVisible();
+});
+
+defineScene('availability-full', { main: true, player: {} }, async ({ phone, page, player }) => {
+  const organiser = await createPlayer();
+  const lastWeek = await playLastWeek([organiser, player, 'Leo', 'Zoë', 'Kim', 'Big Dave']);
+  const path = await playAgain(organiser, lastWeek.path);
+  await organiser.patch(`${path}/availability`, { playerLimit: 5 });
+  await phone.open(path);
+  await expect(page.getByRole('radio', { name: 'Join waiting list' })).toBeVisible();
 });

@@ -31,7 +31,7 @@ export function AvailabilityTab({ match }: { match: Match }): ReactElement {
           illustration="account-group-outline"
           title={t('empty.title')}
           message={t('empty.message')}
-          action={{ label: t('empty.action'), icon: 'account-plus-outline', onPress: startInviting }}
+          secondaryAction={{ label: t('empty.action'), icon: 'account-plus-outline', onPress: startInviting }}
         />
       )}
       {match.hasAvailability && !availability && <QueryFallback query={query} skeleton={SKELETON} />}

@@ -76,7 +76,11 @@ export function SplitView({ match, split, previousSplit }: SplitViewProps): Reac
   useChangeAnnouncement(gapText);
   const hasGuest = SIDES.some(side => split[side].players.some(({ userId }) => userId === null));
   const isShort = SIDES.some(side => split[side].players.length < match.format);
-  const notes = [hasGuest && t('balance.guestNote', { rating: INITIAL_RATING }), isShort && t('balance.shortNote')];
+  const notes = [
+    t('balance.oddsNote'),
+    hasGuest && t('balance.guestNote', { rating: INITIAL_RATING }),
+    isShort && t('balance.shortNote'),
+  ];
   const hasMoved = (side: Side, { id }: Invitation): boolean =>
     previousSplit !== undefined && !previousSplit[side].players.some(other => other.id === id);
   return (
@@ -101,11 +105,19 @@ export function SplitView({ match, split, previousSplit }: SplitViewProps): Reac
           </Card>
         ))}
       </Row>
-      {(hasGuest || isShort) && (
+      <Column gap="xs">
+        {previousSplit && (
+          <Row aria-hidden gap="xs" justify="center">
+            <Icon name="swap-horizontal" size={16} color="primary" />
+            <Text variant="caption" color="textSecondary">
+              {t('balance.moved')}
+            </Text>
+          </Row>
+        )}
         <Text variant="caption" color="textSecondary" align="center">
           {notes.filter(Boolean).join(' ')}
         </Text>
-      )}
+      </Column>
     </>
   );
 }

@@ -38,7 +38,7 @@ function OpenGameList({ city }: { city: string }): ReactElement {
           illustration="pitch"
           title={t('games.emptyTitle')}
           message={t('games.emptyMessage', { city })}
-          secondaryAction={{ label: t('home:createMatch'), onPress: () => navigation.navigate('MatchForm') }}
+          action={{ label: t('home:createMatch'), icon: 'plus', onPress: () => navigation.navigate('MatchForm') }}
         />
       }
     />

@@ -5,7 +5,7 @@ export const weeklyGameErrors = {
   GUEST_NOT_FOUND: 'This guest is no longer in your matches.',
   INVITATION_NOT_FOUND: 'This invitation is no longer open.',
   NOT_MATCH_ORGANISER: 'Only the organiser can do that.',
-  PLAYER_COUNT_INVALID: 'Balancing needs {{min}} to {{max}} players who are in.',
+  PLAYER_COUNT_INVALID: 'Sides can be balanced when {{min}} to {{max}} players have said they’re in.',
   PLAYER_LIMIT_INVALID: 'Choose a limit from {{min}} to {{max}} players.',
   PLAYER_NOT_INVITABLE: 'One of these players can’t be invited.',
   PLAY_AGAIN_FORBIDDEN: 'Only people from this match can set up the next one.',
