@@ -100,7 +100,7 @@ defineScene('home-fixtures', { player: {} }, async ({ phone, page, player }) => 
 });
 
 defineScene('crash', { player: {} }, async ({ phone, page }) => {
-  await phone.stubRequests('/matches/home', { live: [], upcoming: [], results: [{}] });
+  await phone.stubRequests('/matches/home', { live: [], upcoming: [], results: null });
   await phone.open('/');
   await expect(page.getByText('Rondo hit a problem')).toBeVisible();
   // The error is intended, and a reported error would fail the scene.
