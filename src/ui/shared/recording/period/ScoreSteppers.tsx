@@ -10,14 +10,13 @@ interface ScoreSteppersProps {
   onChange: (score: Score) => void;
   /** Names a side's stepper for screen readers. */
   getLabel: (teamName: string) => string;
-  badgeSize?: number;
 }
 
 /** One row for each side, with its badge, its name and a stepper. */
-export function ScoreSteppers({ sides, value, onChange, getLabel, badgeSize }: ScoreSteppersProps): ReactElement[] {
+export function ScoreSteppers({ sides, value, onChange, getLabel }: ScoreSteppersProps): ReactElement[] {
   return SIDES.map(side => (
     <Row key={side} gap="sm">
-      <TeamBadge team={sides[side]} size={badgeSize} />
+      <TeamBadge team={sides[side]} />
       <Text variant="label" numberOfLines={2} style={{ flex: 1 }}>
         {sides[side].name}
       </Text>

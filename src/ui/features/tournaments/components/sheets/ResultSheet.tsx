@@ -48,13 +48,7 @@ function FixtureResultForm({
   return (
     <>
       <Card gap="md" padding="md">
-        <ScoreSteppers
-          sides={sides}
-          value={score}
-          onChange={setScore}
-          getLabel={name => t('result.goals', { name })}
-          badgeSize={40}
-        />
+        <ScoreSteppers sides={sides} value={score} onChange={setScore} getLabel={name => t('result.goals', { name })} />
       </Card>
       {needsShootout && (
         <ShootoutFields
