@@ -93,6 +93,14 @@ it('refuses a result that was entered for the sides before a correction', async 
   expect((await cup.organiser.put(`/fixtures/${id}/result`, result)).body.code).toBe('FIXTURE_SIDES_CHANGED');
 });
 
+it('refuses a walkover that was awarded to a side before a correction', async () => {
+  const { cup, final } = await correctOpenedFinal();
+  const { id, homeEntrantId, awayEntrantId } = final.match.fixture;
+  const walkover = { ruling: 'home_walkover', sides: { homeEntrantId, awayEntrantId } };
+
+  expect((await cup.organiser.put(`/fixtures/${id}/ruling`, walkover)).body.code).toBe('FIXTURE_SIDES_CHANGED');
+});
+
 it('accepts the recording after a correction that keeps the winner', async () => {
   const cup = await startCup(server);
   await cup.enterResults('A-B 1-0', 'C-D 1-0');

@@ -2034,7 +2034,7 @@ export type EnterFixtureResultApiArg = {
       home: number;
       away: number;
     } | null;
-    /** The entrants that the user saw. The result is refused if the fixture has others */
+    /** The entrants that the user saw. The request is refused if the fixture has others */
     sides?: {
       homeEntrantId: string | null;
       awayEntrantId: string | null;
@@ -2047,6 +2047,11 @@ export type SetFixtureRulingApiArg = {
   id: string;
   body: {
     ruling: ("home_walkover" | "away_walkover" | "void" | null) | null;
+    /** The entrants that the user saw. The request is refused if the fixture has others */
+    sides?: {
+      homeEntrantId: string | null;
+      awayEntrantId: string | null;
+    };
   };
 };
 export type SetFixtureRecorderApiResponse =

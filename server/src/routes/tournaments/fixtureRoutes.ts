@@ -111,7 +111,7 @@ export function registerFixtureRoutes(app: ApiApp, context: AppContext): void {
   app.put(
     '/fixtures/:id/ruling',
     { schema: { ...CHANGE_SCHEMA, operationId: 'setFixtureRuling', body: schemas.fixtureRulingSchema } },
-    (request, reply) => replyWhenDone(reply, setFixtureRuling(context, getTarget(request), request.body.ruling)),
+    (request, reply) => replyWhenDone(reply, setFixtureRuling(context, getTarget(request), request.body)),
   );
 
   app.put(

@@ -67,16 +67,18 @@ export const offlineFixtureMatchSchema = fixtureMatchDetailsSchema.extend({
   awayEntrantId: idSchema,
 });
 
+const expectedSidesSchema = fixtureSchema
+  .pick({ homeEntrantId: true, awayEntrantId: true })
+  .optional()
+  .describe('The entrants that the user saw. The request is refused if the fixture has others');
+
 export const fixtureMatchSchema = z.object({ matchId: idSchema });
 export const fixtureResultSchema = z.object({
   score: enteredScoreSchema,
   shootout: enteredScoreSchema.nullable().default(null),
-  sides: fixtureSchema
-    .pick({ homeEntrantId: true, awayEntrantId: true })
-    .optional()
-    .describe('The entrants that the user saw. The result is refused if the fixture has others'),
+  sides: expectedSidesSchema,
 });
-export const fixtureRulingSchema = fixtureSchema.pick({ ruling: true });
+export const fixtureRulingSchema = fixtureSchema.pick({ ruling: true }).extend({ sides: expectedSidesSchema });
 export const fixtureRecorderSchema = z.object({ userId: idSchema.nullable().describe('Null for the organiser') });
 
 export type FixtureView = z.infer<typeof fixtureSchema>;
@@ -85,3 +87,4 @@ export type OpenFixture = z.infer<typeof openFixtureSchema>;
 export type FixtureMatchDetails = z.infer<typeof fixtureMatchDetailsSchema>;
 export type OfflineFixtureMatch = z.infer<typeof offlineFixtureMatchSchema>;
 export type FixtureResult = z.infer<typeof fixtureResultSchema>;
+export type FixtureRulingInput = z.infer<typeof fixtureRulingSchema>;

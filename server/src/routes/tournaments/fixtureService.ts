@@ -1,5 +1,4 @@
 import { deriveStatus, isInProgress } from '@rondo/football-rules/match';
-import type { FixtureRuling } from '@rondo/football-rules/tournament';
 import type { AppContext } from '../../context';
 import { ConflictError } from '../../http/errors';
 import { enterMatchResult, voidMatch } from '../matches/actionService';
@@ -18,7 +17,7 @@ import {
 } from './fixtureAccess';
 import { createFixtureMatch } from './fixtureMatchService';
 import { updateFixture, type FixtureWithMatch } from './fixtureRepository';
-import type { FixtureResult } from './fixtureSchemas';
+import type { FixtureResult, FixtureRulingInput } from './fixtureSchemas';
 import { updateProgress } from './progressService';
 import { releaseMatch } from './unplayedMatches';
 
@@ -52,7 +51,11 @@ async function restoreVoidedMatch({ transaction, userId, now }: FixtureChange, m
 }
 
 /** A ruling voids the fixture's match, so that it counts for no rating or statistic. Clearing the ruling restores it. */
-export function setFixtureRuling(context: AppContext, target: Target, ruling: FixtureRuling | null): Promise<void> {
+export function setFixtureRuling(
+  context: AppContext,
+  target: Target,
+  { ruling, sides }: FixtureRulingInput,
+): Promise<void> {
   return changeFixture(context, target, async change => {
     const { transaction, tournament, fixture, userId, now } = change;
     const { matchId, matchStatus } = fixture;
@@ -60,6 +63,7 @@ export function setFixtureRuling(context: AppContext, target: Target, ruling: Fi
     if (fixture.homeEntrantId === null || fixture.awayEntrantId === null) {
       throw createNotPlayableError(fixture);
     }
+    requireSides(fixture, sides ?? fixture);
     await updateFixture(transaction, fixture.id, { ruling });
     if (matchId !== null && ruling !== null) {
       await (matchStatus === 'scheduled' ? releaseMatch(transaction, matchId) : voidMatch(transaction, matchId, now));

@@ -19,7 +19,8 @@ function useRulingActions({ tournament }: TournamentViewProps): (fixture: Fixtur
   const runAction = useRunAction();
   const [setRuling] = useSetFixtureRulingMutation();
 
-  const applyRuling = async ({ id, match }: Fixture, ruling: FixtureRuling | null): Promise<void> => {
+  const applyRuling = async (fixture: Fixture, ruling: FixtureRuling | null): Promise<void> => {
+    const { id, match, homeEntrantId, awayEntrantId } = fixture;
     const discardsResult = ruling !== null && match !== null && match.status !== 'scheduled';
     const texts = {
       title: t('fixtures.replaceMatchTitle'),
@@ -28,7 +29,8 @@ function useRulingActions({ tournament }: TournamentViewProps): (fixture: Fixtur
     };
     if (!discardsResult || (await confirm({ ...texts, destructive: true }))) {
       const successMessage = t(ruling === 'void' ? 'fixtures.voided' : 'fixtures.walkoverSaved');
-      await runAction(setRuling({ id, body: { ruling } }), ruling === null ? undefined : successMessage);
+      const body = { ruling, sides: { homeEntrantId, awayEntrantId } };
+      await runAction(setRuling({ id, body }), ruling === null ? undefined : successMessage);
     }
   };
 
