@@ -25,6 +25,7 @@ export * from './Pressable';
 export * from './ProgressBar';
 export * from './QueryView';
 export * from './RatingTrend';
+export * from './RelativeDay';
 export * from './RemoteImage';
 export * from './Screen';
 export * from './SearchField';

@@ -3,8 +3,8 @@ import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useDeviceServices } from '../../../device/useDeviceServices';
-import { CardList, Column, Icon, Pressable, Row, Skeleton, TeamBadge, Text } from '../components';
-import { formatDate, formatShortDate, formatSignedNumber, formatTime } from '../i18n';
+import { CardList, Column, Icon, Pressable, RelativeDay, Row, Skeleton, TeamBadge, Text } from '../components';
+import { formatDayMonth, formatShortDate, formatSignedNumber, formatTime } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { RADIUS } from '../theme';
 import { MatchClock } from './MatchClock';
@@ -37,13 +37,15 @@ interface MatchRowProps {
   match: MatchOverview;
   /** Shows the date in place of "FT", or of a scheduled match's format. By default only a scheduled match shows it. */
   showDate?: boolean;
+  /** False under a heading that has the year. By default a result from another year shows it. */
+  showYear?: boolean;
 }
 
 function isStreaming({ stream }: MatchOverview): boolean {
   return stream?.status === 'live';
 }
 
-function RowCaption({ match, showDate = match.status === 'scheduled' }: MatchRowProps): ReactElement {
+function RowCaption({ match, showDate = match.status === 'scheduled', showYear = true }: MatchRowProps): ReactElement {
   const { t } = useTranslation('match');
   const { clock } = useDeviceServices();
   const { status, startsAt, shootout, ratingChange } = match;
@@ -55,9 +57,9 @@ function RowCaption({ match, showDate = match.status === 'scheduled' }: MatchRow
       </Row>
     );
   }
-  const getCaption = (): string => {
+  const getCaption = (): ReactNode => {
     if (status === 'scheduled') {
-      return showDate ? formatDate(startsAt) : formatMatchFormat(match.format);
+      return showDate ? <RelativeDay date={startsAt} /> : formatMatchFormat(match.format);
     }
     if (status === 'abandoned') {
       return t('status.abandoned');
@@ -65,7 +67,10 @@ function RowCaption({ match, showDate = match.status === 'scheduled' }: MatchRow
     if (shootout) {
       return t('shootoutShort', { score: formatScore(shootout) });
     }
-    return showDate ? formatShortDate(startsAt, clock.now()) : t('fullTimeShort');
+    if (!showDate) {
+      return t('fullTimeShort');
+    }
+    return showYear ? formatShortDate(startsAt, clock.now()) : formatDayMonth(startsAt);
   };
   return (
     <Text variant="caption" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={1.2}>
@@ -81,7 +86,7 @@ function RowCaption({ match, showDate = match.status === 'scheduled' }: MatchRow
 }
 
 /** A row for a `CardList` or a grouped `PagedList`. It opens the match. */
-export const MatchRow = memo(function MatchRow({ match, showDate }: MatchRowProps): ReactElement {
+export const MatchRow = memo(function MatchRow({ match, showDate, showYear }: MatchRowProps): ReactElement {
   const { t } = useTranslation('goLive');
   const navigation = useAppNavigation();
   const { score } = match;
@@ -96,7 +101,7 @@ export const MatchRow = memo(function MatchRow({ match, showDate }: MatchRowProp
         <Text variant="number" maxFontSizeMultiplier={1.2}>
           {match.status === 'scheduled' ? formatTime(match.startsAt) : `${score.home} – ${score.away}`}
         </Text>
-        <RowCaption match={match} showDate={showDate} />
+        <RowCaption match={match} showDate={showDate} showYear={showYear} />
       </MatchRowLayout>
     </Pressable>
   );

@@ -6,6 +6,7 @@ import {
   Card,
   Column,
   Pressable,
+  RelativeDay,
   Row,
   Skeleton,
   TeamBadge,
@@ -13,7 +14,7 @@ import {
   useIsNarrow,
   type TeamAppearance,
 } from '../components';
-import { formatDate, formatTime } from '../i18n';
+import { formatTime } from '../i18n';
 import { AnimatedScore } from './AnimatedScore';
 import { MatchClock } from './MatchClock';
 import { formatScore, formatScoreLabel } from './matchText';
@@ -66,7 +67,7 @@ function MatchStatusLine({ match }: { match: MatchOverview }): ReactElement {
     : t(`status.${match.status}`);
   return (
     <Text variant="captionStrong" color="textSecondary" align="center">
-      {match.status === 'scheduled' ? formatDate(match.startsAt) : endedText}
+      {match.status === 'scheduled' ? <RelativeDay date={match.startsAt} /> : endedText}
     </Text>
   );
 }

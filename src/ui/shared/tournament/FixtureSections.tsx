@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { OpenFixture } from '../../../data/api/endpoints.generated';
-import { CardList, Pressable, Section, Text } from '../components';
-import { formatDate, formatTime } from '../i18n';
+import { CardList, Pressable, RelativeDay, Section, Text } from '../components';
+import { formatTime } from '../i18n';
 import { formatMatchTitle, MatchRowLayout } from '../match';
 
 export function FixtureSummary({ fixture }: { fixture: OpenFixture }): ReactElement {
@@ -13,7 +13,7 @@ export function FixtureSummary({ fixture }: { fixture: OpenFixture }): ReactElem
       <Text variant="number">{scheduledAt ? formatTime(scheduledAt) : t('fixtureStatus.versus')}</Text>
       {scheduledAt && (
         <Text variant="caption" color="textSecondary">
-          {formatDate(scheduledAt)}
+          <RelativeDay date={scheduledAt} />
         </Text>
       )}
       {pitch !== null && (

@@ -5,7 +5,7 @@ import { useGetCirclePlayerQuery } from '../../../../data/api/endpoints.generate
 import { selectDraft } from '../../../../data/chat/unsentMessagesSlice';
 import { useAppSelector } from '../../../../data/store/hooks';
 import { Avatar, Column, CountBadge, Pressable, Row, Text } from '../../../shared/components';
-import { formatDateKey, formatPlayerName, formatShortDate, formatTime, i18n } from '../../../shared/i18n';
+import { formatDateKey, formatPlayerName, formatRelativeDay, formatTime, i18n } from '../../../shared/i18n';
 import { useAppNavigation } from '../../../shared/navigation';
 import type { ColorName } from '../../../shared/theme';
 import type { ChatSummary } from '../model/chatSummaries';
@@ -60,7 +60,7 @@ export function ChatRow({ summary, now }: { summary: ChatSummary; now: number })
               {name}
             </Text>
             <Text variant={isUnread ? 'captionStrong' : 'caption'} color={isUnread ? 'primary' : 'textSecondary'}>
-              {formatDateKey(time) === formatDateKey(now) ? formatTime(time) : formatShortDate(time, now)}
+              {formatDateKey(time) === formatDateKey(now) ? formatTime(time) : formatRelativeDay(time, now)}
             </Text>
           </Row>
           <Row gap="sm">

@@ -38,3 +38,12 @@ it('shows the format of a scheduled match, whose date is in the heading', async 
 
   expect(screen.getByText('5v5')).toBeOnTheScreen();
 });
+
+it('omits the year from a result, whose heading has it', async () => {
+  const match = buildMatch({ status: 'finished', startsAt: new Date(2020, 11, 30, 12).toISOString() });
+
+  await renderScreen(<FilteredMatchList filter="history" />, { api: { [LIST_ROUTE]: buildPage(match) } });
+
+  expect(screen.getByText('December 2020')).toBeOnTheScreen();
+  expect(screen.getByText('30 Dec')).toBeOnTheScreen();
+});

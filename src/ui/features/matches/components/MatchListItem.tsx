@@ -40,7 +40,7 @@ export function MatchListItem({
         {isInProgress(match.status) ? (
           <LiveMatchRow summary={match} onOutdated={onOutdated} />
         ) : (
-          <MatchRow match={match} showDate={showDate} />
+          <MatchRow match={match} showDate={showDate} showYear={false} />
         )}
       </GroupedRow>
     </>
