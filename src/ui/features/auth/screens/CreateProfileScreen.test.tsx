@@ -13,12 +13,12 @@ it('asks before Android Back leaves the sign-up', async () => {
   expect(screen.getByText('Leave sign-up?')).toBeOnTheScreen();
 });
 
-it('names the missing choices beside the submit button', async () => {
+it('names every invalid field beside the submit button', async () => {
   await renderScreen(<CreateProfileScreen />);
   fireEvent.press(screen.getByRole('radio', { name: 'Forward' }));
 
   fireEvent.press(screen.getByRole('button', { name: 'Start playing' }));
   await advanceTime(50);
 
-  expect(screen.getByText('Still needed: city, terms')).toBeOnTheScreen();
+  expect(screen.getByText('Check: name, city, birth year, terms')).toBeOnTheScreen();
 });

@@ -12,8 +12,8 @@ import { createProfileSchema, ProfileFields } from '../../../shared/profile';
 import { TermsField } from '../components/TermsField';
 import { useLeaveSignUp } from '../hooks/useLeaveSignUp';
 
-// Submitting focuses an invalid text field. These fields take no focus, so their errors can be scrolled out of view.
-const CHOICE_FIELD_NAMES = ['location', 'position', 'acceptsTerms'] as const;
+// The footer lists the invalid fields, because their own errors can be scrolled out of view.
+const FIELD_NAMES = ['displayName', 'location', 'position', 'birthYear', 'acceptsTerms'] as const;
 
 export function CreateProfileScreen(): ReactElement {
   const { t } = useTranslation('auth');
@@ -44,7 +44,7 @@ export function CreateProfileScreen(): ReactElement {
   });
   const submit = form.handleSubmit(body => createAccount({ body }));
   const { errors, isSubmitted, isSubmitting } = form.formState;
-  const missingChoices = CHOICE_FIELD_NAMES.filter(name => errors[name]).map(name => t(`setup.choice.${name}`));
+  const invalidFieldLabels = FIELD_NAMES.filter(name => errors[name]).map(name => t(`setup.field.${name}`));
 
   return (
     <Screen
@@ -53,8 +53,8 @@ export function CreateProfileScreen(): ReactElement {
       footer={
         <>
           {error && <InlineError message={getErrorMessage(error)} />}
-          {isSubmitted && missingChoices.length > 0 && (
-            <InlineError message={t('setup.missingChoices', { choices: missingChoices.join(', ') })} />
+          {isSubmitted && invalidFieldLabels.length > 0 && (
+            <InlineError message={t('setup.invalidFields', { fields: invalidFieldLabels.join(', ') })} />
           )}
           <Button label={t('setup.submit')} loading={isSubmitting} onPress={() => void submit()} />
         </>

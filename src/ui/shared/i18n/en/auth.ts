@@ -29,8 +29,14 @@ export const auth = {
     readTerms: 'Terms of use',
     readPrivacy: 'Privacy policy',
     submit: 'Start playing',
-    missingChoices: 'Still needed: {{choices}}',
-    choice: { location: 'city', position: 'position', acceptsTerms: 'terms' },
+    invalidFields: 'Check: {{fields}}',
+    field: {
+      displayName: 'name',
+      location: 'city',
+      position: 'position',
+      birthYear: 'birth year',
+      acceptsTerms: 'terms',
+    },
     leave: {
       title: 'Leave sign-up?',
       message: 'Your profile isn’t saved, and you’ll need a new email code to come back.',
