@@ -42,7 +42,7 @@ defineScene('circle-empty-groups', { player: { city: 'York' } }, async ({ phone,
 defineScene('circle-groups', {}, async ({ phone, page, capture }) => {
   await phone.open('/circle');
   await page.getByRole('radio', { name: 'Rivals' }).click();
-  await expect(page.getByText(/^Won \d/).first()).toBeVisible();
+  await expect(page.getByText(/^You won \d/).first()).toBeVisible();
   await capture('rivals');
   await page.getByRole('radio', { name: 'Looking for a game' }).click();
   await expect(page.getByText('Eli Stone')).toBeVisible();

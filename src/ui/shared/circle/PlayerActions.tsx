@@ -45,6 +45,7 @@ export function PlayerActions({ userId }: { userId: string }): ReactElement {
         variant="secondary"
         icon="message-outline"
         label={t('actions.message')}
+        disabled={player?.relationship === 'blocked'}
         onPress={() => navigation.navigate('ChatThread', { userId, displayName: player?.displayName })}
       />
     </Row>

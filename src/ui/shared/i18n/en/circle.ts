@@ -11,7 +11,7 @@ export const circle = {
     label: 'I’m looking for a game',
     description: 'Let players in {{city}} know that you’re free.',
   },
-  record: 'Won {{winCount}} · Drawn {{drawCount}} · Lost {{lossCount}}',
+  record: 'You won {{winCount}}, drew {{drawCount}}, lost {{lossCount}}',
   empty: {
     connections: {
       title: 'Start your circle',
