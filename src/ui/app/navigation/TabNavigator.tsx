@@ -33,7 +33,7 @@ export function TabNavigator(): ReactElement {
         tabBarInactiveTintColor: colors.textSecondary,
         tabBarAllowFontScaling: false,
         tabBarBadge: route.name === 'Circle' && circleCount > 0 ? circleCount : undefined,
-        tabBarBadgeStyle: { fontFamily: fonts.semiBold, fontSize: 11 },
+        tabBarBadgeStyle: { fontFamily: fonts.semiBold, fontSize: 11, end: -10 },
         tabBarHideOnKeyboard: true,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: { fontFamily: fonts.semiBold, fontSize: 11, lineHeight: 15 },

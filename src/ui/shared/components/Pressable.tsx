@@ -19,12 +19,14 @@ const DISABLED: ViewStyle = { opacity: 0.45 };
 
 /** The base of every control: it has a role, a label, a 44 dp target and a pressed state. */
 export function Pressable({ label, style, disabled, ...pressableProps }: PressableProps): ReactElement {
+  // A busy control ignores presses too, but its spinner must stay legible.
+  const isDimmed = disabled && !pressableProps['aria-busy'];
   return (
     <NativePressable
       {...pressableProps}
       aria-label={label}
       disabled={disabled}
-      style={({ pressed }) => [TOUCH_TARGET, style, pressed && PRESSED, disabled && DISABLED]}
+      style={({ pressed }) => [TOUCH_TARGET, style, pressed && PRESSED, isDimmed && DISABLED]}
     />
   );
 }

@@ -3,7 +3,7 @@ import { AVATAR_GRADIENTS, FIXED_COLORS } from './palette';
 import { darkTheme, lightTheme } from './themes';
 
 const TEXT_ON_BACKGROUND = [
-  ...['text', 'textSecondary', 'primary', 'danger', 'golazo', 'silver', 'bronze'].flatMap(text => [
+  ...['text', 'textSecondary', 'primary', 'danger', 'golazo', 'gold', 'silver', 'bronze'].flatMap(text => [
     [text, 'background'],
     [text, 'surface'],
   ]),

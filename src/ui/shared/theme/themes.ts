@@ -25,11 +25,13 @@ const LIGHT_COLORS = {
   warning: '#92400E',
   warningSoft: '#FEF3C7',
   golazo: '#B45309',
+  gold: '#8F6A00',
   silver: '#5B6879',
   bronze: '#9A4A16',
   live: '#DC2626',
   ownMessage: '#047857',
-  skeleton: '#E5E7EB',
+  // Translucent, so that it shows on a gradient as well as on a card.
+  skeleton: '#33466620',
   scrim: '#0F172A80',
   white: WHITE,
   black: BLACK,
@@ -56,9 +58,10 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   warning: '#FBBF24',
   warningSoft: '#332B22',
   golazo: '#FBBF24',
+  gold: '#FBBF24',
   silver: '#CBD5E1',
   bronze: '#E8965F',
-  skeleton: '#334155',
+  skeleton: '#94A3B833',
   scrim: '#000000A6',
 };
 

@@ -8,7 +8,7 @@ import { formatEntryLabel } from './RankingRow';
 /** From left to right. */
 export const PODIUM_STEPS = [
   { rank: 2, medal: 'silver', ratingColor: 'silver', avatarSize: 60 },
-  { rank: 1, medal: 'gold', ratingColor: 'golazo', avatarSize: 76 },
+  { rank: 1, medal: 'gold', ratingColor: 'gold', avatarSize: 76 },
   { rank: 3, medal: 'bronze', ratingColor: 'bronze', avatarSize: 60 },
 ] as const;
 
