@@ -115,7 +115,10 @@ export function SheetPanel(props: SheetProps): ReactElement {
         {title}
       </Text>
       {titleTrailing}
-      <IconButton icon="close" color="textSecondary" label={t('close')} onPress={requestClose} />
+      <View style={{ alignSelf: 'flex-start' }}>
+        {' '}
+        <IconButton icon="close" color="textSecondary" label={t('close')} onPress={requestClose} />
+      </View>
     </Row>
   );
 
