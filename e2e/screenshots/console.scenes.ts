@@ -66,6 +66,7 @@ defineScene('console-offline', RECORDER, async context => {
   await capture('waiting');
 
   await pressButton(page, 'End half');
+  await expect(page.getByRole('button', { name: 'Start 2nd half' })).toBeEnabled();
   await capture('half-time');
   await pressButton(page, 'Full time');
   await page.getByRole('checkbox', { name: 'Cal Doyle' }).click();
@@ -89,13 +90,13 @@ defineScene('console-rejected', RECORDER, async context => {
   const match = await openConsole(context);
   await phone.stubRequests(/commands$/, { code: 'MATCH_VOIDED', message: 'Injected by the test' }, 409);
   await recordCard(page, 'Hackney Wick', 'Tom Reid');
-  await expect(page.getByRole('button', { name: 'Dismiss' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Discard' })).toBeVisible();
   await phone.open('/');
   await expect(page.getByRole('button', { name: 'Review' })).toBeVisible();
   await capture('home');
   await phone.open(`${match.path}/console`);
-  await pressButton(page, 'Dismiss');
-  await capture('dismiss');
+  await pressButton(page, 'Discard');
+  await capture('discard');
   await pressButton(page, 'Cancel');
 });
 

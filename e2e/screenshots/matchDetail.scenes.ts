@@ -153,7 +153,7 @@ defineScene('match-correction-expired', RECORDER, async ({ phone, page, player, 
   await pressButton(page, 'Save result');
   await expect(page.getByText('A result can only be corrected for 48 hours.')).toBeVisible();
   await capture('refused');
-  await pressButton(page, 'Dismiss');
-  await page.getByRole('dialog').getByRole('button', { name: 'Dismiss' }).click();
+  await pressButton(page, 'Discard');
+  await page.getByRole('dialog').getByRole('button', { name: 'Discard' }).click();
   await expect(page.getByText('This result is final')).toBeVisible();
 });

@@ -75,9 +75,8 @@ export const recording = {
     interrupted: 'The match was changed elsewhere before these arrived.',
     reclaim: 'Take back and send',
     send: 'Send now',
-    dismiss: 'Dismiss',
-    dismissTitle: 'Dismiss these changes?',
-    dismissMessage: 'They will be deleted from this phone and won’t be part of the match.',
+    discardAllTitle: 'Discard these changes?',
+    discardAllMessage: 'They will be deleted from this phone and won’t be part of the match.',
   },
   change: {
     create: 'New match',

@@ -55,9 +55,9 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
   if (QUEUE_ERROR_CODES.includes(rejection.error.code)) {
     const canSend = isEpochOutdated && !isSuperseded && (canReclaim || isRecordingDevice);
     const warning = {
-      title: t('sync.dismissTitle'),
-      message: t('sync.dismissMessage'),
-      confirmLabel: t('sync.dismiss'),
+      title: t('sync.discardAllTitle'),
+      message: t('sync.discardAllMessage'),
+      confirmLabel: t('sync.discard'),
     };
     return (
       <Banner
@@ -69,7 +69,7 @@ export function RejectionBanner({ match, entries, rejection }: RejectionBannerPr
             ? [{ label: t(isInterrupted ? 'sync.send' : 'sync.reclaim'), onPress: () => void runAction(reclaim) }]
             : []),
           ...(rejection.error.code === 'MATCH_VOIDED' ? [retryAction] : []),
-          { label: t('sync.dismiss'), onPress: () => void runAction(dismiss, warning) },
+          { label: t('sync.discard'), onPress: () => void runAction(dismiss, warning) },
         ]}
       />
     );
