@@ -2,18 +2,7 @@ import type { Side } from '@rondo/football-rules/lineup';
 import { isInProgress } from '@rondo/football-rules/match';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Card,
-  Column,
-  Pressable,
-  RelativeDay,
-  Row,
-  Skeleton,
-  TeamBadge,
-  Text,
-  useIsNarrow,
-  type TeamAppearance,
-} from '../components';
+import { Column, Pressable, RelativeDay, Row, TeamBadge, Text, useIsNarrow, type TeamAppearance } from '../components';
 import { formatTime } from '../i18n';
 import { AnimatedScore } from './AnimatedScore';
 import { MatchClock } from './MatchClock';
@@ -107,21 +96,3 @@ export const Scoreboard = memo(function Scoreboard({
     </Row>
   );
 });
-
-export function ScoreboardSkeleton(): ReactElement {
-  const team = (
-    <Column align="center" gap="sm">
-      <Skeleton width={54} height={54} radius={27} />
-      <Skeleton width={76} height={12} />
-    </Column>
-  );
-  return (
-    <Card paddingY="xl">
-      <Row justify="space-between">
-        {team}
-        <Skeleton width={80} height={44} />
-        {team}
-      </Row>
-    </Card>
-  );
-}

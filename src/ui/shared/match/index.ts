@@ -13,7 +13,7 @@ export * from './Pitch';
 export * from './PlayerToken';
 export * from './RatedNotice';
 export * from './Scoreboard';
-export * from './ScoreRowSkeleton';
+export * from './ScoreboardSkeleton';
 export * from './Scorers';
 export * from './Timeline';
 export * from './ViewerCount';

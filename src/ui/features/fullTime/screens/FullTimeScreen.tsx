@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, Screen, StackHeader } from '../../../shared/components';
+import { EmptyState, Screen, Skeleton, StackHeader } from '../../../shared/components';
 import { MatchLoader, ScoreboardSkeleton } from '../../../shared/match';
 import { useAppNavigation, useRouteParams } from '../../../shared/navigation';
+import { RADIUS } from '../../../shared/theme';
 import { FullTimeView } from '../components/FullTimeView';
 import { ResultSummarySkeleton } from '../components/ResultSummary';
 
@@ -16,7 +17,9 @@ export function FullTimeScreen(): ReactElement {
       title={t('title')}
       skeleton={
         <>
-          <ScoreboardSkeleton />
+          <ScoreboardSkeleton>
+            <Skeleton height={44} radius={RADIUS.control} />
+          </ScoreboardSkeleton>
           <ResultSummarySkeleton />
         </>
       }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Column, Row, Skeleton } from '../components';
+import type { ReactElement, ReactNode } from 'react';
+import { Card, Column, Row, Skeleton } from '../components';
 import { RADIUS } from '../theme';
 
 /** The shape of a `Scoreboard`. */
@@ -16,5 +16,15 @@ export function ScoreRowSkeleton(): ReactElement {
       <Skeleton width={80} height={44} />
       {team}
     </Row>
+  );
+}
+
+/** The shape of a card with a `Scoreboard`, and with `children` below it. */
+export function ScoreboardSkeleton({ children }: { children?: ReactNode }): ReactElement {
+  return (
+    <Card gap="xl" padding="md">
+      <ScoreRowSkeleton />
+      {children}
+    </Card>
   );
 }
