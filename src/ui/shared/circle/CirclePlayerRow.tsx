@@ -6,6 +6,8 @@ import { i18n, joinDetails } from '../i18n';
 import { useAppNavigation } from '../navigation';
 import { useRelationshipActions, type RelationshipActions } from './useRelationshipActions';
 
+const RELATIONSHIPS_WITH_WIDE_ACTIONS: Relationship[] = ['request_sent', 'request_received', 'blocked'];
+
 function RowActions({ player, actions }: { player: CirclePlayer; actions: RelationshipActions }): ReactElement | null {
   const { t } = useTranslation(['circle', 'safety']);
   const navigation = useAppNavigation();
@@ -24,10 +26,11 @@ function RowActions({ player, actions }: { player: CirclePlayer; actions: Relati
       );
     case 'request_sent':
       return (
-        <IconButton
-          icon="clock-outline"
-          color="textSecondary"
-          label={t('actions.withdrawFrom', { name })}
+        <Button
+          compact
+          variant="secondary"
+          label={t('withdraw.confirm')}
+          accessibilityLabel={t('actions.withdrawFrom', { name })}
           onPress={actions.withdraw}
         />
       );
@@ -91,7 +94,7 @@ export function CirclePlayerRow({ player, details, showStatus = true }: CirclePl
   const { t } = useTranslation('circle');
   const navigation = useAppNavigation();
   const actions = useRelationshipActions(player);
-  const hasWideActions = actions.relationship === 'request_received' || actions.relationship === 'blocked';
+  const hasWideActions = RELATIONSHIPS_WITH_WIDE_ACTIONS.includes(actions.relationship);
   const summary = details ?? joinDetails(player.position, player.city);
   const status = showStatus && formatStatus(actions.relationship, details === undefined && player.lookingForGame);
   const isStatusWrapped = useIsNarrow() || hasWideActions || details !== undefined;
