@@ -2,7 +2,8 @@ const path = require('node:path');
 const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 const { withSentryConfig } = require('@sentry/react-native/metro');
 
-const IGNORED_DIRECTORIES = ['server', 'build'];
+// Metro exits when a directory vanishes just before it is watched, as the temporary ones in Vite's cache do.
+const IGNORED_DIRECTORIES = ['server', 'build', 'node_modules/.vite'];
 
 function createDirectoryPattern(directory) {
   const prefix = path.join(__dirname, directory, path.sep);
