@@ -165,3 +165,15 @@ test('an open match shows the organiser’s walkover until it is undone', async 
 
   await expect(page.getByText(/^Walkover to/)).toBeHidden();
 });
+
+test('the match of a void fixture says that it counts for nothing', async ({ openPhone }) => {
+  const organiser = await createPlayer();
+  const [{ id }] = await listPlayableFixtures(organiser, await startTournament(organiser, ['Reds', 'Blues']));
+  await organiser.put(`/fixtures/${id}/result`, { score: { home: 2, away: 1 } });
+  const [match] = (await organiser.get('/matches')).items;
+  await organiser.put(`/fixtures/${id}/ruling`, { ruling: 'void' });
+
+  const { page } = await openPhone({ player: organiser, path: `/matches/${match.id}` });
+
+  await expect(page.getByText('This fixture is void')).toBeVisible();
+});
