@@ -134,11 +134,16 @@ defineScene('match-detail-offline', RECORDER, async ({ phone, page, player, capt
   await expect(page.getByRole('status').getByText(/offline/)).toBeVisible();
 });
 
-defineScene('match-detail-walkover', { main: true, player: {} }, async ({ phone, page, player }) => {
+defineScene('match-detail-walkover', { main: true, player: {} }, async ({ phone, page, player, capture }) => {
   const [{ id }] = await listPlayableFixtures(player, await startTournament(player, ['Hackney Wick', 'Canal Rovers']));
   await player.put(`/fixtures/${id}/result`, { score: { home: 2, away: 1 } });
-  await player.put(`/fixtures/${id}/ruling`, { ruling: 'away_walkover' });
+  await player.put(`/fixtures/${id}/ruling`, { ruling: 'void' });
   const [match] = (await player.get('/matches')).items;
+  await phone.open(`/matches/${match.id}`);
+  await expect(page.getByText('This fixture is void')).toBeVisible();
+  await capture('void');
+
+  await player.put(`/fixtures/${id}/ruling`, { ruling: 'away_walkover' });
   await phone.open(`/matches/${match.id}`);
   await expect(page.getByText(/^Walkover to/)).toBeVisible();
 });
