@@ -1,5 +1,6 @@
 import { createPlayer } from '../support/api';
 import { pressButton } from '../support/recording';
+import { retryOffline } from '../support/retryOffline';
 import { defineScene, expect } from '../support/scenes';
 import { sendMessages, typeAndSend } from '../support/social';
 
@@ -56,10 +57,7 @@ defineScene('chat-states', { player: {} }, async ({ phone, page, player, capture
   await phone.open(`/chats/${other.id}`);
   await expect(page.getByText('That didn’t load')).toBeVisible();
   await capture('error');
-  await phone.restoreRequests();
-  await phone.setOnline(false);
-  await pressButton(page, 'Try again');
-  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await retryOffline(phone);
   await capture('no-data');
   await phone.setOnline(true);
   await expect(page.getByText('Say hello')).toBeVisible();

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createPlayer, SAMPLE_PLAYER_EMAIL } from '../support/api';
 import { pressButton } from '../support/recording';
 import { SAMPLE_IMAGE } from '../support/sampleImage';
+import { retryOffline } from '../support/retryOffline';
 import { defineScene, expect } from '../support/scenes';
 import { playLastWeek } from '../support/weeklyGame';
 
@@ -102,10 +103,7 @@ defineScene('profile-tab-states', { player: VISITOR_OPTIONS.player }, async cont
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('error');
 
-  await phone.restoreRequests();
-  await phone.setOnline(false);
-  await pressButton(page, 'Try again');
-  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await retryOffline(phone);
 });
 
 defineScene('profile-unavailable', {}, async ({ phone, page }) => {
@@ -124,10 +122,7 @@ defineScene('profile-offline', {}, async ({ phone, page, capture }) => {
   await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
   await capture('error');
 
-  await phone.restoreRequests();
-  await phone.setOnline(false);
-  await pressButton(page, 'Try again');
-  await expect(page.getByRole('heading', { name: 'You’re offline' })).toBeVisible();
+  await retryOffline(phone);
   await capture('no-data');
 
   await phone.setOnline(true);
